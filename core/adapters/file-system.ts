@@ -1,0 +1,36 @@
+export interface ByteRange {
+  offset: number;
+  length: number;
+}
+
+/** An open file for repeated reads and writes at an offset. */
+export interface FileHandle {
+  /** Returns fewer than `range.length` bytes at the end of the file. */
+  read(range: ByteRange): Promise<Uint8Array>;
+  write(offset: number, bytes: Uint8Array): Promise<void>;
+  close(): Promise<void>;
+}
+
+/**
+ * The app's private storage, which is excluded from backups. Paths are relative to its root and use `/`,
+ * because iOS moves the container directory. Operations that create a file also create its parent directories.
+ */
+export interface FileSystem {
+  /** The absolute `file://` URI of `path`. It is valid for this process only, so never store it. */
+  getUri(path: string): string;
+  /** Resolves to null when the file does not exist. */
+  getFileSize(path: string): Promise<number | null>;
+  /** Entry names; empty when the directory does not exist. */
+  listDirectory(path: string): Promise<string[]>;
+  /** The result starts at byte offset 0 of its own buffer, so typed array views of it are aligned. */
+  readFile(path: string, range?: ByteRange): Promise<Uint8Array>;
+  /** Not atomic: a killed process can leave a partial file. */
+  writeFile(path: string, bytes: Uint8Array): Promise<void>;
+  /** Opens for reading and writing without truncation, and creates a missing file. */
+  openFile(path: string): Promise<FileHandle>;
+  /** Atomic only when `destinationPath` does not exist; an existing destination is deleted first. */
+  moveFile(sourcePath: string, destinationPath: string): Promise<void>;
+  /** Deletes a file or a directory tree. A missing path is not an error. */
+  deletePath(path: string): Promise<void>;
+  getFreeBytes(): Promise<number>;
+}

@@ -1,0 +1,8 @@
+export interface ConditionsService {
+  restoreState(): Promise<void>;
+}
+
+// SKELETON
+export function createConditionsService(_dependencies: object): ConditionsService {
+  return { restoreState: async () => {} };
+}

@@ -1,0 +1,8 @@
+export interface LineSelection {
+  restoreState(): Promise<void>;
+}
+
+// SKELETON
+export function createLineSelection(_dependencies: object): LineSelection {
+  return { restoreState: async () => {} };
+}

@@ -1,0 +1,105 @@
+import { createHash } from 'node:crypto';
+import { createReadStream, existsSync } from 'node:fs';
+import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { basename, dirname, join } from 'node:path';
+import {
+  CATALOG_PATH,
+  FORMAT_VERSION,
+  getChunkPath,
+  MAX_CHUNK_BYTES,
+  serializeChunkList,
+  type CatalogEntry,
+  type CatalogFile,
+  type Chunk,
+  type SourcesManifest,
+} from '@/core/packages/catalog';
+import { BASE_FILES, DETAILED_FILES, type PackageId } from '@/core/packages/package-files';
+import { STATISTICS_FILE, type StageStatistics } from './stage';
+
+const PACKAGE_FILE_NAMES: Record<PackageId, string[]> = {
+  base: Object.values(BASE_FILES),
+  detailed: Object.values(DETAILED_FILES),
+};
+const DATA_DATE_THEMES: Record<PackageId, string> = { base: 'roads', detailed: 'elevation' };
+
+export interface PackageContent {
+  id: PackageId;
+  filePaths: string[];
+  statistics: StageStatistics;
+}
+
+function computeSha256(data: Uint8Array | string): string {
+  return createHash('sha256').update(data).digest('hex');
+}
+
+function sumSizes(items: { sizeBytes: number }[]): number {
+  return items.reduce((total, item) => total + item.sizeBytes, 0);
+}
+
+async function writeFileAtomically(path: string, data: Uint8Array | string): Promise<void> {
+  await mkdir(dirname(path), { recursive: true });
+  await writeFile(`${path}.tmp`, data);
+  await rename(`${path}.tmp`, path);
+}
+
+async function writeChunks(filePath: string, hostDirectory: string): Promise<CatalogFile> {
+  const fileHash = createHash('sha256');
+  const chunks: Chunk[] = [];
+  for await (const bytes of createReadStream(filePath, { highWaterMark: MAX_CHUNK_BYTES })) {
+    const sha256 = computeSha256(bytes);
+    const chunkPath = join(hostDirectory, getChunkPath(sha256));
+    if (!existsSync(chunkPath)) await writeFileAtomically(chunkPath, bytes);
+    fileHash.update(bytes);
+    chunks.push({ sha256, sizeBytes: bytes.length });
+  }
+  return { name: basename(filePath), sizeBytes: sumSizes(chunks), sha256: fileHash.digest('hex'), chunks };
+}
+
+async function writePackage(
+  { id, filePaths, statistics }: PackageContent,
+  manifest: SourcesManifest,
+  hostDirectory: string,
+): Promise<CatalogEntry> {
+  const files: CatalogFile[] = [];
+  for (const filePath of filePaths) files.push(await writeChunks(filePath, hostDirectory));
+  const checksum = computeSha256(serializeChunkList(files));
+  const dataDate = manifest.sources.find((source) => source.theme === DATA_DATE_THEMES[id])?.date ?? null;
+  return {
+    id,
+    version: checksum.slice(0, 8),
+    dataDate,
+    sizeBytes: sumSizes(files),
+    checksum,
+    ...manifest,
+    statistics,
+    files,
+  };
+}
+
+export async function collectPackageContent(
+  id: PackageId,
+  stageDirectories: string[],
+): Promise<PackageContent> {
+  const content: PackageContent = { id, filePaths: [], statistics: {} };
+  for (const directory of stageDirectories) {
+    const fileNames = (await readdir(directory)).filter((name) => PACKAGE_FILE_NAMES[id].includes(name));
+    content.filePaths.push(...fileNames.sort().map((name) => join(directory, name)));
+    Object.assign(content.statistics, JSON.parse(await readFile(join(directory, STATISTICS_FILE), 'utf8')));
+  }
+  return content;
+}
+
+/** The catalog is written last and atomically, so a client never sees a package whose chunks are missing. */
+export async function writeHostDirectory(
+  hostDirectory: string,
+  contents: PackageContent[],
+  manifest: SourcesManifest,
+): Promise<CatalogEntry[]> {
+  const packages: CatalogEntry[] = [];
+  for (const content of contents) packages.push(await writePackage(content, manifest, hostDirectory));
+  await writeFileAtomically(
+    join(hostDirectory, CATALOG_PATH),
+    JSON.stringify({ formatVersion: FORMAT_VERSION, packages }),
+  );
+  return packages;
+}
