@@ -1,0 +1,31 @@
+import { useEffect, type ReactElement } from 'react';
+import { CallButton } from '@/components/emergency/CallButton';
+import { PositionReport } from '@/components/emergency/PositionReport';
+import { LocationOffNotice } from '@/components/map/LocationOffNotice';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { useFix, useLocationUpdates, usePermission } from '@/hooks/use-location';
+import { useServices } from '@/hooks/use-services';
+import { useStrings } from '@/hooks/use-strings';
+
+export function EmergencyScreen(): ReactElement {
+  const { location } = useServices();
+  const { emergency } = useStrings();
+  const permission = usePermission('foregroundLocation');
+  const fix = useFix();
+  useLocationUpdates();
+
+  useEffect(() => {
+    if (permission === 'undetermined') void location.requestPermission('foregroundLocation');
+  }, [location, permission]);
+
+  return (
+    <Screen title={emergency.title} footer={<CallButton />}>
+      {permission === 'denied' && <LocationOffNotice />}
+      {fix && <PositionReport fix={fix} />}
+      {!fix && permission !== 'denied' && (
+        <EmptyState icon="satellite-variant" title={emergency.waitingTitle} hint={emergency.waitingHint} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+// SKELETON
+export function ConditionsOverlays(): null {
+  return null;
+}

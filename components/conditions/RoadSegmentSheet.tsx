@@ -1,0 +1,4 @@
+// SKELETON
+export function RoadSegmentSheet(_props: { segmentId: string }): null {
+  return null;
+}

@@ -1,0 +1,43 @@
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SPACING } from '@/constants/theme';
+import { useFix } from '@/hooks/use-location';
+import { useServices } from '@/hooks/use-services';
+import { useStrings } from '@/hooks/use-strings';
+import { useTheme } from '@/hooks/use-theme';
+import { CallButton } from './CallButton';
+import { PositionCard } from './PositionCard';
+
+function RecoveryView({ resetErrorBoundary }: FallbackProps): ReactElement {
+  const { colors } = useTheme();
+  const { common, emergency } = useStrings();
+  const { location } = useServices();
+  const fix = useFix();
+  // The outermost boundary has no navigator, so this cannot depend on screen focus.
+  useEffect(() => location.subscribe({}), [location]);
+
+  return (
+    <SafeAreaView style={[styles.view, { backgroundColor: colors.background }]}>
+      <ScrollView>
+        <EmptyState
+          icon="alert-circle-outline"
+          title={emergency.recoveryTitle}
+          hint={emergency.recoveryHint}
+          action={{ label: common.retry, onPress: resetErrorBoundary }}
+        />
+        {fix && <PositionCard fix={fix} />}
+      </ScrollView>
+      <CallButton />
+    </SafeAreaView>
+  );
+}
+
+/** Replaces a subtree that has thrown. Services run outside React, so recording and navigation continue. */
+export function RecoveryBoundary({ children }: PropsWithChildren): ReactElement {
+  return <ErrorBoundary FallbackComponent={RecoveryView}>{children}</ErrorBoundary>;
+}
+
+const styles = StyleSheet.create({ view: { flex: 1, padding: SPACING.lg, gap: SPACING.md } });

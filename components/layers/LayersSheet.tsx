@@ -1,0 +1,4 @@
+// SKELETON
+export function LayersSheet(): null {
+  return null;
+}

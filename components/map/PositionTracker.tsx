@@ -1,0 +1,58 @@
+import { useEffect, useMemo, type RefObject } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { getReliableCourseDeg, isFixStale } from '@/core/location/fix';
+import { NO_PADDING } from '@/core/map/camera';
+import type { MapViewHandle } from '@/core/map/map-view';
+import { useCompassHeading } from '@/hooks/use-compass-heading';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { useFix, useLocationUpdates, usePermission } from '@/hooks/use-location';
+import { useMapOverlay } from '@/hooks/use-map-overlay';
+import { useMapState } from '@/hooks/use-map-state';
+import { useIsNavigating } from '@/hooks/use-navigator';
+import { useTheme } from '@/hooks/use-theme';
+import { createPositionLayers, createPositionOverlay } from './position-overlay';
+
+/** Slightly shorter than the interval between fixes, so that the camera moves continuously. */
+const FOLLOW_DURATION_MS = 950;
+
+/** Draws the position on the home map, and moves the camera with it in the follow modes. */
+export function PositionTracker({ mapRef }: { mapRef: RefObject<MapViewHandle | null> }): null {
+  const { colors } = useTheme();
+  const { height } = useWindowDimensions();
+  const isNavigating = useIsNavigating();
+  const followMode = useMapState((state) => state.followMode);
+  const zoom = useMapState((state) => state.followZoom);
+  const nowMs = useCurrentTime(10_000);
+  const latestFix = useFix();
+  const fix = usePermission('foregroundLocation') === 'granted' ? latestFix : null;
+  // A vehicle's steel deflects the compass, so navigation uses the GPS course alone.
+  const compassHeadingDeg = useCompassHeading(!isNavigating);
+  const headingDeg = (fix && getReliableCourseDeg(fix)) ?? compassHeadingDeg;
+  const isStale = fix !== null && isFixStale(fix, nowMs);
+  useLocationUpdates();
+
+  const layers = useMemo(() => createPositionLayers(colors, isStale), [colors, isStale]);
+  useMapOverlay(
+    useMemo(() => fix && createPositionOverlay(fix, headingDeg, layers), [fix, headingDeg, layers]),
+  );
+
+  const lat = fix?.lat;
+  const lon = fix?.lon;
+  const bearingDeg = followMode === 'headingUp' ? (headingDeg ?? undefined) : 0;
+  // Navigation places the position below the centre, to show more of the road ahead.
+  const topPadding = isNavigating ? Math.round(height / 5) : 0;
+  useEffect(() => {
+    if (followMode === 'off' || lat === undefined || lon === undefined) return;
+    const padding = { ...NO_PADDING, top: topPadding };
+    mapRef.current?.moveCamera({
+      center: { lat, lon },
+      zoom,
+      bearingDeg,
+      padding,
+      durationMs: FOLLOW_DURATION_MS,
+      easing: 'linear',
+    });
+  }, [mapRef, followMode, lat, lon, zoom, bearingDeg, topPadding]);
+
+  return null;
+}

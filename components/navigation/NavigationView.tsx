@@ -1,0 +1,4 @@
+// SKELETON
+export function NavigationView(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SKELETON
+export function ResumeNavigationCard(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SKELETON
+export function DownloadPill(): null {
+  return null;
+}

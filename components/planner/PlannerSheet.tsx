@@ -1,0 +1,4 @@
+// SKELETON
+export function PlannerSheet(): null {
+  return null;
+}

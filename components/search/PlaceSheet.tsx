@@ -1,0 +1,4 @@
+// SKELETON
+export function PlaceSheet(_props: { placeId: string }): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SKELETON
+export function PointSheet(_props: { point: import('@/core/geo/lat-lon').LatLon }): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SKELETON
+export function RecordButton(): null {
+  return null;
+}

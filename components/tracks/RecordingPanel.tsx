@@ -1,0 +1,4 @@
+// SKELETON
+export function RecordingPanel(_props: { isCompact?: boolean }): null {
+  return null;
+}

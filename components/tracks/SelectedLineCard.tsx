@@ -1,0 +1,4 @@
+// SKELETON
+export function SelectedLineCard(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SKELETON
+export function SelectedLineOverlay(): null {
+  return null;
+}

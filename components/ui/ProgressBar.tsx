@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '@/hooks/use-theme';
+
+interface ProgressBarProps {
+  label: string;
+  /** From 0 to 1. */
+  fraction: number;
+}
+
+export function ProgressBar({ label, fraction }: ProgressBarProps): ReactElement {
+  const { colors } = useTheme();
+  const percent = Math.floor(Math.min(1, fraction) * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.bar, { backgroundColor: colors.fill }]}
+    >
+      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.success }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { height: 6, borderRadius: 3 } });

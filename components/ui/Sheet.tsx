@@ -1,0 +1,117 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useMemo, type PropsWithChildren, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FLOATING_SHADOW, RADIUS, SPACING } from '@/constants/theme';
+import { useBackButton } from '@/hooks/use-back-button';
+import { useStrings } from '@/hooks/use-strings';
+import { useTheme } from '@/hooks/use-theme';
+import { IconButton } from './IconButton';
+import { ThemedText } from './ThemedText';
+
+/** The strip of map that stays visible above a fully expanded sheet; it holds the Emergency button. */
+const TOP_GAP = 72;
+
+interface SheetProps extends PropsWithChildren {
+  title: string;
+  subtitle?: string | null;
+  leading?: ReactNode;
+  /** Icon buttons before the close button. */
+  actions?: ReactNode;
+  onClose(): void;
+  /** Opens at this height and drags up to full height. Without it the sheet fits its content. */
+  collapsedHeight?: number;
+  /** False when an accidental drag must not discard the sheet's content. */
+  isDragToCloseEnabled?: boolean;
+  ref?: Ref<BottomSheet>;
+}
+
+function SheetHandle(): ReactElement {
+  const { colors } = useTheme();
+  return <View style={[styles.handle, { backgroundColor: colors.border }]} />;
+}
+
+/** A draggable sheet over the map. It is open while mounted. */
+export function Sheet({
+  title,
+  subtitle,
+  leading,
+  actions,
+  onClose,
+  collapsedHeight,
+  isDragToCloseEnabled = true,
+  ref,
+  children,
+}: SheetProps): ReactElement {
+  const { colors } = useTheme();
+  const strings = useStrings();
+  const insets = useSafeAreaInsets();
+  const snapPoints = useMemo(
+    () => (collapsedHeight ? [collapsedHeight, '100%'] : undefined),
+    [collapsedHeight],
+  );
+  useBackButton(onClose);
+
+  return (
+    <BottomSheet
+      ref={ref}
+      // An accessible container would hide its children from VoiceOver.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      snapPoints={snapPoints}
+      enableDynamicSizing={!snapPoints}
+      enablePanDownToClose={isDragToCloseEnabled}
+      topInset={insets.top + TOP_GAP}
+      onClose={onClose}
+      handleComponent={SheetHandle}
+      backgroundComponent={null}
+      style={[styles.sheet, { backgroundColor: colors.background }]}
+    >
+      <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
+        <View style={{ backgroundColor: colors.background }}>
+          <View style={styles.header}>
+            {leading}
+            <View style={styles.titles}>
+              <ThemedText role="heading" variant="subtitle" numberOfLines={2}>
+                {title}
+              </ThemedText>
+              {subtitle ? (
+                <ThemedText variant="detail" color="textMuted">
+                  {subtitle}
+                </ThemedText>
+              ) : null}
+            </View>
+            <View style={styles.actions}>
+              {actions}
+              <IconButton icon="close" label={strings.common.close} onPress={onClose} color="textMuted" />
+            </View>
+          </View>
+        </View>
+        <View style={styles.content}>{children}</View>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { ...FLOATING_SHADOW, borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 5,
+    borderRadius: RADIUS.pill,
+    marginVertical: SPACING.sm,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
+  titles: { flex: 1 },
+  actions: { flexDirection: 'row' },
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg, gap: SPACING.md },
+});

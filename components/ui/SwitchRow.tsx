@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { Pressable, Switch } from 'react-native';
+import { useTheme } from '@/hooks/use-theme';
+import { ListRow, type ListRowProps } from './ListRow';
+
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'leading'> {
+  isOn: boolean;
+  onChange(isOn: boolean): void;
+  isDisabled?: boolean;
+}
+
+/** The whole row toggles the switch. Screen readers see only the switch, which carries the title. */
+export function SwitchRow({ isOn, onChange, isDisabled = false, ...rowProps }: SwitchRowProps): ReactElement {
+  const { colors } = useTheme();
+  const control = (
+    <Switch
+      aria-label={rowProps.title}
+      value={isOn}
+      onValueChange={onChange}
+      disabled={isDisabled}
+      trackColor={{ false: colors.switchTrack, true: colors.tint }}
+      thumbColor={colors.switchThumb}
+      ios_backgroundColor={colors.switchTrack}
+    />
+  );
+  return (
+    <Pressable accessible={false} tabIndex={-1} disabled={isDisabled} onPress={() => onChange(!isOn)}>
+      <ListRow {...rowProps} trailing={control} />
+    </Pressable>
+  );
+}

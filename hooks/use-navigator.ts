@@ -1,0 +1,4 @@
+// SKELETON
+export function useIsNavigating(): boolean {
+  return false;
+}

@@ -1,0 +1,4 @@
+// SKELETON
+export function useIsPlannerOpen(): boolean {
+  return false;
+}

@@ -1,0 +1,8 @@
+import { createContext, use } from 'react';
+import { THEMES, type Theme } from '@/constants/theme';
+
+export const ThemeContext = createContext<Theme>(THEMES.day);
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}

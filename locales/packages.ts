@@ -1,0 +1,4 @@
+import { defineStrings } from './define-strings';
+
+// SKELETON
+export const packagesStrings = defineStrings({ en: {}, is: {} });

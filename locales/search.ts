@@ -1,0 +1,4 @@
+import { defineStrings } from './define-strings';
+
+// SKELETON
+export const searchStrings = defineStrings({ en: {}, is: {} });
