@@ -1,0 +1,97 @@
+import type { ByteRange, FileSystem } from '@/core/adapters';
+
+type MovableFileHandle = FileSystemFileHandle & {
+  move(directory: FileSystemDirectoryHandle, name: string): Promise<void>;
+};
+
+const ROOT_DIRECTORY = 'documents';
+
+async function getDirectory(path: string, create: boolean): Promise<FileSystemDirectoryHandle> {
+  let directory = await navigator.storage.getDirectory();
+  for (const name of [ROOT_DIRECTORY, ...path.split('/').filter(Boolean)])
+    directory = await directory.getDirectoryHandle(name, { create });
+  return directory;
+}
+
+async function getParent(
+  path: string,
+  create: boolean,
+): Promise<[directory: FileSystemDirectoryHandle, name: string]> {
+  const separatorIndex = path.lastIndexOf('/');
+  return [await getDirectory(path.slice(0, separatorIndex + 1), create), path.slice(separatorIndex + 1)];
+}
+
+async function getFileHandle(path: string, create: boolean): Promise<MovableFileHandle> {
+  const [directory, name] = await getParent(path, create);
+  return (await directory.getFileHandle(name, { create })) as MovableFileHandle;
+}
+
+async function readBytes(handle: FileSystemFileHandle, range?: ByteRange): Promise<Uint8Array> {
+  const file = await handle.getFile();
+  const blob = range ? file.slice(range.offset, range.offset + range.length) : file;
+  return new Uint8Array(await blob.arrayBuffer());
+}
+
+async function ignoreNotFound<Result>(runOperation: () => Promise<Result>): Promise<Result | null> {
+  try {
+    return await runOperation();
+  } catch (error) {
+    if (error instanceof DOMException && error.name === 'NotFoundError') return null;
+    throw error;
+  }
+}
+
+/** The preview's storage, in the browser's origin private file system. */
+export function createOpfsFileSystem(getFreeBytes: () => number): FileSystem {
+  const fileSystem: FileSystem = {
+    getUri: (path) => `file:///${ROOT_DIRECTORY}/${path}`,
+    getFileSize: (path) =>
+      ignoreNotFound(async () => (await (await getFileHandle(path, false)).getFile()).size),
+    listDirectory: async (path) =>
+      (await ignoreNotFound(async () => Array.fromAsync((await getDirectory(path, false)).keys()))) ?? [],
+    readFile: async (path, range) => readBytes(await getFileHandle(path, false), range),
+    async writeFile(path, bytes) {
+      await fileSystem.deletePath(path);
+      const file = await fileSystem.openFile(path);
+      if (bytes.length > 0) await file.write(0, bytes);
+      await file.close();
+    },
+    async openFile(path) {
+      const handle = await getFileHandle(path, true);
+      let stream: Promise<FileSystemWritableFileStream> | null = null;
+
+      // OPFS commits writes when their stream is closed.
+      async function commitWrites(): Promise<void> {
+        const openStream = stream;
+        stream = null;
+        await (await openStream)?.close();
+      }
+
+      return {
+        async read(range) {
+          await commitWrites();
+          return readBytes(handle, range);
+        },
+        async write(position, bytes) {
+          if (bytes.length > getFreeBytes())
+            throw new Error(`ENOSPC: cannot write ${bytes.length} bytes to ${path}`);
+          stream ??= handle.createWritable({ keepExistingData: true });
+          await (await stream).write({ type: 'write', position, data: bytes as Uint8Array<ArrayBuffer> });
+        },
+        close: commitWrites,
+      };
+    },
+    async moveFile(sourcePath, destinationPath) {
+      const handle = await getFileHandle(sourcePath, false);
+      await handle.move(...(await getParent(destinationPath, true)));
+    },
+    async deletePath(path) {
+      await ignoreNotFound(async () => {
+        const [directory, name] = await getParent(path, false);
+        await directory.removeEntry(name, { recursive: true });
+      });
+    },
+    getFreeBytes: async () => getFreeBytes(),
+  };
+  return fileSystem;
+}

@@ -1,0 +1,6 @@
+import type { PanelProps } from './controls';
+
+// SKELETON
+export function WalkSection(_props: PanelProps): null {
+  return null;
+}
