@@ -18,6 +18,8 @@ export interface FileHandle {
 export interface FileSystem {
   /** The absolute `file://` URI of `path`. It is valid for this process only, so never store it. */
   getUri(path: string): string;
+  /** A URI that React Native's Image can load. Image caches by URI, so new content needs a new path. */
+  getImageUri(path: string): Promise<string>;
   /** Resolves to null when the file does not exist. */
   getFileSize(path: string): Promise<number | null>;
   /** Entry names; empty when the directory does not exist. */

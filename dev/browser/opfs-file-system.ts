@@ -45,6 +45,7 @@ async function ignoreNotFound<Result>(runOperation: () => Promise<Result>): Prom
 export function createOpfsFileSystem(getFreeBytes: () => number): FileSystem {
   const fileSystem: FileSystem = {
     getUri: (path) => `file:///${ROOT_DIRECTORY}/${path}`,
+    getImageUri: async (path) => URL.createObjectURL(await (await getFileHandle(path, false)).getFile()),
     getFileSize: (path) =>
       ignoreNotFound(async () => (await (await getFileHandle(path, false)).getFile()).size),
     listDirectory: async (path) =>

@@ -20,6 +20,7 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
 
   return {
     getUri: (path) => pathToFileURL(resolvePath(path)).href,
+    getImageUri: async (path) => pathToFileURL(resolvePath(path)).href,
     getFileSize: async (path) => statSync(resolvePath(path), { throwIfNoEntry: false })?.size ?? null,
     listDirectory: async (path) => (existsSync(resolvePath(path)) ? readdir(resolvePath(path)) : []),
     async readFile(path, range) {
