@@ -1,12 +1,85 @@
 import type { FileSystem } from '@/core/adapters';
+import { yieldToEventLoop } from '@/core/async/yield-to-event-loop';
 import type { Coordinate } from '@/core/geo/lat-lon';
+import {
+  BLOCK_CELL_COUNT,
+  BLOCK_SAMPLE_COUNT,
+  decodeBlock,
+  decodeHeader,
+  getOffsetCount,
+  HEADER_BYTES,
+  HEIGHT_STEP_M,
+  interpolateBilinear,
+  OFFSET_BYTES,
+  type HeightGridHeader,
+} from './height-grid-format';
 
 export interface HeightGrid {
   /** Heights above sea level; 0 at sea and outside the grid. */
   sampleElevations(coordinates: Coordinate[]): Promise<number[]>;
 }
 
-// SKELETON
-export async function openHeightGrid(_fileSystem: FileSystem, _path: string): Promise<HeightGrid> {
-  throw new Error('Not implemented');
+/** Inflating this many blocks takes about one frame when JavaScript is interpreted. */
+const BLOCKS_PER_YIELD = 24;
+
+/** `x` and `y` are in cells from the block's north-west sample. */
+interface BlockPoint {
+  coordinateIndex: number;
+  x: number;
+  y: number;
+}
+
+function groupByBlockIndex(header: HeightGridHeader, coordinates: Coordinate[]): Map<number, BlockPoint[]> {
+  const pointsByBlockIndex = new Map<number, BlockPoint[]>();
+  coordinates.forEach((coordinate, coordinateIndex) => {
+    const x = (coordinate[0] - header.westDeg) / header.lonStepDeg;
+    const y = (header.northDeg - coordinate[1]) / header.latStepDeg;
+    const blockColumn = Math.floor(x / BLOCK_CELL_COUNT);
+    const blockRow = Math.floor(y / BLOCK_CELL_COUNT);
+    const isInside =
+      x >= 0 && y >= 0 && blockColumn < header.blockColumnCount && blockRow < header.blockRowCount;
+    if (!isInside) return;
+    const blockIndex = blockRow * header.blockColumnCount + blockColumn;
+    const points = pointsByBlockIndex.get(blockIndex) ?? [];
+    points.push({ coordinateIndex, x: x % BLOCK_CELL_COUNT, y: y % BLOCK_CELL_COUNT });
+    pointsByBlockIndex.set(blockIndex, points);
+  });
+  return pointsByBlockIndex;
+}
+
+async function readBlockOffsets(
+  fileSystem: FileSystem,
+  path: string,
+  offsetCount: number,
+): Promise<Uint32Array> {
+  const bytes = await fileSystem.readFile(path, { offset: HEADER_BYTES, length: offsetCount * OFFSET_BYTES });
+  const offsets = new Uint32Array(bytes.buffer, 0, Math.floor(bytes.length / OFFSET_BYTES));
+  const sizeBytes = await fileSystem.getFileSize(path);
+  if (offsets[offsetCount - 1] !== sizeBytes)
+    throw new Error(`Invalid height grid ${path}: its index does not match its size of ${sizeBytes} bytes`);
+  return offsets;
+}
+
+export async function openHeightGrid(fileSystem: FileSystem, path: string): Promise<HeightGrid> {
+  const header = decodeHeader(await fileSystem.readFile(path, { offset: 0, length: HEADER_BYTES }));
+  const offsets = await readBlockOffsets(fileSystem, path, getOffsetCount(header));
+
+  return {
+    async sampleElevations(coordinates) {
+      const elevationsM = coordinates.map(() => 0);
+      let decodedBlockCount = 0;
+      for (const [blockIndex, points] of groupByBlockIndex(header, coordinates)) {
+        const offset = offsets[blockIndex]!;
+        const length = offsets[blockIndex + 1]! - offset;
+        if (length === 0) continue;
+        const samples = decodeBlock(await fileSystem.readFile(path, { offset, length }));
+        for (const { coordinateIndex, x, y } of points)
+          elevationsM[coordinateIndex] =
+            interpolateBilinear(samples, BLOCK_SAMPLE_COUNT, x, y) * HEIGHT_STEP_M;
+        decodedBlockCount += 1;
+        if (decodedBlockCount % BLOCKS_PER_YIELD === 0) await yieldToEventLoop();
+      }
+      return elevationsM;
+    },
+  };
 }

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { z } from 'zod';
@@ -17,6 +18,9 @@ export const SOURCE_FILES = {
   trails: 'trails',
 } as const;
 
+/** A directory of GeoTIFF tiles, which takes precedence over `SOURCE_FILES.dem`. */
+export const DEM_TILES_DIRECTORY = 'dem';
+
 export type SourceName = keyof typeof SOURCE_FILES;
 
 /** A missing or invalid source. The command prints its message without a stack trace. */
@@ -28,22 +32,36 @@ export class SourceError extends Error {
   }
 }
 
-/** Runs `parse` on a source's path, and converts any failure to a SourceError that names the file. */
-export async function readSource<Data>(
+export function getSourcePath(sourcesDirectory: string, sourceName: SourceName): string {
+  const demTilesPath = join(sourcesDirectory, DEM_TILES_DIRECTORY);
+  if (sourceName === 'dem' && existsSync(demTilesPath)) return demTilesPath;
+  return join(sourcesDirectory, SOURCE_FILES[sourceName]);
+}
+
+function describeReadFailure(error: unknown): string {
+  if (error instanceof z.ZodError) return z.prettifyError(error);
+  const { code, message } = error as NodeJS.ErrnoException;
+  return code === 'ENOENT' ? 'the file does not exist' : (message ?? String(error));
+}
+
+/** Runs `parse` on `path`, and converts any failure to a SourceError that names the file. */
+export async function readSourcePath<Data>(
+  path: string,
+  parse: (path: string) => Promise<Data>,
+): Promise<Data> {
+  try {
+    return await parse(path);
+  } catch (error) {
+    throw error instanceof SourceError ? error : new SourceError(path, describeReadFailure(error));
+  }
+}
+
+export function readSource<Data>(
   sourcesDirectory: string,
   sourceName: SourceName,
   parse: (path: string) => Promise<Data>,
 ): Promise<Data> {
-  const path = join(sourcesDirectory, SOURCE_FILES[sourceName]);
-  try {
-    return await parse(path);
-  } catch (error) {
-    if (error instanceof SourceError) throw error;
-    throw new SourceError(
-      path,
-      error instanceof z.ZodError ? z.prettifyError(error) : (error as Error).message,
-    );
-  }
+  return readSourcePath(getSourcePath(sourcesDirectory, sourceName), parse);
 }
 
 export function readSourcesManifest(sourcesDirectory: string): Promise<SourcesManifest> {
