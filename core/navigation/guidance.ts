@@ -1,0 +1,90 @@
+import type { Hazard, Maneuver, Route } from '@/core/routing/route';
+import { GPS_TIMEOUT_MS } from './fix-filter';
+import type { GuidingState } from './navigation-state';
+
+const HAZARD_WARNING_DISTANCE_M = 1000;
+/** A warning outlasts its hazard by this distance, because both positions are uncertain. */
+const HAZARD_CLEARANCE_M = 30;
+/** A roundabout's exit number is still needed while the driver is in it. */
+const ROUNDABOUT_LENGTH_M = 60;
+const MAX_FOLLOWING_MANEUVER_GAP_M = 200;
+const ANNOUNCEMENT = { leadTimeS: 10, minDistanceM: 40 };
+const FOLLOW_ZOOM = {
+  nearest: 15.5,
+  furthest: 13.5,
+  step: 0.25,
+  speedPerLevelMs: 12,
+  maneuverDistanceM: 400,
+};
+
+export type SignalStatus = 'waiting' | 'lost' | 'available';
+
+export function getSignalStatus({ fix }: GuidingState, nowMs: number): SignalStatus {
+  if (!fix) return 'waiting';
+  return nowMs - fix.timeMs > GPS_TIMEOUT_MS ? 'lost' : 'available';
+}
+
+export function getManeuverIndex({ maneuvers }: Route, progressM: number): number {
+  const index = maneuvers.findIndex(
+    ({ type, distanceFromStartM }) =>
+      progressM < distanceFromStartM + (type === 'roundabout' ? ROUNDABOUT_LENGTH_M : 0),
+  );
+  return index === -1 ? maneuvers.length - 1 : index;
+}
+
+export interface UpcomingManeuver {
+  maneuver: Maneuver;
+  distanceM: number;
+  /** The next maneuver, when it follows too closely to be announced by itself. */
+  followingManeuver: Maneuver | null;
+}
+
+export function getUpcomingManeuver({ trip: { route }, progressM }: GuidingState): UpcomingManeuver {
+  const index = getManeuverIndex(route, progressM);
+  const maneuver = route.maneuvers[index]!;
+  const following = route.maneuvers[index + 1];
+  const isClose =
+    following && following.distanceFromStartM - maneuver.distanceFromStartM <= MAX_FOLLOWING_MANEUVER_GAP_M;
+  return {
+    maneuver,
+    distanceM: Math.max(0, maneuver.distanceFromStartM - progressM),
+    followingManeuver: isClose ? following : null,
+  };
+}
+
+export function getAnnouncementDistanceM(speedMs: number | null): number {
+  return Math.max(ANNOUNCEMENT.minDistanceM, (speedMs ?? 0) * ANNOUNCEMENT.leadTimeS);
+}
+
+/** The hazards that the user has not yet left behind. */
+export function getRemainingHazards({ trip, progressM }: GuidingState): Hazard[] {
+  return trip.route.hazards.filter(
+    (hazard) => progressM <= hazard.distanceFromStartM + hazard.distanceM + HAZARD_CLEARANCE_M,
+  );
+}
+
+export function getWarnedHazards(state: GuidingState): Hazard[] {
+  return getRemainingHazards(state).filter(
+    (hazard) => hazard.distanceFromStartM - state.progressM <= HAZARD_WARNING_DISTANCE_M,
+  );
+}
+
+export function getRemainingDistanceM({ trip, progressM }: GuidingState): number {
+  return Math.max(0, trip.route.distanceM - progressM);
+}
+
+/** Sums by section, so that a slow F-road ahead counts at its own speed. */
+export function getRemainingDurationS({ trip, progressM }: GuidingState): number {
+  return trip.route.sections.reduce((totalS, { distanceFromStartM, distanceM, durationS }) => {
+    const remainingM = distanceFromStartM + distanceM - progressM;
+    return remainingM > 0 ? totalS + durationS * Math.min(1, remainingM / distanceM) : totalS;
+  }, 0);
+}
+
+/** Zooms out with speed, and in for a maneuver. */
+export function getFollowZoom(state: GuidingState): number {
+  const { nearest, furthest, step, speedPerLevelMs, maneuverDistanceM } = FOLLOW_ZOOM;
+  if (getUpcomingManeuver(state).distanceM <= maneuverDistanceM) return nearest;
+  const zoom = Math.max(furthest, nearest - (state.fix?.speedMs ?? 0) / speedPerLevelMs);
+  return Math.round(zoom / step) * step;
+}

@@ -1,0 +1,70 @@
+import { toLatLon, type LatLon } from '@/core/geo/lat-lon';
+import { getBearingDeg, getBearingDeltaDeg, getDistanceM } from '@/core/geo/measure';
+import { getReliableCourseDeg, type Fix } from '@/core/location/fix';
+import { projectOntoRouteLine, type Projection, type RouteLine } from './route-line';
+
+export const OFF_ROUTE_DISTANCE_M = 50;
+
+const MIN_WINDOW_M = 200;
+/** The window allows the road to be this many times as long as the straight line from the last match. */
+const MAX_SINUOSITY = 3;
+const WINDOW_SPEED_MS = 35;
+/** Costs in metres of offset, which choose between the passes of a route that uses one road twice. */
+const COST_PER_METRE_OF_JUMP = 0.2;
+const OPPOSITE_COURSE_COST = 20;
+
+export interface MatchQuery {
+  fix: Fix;
+  progressM: number;
+  /** The position at which `progressM` was matched. Null searches the whole route, earliest pass first. */
+  anchor: LatLon | null;
+  /** The time since the previous accepted fix. */
+  elapsedS: number;
+  maxOffsetM?: number;
+}
+
+export interface ProgressMatch {
+  /** Null when the fix is off the route. */
+  progressM: number | null;
+  offsetM: number;
+}
+
+/** Incremental map matching in a window ahead of `progressM`, so its cost does not depend on the route's length. */
+export function matchProgress(
+  line: RouteLine,
+  { fix, progressM, anchor, elapsedS, maxOffsetM = OFF_ROUTE_DISTANCE_M }: MatchQuery,
+): ProgressMatch {
+  const movedM = anchor ? getDistanceM(anchor, fix) : 0;
+  const windowM = anchor
+    ? MIN_WINDOW_M + Math.max(movedM * MAX_SINUOSITY, elapsedS * WINDOW_SPEED_MS)
+    : Infinity;
+  const courseDeg = getReliableCourseDeg(fix);
+
+  function isAgainstCourse({ segmentIndex }: Projection): boolean {
+    if (courseDeg === null) return false;
+    const bearingDeg = getBearingDeg(
+      toLatLon(line.geometry[segmentIndex]!),
+      toLatLon(line.geometry[segmentIndex + 1]!),
+    );
+    return Math.abs(getBearingDeltaDeg(courseDeg, bearingDeg)) > 90;
+  }
+
+  function getCost(projection: Projection): number {
+    const jumpM = Math.abs(projection.progressM - (progressM + movedM));
+    return (
+      projection.offsetM +
+      jumpM * COST_PER_METRE_OF_JUMP +
+      (isAgainstCourse(projection) ? OPPOSITE_COURSE_COST : 0)
+    );
+  }
+
+  const { projections, nearestOffsetM } = projectOntoRouteLine(line, {
+    point: fix,
+    fromM: progressM,
+    toM: progressM + windowM,
+    maxOffsetM,
+  });
+  const costs = projections.map(getCost);
+  const bestProjection = projections[costs.indexOf(Math.min(...costs))];
+  return { progressM: bestProjection?.progressM ?? null, offsetM: nearestOffsetM };
+}

@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { toLatLon } from '@/core/geo/lat-lon';
+import type { Waypoint } from '@/core/planner/waypoints';
+import { VEHICLES, type Route, type RouteOptions } from '@/core/routing/route';
+import { OFF_ROUTE_DISTANCE_M } from './match-progress';
+import { createRouteLine, getCoordinateAt, type RouteLine } from './route-line';
+
+/** The route that is being navigated. */
+export interface Trip {
+  route: Route;
+  line: RouteLine;
+  options: RouteOptions;
+  /** The planned start. Null after a re-route or a resume, which start from the user's position. */
+  start: Waypoint | null;
+  /** The end of each leg: the via points, then the destination. */
+  stops: Waypoint[];
+}
+
+const pointSchema = z.object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) });
+
+export const tripRequestSchema = z.object({
+  origin: pointSchema,
+  stops: z.array(pointSchema.extend({ label: z.string() })).min(1),
+  options: z.object({
+    vehicle: z.enum(VEHICLES),
+    allowFRoads: z.boolean(),
+    allowTracks: z.boolean(),
+    avoidFords: z.boolean(),
+  }),
+});
+
+/** The input of a re-route. It is also what is stored to resume after the app is killed. */
+export type TripRequest = z.infer<typeof tripRequestSchema>;
+
+export function createTrip(fields: Omit<Trip, 'line'>): Trip {
+  return { ...fields, line: createRouteLine(fields.route) };
+}
+
+/** The index of the leg that contains `progressM`. A via point counts as visited from 50 m before it. */
+export function getLegIndex({ route }: Trip, progressM: number): number {
+  let legEndM = 0;
+  for (let legIndex = 0; legIndex < route.legs.length - 1; legIndex++) {
+    legEndM += route.legs[legIndex]!.distanceM;
+    if (progressM < legEndM - OFF_ROUTE_DISTANCE_M) return legIndex;
+  }
+  return route.legs.length - 1;
+}
+
+export function getRemainingStops(trip: Trip, progressM: number): Waypoint[] {
+  return trip.stops.slice(getLegIndex(trip, progressM));
+}
+
+export function getRemainingTrip(trip: Trip, progressM: number): TripRequest {
+  const origin = toLatLon(getCoordinateAt(trip.line, progressM));
+  return { origin, stops: getRemainingStops(trip, progressM), options: trip.options };
+}

@@ -1,0 +1,72 @@
+import type { LatLon } from '@/core/geo/lat-lon';
+import { getDistanceM } from '@/core/geo/measure';
+import { MAX_VIA_POINT_COUNT } from '@/core/routing/route';
+
+export interface Waypoint extends LatLon {
+  label: string;
+}
+
+/** A row of the planner: a fixed point, the user's position at the time of routing, or null while unset. */
+export type WaypointInput = Waypoint | 'position' | null;
+
+export type WaypointAction =
+  | { type: 'set' | 'insert'; index: number; waypoint: WaypointInput }
+  | { type: 'addVia'; waypoint: Waypoint }
+  | { type: 'remove'; index: number }
+  | { type: 'move'; fromIndex: number; toIndex: number }
+  | { type: 'reverse' | 'clear' };
+
+export const INITIAL_WAYPOINTS: WaypointInput[] = ['position', null];
+
+export function canAddViaPoint(waypoints: WaypointInput[]): boolean {
+  return waypoints.length < MAX_VIA_POINT_COUNT + 2;
+}
+
+export function resolveWaypoints(waypoints: WaypointInput[], position: Waypoint | null): (Waypoint | null)[] {
+  return waypoints.map((waypoint) => (waypoint === 'position' ? position : waypoint));
+}
+
+/** Cheapest insertion: the index at which `point` adds the least straight-line distance. */
+function findInsertionIndex(points: (LatLon | null)[], point: LatLon): number {
+  const detoursM = points.slice(1).map((to, index) => {
+    const from = points[index];
+    if (!from || !to) return Infinity;
+    return getDistanceM(from, point) + getDistanceM(point, to) - getDistanceM(from, to);
+  });
+  return detoursM.lastIndexOf(Math.min(...detoursM)) + 1;
+}
+
+function insertWaypoint(waypoints: WaypointInput[], index: number, waypoint: WaypointInput): WaypointInput[] {
+  if (!canAddViaPoint(waypoints)) return waypoints;
+  return [...waypoints.slice(0, index), waypoint, ...waypoints.slice(index)];
+}
+
+/** The result always has a start row and a destination row. */
+export function reduceWaypoints(
+  waypoints: WaypointInput[],
+  action: WaypointAction,
+  position: Waypoint | null = null,
+): WaypointInput[] {
+  switch (action.type) {
+    case 'set':
+      return waypoints.map((waypoint, index) => (index === action.index ? action.waypoint : waypoint));
+    case 'insert':
+      return insertWaypoint(waypoints, action.index, action.waypoint);
+    case 'addVia': {
+      const index = findInsertionIndex(resolveWaypoints(waypoints, position), action.waypoint);
+      return insertWaypoint(waypoints, index, action.waypoint);
+    }
+    case 'remove':
+      return waypoints.length > 2
+        ? waypoints.filter((_, index) => index !== action.index)
+        : reduceWaypoints(waypoints, { type: 'set', index: action.index, waypoint: null });
+    case 'move': {
+      const otherWaypoints = waypoints.filter((_, index) => index !== action.fromIndex);
+      return insertWaypoint(otherWaypoints, action.toIndex, waypoints[action.fromIndex] ?? null);
+    }
+    case 'reverse':
+      return [...waypoints].reverse();
+    case 'clear':
+      return INITIAL_WAYPOINTS;
+  }
+}
