@@ -1,5 +1,7 @@
 import type { CatalogEntry } from './catalog';
+import { listFiles, type Manifest } from './manifest';
 import type { PackageId } from './package-files';
+import { getContentPath } from './package-paths';
 
 export interface InstalledPackage {
   entry: CatalogEntry;
@@ -9,3 +11,10 @@ export interface InstalledPackage {
 }
 
 export type InstalledPackages = Record<PackageId, InstalledPackage | null>;
+
+export function toInstalledPackage(manifest: Manifest & { installedAtMs: number }): InstalledPackage {
+  const filePaths = Object.fromEntries(
+    listFiles(manifest).map(({ name, path }) => [name, getContentPath(path)]),
+  );
+  return { entry: manifest.entry, installedAtMs: manifest.installedAtMs, filePaths };
+}
