@@ -63,8 +63,15 @@ export interface MapPress {
   target: { layerId: string; feature: Feature } | null;
 }
 
-/** Half the side of the square in which a press selects a feature, in points. */
-export const PRESS_TOLERANCE = 16;
+const PRESS_TOLERANCE = 16;
+
+/** Opposite corners of the square in which a press selects a feature, in screen points. */
+export function getPressBox({ x, y }: { x: number; y: number }): [[number, number], [number, number]] {
+  return [
+    [x - PRESS_TOLERANCE, y - PRESS_TOLERANCE],
+    [x + PRESS_TOLERANCE, y + PRESS_TOLERANCE],
+  ];
+}
 
 export interface MapViewHandle {
   moveCamera(move: CameraMove): void;

@@ -12,6 +12,7 @@ import type {
   ShareRequest,
 } from '@/core/adapters';
 import type { LatLon } from '@/core/geo/lat-lon';
+import { encodeHex } from '@/core/storage/hex';
 
 /** What the dev panel or a test controls. */
 export interface PhoneInputs {
@@ -110,12 +111,8 @@ export function createFakePhone(inputs: Partial<PhoneInputs> = {}): FakePhone {
     networkType: selectStore(store, (state) => state.networkType),
     appState: selectStore(store, (state) => state.appState),
     crypto: {
-      async computeSha256(bytes) {
-        const digest = new Uint8Array(
-          await crypto.subtle.digest('SHA-256', bytes as Uint8Array<ArrayBuffer>),
-        );
-        return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
-      },
+      computeSha256: async (bytes) =>
+        encodeHex(await crypto.subtle.digest('SHA-256', bytes as Uint8Array<ArrayBuffer>)),
       createUuid: () => crypto.randomUUID(),
     },
     permissions: {

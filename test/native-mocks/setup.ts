@@ -1,7 +1,9 @@
 import 'react-native-gesture-handler/jestSetup';
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 30_000 });
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,

@@ -10,22 +10,17 @@ import {
   type RefAttributes,
 } from 'react';
 import { MAX_ZOOM, MIN_ZOOM } from '@/core/map/camera';
-import { PRESS_TOLERANCE, type MapPress, type MapViewHandle, type MapViewProps } from '@/core/map/map-view';
+import { getPressBox, type MapPress, type MapViewHandle, type MapViewProps } from '@/core/map/map-view';
+import type { MapContent } from './content-patch';
 import { getCamera, getInitialViewOptions, moveCamera } from './gl-camera';
-import { mergeOverlays, updateMapContent, type MapContent } from './gl-style';
+import { mergeOverlays, updateMapContent } from './gl-style';
 import { transformFileRequest } from './local-protocols';
 
 const MAX_PITCH_DEG = 80;
 
 function findPressTarget({ target: map, point }: MapMouseEvent, layerIds: string[]): MapPress['target'] {
   for (const layerId of layerIds.filter((id) => map.getLayer(id))) {
-    const [feature] = map.queryRenderedFeatures(
-      [
-        [point.x - PRESS_TOLERANCE, point.y - PRESS_TOLERANCE],
-        [point.x + PRESS_TOLERANCE, point.y + PRESS_TOLERANCE],
-      ],
-      { layers: [layerId] },
-    );
+    const [feature] = map.queryRenderedFeatures(getPressBox(point), { layers: [layerId] });
     if (feature)
       return {
         layerId,

@@ -1,7 +1,5 @@
 import type { GeoJSONSource, Map as GlMap, StyleSpecification } from 'maplibre-gl';
-import type { MapViewProps } from '@/core/map/map-view';
-
-export type MapContent = Pick<MapViewProps, 'mapStyle' | 'overlays'>;
+import type { MapContent } from './content-patch';
 
 export function mergeOverlays({ mapStyle, overlays }: MapContent): StyleSpecification {
   const sources = Object.fromEntries(
