@@ -16,8 +16,8 @@ export function EmergencyScreen(): ReactElement {
   useLocationUpdates();
 
   useEffect(() => {
-    if (permission === 'undetermined') void location.requestPermission('foregroundLocation');
-  }, [location, permission]);
+    void location.requestPermission('foregroundLocation');
+  }, [location]);
 
   return (
     <Screen title={emergency.title} footer={<CallButton />}>

@@ -10,6 +10,19 @@ export interface LaunchOptions {
   settings?: Partial<Settings>;
 }
 
+export async function waitUntilMapIdle(page: Page) {
+  // Two frames let a pending change mark the map as busy.
+  await page.evaluate(
+    () =>
+      new Promise((resolve) =>
+        requestAnimationFrame(() => requestAnimationFrame(() => setTimeout(resolve, 100))),
+      ),
+  );
+  await expect(page.locator('.maplibregl-map:visible').last()).toHaveAttribute('aria-busy', 'false', {
+    timeout: 120_000,
+  });
+}
+
 /** Drives the preview in a page. `window.preview` holds the app's services and the fake phone. */
 export class AppDriver {
   constructor(
@@ -76,17 +89,8 @@ export class AppDriver {
     await this.waitUntilMapIdle();
   }
 
-  async waitUntilMapIdle() {
-    // Two frames let a pending change mark the map as busy.
-    await this.page.evaluate(
-      () =>
-        new Promise((resolve) =>
-          requestAnimationFrame(() => requestAnimationFrame(() => setTimeout(resolve, 100))),
-        ),
-    );
-    await expect(this.page.locator('.maplibregl-map:visible').last()).toHaveAttribute('aria-busy', 'false', {
-      timeout: 120_000,
-    });
+  waitUntilMapIdle() {
+    return waitUntilMapIdle(this.page);
   }
 
   /** maplibre-gl reports a long press as a context menu event. */
@@ -96,6 +100,16 @@ export class AppDriver {
 
   async pressButton(name: string | RegExp) {
     await this.page.getByRole('button', { name, exact: true }).last().click();
+  }
+
+  /** Searches from the map and opens the first result. */
+  async openPlace(name: string) {
+    await this.pressButton(/^(Search Iceland|Leita á Íslandi)$/);
+    await this.page.getByRole('textbox').or(this.page.getByRole('searchbox')).fill(name);
+    await this.page
+      .getByRole('button', { name: new RegExp(`^${name}`) })
+      .first()
+      .click();
   }
 
   async openTab(name: string) {
