@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
 export const ROOT_DIRECTORY = resolve(__dirname, '..');
@@ -17,7 +18,16 @@ export const SAMPLE_MAP: MapDirectories = {
   hostDirectory: join(BUILD_DIRECTORY, 'maps/sample'),
 };
 
+/** VARDA_SOURCES, else the output of `npm run map:fetch`, else the reference data. */
+function findNationalSources(): string {
+  if (process.env.VARDA_SOURCES) return resolve(process.env.VARDA_SOURCES);
+  const fetchedDirectory = join(BUILD_DIRECTORY, 'sources');
+  return existsSync(join(fetchedDirectory, 'sources.json'))
+    ? fetchedDirectory
+    : join(REFERENCE_DATA_DIRECTORY, 'iceland');
+}
+
 export const NATIONAL_MAP: MapDirectories = {
-  sourcesDirectory: resolve(process.env.VARDA_SOURCES ?? join(REFERENCE_DATA_DIRECTORY, 'iceland')),
+  sourcesDirectory: findNationalSources(),
   hostDirectory: join(BUILD_DIRECTORY, 'maps/national'),
 };
