@@ -1,4 +1,77 @@
-// SKELETON
-export function PlaceSheet(_props: { placeId: string }): null {
-  return null;
+import { useEffect, type ReactElement } from 'react';
+import { ListRow } from '@/components/ui/ListRow';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { usePackageQuery } from '@/hooks/use-package-query';
+import { useSelectionMarker } from '@/hooks/use-selection-marker';
+import { useServices } from '@/hooks/use-services';
+import { useFormatter, useStrings } from '@/hooks/use-strings';
+import { describePlace, getPlaceTitle } from './place-text';
+import { PlaceIcon } from './PlaceIcon';
+import { PointDetails } from './PointDetails';
+
+function SelectedPlaceSheet({ placeId }: { placeId: string }): ReactElement {
+  const { mapController, mapData, packages } = useServices();
+  const navigation = useAppNavigation();
+  const strings = useStrings();
+  const { common, search } = strings;
+  const formatter = useFormatter();
+  const {
+    data: place,
+    isPending,
+    isError,
+    refetch,
+  } = usePackageQuery(mapData.placeIndex, {
+    queryKey: ['place', placeId],
+    readData: (placeIndex) => placeIndex.getPlace(placeId),
+  });
+  const title = place ? getPlaceTitle(place, strings) : search.categories.place;
+  const trailId = place?.trailId;
+  useSelectionMarker(place ?? null);
+
+  // After a map update, `placeId` identifies another place.
+  useEffect(
+    () =>
+      packages.installed.subscribe((installed, previous) => {
+        if (installed.base?.entry.version !== previous.base?.entry.version) mapController.closeSheet();
+      }),
+    [packages, mapController],
+  );
+
+  return (
+    <Sheet
+      title={title}
+      subtitle={place && describePlace(place, strings, formatter)}
+      leading={<PlaceIcon category={place?.category ?? 'place'} size={40} />}
+      onClose={mapController.closeSheet}
+    >
+      {isPending && <LoadingState />}
+      {isError && (
+        <Notice
+          tone="warning"
+          title={search.failedTitle}
+          message={search.failedHint}
+          action={{ label: common.retry, onPress: () => void refetch() }}
+        />
+      )}
+      {place === null && <Notice message={search.missingPlace} />}
+      {place && (
+        <PointDetails point={{ lat: place.lat, lon: place.lon }} label={title}>
+          {trailId ? (
+            <ListRow
+              title={search.trailDetails}
+              subtitle={search.trailDetailsHint}
+              onPress={() => navigation.navigate('TrailDetail', { trailId })}
+            />
+          ) : null}
+        </PointDetails>
+      )}
+    </Sheet>
+  );
+}
+
+export function PlaceSheet({ placeId }: { placeId: string }): ReactElement {
+  return <SelectedPlaceSheet key={placeId} placeId={placeId} />;
 }

@@ -29,13 +29,55 @@ export const PLACE_TYPES = [
 ] as const;
 export type PlaceType = (typeof PLACE_TYPES)[number];
 
+/** Finer kinds of place, each with the type that it is grouped and drawn under. */
+const TYPES_BY_SUBTYPE = {
+  mountain: 'place',
+  valley: 'place',
+  river: 'place',
+  bay: 'place',
+  island: 'place',
+  beach: 'place',
+  district: 'place',
+  protectedArea: 'place',
+  farm: 'place',
+  building: 'place',
+  airport: 'place',
+  church: 'place',
+  museum: 'attraction',
+  lodging: 'place',
+  food: 'place',
+  groceries: 'place',
+  health: 'place',
+  pharmacy: 'place',
+  service: 'place',
+  address: 'street',
+  coordinates: 'place',
+} as const satisfies Record<string, PlaceType>;
+export type PlaceSubtype = keyof typeof TYPES_BY_SUBTYPE;
+
+/** A place's subtype where it has one, and otherwise its type. */
+export type PlaceCategory = PlaceType | PlaceSubtype;
+export const PLACE_CATEGORIES = [...PLACE_TYPES, ...Object.keys(TYPES_BY_SUBTYPE)] as PlaceCategory[];
+
+export function isPlaceSubtype(category: PlaceCategory): category is PlaceSubtype {
+  return category in TYPES_BY_SUBTYPE;
+}
+
+export function getPlaceType(category: PlaceCategory): PlaceType {
+  return isPlaceSubtype(category) ? TYPES_BY_SUBTYPE[category] : category;
+}
+
 export interface Place extends LatLon {
   /** Unique within one version of the Base package. Label tiles carry it as the `placeId` property. */
   id: string;
+  /** Empty for a point of interest that has no name in the sources. */
   name: string;
   type: PlaceType;
+  category: PlaceCategory;
   locality: string | null;
   elevationM: number | null;
+  /** Approximate diameter; 0 for a point. */
+  extentM: number;
   /** Set when `type` is `trail`. */
   trailId: string | null;
 }

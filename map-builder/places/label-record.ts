@@ -4,7 +4,10 @@ import type { Place } from '@/core/places/place';
 export const LABEL_RECORDS_FILE = 'label-records.json';
 
 /** A merged place that can be labelled as a point. Streets, house numbers, roads and trails are left out. */
-export interface LabelRecord extends Pick<Place, 'id' | 'name' | 'type' | 'lat' | 'lon' | 'elevationM'> {
+export interface LabelRecord extends Pick<
+  Place,
+  'id' | 'name' | 'type' | 'category' | 'lat' | 'lon' | 'elevationM'
+> {
   /** From 0 (a hayfield) to 100 (Reykjavík, Vatnajökull). */
   prominence: number;
   /** Selects the typography. */

@@ -1,0 +1,69 @@
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ThemeColors } from '@/constants/theme';
+import { toCoordinate, type LatLon } from '@/core/geo/lat-lon';
+import { getBearingDeg, getBearingDeltaDeg } from '@/core/geo/measure';
+import { OVERLAY_SPRITES } from '@/core/map-style/style-assets';
+import type { MapOverlay, Padding } from '@/core/map/map-view';
+import { useMapOverlay } from './use-map-overlay';
+import { useServices } from './use-services';
+import { useTheme } from './use-theme';
+
+const SEARCH_BAR_CLEARANCE = 72;
+const TYPICAL_SHEET_HEIGHT = 320;
+
+function createMarkerOverlay(point: LatLon, colors: ThemeColors): MapOverlay {
+  return {
+    id: 'selection',
+    slot: 'slot-marker',
+    data: {
+      type: 'FeatureCollection',
+      features: [
+        { type: 'Feature', geometry: { type: 'Point', coordinates: toCoordinate(point) }, properties: {} },
+      ],
+    },
+    layers: [
+      {
+        id: 'selection-pin',
+        type: 'symbol',
+        layout: {
+          'icon-image': OVERLAY_SPRITES.pin,
+          'icon-size': 1.75,
+          'icon-offset': [0, -10],
+          'icon-allow-overlap': true,
+          'icon-ignore-placement': true,
+        },
+        paint: { 'icon-color': colors.tint, 'icon-halo-color': colors.surface, 'icon-halo-width': 1.5 },
+      },
+    ],
+  };
+}
+
+/** Camera padding that centres a point in the part of the map that a place's sheet leaves visible. */
+export function useSheetPadding(): Padding {
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const bottom = Math.min(TYPICAL_SHEET_HEIGHT, height / 2);
+  return { top: insets.top + SEARCH_BAR_CLEARANCE, right: 0, bottom, left: 0 };
+}
+
+/** Draws a pin at `point`, and pans to it when it lies in the lower part of the map, where the sheet opens. */
+export function useSelectionMarker(point: LatLon | null): void {
+  const { mapController } = useServices();
+  const { colors } = useTheme();
+  const padding = useSheetPadding();
+  const [isFramedByOpener] = useState(() => mapController.store.getState().pendingMove !== null);
+  useMapOverlay(useMemo(() => point && createMarkerOverlay(point, colors), [point, colors]));
+
+  const revealPoint = useEffectEvent(({ lat, lon }: LatLon) => {
+    const { camera } = mapController.store.getState();
+    if (!camera || isFramedByOpener) return;
+    const screenAngleDeg = getBearingDeltaDeg(camera.bearingDeg, getBearingDeg(camera.center, { lat, lon }));
+    if (Math.abs(screenAngleDeg) > 90) mapController.moveCamera({ center: { lat, lon }, padding });
+  });
+
+  useEffect(() => {
+    if (point) revealPoint(point);
+  }, [point]);
+}
