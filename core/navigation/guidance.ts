@@ -1,12 +1,12 @@
-import type { Hazard, Maneuver, Route } from '@/core/routing/route';
+import type { Hazard, Maneuver, ManeuverType, Route } from '@/core/routing/route';
 import { GPS_TIMEOUT_MS } from './fix-filter';
 import type { GuidingState } from './navigation-state';
 
 const HAZARD_WARNING_DISTANCE_M = 1000;
 /** A warning outlasts its hazard by this distance, because both positions are uncertain. */
 const HAZARD_CLEARANCE_M = 30;
-/** A roundabout's exit number is still needed while the driver is in it. */
-const ROUNDABOUT_LENGTH_M = 60;
+/** These instructions are still needed while the driver is inside the maneuver. */
+const MANEUVER_LENGTHS_M: Partial<Record<ManeuverType, number>> = { roundabout: 60, uTurn: 20 };
 const MAX_FOLLOWING_MANEUVER_GAP_M = 200;
 const ANNOUNCEMENT = { leadTimeS: 10, minDistanceM: 40 };
 const FOLLOW_ZOOM = {
@@ -26,8 +26,7 @@ export function getSignalStatus({ fix }: GuidingState, nowMs: number): SignalSta
 
 export function getManeuverIndex({ maneuvers }: Route, progressM: number): number {
   const index = maneuvers.findIndex(
-    ({ type, distanceFromStartM }) =>
-      progressM < distanceFromStartM + (type === 'roundabout' ? ROUNDABOUT_LENGTH_M : 0),
+    ({ type, distanceFromStartM }) => progressM < distanceFromStartM + (MANEUVER_LENGTHS_M[type] ?? 0),
   );
   return index === -1 ? maneuvers.length - 1 : index;
 }

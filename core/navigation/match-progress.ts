@@ -1,7 +1,8 @@
 import { toLatLon, type LatLon } from '@/core/geo/lat-lon';
 import { getBearingDeg, getBearingDeltaDeg, getDistanceM } from '@/core/geo/measure';
+import type { MeasuredLine } from '@/core/geo/measured-line';
 import { getReliableCourseDeg, type Fix } from '@/core/location/fix';
-import { projectOntoRouteLine, type Projection, type RouteLine } from './route-line';
+import { projectOntoLine, type Projection } from './project-onto-line';
 
 export const OFF_ROUTE_DISTANCE_M = 50;
 
@@ -31,7 +32,7 @@ export interface ProgressMatch {
 
 /** Incremental map matching in a window ahead of `progressM`, so its cost does not depend on the route's length. */
 export function matchProgress(
-  line: RouteLine,
+  line: MeasuredLine,
   { fix, progressM, anchor, elapsedS, maxOffsetM = OFF_ROUTE_DISTANCE_M }: MatchQuery,
 ): ProgressMatch {
   const movedM = anchor ? getDistanceM(anchor, fix) : 0;
@@ -43,8 +44,8 @@ export function matchProgress(
   function isAgainstCourse({ segmentIndex }: Projection): boolean {
     if (courseDeg === null) return false;
     const bearingDeg = getBearingDeg(
-      toLatLon(line.geometry[segmentIndex]!),
-      toLatLon(line.geometry[segmentIndex + 1]!),
+      toLatLon(line.coordinates[segmentIndex]!),
+      toLatLon(line.coordinates[segmentIndex + 1]!),
     );
     return Math.abs(getBearingDeltaDeg(courseDeg, bearingDeg)) > 90;
   }
@@ -58,7 +59,7 @@ export function matchProgress(
     );
   }
 
-  const { projections, nearestOffsetM } = projectOntoRouteLine(line, {
+  const { projections, nearestOffsetM } = projectOntoLine(line, {
     point: fix,
     fromM: progressM,
     toM: progressM + windowM,

@@ -67,7 +67,7 @@ function reduceFix(state: GuidingState, receivedFix: Fix): NavigationState {
 
   const elapsedS = state.fix ? (fix.timeMs - state.fix.timeMs) / 1000 : 0;
   const matched = matchFix({ ...state, ...filtered }, fix, elapsedS);
-  if (hasArrived(matched, fix)) return { status: 'arrived', trip: state.trip, isLowPower: state.isLowPower };
+  if (hasArrived(matched, fix)) return { status: 'arrived', trip: state.trip };
   if (matched.pendingReroute || !isRerouteDue(matched, fix)) return matched;
   return { ...matched, pendingReroute: { reason: 'offRoute', stops: getStopsAhead(matched) } };
 }

@@ -30,12 +30,12 @@ export type NavigationState =
   | { status: 'idle' }
   | { status: 'interrupted'; remainingTrip: TripRequest }
   | GuidingState
-  | { status: 'arrived'; trip: Trip; isLowPower: boolean };
+  | { status: 'arrived'; trip: Trip };
 
 export function selectTrip(state: NavigationState): Trip | null {
   return 'trip' in state ? state.trip : null;
 }
 
 export function selectIsLowPower(state: NavigationState): boolean {
-  return 'isLowPower' in state && state.isLowPower;
+  return state.status === 'guiding' && state.isLowPower;
 }

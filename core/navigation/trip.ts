@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { toLatLon } from '@/core/geo/lat-lon';
+import { getCoordinateAt, measureLine, type MeasuredLine } from '@/core/geo/measured-line';
 import type { Waypoint } from '@/core/planner/waypoints';
-import { VEHICLES, type Route, type RouteOptions } from '@/core/routing/route';
+import { VEHICLES, type Maneuver, type Route, type RouteOptions } from '@/core/routing/route';
 import { OFF_ROUTE_DISTANCE_M } from './match-progress';
-import { createRouteLine, getCoordinateAt, type RouteLine } from './route-line';
 
 /** The route that is being navigated. */
 export interface Trip {
   route: Route;
-  line: RouteLine;
+  line: MeasuredLine;
   options: RouteOptions;
   /** The planned start. Null after a re-route or a resume, which start from the user's position. */
   start: Waypoint | null;
@@ -33,7 +33,7 @@ export const tripRequestSchema = z.object({
 export type TripRequest = z.infer<typeof tripRequestSchema>;
 
 export function createTrip(fields: Omit<Trip, 'line'>): Trip {
-  return { ...fields, line: createRouteLine(fields.route) };
+  return { ...fields, line: measureLine(fields.route.geometry) };
 }
 
 /** The index of the leg that contains `progressM`. A via point counts as visited from 50 m before it. */
@@ -53,4 +53,11 @@ export function getRemainingStops(trip: Trip, progressM: number): Waypoint[] {
 export function getRemainingTrip(trip: Trip, progressM: number): TripRequest {
   const origin = toLatLon(getCoordinateAt(trip.line, progressM));
   return { origin, stops: getRemainingStops(trip, progressM), options: trip.options };
+}
+
+/** The stop at which a `viaPoint` or `arrive` maneuver ends its leg. */
+export function getManeuverStop({ route, stops }: Trip, maneuver: Maneuver): Waypoint | undefined {
+  if (maneuver.type === 'arrive') return stops.at(-1);
+  if (maneuver.type !== 'viaPoint') return undefined;
+  return stops[route.maneuvers.filter(({ type }) => type === 'viaPoint').indexOf(maneuver)];
 }

@@ -1,4 +1,5 @@
-import type { Hazard, Route, RouteSection, RouteWarning, WayType } from '@/core/routing/route';
+import type { Coordinate } from '@/core/geo/lat-lon';
+import type { Hazard, Route, RouteSection, RouteSpan, RouteWarning, WayType } from '@/core/routing/route';
 
 export type UnreachedWaypoint = Extract<RouteWarning, { type: 'waypointNotReached' }>;
 
@@ -18,16 +19,18 @@ export function getWayTypeDistancesM(route: Route): Map<WayType, number> {
   return sumDistancesM(route, (section) => section.wayType);
 }
 
-/** The numbers, or else the names, of the roads that carry most of the route, in route order. */
-export function getMainRoadLabels(route: Route): string[] {
-  const distancesM = sumDistancesM(route, (section) => section.roadNumber ?? section.name ?? '');
+/** The numbers of the roads that carry most of the route, in route order. */
+export function getMainRoadNumbers(route: Route): string[] {
+  const distancesM = sumDistancesM(route, (section) => section.roadNumber ?? '');
   distancesM.delete('');
   const longestDistancesM = [...distancesM.values()].sort((first, second) => second - first);
   const minDistanceM = Math.max(
     longestDistancesM[MAIN_ROAD_COUNT - 1] ?? 0,
     route.distanceM * MIN_MAIN_ROAD_SHARE,
   );
-  return [...distancesM].filter(([, distanceM]) => distanceM >= minDistanceM).map(([label]) => label);
+  return [...distancesM]
+    .filter(([, distanceM]) => distanceM >= minDistanceM)
+    .map(([roadNumber]) => roadNumber);
 }
 
 export function countHazards(hazards: Pick<Hazard, 'type'>[]): { fordCount: number; closureCount: number } {
@@ -37,4 +40,22 @@ export function countHazards(hazards: Pick<Hazard, 'type'>[]): { fordCount: numb
 
 export function getUnreachedWaypoints(route: Route): UnreachedWaypoint[] {
   return route.warnings.filter((warning) => warning.type === 'waypointNotReached');
+}
+
+export type RoadCaution = 'mountainVehiclesOnly' | 'difficult' | 'seasonal' | 'noRoadData' | 'unknown';
+
+/** The most serious doubt about the route's roads, short of a closure. */
+export function getRoadCaution({ warnings, segmentSpans }: Route): RoadCaution | null {
+  const warningTypes = warnings.map(({ type }) => type);
+  const statuses = segmentSpans.map(({ status }) => status);
+  if (warningTypes.includes('mountainVehiclesOnly')) return 'mountainVehiclesOnly';
+  if (statuses.includes('difficult')) return 'difficult';
+  if (warningTypes.includes('seasonalRoad') || warningTypes.includes('unreadableRestriction'))
+    return 'seasonal';
+  if (warningTypes.includes('noRoadData')) return 'noRoadData';
+  return statuses.includes('unknown') ? 'unknown' : null;
+}
+
+export function getSpanGeometry({ geometry }: Route, { startIndex, endIndex }: RouteSpan): Coordinate[] {
+  return geometry.slice(startIndex, endIndex + 1);
 }

@@ -1,14 +1,9 @@
-import type { Hazard, Route, RouteOptions } from '@/core/routing/route';
+import type { RoutePlan } from '@/core/plans/route-plan';
+import type { Route, RouteOptions } from '@/core/routing/route';
 import { countHazards } from './route-summary';
-import type { Waypoint } from './waypoints';
 
 /** The fields of a RoutePlan that the planner needs to compute it again. */
-export interface SavedPlan extends RouteOptions {
-  name: string;
-  waypoints: Waypoint[];
-  distanceM: number;
-  hazards: Pick<Hazard, 'type' | 'segmentId'>[];
-}
+export type SavedPlan = Pick<RoutePlan, keyof RouteOptions | 'name' | 'waypoints' | 'distanceM' | 'hazards'>;
 
 export type PlanChange = 'none' | 'newClosure' | 'newFord' | 'distance';
 

@@ -1,10 +1,9 @@
 import type { LatLon } from '@/core/geo/lat-lon';
 import { getDistanceM } from '@/core/geo/measure';
+import type { PlanWaypoint } from '@/core/plans/route-plan';
 import { MAX_VIA_POINT_COUNT } from '@/core/routing/route';
 
-export interface Waypoint extends LatLon {
-  label: string;
-}
+export type Waypoint = PlanWaypoint;
 
 /** A row of the planner: a fixed point, the user's position at the time of routing, or null while unset. */
 export type WaypointInput = Waypoint | 'position' | null;
@@ -69,4 +68,14 @@ export function reduceWaypoints(
     case 'clear':
       return INITIAL_WAYPOINTS;
   }
+}
+
+export function getWaypointRole(index: number, waypointCount: number): 'start' | 'via' | 'destination' {
+  if (index === 0) return 'start';
+  return index === waypointCount - 1 ? 'destination' : 'via';
+}
+
+/** Joins the names with an arrow, which needs no Icelandic case ending. */
+export function getDefaultPlanName(waypoints: Waypoint[]): string {
+  return `${waypoints[0]!.label} → ${waypoints.at(-1)!.label}`;
 }

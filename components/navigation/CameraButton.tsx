@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { MapButton } from '@/components/ui/MapButton';
+import { findVertexIndex } from '@/core/geo/measured-line';
+import { getViewBounds } from '@/core/tracks/line-overlay';
+import { useMapState } from '@/hooks/use-map-state';
+import { useServices } from '@/hooks/use-services';
+import { useStrings } from '@/hooks/use-strings';
+
+/** The banner above and the panel below each cover about this share of the window. */
+const COVERED_WINDOW_SHARE = 0.27;
+
+/** Shows the rest of the route while the camera follows the position, and re-centres when it does not. */
+export function CameraButton(): ReactElement {
+  const services = useServices();
+  const { mapController } = services;
+  const strings = useStrings().navigation;
+  const { height } = useWindowDimensions();
+  const isFollowing = useMapState((state) => state.followMode !== 'off');
+
+  function showOverview(): void {
+    const state = services.navigator.store.getState();
+    if (state.status !== 'guiding') return;
+    const { line } = state.trip;
+    const coveredHeight = Math.round(height * COVERED_WINDOW_SHARE);
+    mapController.moveCamera({
+      bounds: getViewBounds([line.coordinates.slice(findVertexIndex(line, state.progressM))]),
+      padding: { top: coveredHeight, right: 40, bottom: coveredHeight, left: 40 },
+    });
+  }
+
+  if (isFollowing)
+    return <MapButton icon="map-marker-distance" label={strings.overview} onPress={showOverview} />;
+  return (
+    <MapButton
+      icon={<Icon name="navigation" color="onTint" />}
+      label={strings.recentre}
+      backgroundColor="tint"
+      onPress={() => mapController.setFollowMode('headingUp')}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { HAZARD_ICONS } from '@/components/planner/hazard-icons';
+import { Icon } from '@/components/ui/Icon';
+import { ThemedText } from '@/components/ui/ThemedText';
+import { FLOATING_SHADOW, RADIUS, SPACING } from '@/constants/theme';
+import { getWarnedHazards } from '@/core/navigation/guidance';
+import { useGuidance } from '@/hooks/use-navigator';
+import { useFormatter, useStrings } from '@/hooks/use-strings';
+import { useTheme } from '@/hooks/use-theme';
+
+const IMMEDIATE_DISTANCE_M = 20;
+const APPEARANCES = {
+  day: { fill: 'danger', color: 'onDanger' },
+  night: { fill: 'dangerFill', color: 'danger' },
+} as const;
+
+function HazardBanner({ isFord }: { isFord: boolean }): ReactElement | null {
+  const { colors, name: themeName } = useTheme();
+  const strings = useStrings().navigation;
+  const { formatDistance } = useFormatter();
+  const warning = useGuidance((state) => {
+    const hazard = getWarnedHazards(state).find(({ type }) => (type === 'ford') === isFord);
+    if (!hazard) return null;
+    const { type, name } = hazard;
+    const distanceM = hazard.distanceFromStartM - state.progressM;
+    const title =
+      distanceM < IMMEDIATE_DISTANCE_M
+        ? strings.hazardHere[type]
+        : strings.hazardAhead[type](formatDistance(distanceM));
+    return { type, name, title };
+  });
+  if (!warning) return null;
+
+  const { fill, color } = APPEARANCES[themeName];
+  return (
+    <View
+      accessible
+      role="alert"
+      style={[styles.banner, { backgroundColor: colors[fill], borderColor: colors.danger }]}
+    >
+      <Icon name={HAZARD_ICONS[warning.type]} size={34} color={color} />
+      <View style={styles.text}>
+        <ThemedText variant="figure" color={color} maxFontSizeMultiplier={1.3}>
+          {warning.title}
+        </ThemedText>
+        <ThemedText variant="detailStrong" color={color} maxFontSizeMultiplier={1.3}>
+          {[warning.name, strings.hazardAdvice[warning.type]].filter(Boolean).join(' · ')}
+        </ThemedText>
+      </View>
+    </View>
+  );
+}
+
+/** The nearest closure and the nearest ford within 1 km, so that a long closure never hides a ford. */
+export function HazardBanners(): ReactElement {
+  return (
+    <>
+      <HazardBanner isFord={false} />
+      <HazardBanner isFord />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    ...FLOATING_SHADOW,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.lg,
+    borderWidth: 1.5,
+  },
+  text: { flex: 1 },
+});

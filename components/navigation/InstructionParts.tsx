@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RoadShield } from '@/components/planner/RoadShield';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { ThemedText } from '@/components/ui/ThemedText';
+import { SPACING, type ColorName } from '@/constants/theme';
+import type { Instruction, Interruption } from '@/hooks/use-instruction';
+import { ManeuverIcon } from './ManeuverIcon';
+
+const INTERRUPTION_ICONS: Record<Interruption, IconName> = {
+  locationOff: 'crosshairs-off',
+  waiting: 'crosshairs-question',
+  lost: 'satellite-variant',
+  offRoute: 'map-marker-question-outline',
+};
+
+interface PartProps {
+  instruction: Instruction;
+  color: ColorName;
+}
+
+export function InstructionIcon({ instruction, color, size }: PartProps & { size: number }): ReactElement {
+  if (instruction.type === 'maneuver')
+    return <ManeuverIcon maneuver={instruction.maneuver} size={size} color={color} />;
+  return <Icon name={INTERRUPTION_ICONS[instruction.type]} size={size * 0.75} color={color} />;
+}
+
+/** The road after a maneuver, or the stop at which it ends. */
+export function InstructionTarget({ instruction, color }: PartProps): ReactElement | null {
+  if (instruction.type !== 'maneuver') return null;
+  const { placeName, maneuver } = instruction;
+  const roadNumber = placeName ? null : maneuver.roadNumber;
+  const name = placeName ?? maneuver.roadName;
+  if (!roadNumber && !name) return null;
+  return (
+    <View style={styles.target}>
+      {roadNumber ? <RoadShield roadNumber={roadNumber} variant="bodyStrong" color={color} /> : null}
+      <ThemedText
+        variant="subtitle"
+        color={color}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        style={styles.name}
+      >
+        {name}
+      </ThemedText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginTop: 2 },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { FLOATING_SHADOW } from '@/constants/theme';
+import { usePermission } from '@/hooks/use-location';
+import { useGuidance } from '@/hooks/use-navigator';
+import { useServices } from '@/hooks/use-services';
+import { useStrings } from '@/hooks/use-strings';
+
+const REROUTE_NOTICE_DURATION_MS = 15_000;
+
+/** The outcome of a recent re-route, or the way out of the location-off state. */
+export function NavigationNotices(): ReactElement | null {
+  const { permissions } = useServices();
+  const { common, navigation: strings } = useStrings();
+  const isLocationOff = usePermission('foregroundLocation') === 'denied';
+  const reroute = useGuidance(({ lastReroute, fix }) =>
+    lastReroute && fix && fix.timeMs - lastReroute.origin.timeMs < REROUTE_NOTICE_DURATION_MS
+      ? lastReroute
+      : null,
+  );
+
+  if (isLocationOff)
+    return (
+      <Button label={common.openSettings} onPress={permissions.openSystemSettings} style={FLOATING_SHADOW} />
+    );
+  if (!reroute) return null;
+  if (!reroute.isFound)
+    return <Notice tone="warning" message={strings.rerouteFailed} style={FLOATING_SHADOW} />;
+  return (
+    <Notice
+      tone={reroute.reason === 'roadStatus' ? 'warning' : 'info'}
+      icon="directions-fork"
+      message={strings.rerouted[reroute.reason]}
+      style={FLOATING_SHADOW}
+    />
+  );
+}

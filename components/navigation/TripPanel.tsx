@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { HazardBadges } from '@/components/planner/HazardBadges';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { ThemedText } from '@/components/ui/ThemedText';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { getRemainingHazards } from '@/core/navigation/guidance';
+import { getRemainingStops } from '@/core/navigation/trip';
+import { countHazards } from '@/core/planner/route-summary';
+import { useGuidance } from '@/hooks/use-navigator';
+import { useServices } from '@/hooks/use-services';
+import { useStrings } from '@/hooks/use-strings';
+import { useTripFigures } from '@/hooks/use-trip-figures';
+
+function NextViaPoint(): ReactElement | null {
+  const services = useServices();
+  const strings = useStrings().navigation;
+  const label = useGuidance(
+    ({ trip, progressM }) => getRemainingStops(trip, progressM).slice(0, -1)[0]?.label,
+  );
+  if (!label) return null;
+  return (
+    <View style={[styles.row, styles.viaPoint]}>
+      <ThemedText numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.flexible}>
+        {strings.nextStop(label)}
+      </ThemedText>
+      <Button label={strings.skipStop} variant="text" onPress={services.navigator.skipStop} />
+    </View>
+  );
+}
+
+function RemainingHazards(): ReactElement | null {
+  const counts = useGuidance((state) => countHazards(getRemainingHazards(state)));
+  return counts && <HazardBadges {...counts} />;
+}
+
+export function TripPanel(): ReactElement | null {
+  const services = useServices();
+  const strings = useStrings().navigation;
+  const figures = useTripFigures();
+  if (!figures) return null;
+  return (
+    <Card isFloating style={styles.panel}>
+      <View style={styles.row}>
+        <View accessible style={styles.flexible}>
+          <View style={styles.line}>
+            <ThemedText variant="figure">{strings.arrivalAt(figures.arrivalTime)}</ThemedText>
+            <RemainingHazards />
+          </View>
+          <ThemedText variant="bodyStrong" color="textMuted" maxFontSizeMultiplier={1.3}>
+            {`${figures.remainingDistance} · ${figures.remainingTime}`}
+          </ThemedText>
+        </View>
+        <Button
+          label={strings.end}
+          variant="outlined"
+          onPress={services.navigator.endNavigation}
+          style={styles.endButton}
+        />
+      </View>
+      <ProgressBar label={strings.progress} fraction={figures.progressFraction} />
+      <NextViaPoint />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingVertical: SPACING.md, gap: SPACING.sm, borderRadius: RADIUS.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  viaPoint: { marginTop: -SPACING.sm, marginBottom: -SPACING.md },
+  endButton: { minWidth: 80 },
+  flexible: { flex: 1 },
+});

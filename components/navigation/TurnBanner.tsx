@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ThemedText } from '@/components/ui/ThemedText';
+import { FLOATING_SHADOW, RADIUS, SPACING } from '@/constants/theme';
+import { useInstruction } from '@/hooks/use-instruction';
+import { useStrings } from '@/hooks/use-strings';
+import { useTheme } from '@/hooks/use-theme';
+import { InstructionIcon, InstructionTarget } from './InstructionParts';
+import { ManeuverIcon } from './ManeuverIcon';
+
+/** At night a banner in the full tint would dazzle. */
+const APPEARANCES = {
+  day: { fill: 'tint', color: 'onTint' },
+  night: { fill: 'tintFill', color: 'text' },
+  interrupted: { fill: 'warningFill', color: 'warning' },
+} as const;
+
+export function TurnBanner(): ReactElement | null {
+  const { colors, name: themeName } = useTheme();
+  const strings = useStrings().navigation;
+  const instruction = useInstruction();
+  if (!instruction) return null;
+
+  const isManeuver = instruction.type === 'maneuver';
+  const followingManeuver = isManeuver ? instruction.followingManeuver : null;
+  const { fill, color } = APPEARANCES[isManeuver ? themeName : 'interrupted'];
+  return (
+    <View accessible role="banner" style={[styles.banner, { backgroundColor: colors[fill] }]}>
+      <InstructionIcon instruction={instruction} size={60} color={color} />
+      <View style={styles.flexible}>
+        <View style={styles.row}>
+          <ThemedText variant={isManeuver ? 'title' : 'figure'} color={color} style={styles.flexible}>
+            {instruction.title}
+          </ThemedText>
+          {followingManeuver && (
+            <>
+              <ThemedText variant="detailStrong" color={color} maxFontSizeMultiplier={1.3}>
+                {strings.then}
+              </ThemedText>
+              <View role="img" aria-label={strings.maneuvers[followingManeuver.type]}>
+                <ManeuverIcon maneuver={followingManeuver} size={26} color={color} />
+              </View>
+            </>
+          )}
+        </View>
+        <ThemedText color={color} maxFontSizeMultiplier={1.3}>
+          {instruction.text}
+        </ThemedText>
+        <InstructionTarget instruction={instruction} color={color} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    ...FLOATING_SHADOW,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+    borderRadius: RADIUS.lg,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  flexible: { flex: 1 },
+});
