@@ -1,7 +1,75 @@
 import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui/Screen';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EmergencyButton } from '@/components/emergency/EmergencyButton';
+import { FirstDownloadCard } from '@/components/packages/FirstDownloadCard';
+import { DisclaimerCard } from '@/components/settings/DisclaimerCard';
+import { Landscape } from '@/components/settings/Landscape';
+import { LanguagePicker } from '@/components/settings/LanguagePicker';
+import { ThemedText } from '@/components/ui/ThemedText';
+import { LANDSCAPE_COLORS } from '@/constants/landscape';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useCatalogRefresh } from '@/hooks/use-map-package';
+import { useStrings } from '@/hooks/use-strings';
+import { useTheme } from '@/hooks/use-theme';
+import { APP_NAME } from '@/locales/settings';
 
-// SKELETON
 export function FirstLaunchScreen(): ReactElement {
-  return <Screen title="FirstLaunch" />;
+  const { name, colors } = useTheme();
+  const { settings } = useStrings();
+  const insets = useSafeAreaInsets();
+  useCatalogRefresh();
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top, backgroundColor: LANDSCAPE_COLORS[name].skyTop }]}>
+      <View style={styles.toolbar}>
+        <View style={styles.languagePicker}>
+          <LanguagePicker />
+        </View>
+        <EmergencyButton />
+      </View>
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <Landscape>
+          <View style={styles.titles}>
+            <ThemedText role="heading" variant="display" style={styles.appName}>
+              {APP_NAME}
+            </ThemedText>
+            <ThemedText style={styles.tagline}>{settings.tagline}</ThemedText>
+          </View>
+        </Landscape>
+        <View
+          style={[
+            styles.cards,
+            { paddingBottom: insets.bottom + SPACING.lg, backgroundColor: colors.background },
+          ]}
+        >
+          <DisclaimerCard />
+          <FirstDownloadCard />
+        </View>
+      </ScrollView>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  toolbar: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  languagePicker: { minWidth: 176, flexShrink: 1 },
+  content: { flexGrow: 1 },
+  titles: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.xl },
+  appName: { fontSize: 56, lineHeight: 64, letterSpacing: -1 },
+  tagline: { maxWidth: 210 },
+  cards: {
+    marginTop: -RADIUS.lg,
+    padding: SPACING.lg,
+    gap: SPACING.md,
+    borderTopLeftRadius: RADIUS.lg,
+    borderTopRightRadius: RADIUS.lg,
+  },
+});

@@ -10,6 +10,8 @@ export interface MapPackage {
   state: 'notInstalled' | 'installed' | 'updateAvailable' | DownloadStatus['type'];
   /** Version, size and checksum of the installed version, or else of the one to install. */
   entry: CatalogEntry | null;
+  /** The version on offer or in download, when another is installed. */
+  updateEntry: CatalogEntry | null;
   installedAtMs: number | null;
   isDamaged: boolean;
   /** Null when no download has been started. */
@@ -24,10 +26,15 @@ export interface MapPackage {
   remainingS: number | null;
 }
 
-function getState({ installed, offered, download }: PackageState): MapPackage['state'] {
-  if (download) return download.status.type;
-  if (!installed) return 'notInstalled';
-  return offered && offered.checksum !== installed.entry.checksum ? 'updateAvailable' : 'installed';
+function getUpdateEntry({ installed, offered, download }: PackageState): CatalogEntry | null {
+  const entry = download?.entry ?? offered;
+  return installed && entry?.checksum !== installed.entry.checksum ? entry : null;
+}
+
+function getState(state: PackageState): MapPackage['state'] {
+  if (state.download) return state.download.status.type;
+  if (!state.installed) return 'notInstalled';
+  return getUpdateEntry(state) ? 'updateAvailable' : 'installed';
 }
 
 /** The version that a new or resumed download installs. */
@@ -53,6 +60,7 @@ export function toMapPackage(id: PackageId, packageState: PackageState): MapPack
     id,
     state,
     entry: installed?.entry ?? download?.entry ?? offered,
+    updateEntry: getUpdateEntry(packageState),
     installedAtMs: installed?.installedAtMs ?? null,
     isDamaged: damagedPaths.length > 0,
     downloadStatus: download?.status ?? null,
@@ -67,4 +75,34 @@ export function toMapPackage(id: PackageId, packageState: PackageState): MapPack
 /** From 0 to 1. */
 export function getProgressFraction({ bytesReceived, downloadBytes }: MapPackage): number {
   return downloadBytes > 0 ? bytesReceived / downloadBytes : 1;
+}
+
+/** The installed version plus the verified part of a download. */
+export function getStoredBytes({ entry, installedAtMs, bytesDone }: MapPackage): number {
+  return bytesDone + (entry && installedAtMs !== null ? entry.sizeBytes : 0);
+}
+
+export type StartAction = 'download' | 'update' | 'repair' | 'resume' | 'retry';
+
+/** What `startDownload` would do now; null when there is nothing to start. */
+export function getStartAction({ state, isDamaged }: MapPackage): StartAction | null {
+  switch (state) {
+    case 'notInstalled':
+      return 'download';
+    case 'paused':
+      return 'resume';
+    case 'failed':
+      return 'retry';
+    case 'updateAvailable':
+      return isDamaged ? 'repair' : 'update';
+    case 'installed':
+      return isDamaged ? 'repair' : null;
+    case 'downloading':
+    case 'verifying':
+      return null;
+  }
+}
+
+export function isAwaitingMobileDataConsent({ downloadStatus }: MapPackage): boolean {
+  return downloadStatus?.type === 'paused' && downloadStatus.reason === 'mobileData';
 }

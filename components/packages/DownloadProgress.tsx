@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { ThemedText } from '@/components/ui/ThemedText';
+import { getProgressFraction, type MapPackage } from '@/core/packages/map-package';
+import { useFormatter, useStrings } from '@/hooks/use-strings';
+import { formatPercent } from './package-status';
+import { SplitRow } from './SplitRow';
+
+export function DownloadProgress({ mapPackage }: { mapPackage: MapPackage }): ReactElement {
+  const { packages } = useStrings();
+  const { formatBytes, formatDuration, formatQuantity } = useFormatter();
+  const { id, state, bytesReceived, downloadBytes, bytesPerSecond, remainingS } = mapPackage;
+
+  function formatRate(rate: number): string {
+    return rate < 1e6 ? formatQuantity(rate / 1000, 'kB') : formatBytes(rate);
+  }
+
+  return (
+    <View style={styles.container}>
+      <SplitRow>
+        <ThemedText variant="detailStrong" aria-live="polite">
+          {packages.states[state]}
+        </ThemedText>
+        <ThemedText variant="detailStrong">{formatPercent(mapPackage)}</ThemedText>
+      </SplitRow>
+      <ProgressBar label={packages.names[id]} fraction={getProgressFraction(mapPackage)} />
+      <SplitRow>
+        <ThemedText variant="caption" color="textMuted">
+          {packages.progress(formatBytes(bytesReceived), formatBytes(downloadBytes))}
+        </ThemedText>
+        {bytesPerSecond !== null && remainingS !== null && (
+          <ThemedText variant="caption" color="textMuted">
+            {packages.speed(formatRate(bytesPerSecond), formatDuration(remainingS))}
+          </ThemedText>
+        )}
+      </SplitRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { gap: 6 } });

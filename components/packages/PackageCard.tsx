@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { Notice } from '@/components/ui/Notice';
+import type { PackageId } from '@/core/packages/package-files';
+import { useInstalledPackage } from '@/hooks/use-installed-package';
+import { useMapPackage } from '@/hooks/use-map-package';
+import { useStrings } from '@/hooks/use-strings';
+import { getPackageStatus } from './package-status';
+import { PackageControls } from './PackageControls';
+import { PackageDetails } from './PackageDetails';
+import { PackageHeader } from './PackageHeader';
+import { StatusLine } from './StatusLine';
+
+export function PackageCard({ packageId }: { packageId: PackageId }): ReactElement {
+  const { packages } = useStrings();
+  const mapPackage = useMapPackage(packageId);
+  const needsBase = useInstalledPackage('base') === null && packageId === 'detailed';
+  const { entry, updateEntry, installedAtMs, downloadStatus } = mapPackage;
+
+  return (
+    <Card role="group" aria-label={packages.names[packageId]}>
+      <PackageHeader mapPackage={mapPackage} />
+      <Divider />
+      {!downloadStatus && <StatusLine {...getPackageStatus(mapPackage, packages)} />}
+      {entry && <PackageDetails entry={entry} updateEntry={updateEntry} installedAtMs={installedAtMs} />}
+      {needsBase && <Notice message={packages.needsBase} />}
+      {entry && <PackageControls mapPackage={mapPackage} isStartDisabled={needsBase} />}
+    </Card>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useLanguage } from '@/hooks/use-settings';
+import { useStrings } from '@/hooks/use-strings';
+import { useUpdateSettings } from '@/hooks/use-update-settings';
+import { LANGUAGE_OPTIONS } from '@/locales/settings';
+
+export function LanguagePicker(): ReactElement {
+  const { settings } = useStrings();
+  const currentLanguage = useLanguage();
+  const updateSettings = useUpdateSettings();
+  return (
+    <SegmentedControl
+      label={settings.language}
+      options={LANGUAGE_OPTIONS}
+      value={currentLanguage}
+      onChange={(language) => updateSettings({ language })}
+    />
+  );
+}
