@@ -1,8 +1,102 @@
+import type { ReadonlyStore, Unsubscribe } from '@/core/adapters';
+import type { Services } from '@/core/services';
+import {
+  FEED_NAMES,
+  isAutoRefreshDue,
+  TOPIC_FEEDS,
+  type FeedName,
+  type FeedStates,
+  type Topic,
+} from './feed';
+import { createFeedCache, type FeedCache } from './feed-cache';
+import { createConditionsClient, type ConditionsClient } from './providers/conditions-client';
+import type { RoadStatusMap } from './road-status';
+import { createRoadStatusStore } from './road-status-store';
+import { createWeatherCharts, type WeatherCharts } from './weather-charts';
+import { deleteUnusedWebcamImages, downloadWebcamImages } from './webcam-images';
+
+/** The service has no access to the position, the map or a route, so no request can depend on them. */
+type ConditionsDependencies = Pick<
+  Services,
+  'http' | 'keyValueStore' | 'fileSystem' | 'clock' | 'networkType' | 'appState' | 'settings'
+>;
+
 export interface ConditionsService {
+  store: ReadonlyStore<FeedStates>;
+  /** Null until road conditions have been fetched once. */
+  roadStatuses: ReadonlyStore<RoadStatusMap | null>;
+  charts: WeatherCharts;
+  /** Reads only the road statuses, which routing needs. It is idempotent. */
   restoreState(): Promise<void>;
+  /** Reads a feed's cache into `store` on the first call. */
+  loadFeed(name: FeedName): Promise<void>;
+  /** Never rejects: each feed records its own failure in `store`. */
+  refresh(topic: Topic): Promise<void>;
+  /** Does nothing in the background or before the disclaimer is accepted. */
+  refreshStaleFeeds(): Promise<void>;
+  /** Calls `refreshStaleFeeds` now, once a minute, and when the app or the network comes back. */
+  startAutoRefresh(): Unsubscribe;
 }
 
-// SKELETON
-export function createConditionsService(_dependencies: object): ConditionsService {
-  return { restoreState: async () => {} };
+const STALENESS_CHECK_INTERVAL_MS = 60_000;
+
+export function createConditionsService(
+  dependencies: ConditionsDependencies,
+  client: ConditionsClient = createConditionsClient(dependencies.http),
+): ConditionsService {
+  const { clock, fileSystem, networkType, appState, settings } = dependencies;
+  const charts = createWeatherCharts(dependencies, client);
+  const cache: FeedCache = createFeedCache(dependencies, {
+    roadReports: () => client.fetchRoadReports(),
+    roadNotices: () => client.fetchRoadNotices(),
+    webcams: () => client.fetchWebcams(),
+    webcamImages: async (onProgress) =>
+      downloadWebcamImages(dependencies, client, {
+        webcams: await cache.requireRows('webcams'),
+        previousImages: cache.store.getState().webcamImages.snapshot?.rows ?? [],
+        onProgress,
+      }),
+    warnings: () => client.fetchWarnings(),
+    stations: () => client.fetchStations(),
+    observations: () => client.fetchObservations(),
+    forecasts: async () => client.fetchForecasts((await cache.requireRows('stations')).map(({ id }) => id)),
+  });
+
+  async function refresh(topic: Topic): Promise<void> {
+    await Promise.all(TOPIC_FEEDS[topic].map(cache.refreshFeed));
+    const { webcamImages, forecasts } = cache.store.getState();
+    if (topic === 'webcams' && webcamImages.snapshot && !webcamImages.failure)
+      await deleteUnusedWebcamImages(fileSystem, webcamImages.snapshot.rows);
+    if (topic === 'weatherMap' && !forecasts.failure) await charts.prefetchCharts();
+  }
+
+  async function refreshStaleFeeds(): Promise<void> {
+    const isInUse = appState.getState() === 'active' && settings.store.getState().disclaimerAccepted;
+    if (!isInUse || networkType.getState() === 'none') return;
+
+    // One at a time, so that the cached entries are not all parsed in one frame.
+    for (const name of FEED_NAMES) await cache.loadFeed(name);
+    const states = cache.store.getState();
+    const dueNames = FEED_NAMES.filter((name) => isAutoRefreshDue(name, states[name], clock.getTimeMs()));
+    await Promise.all(dueNames.map(cache.refreshFeed));
+  }
+
+  return {
+    store: cache.store,
+    roadStatuses: createRoadStatusStore(cache.store),
+    charts,
+    restoreState: () => cache.loadFeed('roadReports'),
+    loadFeed: cache.loadFeed,
+    refresh,
+    refreshStaleFeeds,
+    startAutoRefresh() {
+      const timer = setInterval(refreshStaleFeeds, STALENESS_CHECK_INTERVAL_MS);
+      const subscriptions = [appState.subscribe(refreshStaleFeeds), networkType.subscribe(refreshStaleFeeds)];
+      void refreshStaleFeeds();
+      return () => {
+        clearInterval(timer);
+        subscriptions.forEach((unsubscribe) => unsubscribe());
+      };
+    },
+  };
 }

@@ -1,0 +1,52 @@
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import type { Forecast, SkyType } from './forecast';
+
+export interface ForecastDay {
+  startMs: number;
+  steps: Forecast[];
+  /** The sky that lasts longest. */
+  sky: SkyType | null;
+  minTempC: number | null;
+  maxTempC: number | null;
+  precipMm: number | null;
+  windiestStep: Forecast;
+}
+
+/** Iceland keeps UTC all year, so its days start at multiples of 24 hours. */
+export function getDayStartMs(timeMs: number): number {
+  return timeMs - (timeMs % millisecondsInDay);
+}
+
+function findPrevailingSky(steps: Forecast[]): SkyType | null {
+  const hoursBySky = new Map<SkyType, number>();
+  for (const { sky, durationH } of steps)
+    if (sky) hoursBySky.set(sky, (hoursBySky.get(sky) ?? 0) + durationH);
+  return [...hoursBySky].sort((first, second) => second[1] - first[1])[0]?.[0] ?? null;
+}
+
+/** A step's precipitation falls before its time, so the step at midnight counts towards the day before. */
+function sumPrecipitationMm(steps: Forecast[], dayStartMs: number): number | null {
+  const amountsMm = steps
+    .filter(({ timeMs }) => getDayStartMs(timeMs - millisecondsInHour) === dayStartMs)
+    .flatMap(({ precipMm }) => precipMm ?? []);
+  return amountsMm.length > 0 ? amountsMm.reduce((totalMm, amountMm) => totalMm + amountMm) : null;
+}
+
+export function summarizeForecastDays(allSteps: Forecast[]): ForecastDay[] {
+  const dayStartsMs = new Set(allSteps.map(({ timeMs }) => getDayStartMs(timeMs)));
+  return [...dayStartsMs].map((startMs) => {
+    const steps = allSteps.filter(({ timeMs }) => getDayStartMs(timeMs) === startMs);
+    const tempsC = steps.flatMap(({ tempC }) => tempC ?? []);
+    return {
+      startMs,
+      steps,
+      sky: findPrevailingSky(steps),
+      minTempC: tempsC.length > 0 ? Math.min(...tempsC) : null,
+      maxTempC: tempsC.length > 0 ? Math.max(...tempsC) : null,
+      precipMm: sumPrecipitationMm(allSteps, startMs),
+      windiestStep: steps.reduce((windiest, step) =>
+        (step.windMs ?? -1) > (windiest.windMs ?? -1) ? step : windiest,
+      ),
+    };
+  });
+}

@@ -1,0 +1,26 @@
+import { ProviderError } from './provider-error';
+import type { ProviderResponse } from './provider-request';
+
+export interface ProviderImage {
+  bytes: Uint8Array;
+  extension: string;
+  lastModifiedMs: number | null;
+}
+
+const SIGNATURES = [
+  { extension: 'jpg', prefix: [0xff, 0xd8, 0xff] },
+  { extension: 'png', prefix: [0x89, 0x50, 0x4e, 0x47] },
+  { extension: 'gif', prefix: [0x47, 0x49, 0x46, 0x38] },
+];
+
+/** Checks the file signature, because a captive portal answers any URL with a page. */
+export function parseImage({ bytes, headers }: ProviderResponse): ProviderImage {
+  const signature = SIGNATURES.find(({ prefix }) => prefix.every((byte, index) => bytes[index] === byte));
+  if (!signature) throw new ProviderError('invalid', 'Response is not a JPEG, PNG or GIF image');
+  const lastModifiedMs = Date.parse(headers.get('Last-Modified') ?? '');
+  return {
+    bytes,
+    extension: signature.extension,
+    lastModifiedMs: Number.isNaN(lastModifiedMs) ? null : lastModifiedMs,
+  };
+}

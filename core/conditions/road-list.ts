@@ -1,0 +1,109 @@
+import { foldName } from '@/core/places/fold-name';
+import type { RoadNotice, RoadReport } from './road-records';
+import type { RoadSegment } from './road-segments';
+
+export const ROAD_GROUPS = ['closed', 'impassable', 'difficult', 'notices', 'unknown', 'open'] as const;
+export type RoadGroup = (typeof ROAD_GROUPS)[number];
+
+export type RoadListItem = {
+  key: string;
+  group: RoadGroup;
+  roadName: string;
+  /** Null when the installed map has no line for the road. */
+  segment: RoadSegment | null;
+} & ({ type: 'report'; report: RoadReport } | { type: 'notice'; notice: RoadNotice });
+
+export interface RoadListSection {
+  group: RoadGroup;
+  data: RoadListItem[];
+}
+
+export interface RoadFilter {
+  query: string;
+  isFRoadsOnly: boolean;
+}
+
+/** A road number in a folded query: `208`, `f208`, `f 208` or `road 1`. */
+const ROAD_NUMBER_PATTERN = /(?:\b(?:road|route|vegur|thjodvegur) )?(?:\bf ?|\b)(\d+)\b/;
+const UNNUMBERED_SORT_KEY = 100_000;
+
+/** Names are folded on the first search, not when the list opens. */
+const searchTexts = new WeakMap<RoadListItem, string>();
+
+function getSearchText(item: RoadListItem): string {
+  if (!searchTexts.has(item)) {
+    const { is, en } = item.type === 'report' ? item.report.note : item.notice.title;
+    searchTexts.set(item, foldName(`${item.roadName} ${item.segment?.name ?? ''} ${is} ${en}`));
+  }
+  return searchTexts.get(item)!;
+}
+
+function parseRoadNumber(roadNumber: string): number {
+  return parseInt(roadNumber.replace('F', ''), 10);
+}
+
+/** Joins the feeds to the map's segments, in order of road number. A closure notice is listed as a closure. */
+export function createRoadListItems(
+  reports: RoadReport[],
+  notices: RoadNotice[],
+  segments: RoadSegment[],
+): RoadListItem[] {
+  const segmentsById = new Map<string | null, RoadSegment>(
+    segments.map((segment) => [segment.segmentId, segment]),
+  );
+  const namesById = new Map<string | null, string>(reports.map(({ segmentId, name }) => [segmentId, name]));
+
+  function describeRoad(segmentId: string | null): Pick<RoadListItem, 'roadName' | 'segment'> {
+    const segment = segmentsById.get(segmentId) ?? null;
+    return { segment, roadName: namesById.get(segmentId) || (segment?.name ?? '') };
+  }
+
+  const noticeItems = notices.map((notice): RoadListItem => ({
+    type: 'notice',
+    notice,
+    key: `notice-${notice.id}`,
+    group: notice.isClosure ? 'closed' : 'notices',
+    ...describeRoad(notice.segmentId),
+  }));
+  const reportItems = reports.map((report): RoadListItem => ({
+    type: 'report',
+    report,
+    key: report.segmentId,
+    group: report.status,
+    ...describeRoad(report.segmentId),
+  }));
+  return [...reportItems, ...noticeItems]
+    .map((item) => ({
+      item,
+      sortKey: parseRoadNumber(item.segment?.roadNumbers[0] ?? '') || UNNUMBERED_SORT_KEY,
+    }))
+    .sort((first, second) => first.sortKey - second.sortKey)
+    .map(({ item }) => item);
+}
+
+/** A number matches that road with or without its F, because one road can have sections of both kinds. */
+export function filterRoadListItems(
+  items: RoadListItem[],
+  { query, isFRoadsOnly }: RoadFilter,
+): RoadListItem[] {
+  const foldedQuery = foldName(query);
+  const digits = ROAD_NUMBER_PATTERN.exec(foldedQuery)?.[1];
+  const words = foldedQuery.replace(ROAD_NUMBER_PATTERN, '').split(' ').filter(Boolean);
+
+  return items.filter((item) => {
+    if (isFRoadsOnly && !item.segment?.isFRoad) return false;
+    if (
+      digits &&
+      !item.segment?.roadNumbers.some((roadNumber) => parseRoadNumber(roadNumber) === Number(digits))
+    )
+      return false;
+    return words.every((word) => getSearchText(item).includes(word));
+  });
+}
+
+/** Closures come first. Empty groups are left out. */
+export function groupRoadListItems(items: RoadListItem[]): RoadListSection[] {
+  return ROAD_GROUPS.map((group) => ({ group, data: items.filter((item) => item.group === group) })).filter(
+    ({ data }) => data.length > 0,
+  );
+}

@@ -1,0 +1,151 @@
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import CheapRuler from 'cheap-ruler';
+import { getBounds, ICELAND_CENTER, toCoordinate, type Coordinate } from '@/core/geo/lat-lon';
+import type { Route, SegmentSpan } from '@/core/routing/route';
+import { findForecastStep } from './forecast';
+import type { RoadNotice } from './road-records';
+import { createStationSearch } from './station-search';
+import type { ForecastStation } from './station-weather';
+import type { Warning } from './weather-records';
+
+export const CAUTION_TYPES = ['mountainVehiclesOnly', 'difficult', 'unknown'] as const;
+export type CautionType = (typeof CAUTION_TYPES)[number];
+
+export interface RouteCaution {
+  type: CautionType;
+  distanceM: number;
+  spans: SegmentSpan[];
+}
+
+export interface RouteSample {
+  coordinate: Coordinate;
+  /** The estimated travel time from the start. */
+  elapsedMs: number;
+}
+
+export interface RouteWind {
+  station: ForecastStation;
+  windMs: number;
+  windDirDeg: number | null;
+  timeMs: number;
+}
+
+/** From this mean speed, gusts are a hazard to high-sided vehicles, motorcycles and walkers. */
+export const STRONG_WIND_MS = 15;
+
+const SAMPLE_INTERVAL_M = 2000;
+/** The warning areas are coarse, and cut off stretches of coast road. */
+const WARNING_MARGIN_M = 3000;
+const MAX_STATION_DISTANCE_M = 40_000;
+const MAX_NOTICE_DISTANCE_M = 300;
+
+const ruler = new CheapRuler(ICELAND_CENTER.lat, 'meters');
+
+function getCautionType({ status, isMountainVehiclesOnly }: SegmentSpan): CautionType | null {
+  if (status === 'closed' || status === 'impassable') return null;
+  if (isMountainVehiclesOnly) return 'mountainVehiclesOnly';
+  return status === 'open' ? null : status;
+}
+
+function sumDistancesM(spans: SegmentSpan[]): number {
+  return spans.reduce((totalM, { distanceM }) => totalM + distanceM, 0);
+}
+
+/** Closed and impassable sections are not cautions: they are the route's hazards. */
+export function listRouteCautions({ segmentSpans }: Pick<Route, 'segmentSpans'>): RouteCaution[] {
+  return CAUTION_TYPES.flatMap((type) => {
+    const spans = segmentSpans.filter((span) => getCautionType(span) === type);
+    return spans.length > 0 ? { type, spans, distanceM: sumDistancesM(spans) } : [];
+  });
+}
+
+/** The distance on streets, tracks and paths that the road authority does not report on. */
+export function getUnreportedDistanceM({
+  distanceM,
+  segmentSpans,
+}: Pick<Route, 'distanceM' | 'segmentSpans'>): number {
+  return Math.max(0, distanceM - sumDistancesM(segmentSpans));
+}
+
+/** Both ends of the route and a point every `SAMPLE_INTERVAL_M` between them. */
+export function sampleRoute({
+  geometry,
+  distanceM,
+  durationS,
+}: Pick<Route, 'geometry' | 'distanceM' | 'durationS'>): RouteSample[] {
+  if (geometry.length === 0) return [];
+  const samples: RouteSample[] = [];
+  let travelledM = 0;
+  let nextSampleM = 0;
+  for (let index = 1; index < geometry.length; index++) {
+    const start = geometry[index - 1]!;
+    const end = geometry[index]!;
+    const lengthM = ruler.distance(start, end);
+    for (; nextSampleM < travelledM + lengthM; nextSampleM += SAMPLE_INTERVAL_M)
+      samples.push({
+        coordinate: ruler.along([start, end], nextSampleM - travelledM),
+        elapsedMs: (nextSampleM / Math.max(distanceM, 1)) * durationS * 1000,
+      });
+    travelledM += lengthM;
+  }
+  return [...samples, { coordinate: geometry.at(-1)!, elapsedMs: durationS * 1000 }];
+}
+
+function crossesPolygon(samples: RouteSample[], ring: Coordinate[]): boolean {
+  const bounds = ruler.bufferBBox(getBounds(ring), WARNING_MARGIN_M);
+  const coordinates = samples
+    .map(({ coordinate }) => coordinate)
+    .filter((point) => ruler.insideBBox(point, bounds));
+  return (
+    coordinates.some((point) => booleanPointInPolygon(point, { type: 'Polygon', coordinates: [ring] })) ||
+    coordinates.some(
+      (point) => ruler.distance(point, ruler.pointOnLine(ring, point).point) <= WARNING_MARGIN_M,
+    )
+  );
+}
+
+export function selectRouteWarnings(samples: RouteSample[], warnings: Warning[]): Warning[] {
+  return warnings.filter(
+    ({ polygons }) => polygons.length === 0 || polygons.some((ring) => crossesPolygon(samples, ring)),
+  );
+}
+
+/**
+ * The notices that the route passes. A closure counts anywhere on a segment that the route uses,
+ * because its points mark only the ends of the closed stretch.
+ */
+export function selectRouteNotices(
+  { geometry, segmentSpans }: Pick<Route, 'geometry' | 'segmentSpans'>,
+  notices: RoadNotice[],
+): RoadNotice[] {
+  function isOnSpan(notice: RoadNotice, { startIndex, endIndex }: SegmentSpan): boolean {
+    const point = toCoordinate(notice);
+    const nearestPoint = ruler.pointOnLine(geometry.slice(startIndex, endIndex + 1), point).point;
+    return ruler.distance(point, nearestPoint) <= MAX_NOTICE_DISTANCE_M;
+  }
+  return notices.filter((notice) =>
+    segmentSpans.some(
+      (span) => span.segmentId === notice.segmentId && (notice.isClosure || isOnSpan(notice, span)),
+    ),
+  );
+}
+
+/** The strongest wind forecast at the station nearest to each sample, for the time at which the route passes. */
+export function findStrongestWind(
+  samples: RouteSample[],
+  stations: ForecastStation[],
+  departureMs: number,
+): RouteWind | null {
+  const stationSearch = createStationSearch(stations);
+  let strongest: RouteWind | null = null;
+  for (const { coordinate, elapsedMs } of samples) {
+    const [nearest] = stationSearch.findNearest(coordinate, 1);
+    if (!nearest || nearest.distanceM > MAX_STATION_DISTANCE_M) continue;
+
+    const station = stations[nearest.stationIndex]!;
+    const step = findForecastStep(station.forecast, departureMs + elapsedMs);
+    if (step && step.windMs !== null && (!strongest || step.windMs > strongest.windMs))
+      strongest = { station, windMs: step.windMs, windDirDeg: step.windDirDeg, timeMs: step.timeMs };
+  }
+  return strongest;
+}

@@ -1,0 +1,78 @@
+import type { Point } from 'geojson';
+import { mapInSlices } from '@/core/conditions/batches';
+import { createStationSearch, METRES_PER_DEGREE, type StationSearch } from '@/core/conditions/station-search';
+import { ICELAND_BOUNDS, type Coordinate, type LatLon } from '@/core/geo/lat-lon';
+
+/** A point of the weather map. Its weights depend only on the stations' positions, so all frames share them. */
+export interface GridNode {
+  geometry: Point;
+  /** 1 near a station, falling to 0 at `FADE_END_M`. */
+  coverage: number;
+  stationIndexes: number[];
+  weights: number[];
+}
+
+export const GRID_SPACING_M = 11_000;
+export const FADE_START_M = 22_000;
+export const FADE_END_M = 50_000;
+
+const NEIGHBOR_COUNT = 6;
+/** Flattens the peak that inverse distance weighting would otherwise draw at each station. */
+const SMOOTHING_DISTANCE_M = 10_000;
+
+export function roundToThousandths(value: number): number {
+  return Math.round(value * 1000) / 1000;
+}
+
+/** A hexagonal lattice, on which blurred circles overlap more evenly than on a square one. */
+function listLatticePoints(): Coordinate[] {
+  const [west, south, east, north] = ICELAND_BOUNDS;
+  const lonStep = GRID_SPACING_M / METRES_PER_DEGREE.lon;
+  const latStep = (GRID_SPACING_M * Math.sqrt(0.75)) / METRES_PER_DEGREE.lat;
+  const lonMargin = FADE_END_M / METRES_PER_DEGREE.lon;
+  const latMargin = FADE_END_M / METRES_PER_DEGREE.lat;
+
+  const points: Coordinate[] = [];
+  for (let lat = south - latMargin, rowIndex = 0; lat <= north + latMargin; lat += latStep, rowIndex++) {
+    const rowOffset = rowIndex % 2 === 0 ? 0 : lonStep / 2;
+    for (let lon = west - lonMargin + rowOffset; lon <= east + lonMargin; lon += lonStep)
+      points.push([roundToThousandths(lon), roundToThousandths(lat)]);
+  }
+  return points;
+}
+
+function createNode(coordinates: Coordinate, stationSearch: StationSearch): GridNode | null {
+  const neighbors = stationSearch.findNearest(coordinates, NEIGHBOR_COUNT);
+  const nearestDistanceM = neighbors[0]?.distanceM ?? Infinity;
+  if (nearestDistanceM >= FADE_END_M) return null;
+  return {
+    geometry: { type: 'Point', coordinates },
+    coverage: roundToThousandths(Math.min(1, (FADE_END_M - nearestDistanceM) / (FADE_END_M - FADE_START_M))),
+    stationIndexes: neighbors.map(({ stationIndex }) => stationIndex),
+    weights: neighbors.map(({ distanceM }) => (1 + (distanceM / SMOOTHING_DISTANCE_M) ** 2) ** -2),
+  };
+}
+
+export async function createInterpolationGrid(stations: LatLon[]): Promise<GridNode[]> {
+  const stationSearch = createStationSearch(stations);
+  const nodes = await mapInSlices(listLatticePoints(), (coordinates) =>
+    createNode(coordinates, stationSearch),
+  );
+  return nodes.filter((node) => node !== null);
+}
+
+/** Inverse distance weighting (Shepard) over the neighbours that have a value; null when none has. */
+export function interpolateValue(
+  { stationIndexes, weights }: GridNode,
+  values: (number | null)[],
+): number | null {
+  let weightedSum = 0;
+  let weightSum = 0;
+  for (let index = 0; index < stationIndexes.length; index++) {
+    const value = values[stationIndexes[index]!] ?? null;
+    if (value === null) continue;
+    weightedSum += value * weights[index]!;
+    weightSum += weights[index]!;
+  }
+  return weightSum > 0 ? weightedSum / weightSum : null;
+}
