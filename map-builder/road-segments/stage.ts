@@ -1,0 +1,44 @@
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { encodeRoadSegments, type RoadSegment } from '@/core/conditions/road-segments';
+import { encodePolyline } from '@/core/geo/encoded-polyline';
+import { toCoordinate, toLatLon } from '@/core/geo/lat-lon';
+import { measureLine } from '@/core/geo/measured-line';
+import { BASE_FILES } from '@/core/packages/package-files';
+import { simplifyLine } from '@/core/tracks/simplify-line';
+import type { StageContext, StageStatistics } from '@/map-builder/pipeline/stage';
+import { HIGHLAND_SEGMENT_IDS } from '@/map-builder/routing/highland-sections';
+import { readRoadSegments, type SourceRoadSegment, type SourceSegmentLine } from './read-road-segments';
+
+const SIMPLIFY_TOLERANCE_M = 15;
+
+function listRoadNumbers(lines: SourceSegmentLine[]): string[] {
+  const lengthsM = new Map<string, number>();
+  for (const { roadNumber, coordinates } of lines)
+    if (roadNumber)
+      lengthsM.set(roadNumber, (lengthsM.get(roadNumber) ?? 0) + measureLine(coordinates).distanceM);
+  return [...lengthsM].sort((first, second) => second[1] - first[1]).map(([roadNumber]) => roadNumber);
+}
+
+function createRoadSegment({ segmentId, name, lines }: SourceRoadSegment): RoadSegment {
+  const roadNumbers = listRoadNumbers(lines);
+  return {
+    segmentId,
+    name,
+    roadNumbers,
+    isFRoad:
+      HIGHLAND_SEGMENT_IDS.has(segmentId) || roadNumbers.some((roadNumber) => roadNumber.startsWith('F')),
+    encodedLines: lines.map(({ coordinates }) =>
+      encodePolyline(simplifyLine(coordinates.map(toLatLon), SIMPLIFY_TOLERANCE_M).map(toCoordinate)),
+    ),
+  };
+}
+
+export async function runStage({
+  sourcesDirectory,
+  outputDirectory,
+}: Pick<StageContext, 'sourcesDirectory' | 'outputDirectory'>): Promise<StageStatistics> {
+  const segments = (await readRoadSegments(sourcesDirectory)).map(createRoadSegment);
+  await writeFile(join(outputDirectory, BASE_FILES.roadSegments), encodeRoadSegments(segments));
+  return { roadSegmentCount: segments.length };
+}
