@@ -16,3 +16,12 @@ export interface StageContext {
 export type StageStatistics = Record<string, number>;
 
 export const STATISTICS_FILE = 'statistics.json';
+
+export interface StageModule {
+  runStage(context: StageContext): Promise<StageStatistics>;
+}
+
+/** An expected failure. The commands print its message without a stack trace. */
+export class BuildError extends Error {
+  override name = 'BuildError';
+}

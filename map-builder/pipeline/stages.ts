@@ -1,23 +1,27 @@
 import type { PackageId } from '@/core/packages/package-files';
 import type { SourceName } from '@/map-builder/sources/source-files';
 
+/** A stage's cache key covers its code, and the `sources`, `assets` and `dependencies` that it declares. */
 export interface StageDefinition {
   /** The stage's module is `map-builder/<name>/stage.ts`. */
   name: string;
   packageId: PackageId;
-  /** The sources that the stage reads, besides the manifest. They are part of its cache key. */
   sources: SourceName[];
   dependencies: string[];
+  /** Files and directories that the stage reads without importing them, relative to the repository root. */
+  assets?: string[];
+  /** Such a stage occupies every core, so only one of them runs at a time. */
+  usesWorkerPool?: boolean;
 }
 
-/** Each stage follows its dependencies. */
-export const STAGES: StageDefinition[] = [
+const CONTENT_STAGES: StageDefinition[] = [
   {
     name: 'vector-tiles',
     packageId: 'base',
     sources: ['osm', 'land', 'dem', 'roadSegments'],
     dependencies: [],
   },
+  { name: 'surfaces', packageId: 'base', sources: ['osm', 'land'], dependencies: [] },
   {
     name: 'trails',
     packageId: 'base',
@@ -32,11 +36,34 @@ export const STAGES: StageDefinition[] = [
   },
   { name: 'labels', packageId: 'base', sources: [], dependencies: ['places'] },
   { name: 'routing', packageId: 'base', sources: ['osm', 'dem', 'roadSegments'], dependencies: [] },
-  { name: 'contours', packageId: 'base', sources: ['dem', 'osm', 'land'], dependencies: [] },
-  { name: 'terrain', packageId: 'base', sources: ['dem'], dependencies: [] },
-  { name: 'style-assets', packageId: 'base', sources: [], dependencies: [] },
+  { name: 'style-assets', packageId: 'base', sources: [], dependencies: [], assets: ['assets/fonts'] },
   { name: 'road-segments', packageId: 'base', sources: ['roadSegments'], dependencies: [] },
-  { name: 'detailed-terrain', packageId: 'detailed', sources: ['dem'], dependencies: [] },
-  { name: 'height-grid', packageId: 'detailed', sources: ['dem'], dependencies: [] },
-  { name: 'cliffs', packageId: 'detailed', sources: ['dem', 'osm', 'land'], dependencies: [] },
+  { name: 'contours', packageId: 'base', sources: ['dem'], dependencies: ['surfaces'], usesWorkerPool: true },
+  { name: 'terrain', packageId: 'base', sources: ['dem'], dependencies: [], usesWorkerPool: true },
+  {
+    name: 'detailed-terrain',
+    packageId: 'detailed',
+    sources: ['dem'],
+    dependencies: [],
+    usesWorkerPool: true,
+  },
+  { name: 'height-grid', packageId: 'detailed', sources: ['dem'], dependencies: [], usesWorkerPool: true },
+  {
+    name: 'cliffs',
+    packageId: 'detailed',
+    sources: ['dem'],
+    dependencies: ['surfaces'],
+    usesWorkerPool: true,
+  },
+];
+
+/** Each stage follows its dependencies. Of the stages that are ready, the earliest starts first. */
+export const STAGES: StageDefinition[] = [
+  ...CONTENT_STAGES,
+  {
+    name: 'checks',
+    packageId: 'base',
+    sources: ['osm'],
+    dependencies: CONTENT_STAGES.map((stage) => stage.name),
+  },
 ];

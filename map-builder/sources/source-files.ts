@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { z } from 'zod';
 import { sourcesManifestSchema, type SourcesManifest } from '@/core/packages/catalog';
+import { BuildError } from '@/map-builder/pipeline/stage';
 
 /** Entries of a sources directory. */
 export const SOURCE_FILES = {
@@ -23,8 +24,8 @@ export const DEM_TILES_DIRECTORY = 'dem';
 
 export type SourceName = keyof typeof SOURCE_FILES;
 
-/** A missing or invalid source. The command prints its message without a stack trace. */
-export class SourceError extends Error {
+/** A missing or invalid source. */
+export class SourceError extends BuildError {
   override name = 'SourceError';
 
   constructor(path: string, reason: string) {

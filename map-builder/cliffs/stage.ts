@@ -1,0 +1,57 @@
+import { join } from 'node:path';
+import CheapRuler from 'cheap-ruler';
+import type { Coordinate } from '@/core/geo/lat-lon';
+import { CLIFF_MIN_ZOOM } from '@/core/map-style/tile-schema';
+import { DETAILED_FILES } from '@/core/packages/package-files';
+import type { StageContext, StageStatistics } from '@/map-builder/pipeline/stage';
+import { mapInWorkers } from '@/map-builder/pipeline/worker-pool';
+import { openDemRaster } from '@/map-builder/sources/dem-raster';
+import { sliceLandTiles } from '@/map-builder/surfaces/slice-land-tiles';
+import { readSurfaceFeatures } from '@/map-builder/surfaces/surface-features';
+import { getResolutionProfile, getTileWidthM } from '@/map-builder/terrain/resolution-profile';
+import { encodeVectorTiles, type TileFeature } from '@/map-builder/tiles/encode-vector-tiles';
+import { writePmtiles } from '@/map-builder/tiles/write-pmtiles';
+import { TRACE_CLIFFS_TASK, type CliffJob } from './trace-cliffs';
+
+/** A cliff first appears at the zoom where it spans this share of a tile: 12 pt, enough for its ticks. */
+const MIN_TILE_SHARE = 12 / 512;
+
+function measureLengthM(line: Coordinate[]): number {
+  return new CheapRuler(line[0]![1], 'meters').lineDistance(line);
+}
+
+function createCliffFeature(coordinates: Coordinate[]): TileFeature {
+  const minZoom = Math.ceil(Math.log2((getTileWidthM(0) * MIN_TILE_SHARE) / measureLengthM(coordinates)));
+  return { layer: 'cliffs', properties: {}, geometry: { type: 'LineString', coordinates }, minZoom };
+}
+
+export async function runStage(context: StageContext): Promise<StageStatistics> {
+  const { sourcesDirectory, outputDirectory, reportProgress } = context;
+  const { bounds, cellSizeM } = await openDemRaster(sourcesDirectory);
+  const { cliffZoom, contourZoom, minCliffSlopeDeg } = getResolutionProfile(cellSizeM);
+  const features = await readSurfaceFeatures(context);
+
+  function* listJobs(): Generator<CliffJob> {
+    for (const tile of sliceLandTiles(features, {
+      bounds,
+      minZoom: cliffZoom,
+      maxZoom: cliffZoom,
+      reportProgress,
+    }))
+      yield { sourcesDirectory, tile, minSlopeDeg: minCliffSlopeDeg };
+  }
+
+  const lines = features
+    .filter((feature) => feature.layer === 'cliffs')
+    .map((feature) => feature.geometry.coordinates as Coordinate[]);
+  for await (const tracedLines of mapInWorkers(TRACE_CLIFFS_TASK, listJobs())) lines.push(...tracedLines);
+
+  const zoomRange = { minZoom: CLIFF_MIN_ZOOM, maxZoom: Math.max(CLIFF_MIN_ZOOM, contourZoom) };
+  const tiles = encodeVectorTiles(lines.map(createCliffFeature), zoomRange);
+  await writePmtiles(join(outputDirectory, DETAILED_FILES.cliffTiles), tiles, {
+    format: 'mvt',
+    bounds,
+    ...zoomRange,
+  });
+  return { cliffLengthM: Math.round(lines.reduce((totalM, line) => totalM + measureLengthM(line), 0)) };
+}
