@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { createReadStream, existsSync } from 'node:fs';
-import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import {
   CATALOG_PATH,
@@ -15,12 +15,14 @@ import {
 } from '@/core/packages/catalog';
 import { BASE_FILES, DETAILED_FILES, type PackageId } from '@/core/packages/package-files';
 import { STATISTICS_FILE, type StageStatistics } from './stage';
+import { computeSha256 } from './stage-key';
 
 const PACKAGE_FILE_NAMES: Record<PackageId, string[]> = {
   base: Object.values(BASE_FILES),
   detailed: Object.values(DETAILED_FILES),
 };
 const DATA_DATE_THEMES: Record<PackageId, string> = { base: 'roads', detailed: 'elevation' };
+const SHA_256_PATTERN = /[0-9a-f]{64}/g;
 
 export interface PackageContent {
   id: PackageId;
@@ -28,18 +30,19 @@ export interface PackageContent {
   statistics: StageStatistics;
 }
 
-function computeSha256(data: Uint8Array | string): string {
-  return createHash('sha256').update(data).digest('hex');
-}
-
 function sumSizes(items: { sizeBytes: number }[]): number {
   return items.reduce((total, item) => total + item.sizeBytes, 0);
 }
 
-async function writeFileAtomically(path: string, data: Uint8Array | string): Promise<void> {
+export async function writeFileAtomically(path: string, data: Uint8Array | string): Promise<void> {
   await mkdir(dirname(path), { recursive: true });
-  await writeFile(`${path}.tmp`, data);
-  await rename(`${path}.tmp`, path);
+  const temporaryPath = `${path}.${process.pid}.tmp`;
+  await writeFile(temporaryPath, data);
+  await rename(temporaryPath, path);
+}
+
+async function readFileIfPresent(path: string): Promise<Buffer> {
+  return existsSync(path) ? readFile(path) : Buffer.alloc(0);
 }
 
 async function writeChunks(filePath: string, hostDirectory: string): Promise<CatalogFile> {
@@ -48,7 +51,7 @@ async function writeChunks(filePath: string, hostDirectory: string): Promise<Cat
   for await (const bytes of createReadStream(filePath, { highWaterMark: MAX_CHUNK_BYTES })) {
     const sha256 = computeSha256(bytes);
     const chunkPath = join(hostDirectory, getChunkPath(sha256));
-    if (!existsSync(chunkPath)) await writeFileAtomically(chunkPath, bytes);
+    if (!(await readFileIfPresent(chunkPath)).equals(bytes)) await writeFileAtomically(chunkPath, bytes);
     fileHash.update(bytes);
     chunks.push({ sha256, sizeBytes: bytes.length });
   }
@@ -89,7 +92,18 @@ export async function collectPackageContent(
   return content;
 }
 
-/** The catalog is written last and atomically, so a client never sees a package whose chunks are missing. */
+async function deleteUnreferencedChunks(hostDirectory: string, catalogTexts: string[]): Promise<void> {
+  const chunksDirectory = join(hostDirectory, getChunkPath(''));
+  const referencedHashes = new Set(catalogTexts.join().match(SHA_256_PATTERN));
+  for (const name of await readdir(chunksDirectory))
+    if (name.match(SHA_256_PATTERN) && !referencedHashes.has(name))
+      await rm(join(chunksDirectory, name), { force: true });
+}
+
+/**
+ * The catalog is written last and atomically, so a client never sees a package whose chunks are missing.
+ * The previous release's chunks stay until the next one, so that downloads in progress can finish.
+ */
 export async function writeHostDirectory(
   hostDirectory: string,
   contents: PackageContent[],
@@ -97,9 +111,13 @@ export async function writeHostDirectory(
 ): Promise<CatalogEntry[]> {
   const packages: CatalogEntry[] = [];
   for (const content of contents) packages.push(await writePackage(content, manifest, hostDirectory));
-  await writeFileAtomically(
-    join(hostDirectory, CATALOG_PATH),
-    JSON.stringify({ formatVersion: FORMAT_VERSION, packages }),
-  );
+
+  const catalogPath = join(hostDirectory, CATALOG_PATH);
+  const catalogText = JSON.stringify({ formatVersion: FORMAT_VERSION, packages });
+  const previousCatalogText = (await readFileIfPresent(catalogPath)).toString();
+  if (catalogText !== previousCatalogText) {
+    await writeFileAtomically(catalogPath, catalogText);
+    await deleteUnreferencedChunks(hostDirectory, [catalogText, previousCatalogText]);
+  }
   return packages;
 }

@@ -1,0 +1,17 @@
+import { BuildError } from './stage';
+
+const TERMINATION_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
+
+/**
+ * Runs a command-line tool. `signal` aborts when the process is asked to end, so that the tool can clean up.
+ * Expected failures, and Node's own such as a full disk or an unknown option, print without a stack trace.
+ */
+export function runCommand(command: (signal: AbortSignal) => Promise<void>): void {
+  const controller = new AbortController();
+  for (const signalName of TERMINATION_SIGNALS)
+    process.once(signalName, () => controller.abort(new BuildError(`Stopped by ${signalName}.`)));
+  command(controller.signal).catch((error: NodeJS.ErrnoException) => {
+    console.error(error instanceof BuildError || error.code ? error.message : error);
+    process.exitCode = 1;
+  });
+}
