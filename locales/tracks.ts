@@ -1,4 +1,164 @@
 import { defineStrings } from './define-strings';
 
-// SKELETON
-export const tracksStrings = defineStrings({ en: {}, is: {} });
+export const tracksStrings = defineStrings({
+  en: {
+    title: 'Tracks & plans',
+    emptyTitle: 'No tracks yet — tap Record on the map',
+    emptyHint: 'The tracks you record and the routes you save are kept here, on this phone only.',
+    openMap: 'Open the map',
+    types: { track: 'Track', plan: 'Plan', trail: 'Trail' },
+    moreActions: (name: string) => `More actions: ${name}`,
+    deleteTitles: { track: 'Delete this track?', plan: 'Delete this plan?' },
+    deleteMessage: (name: string) => `“${name}” will be removed from this phone. This cannot be undone.`,
+    shareFailed: 'Could not share the GPX file. Check that the phone has free space, and try again.',
+    notFound: 'This is no longer on the phone',
+    databaseError: {
+      title: 'Your tracks and plans cannot be opened',
+      unreadable:
+        'Nothing has been deleted. Check that the phone has free space, restart it and try again. Do not uninstall the app.',
+      newerVersion:
+        'They were saved by a newer version of Varða. Nothing has been deleted: update the app to use them.',
+    },
+    duration: 'Duration',
+    gain: 'Elevation gain',
+    details: 'Details',
+    started: 'Started',
+    ended: 'Ended',
+    saved: 'Saved',
+    averageSpeed: 'Average speed',
+    speedUnit: 'km/h',
+    pointCount: 'Track points',
+    waypoints: 'Stops',
+    openInPlanner: 'Open in planner',
+    planSnapshot:
+      'Fords and closures are as they were when you saved the plan. Open it in the planner to check it against the latest road data.',
+    recording: {
+      record: 'Record',
+      pause: 'Pause',
+      resume: 'Resume',
+      stop: 'Stop',
+      showTrack: 'Show the recorded track',
+      statuses: { recording: 'Recording', waiting: 'Waiting for GPS', paused: 'Paused' },
+      notification: { title: 'Recording your track', body: 'Varða keeps recording with the screen off.' },
+      noFix: 'No usable GPS signal. Recording continues when it returns.',
+      writeFailed:
+        'The track cannot be saved. Free some space on the phone and keep Varða running: nothing is lost yet.',
+      screenOnOnly: 'Recording only with the screen on',
+      limitations: {
+        backgroundLocation: 'To record with the screen off, allow location all the time.',
+        notifications:
+          'Varða does not record in the background without a notification that shows it. Allow notifications.',
+        backgroundTask: 'The phone did not let Varða run in the background.',
+      },
+      permissionTitle: 'Record with the screen off',
+      permissionReasons: {
+        foregroundLocation: 'Varða uses your location to record your track.',
+        backgroundLocation:
+          'To keep recording when the screen is off or the app is closed, Varða uses your location in the background. Choose to allow it all the time.',
+        notifications: 'A notification shows that recording is running.',
+      },
+      continue: 'Continue',
+      useScreenOnly: 'Only with the screen on',
+      saveTitle: 'Save track',
+      savedToast: 'Track saved',
+      defaultName: (date: string) => `Track ${date}`,
+      discard: 'Discard track',
+      discardTitle: 'Discard this track?',
+      discardMessage: 'Everything recorded since you tapped Record will be deleted.',
+      emptyTitle: 'Nothing recorded yet',
+      emptyMessage: 'No usable GPS position has arrived, so there is no track to save.',
+    },
+    selection: {
+      hide: 'Remove from the map',
+      toEnd: (distance: string) => `${distance} to the end`,
+      toStart: (distance: string) => `${distance} back to the start`,
+    },
+    profile: {
+      title: 'Elevation profile',
+      range: (lowest: string, highest: string) => `${lowest} – ${highest}`,
+      position: (elevation: string, distance: string) => `${elevation} at ${distance}`,
+      map: (name: string) => `Map: ${name}`,
+    },
+  },
+  is: {
+    title: 'Ferlar og leiðir',
+    emptyTitle: 'Engir ferlar enn — ýttu á Taka upp á kortinu',
+    emptyHint: 'Ferlar sem þú tekur upp og leiðir sem þú vistar geymast hér, aðeins í þessum síma.',
+    openMap: 'Opna kortið',
+    types: { track: 'Ferill', plan: 'Leið', trail: 'Gönguleið' },
+    moreActions: (name) => `Fleiri aðgerðir: ${name}`,
+    deleteTitles: { track: 'Eyða þessum ferli?', plan: 'Eyða þessari leið?' },
+    deleteMessage: (name) => `„${name}“ hverfur úr símanum. Ekki er hægt að afturkalla það.`,
+    shareFailed: 'Ekki tókst að deila GPX-skránni. Athugaðu hvort pláss er í símanum og reyndu aftur.',
+    notFound: 'Þetta er ekki lengur í símanum',
+    databaseError: {
+      title: 'Ekki er hægt að opna ferla og leiðir',
+      unreadable:
+        'Engu hefur verið eytt. Athugaðu hvort pláss er í símanum, endurræstu hann og reyndu aftur. Ekki fjarlægja appið.',
+      newerVersion:
+        'Gögnin voru vistuð í nýrri útgáfu af Vörðu. Engu hefur verið eytt: uppfærðu appið til að nota þau.',
+    },
+    duration: 'Tímalengd',
+    gain: 'Hækkun',
+    details: 'Nánar',
+    started: 'Hófst',
+    ended: 'Lauk',
+    saved: 'Vistuð',
+    averageSpeed: 'Meðalhraði',
+    speedUnit: 'km/klst.',
+    pointCount: 'Ferilpunktar',
+    waypoints: 'Viðkomustaðir',
+    openInPlanner: 'Opna í leiðavali',
+    planSnapshot:
+      'Vöð og lokanir eru eins og þegar leiðin var vistuð. Opnaðu hana í leiðavali til að bera hana saman við nýjustu færð.',
+    recording: {
+      record: 'Taka upp',
+      pause: 'Gera hlé',
+      resume: 'Halda áfram',
+      stop: 'Stöðva',
+      showTrack: 'Sýna ferilinn',
+      statuses: { recording: 'Tekur upp', waiting: 'Beðið eftir GPS', paused: 'Í bið' },
+      notification: {
+        title: 'Upptaka ferils í gangi',
+        body: 'Varða tekur áfram upp þótt slökkt sé á skjánum.',
+      },
+      noFix: 'Ekkert nothæft GPS-merki. Upptakan heldur áfram þegar það næst aftur.',
+      writeFailed:
+        'Ekki er hægt að vista ferilinn. Losaðu pláss í símanum og hafðu Vörðu í gangi: ekkert hefur enn glatast.',
+      screenOnOnly: 'Aðeins tekið upp með kveikt á skjánum',
+      limitations: {
+        backgroundLocation: 'Leyfðu staðsetningu alltaf til að taka upp með slökkt á skjánum.',
+        notifications: 'Varða tekur ekki upp í bakgrunni nema tilkynning sýni það. Leyfðu tilkynningar.',
+        backgroundTask: 'Síminn leyfði Vörðu ekki að keyra í bakgrunni.',
+      },
+      permissionTitle: 'Upptaka með slökkt á skjánum',
+      permissionReasons: {
+        foregroundLocation: 'Varða notar staðsetningu þína til að taka upp ferilinn.',
+        backgroundLocation:
+          'Varða notar staðsetninguna í bakgrunni svo að upptakan haldi áfram þótt slökkt sé á skjánum eða appið lokað. Veldu að leyfa það alltaf.',
+        notifications: 'Tilkynning sýnir að upptaka er í gangi.',
+      },
+      continue: 'Áfram',
+      useScreenOnly: 'Aðeins með kveikt á skjánum',
+      saveTitle: 'Vista feril',
+      savedToast: 'Ferill vistaður',
+      defaultName: (date) => `Ferill ${date}`,
+      discard: 'Henda ferlinum',
+      discardTitle: 'Henda þessum ferli?',
+      discardMessage: 'Öllu sem hefur verið tekið upp í þessum ferli verður eytt.',
+      emptyTitle: 'Ekkert hefur verið tekið upp',
+      emptyMessage: 'Engin nothæf GPS-staðsetning hefur borist og því er enginn ferill til að vista.',
+    },
+    selection: {
+      hide: 'Taka af kortinu',
+      toEnd: (distance) => `${distance} á leiðarenda`,
+      toStart: (distance) => `${distance} að upphafsstað`,
+    },
+    profile: {
+      title: 'Hæðarsnið',
+      range: (lowest, highest) => `${lowest} – ${highest}`,
+      position: (elevation, distance) => `${elevation} eftir ${distance}`,
+      map: (name) => `Kort: ${name}`,
+    },
+  },
+});

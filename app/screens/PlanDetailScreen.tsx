@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui/Screen';
+import { PlanDetail } from '@/components/tracks/PlanDetail';
+import { SavedItemPlaceholder } from '@/components/tracks/SavedItemScreen';
+import type { ScreenProps } from '@/hooks/use-app-navigation';
+import { usePlan } from '@/hooks/use-saved-items';
 
-// SKELETON
-export function PlanDetailScreen(): ReactElement {
-  return <Screen title="PlanDetail" />;
+export function PlanDetailScreen({ route }: ScreenProps<'PlanDetail'>): ReactElement {
+  const query = usePlan(route.params.planId);
+  return query.data ? <PlanDetail plan={query.data} /> : <SavedItemPlaceholder type="plan" query={query} />;
 }

@@ -1,0 +1,91 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Coordinate } from '@/core/geo/lat-lon';
+import { getCoordinateAt, measureSegments } from '@/core/geo/measured-line';
+import type { MapOverlay, OverlayLayer } from '@/core/map/map-view';
+import { createPointFeature, createSelectionOverlay, getViewBounds } from '@/core/tracks/line-overlay';
+import { useMapRenderers } from '@/hooks/use-map-renderers';
+import { useMapStyle } from '@/hooks/use-map-style';
+import { useStrings } from '@/hooks/use-strings';
+import { useTheme } from '@/hooks/use-theme';
+import type { ProfileMarker } from './ProfilePlot';
+
+const PADDING = { top: 28, right: 28, bottom: 28, left: 28 };
+
+export interface LineMapPreviewProps {
+  name: string;
+  /** Compared by identity. */
+  segments: Coordinate[][];
+  /** The length that the markers' distances refer to, which a simplified line falls short of. */
+  distanceM: number;
+  markers?: ProfileMarker[];
+  cursorDistanceM: number | null;
+}
+
+/** A still map fitted to a line. Renders nothing while the Base map is not installed. */
+export function LineMapPreview({
+  name,
+  segments,
+  distanceM,
+  markers,
+  cursorDistanceM,
+}: LineMapPreviewProps): ReactElement | null {
+  const { MapView } = useMapRenderers();
+  const mapStyle = useMapStyle();
+  const { name: themeName, colors } = useTheme();
+  const strings = useStrings();
+  const line = useMemo(() => measureSegments(segments), [segments]);
+  const initialView = useMemo(() => ({ bounds: getViewBounds(segments), padding: PADDING }), [segments]);
+  const lineOverlay = useMemo(() => createSelectionOverlay(segments, themeName), [segments, themeName]);
+
+  const markerLayers = useMemo(
+    (): OverlayLayer[] => [
+      {
+        id: 'line-markers',
+        type: 'circle',
+        paint: {
+          'circle-radius': ['get', 'radius'],
+          'circle-color': ['get', 'color'],
+          'circle-stroke-color': colors.surface,
+          'circle-stroke-width': 2,
+        },
+      },
+    ],
+    [colors],
+  );
+
+  const overlays = useMemo((): MapOverlay[] => {
+    const scale = line.distanceM / (distanceM || 1);
+    const features = (markers ?? []).map(({ distanceFromStartM, color }) =>
+      createPointFeature(getCoordinateAt(line, distanceFromStartM * scale), { color, radius: 4.5 }),
+    );
+    if (cursorDistanceM !== null)
+      features.push(
+        createPointFeature(getCoordinateAt(line, cursorDistanceM * scale), { color: colors.text, radius: 7 }),
+      );
+    return [
+      lineOverlay,
+      {
+        id: 'line-markers',
+        slot: 'slot-position',
+        data: { type: 'FeatureCollection', features },
+        layers: markerLayers,
+      },
+    ];
+  }, [line, distanceM, markers, cursorDistanceM, colors, lineOverlay, markerLayers]);
+
+  if (!mapStyle) return null;
+  return (
+    <View style={styles.map}>
+      <MapView
+        mapStyle={mapStyle}
+        overlays={overlays}
+        initialView={initialView}
+        accessibilityLabel={strings.tracks.profile.map(name)}
+        isInteractive={false}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ map: { height: 230 } });

@@ -1,0 +1,48 @@
+import { useCallback, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
+import type { RecorderState } from '@/core/tracks/recorder';
+import { getRecordingSegments, type Recording } from '@/core/tracks/recording';
+import { isSignalLost } from '@/core/tracks/recording-warnings';
+import { suggestTrackName } from '@/core/tracks/track-name';
+import { useCurrentTime } from './use-current-time';
+import { usePackageQuery } from './use-package-query';
+import { useServices } from './use-services';
+import { useFormatter, useStrings } from './use-strings';
+
+export function useRecorderState<Value>(selectValue: (state: RecorderState) => Value): Value {
+  return useStore(useServices().recorder.store, selectValue);
+}
+
+/** The open track. Fixes cause no render while the screen is off. */
+export function useVisibleRecording(): Recording | null {
+  const { recorder, appState } = useServices();
+  const isActive = useStore(appState) === 'active';
+  const subscribe = useCallback(
+    (onChange: () => void) => (isActive ? recorder.store.subscribe(onChange) : () => {}),
+    [recorder, isActive],
+  );
+  return useSyncExternalStore(subscribe, () => recorder.store.getState().recording);
+}
+
+/** The key of the message about what currently keeps the track from being recorded or stored. */
+export function useRecordingFault(): 'writeFailed' | 'noFix' | null {
+  const nowMs = useCurrentTime(5000);
+  return useRecorderState(({ recording, hasWriteFailed }) => {
+    if (hasWriteFailed) return 'writeFailed';
+    return recording && isSignalLost(recording, nowMs) ? 'noFix' : null;
+  });
+}
+
+/** A name for the open track from the places it passed, or else from its date. Null while loading. */
+export function useSuggestedTrackName(): string | null {
+  const { mapData } = useServices();
+  const { defaultName } = useStrings().tracks.recording;
+  const { formatDate } = useFormatter();
+  const recording = useRecorderState((state) => state.recording);
+  const { data: placeNames, isPending } = usePackageQuery(mapData.placeIndex, {
+    queryKey: ['trackName', recording?.id],
+    readData: (placeIndex) => recording && suggestTrackName(placeIndex, getRecordingSegments(recording)),
+  });
+  if (isPending || !recording) return null;
+  return placeNames ?? defaultName(formatDate(recording.intervals[0]!.startMs));
+}

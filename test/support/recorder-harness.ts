@@ -1,0 +1,75 @@
+import type { Adapters, RawFix } from '@/core/adapters';
+import { createLocationService } from '@/core/location/location-service';
+import { createSettingsService } from '@/core/settings/settings';
+import { createLineSelection } from '@/core/tracks/line-selection';
+import { createRecorder } from '@/core/tracks/recorder';
+import { getRecordingTotals } from '@/core/tracks/recording';
+import { createUserDatabase } from '@/core/user-database/user-database';
+import { createFakePhone, GRANTED_PERMISSIONS, type PhoneInputs } from '@/dev/fakes/fake-phone';
+import { START_TIME_MS } from './synthetic-fixes';
+import { createTestAdapters } from './test-adapters';
+
+type Storage = Pick<Adapters, 'sql' | 'fileSystem' | 'keyValueStore'>;
+
+interface LaunchOptions {
+  /** The storage of an earlier launch, to simulate a restart. */
+  storage?: Storage;
+  timeMs?: number;
+  phone?: Partial<PhoneInputs>;
+}
+
+/** One process of the app with only the services that tracks use. Its clock follows the emitted fixes. */
+export async function launchRecorder({
+  storage = createTestAdapters().adapters,
+  timeMs = START_TIME_MS,
+  phone: inputs,
+}: LaunchOptions = {}) {
+  const phone = createFakePhone({ permissions: GRANTED_PERMISSIONS, ...inputs });
+  const { sql, fileSystem, keyValueStore } = storage;
+  const adapters = { ...phone.adapters, sql, fileSystem, keyValueStore, clock: { getTimeMs: () => timeMs } };
+  const shared = {
+    ...adapters,
+    settings: createSettingsService(adapters),
+    location: createLocationService(adapters),
+    userDatabase: createUserDatabase(adapters),
+  };
+  const recorder = createRecorder(shared);
+  const lineSelection = createLineSelection(shared);
+  phone.defineLocationTask(shared.location.receiveFixes);
+  await Promise.allSettled([recorder.restoreState(), lineSelection.restoreState()]);
+  await shared.location.restoreState();
+
+  /** Lets the location service apply changes of subscription. */
+  function flushPromises(): Promise<void> {
+    return new Promise((resolve) => setImmediate(resolve));
+  }
+
+  async function emitFixes(fixes: RawFix[]): Promise<void> {
+    await flushPromises();
+    for (const fix of fixes) {
+      timeMs = Math.max(timeMs, fix.timeMs);
+      await phone.emitFix(fix);
+    }
+    await flushPromises();
+  }
+
+  /** Records `fixes` as one batch and saves the track. */
+  async function saveTrack(name: string, fixes: RawFix[]) {
+    timeMs = fixes[0]!.timeMs;
+    await recorder.startRecording();
+    await shared.location.receiveFixes(fixes);
+    timeMs = fixes.at(-1)!.timeMs;
+    return { type: 'track', id: await recorder.saveRecording(name), name } as const;
+  }
+
+  return {
+    ...shared,
+    phone,
+    recorder,
+    lineSelection,
+    flushPromises,
+    emitFixes,
+    saveTrack,
+    getTotals: () => getRecordingTotals(recorder.store.getState().recording!, timeMs),
+  };
+}
