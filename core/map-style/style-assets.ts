@@ -1,4 +1,12 @@
-/** Font stacks for `text-font`. The archive holds `glyphs/<font stack>/<range>.pbf` for each. */
+import type { MapTheme } from '@/core/map/map-view';
+import type { PoiType } from '@/core/places/place';
+import type { ArtworkName, ShieldClass } from './artwork';
+
+/** Paths within the style assets archive. MapLibre appends the pixel ratio and the extension to the sprite's. */
+export const GLYPH_PATH_TEMPLATE = 'glyphs/{fontstack}/{range}.pbf';
+export const SPRITE_PATH = 'sprite';
+
+/** Font stacks for `text-font`. */
 export const MAP_FONTS = {
   regular: 'SourceSans3-Regular',
   semiBold: 'SourceSans3-SemiBold',
@@ -18,3 +26,10 @@ export const OVERLAY_SPRITES = {
   webcam: 'overlay-webcam',
   flag: 'overlay-flag',
 } as const;
+
+export type SpriteName = ArtworkName | `poi-${PoiType}` | `shield-${ShieldClass}-${number}`;
+
+/** The map's own sprites are drawn in full colour, once for each theme. */
+export function getSpriteId(theme: MapTheme, name: SpriteName): string {
+  return `${theme}-${name}`;
+}

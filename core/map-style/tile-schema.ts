@@ -11,6 +11,7 @@ export type ContourIntervalM = 100 | 20 | 10;
 /** The first zoom at which each class of contour is drawn. */
 export const CONTOUR_MIN_ZOOMS: Record<ContourIntervalM, number> = { 100: 9, 20: 11, 10: 13 };
 export const CLIFF_MIN_ZOOM = 11;
+export const FORD_MIN_ZOOM = 9;
 
 export const LAND_COVER_CLASSES = [
   'heath',
@@ -44,9 +45,13 @@ export const ROAD_MIN_ZOOMS = {
   ferry: 6,
 };
 export type RoadClass = keyof typeof ROAD_MIN_ZOOMS;
+export const HIKING_ROUTE_MIN_ZOOM = 8;
 
 /** Selects the typography of a point label. `poi` and `peak` labels have an icon. */
 export type LabelClass = 'town' | 'farm' | 'land' | 'water' | 'sea' | 'ice' | 'peak' | 'poi';
+
+/** Wherever the icon of one of these is drawn, so is its name. */
+export const ALWAYS_LABELLED_TYPES: PlaceType[] = ['hut', 'shelter'];
 
 type NoProperties = Record<string, never>;
 
@@ -59,14 +64,17 @@ export interface TileLayerProperties {
   glaciers: NoProperties;
   water: NoProperties;
   /** `size` runs from 0 (a ditch) through 1 (a stream) to 4 (one of the longest rivers). */
-  waterways: { size: number; name?: string };
+  waterways: { size: number };
+  /** Smoothed copies of the named waterways: text cannot follow their meanders. */
+  waterwayNames: { name: string };
   protectedAreas: { name?: string };
   buildings: NoProperties;
   /** Lines and polygons. */
   structures: { class: 'runway' | 'taxiway' | 'pier' | 'powerLine' };
   roads: { class: RoadClass; name?: string; isTunnel?: true; isUnpaved?: true; isHikingRoute?: true };
   /** Points along numbered roads. */
-  roadShields: { class: RoadClass; number: string };
+  roadShields: { class: RoadClass; number: string; minZoom: number };
+  /** `isOnRoad` is false on tracks and paths. */
   fords: { isOnRoad: boolean };
   /** `rank` runs from 0 (the largest type) to 3. Labels with a lower `sortKey` are placed first. */
   labels: {

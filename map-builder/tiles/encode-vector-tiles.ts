@@ -18,16 +18,17 @@ const WORLD_TILE: TileAddress = { zoom: 0, x: 0, y: 0 };
 
 export type TileGeometry = Exclude<Geometry, GeometryCollection>;
 
-export type TileFeature = {
+export type TileFeatureKind = {
   [Layer in TileLayerName]: {
     layer: Layer;
     properties: TileLayerProperties[Layer];
-    /** In WGS 84. */
-    geometry: TileGeometry;
     /** The archive's highest zoom holds every feature, whatever its `minZoom`. */
     minZoom: number;
   };
 }[TileLayerName];
+
+/** The geometry is in WGS 84. */
+export type TileFeature = TileFeatureKind & { geometry: TileGeometry };
 
 export interface SlicedTile extends TileAddress {
   layers: Partial<Record<TileLayerName, SlicedFeature[]>>;
@@ -116,7 +117,9 @@ export function* sliceFeatures(features: TileFeature[], options: SliceOptions): 
 
 export function encodeTile({ layers, ...address }: SlicedTile): Tile {
   const tileLayers = Object.fromEntries(
-    Object.entries(layers).map(([name, features]) => [name, { features }]),
+    Object.entries(layers)
+      .filter(([, features]) => features.length > 0)
+      .map(([name, features]) => [name, { features }]),
   );
   return { ...address, data: gzipSync(fromGeojsonVt(tileLayers, { version: 2, extent: TILE_EXTENT })) };
 }

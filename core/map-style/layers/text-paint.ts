@@ -1,0 +1,8 @@
+import type { ExpressionSpecification, SymbolLayerSpecification } from '@maplibre/maplibre-gl-style-spec';
+
+export function createTextPaint(
+  color: string | ExpressionSpecification,
+  haloColor: string,
+): SymbolLayerSpecification['paint'] {
+  return { 'text-color': color, 'text-halo-color': haloColor, 'text-halo-width': 1.3, 'text-halo-blur': 0.3 };
+}

@@ -1,0 +1,141 @@
+import type { TileColorName } from '@/constants/theme';
+import type { MapTheme } from '@/core/map/map-view';
+import type { LandCoverClass } from './tile-schema';
+
+/** The heights of `MapPalette.heightTints`. */
+export const TINT_ELEVATIONS_M = [0, 150, 350, 600, 900, 1300, 1800];
+
+const DAY_PALETTE = {
+  heightTints: ['#D5E3C0', '#DDE7C6', '#EAEBD1', '#F1EAD6', '#EBE0CE', '#E6DED6', '#F3F0EE'],
+  relief: { shadow: 'rgba(46, 56, 78, 0.78)', highlight: 'rgba(255, 252, 232, 0.7)' },
+  water: { fill: '#B5D8EA', line: '#4F9BC8', shore: '#6BA6C9' },
+  ice: { fill: '#FAFDFF', edge: '#8FBEDA' },
+  contour: { land: '#A9733C', ice: '#4E9DCB' },
+  landCover: {
+    heath: '#DCE0BC',
+    grass: '#CFE2B2',
+    farmland: '#E2EBB9',
+    builtUp: '#E9DFD5',
+    rock: '#DDDAD5',
+    scree: '#E4E0D8',
+    lava: '#D3CBC6',
+    sand: '#E0DBD0',
+    wetland: '#CCE1CD',
+    park: '#C6E0AC',
+    scrub: '#C1DAA8',
+    wood: '#ADD097',
+  } satisfies Record<LandCoverClass, string>,
+  rock: '#5B534C',
+  protectedArea: '#4C9A58',
+  building: { fill: '#A99F97', edge: '#857B73' },
+  structure: '#B7B4B6',
+  road: {
+    trunk: { fill: '#F8A650', casing: '#B25A17' },
+    primary: { fill: '#FCD27A', casing: '#B08238' },
+    secondary: { fill: '#FFF3AE', casing: '#8D8160' },
+    local: { fill: '#FFFFFF', casing: '#847F77' },
+    street: { fill: '#FFFFFF', casing: '#ABA49B' },
+    fRoad: { fill: '#FFFFFF', casing: '#8A2F86' },
+    track: '#664A33',
+    path: '#33302E',
+    footway: '#938A82',
+    hikingRoute: 'rgba(250, 200, 20, 0.7)',
+  },
+  shield: {
+    trunk: { fill: '#FBC386', edge: '#9A4E14', text: '#2B1A0B' },
+    local: { fill: '#FFFFFF', edge: '#6B665F', text: '#24221F' },
+    fRoad: { fill: '#8A2F86', edge: '#FFFFFF', text: '#FFFFFF' },
+  },
+  label: {
+    town: '#191B1D',
+    land: '#4A4139',
+    water: '#1A5C8A',
+    contour: '#825323',
+    protectedArea: '#2A6635',
+    fRoad: '#7A2776',
+    halo: 'rgba(252, 251, 245, 0.85)',
+    waterHalo: 'rgba(236, 246, 251, 0.6)',
+  },
+  poi: {
+    teal: '#096B75',
+    blue: '#1F5FA8',
+    indigo: '#484BA6',
+    purple: '#6B4AA0',
+    green: '#246B3B',
+    orange: '#9C4A06',
+    brown: '#735133',
+    grey: '#4E5B63',
+  } satisfies Record<TileColorName, string>,
+  /** Fills and outlines symbols, to separate them from the ground. */
+  symbolBackground: '#FFFFFF',
+  sky: { zenith: '#79B2E2', horizon: '#E6F0F6', fog: '#DCE8EF' },
+};
+
+export type MapPalette = typeof DAY_PALETTE;
+
+const NIGHT_PALETTE: MapPalette = {
+  heightTints: ['#1E2824', '#212A25', '#252B27', '#292C29', '#2C2D2B', '#2F2F2F', '#333436'],
+  relief: { shadow: 'rgba(0, 2, 6, 0.9)', highlight: 'rgba(132, 150, 164, 0.3)' },
+  water: { fill: '#0C1A26', line: '#2F5B79', shore: '#2B4C64' },
+  ice: { fill: '#36424D', edge: '#4A6477' },
+  contour: { land: '#8A7252', ice: '#5F8BA8' },
+  landCover: {
+    heath: '#262B22',
+    grass: '#202D22',
+    farmland: '#262E22',
+    builtUp: '#2E2D2E',
+    rock: '#2E2F31',
+    scree: '#2C2C2C',
+    lava: '#231F20',
+    sand: '#2C2B29',
+    wetland: '#1B2B2A',
+    park: '#1E3023',
+    scrub: '#1C2E21',
+    wood: '#183020',
+  },
+  rock: '#7F7B76',
+  protectedArea: '#43805A',
+  building: { fill: '#444346', edge: '#535256' },
+  structure: '#45484D',
+  road: {
+    trunk: { fill: '#A8703A', casing: '#7E5329' },
+    primary: { fill: '#8A7443', casing: '#62532F' },
+    secondary: { fill: '#726D4E', casing: '#494736' },
+    local: { fill: '#62666A', casing: '#3C4043' },
+    street: { fill: '#4E5256', casing: '#303336' },
+    fRoad: { fill: '#231A26', casing: '#9C68A3' },
+    track: '#917B63',
+    path: '#9A9894',
+    footway: '#646566',
+    hikingRoute: 'rgba(150, 124, 36, 0.5)',
+  },
+  shield: {
+    trunk: { fill: '#42290F', edge: '#A8703A', text: '#D0B08C' },
+    local: { fill: '#1B1F22', edge: '#6C7175', text: '#AEB4B7' },
+    fRoad: { fill: '#43244A', edge: '#9C68A3', text: '#CDAFD2' },
+  },
+  label: {
+    town: '#B7BDBF',
+    land: '#A5A094',
+    water: '#86B0CE',
+    contour: '#AC9672',
+    protectedArea: '#78A986',
+    fRoad: '#BB93C1',
+    halo: 'rgba(14, 18, 20, 0.85)',
+    waterHalo: 'rgba(12, 22, 31, 0.7)',
+  },
+  poi: {
+    teal: '#5CA9AF',
+    blue: '#729FD0',
+    indigo: '#9496D0',
+    purple: '#A792C8',
+    green: '#6CA980',
+    orange: '#C9955C',
+    brown: '#B29679',
+    grey: '#919DA4',
+  },
+  symbolBackground: '#14181A',
+  sky: { zenith: '#04070E', horizon: '#1B2838', fog: '#131C26' },
+};
+
+export const MAP_PALETTES: Record<MapTheme, MapPalette> = { day: DAY_PALETTE, night: NIGHT_PALETTE };

@@ -1,0 +1,111 @@
+import type { Coordinate } from '@/core/geo/lat-lon';
+import {
+  FORD_MIN_ZOOM,
+  HIKING_ROUTE_MIN_ZOOM,
+  ROAD_MIN_ZOOMS,
+  type RoadClass,
+  type TileLayerProperties,
+} from '@/core/map-style/tile-schema';
+import type { WayPart } from '@/map-builder/routing/way-classification';
+import { isPaved } from '@/map-builder/routing/way-speeds';
+import { isTagSet } from '@/map-builder/routing/way-tags';
+import type { OsmData } from '@/map-builder/sources/osm';
+import type { TileFeature } from '@/map-builder/tiles/encode-vector-tiles';
+import { joinLines } from './join-lines';
+import { createShieldFeatures } from './shield-features';
+
+const CLASSES_BY_HIGHWAY = new Map<string, RoadClass>([
+  ['motorway', 'trunk'],
+  ['trunk', 'trunk'],
+  ['primary', 'primary'],
+  ['secondary', 'secondary'],
+  ['tertiary', 'tertiary'],
+  ['residential', 'street'],
+  ['living_street', 'street'],
+  ['service', 'service'],
+  ['pedestrian', 'service'],
+  ['footway', 'footway'],
+  ['cycleway', 'footway'],
+  ['steps', 'footway'],
+]);
+
+interface Road extends WayPart {
+  roadClass: RoadClass;
+}
+
+/** The router's way type takes precedence, so that the map shows as an F-road exactly what it treats as one. */
+function classifyRoad({ way, wayType }: WayPart): RoadClass {
+  if (wayType !== 'road' && wayType !== 'path') return wayType;
+  return CLASSES_BY_HIGHWAY.get(way.tags.highway ?? '') ?? (wayType === 'path' ? 'path' : 'minor');
+}
+
+function findHikingWayIds(osm: OsmData): Set<number> {
+  const routes = osm.relations.filter(({ tags }) => tags.route === 'hiking' || tags.route === 'foot');
+  return new Set(
+    routes.flatMap(({ members }) => members.filter(({ type }) => type === 'way').map(({ ref }) => ref)),
+  );
+}
+
+function createLineFeatures(roads: Road[], hikingWayIds: Set<number>): TileFeature[] {
+  const lines = roads.map(({ way: { id, tags }, wayType, roadClass, roadNumber, coordinates }) => {
+    const isNumberedRoad = wayType === 'road' && roadNumber !== null;
+    const properties: TileLayerProperties['roads'] = {
+      class: roadClass,
+      ...(tags.name && { name: tags.name }),
+      ...(isTagSet(tags.tunnel) && wayType !== 'path' && { isTunnel: true }),
+      ...(isNumberedRoad && tags.surface && !isPaved(tags) && { isUnpaved: true }),
+      ...(hikingWayIds.has(id) && wayType !== 'ferry' && { isHikingRoute: true }),
+    };
+    return { properties, coordinates };
+  });
+  return joinLines(lines).map(({ properties, coordinates }) => ({
+    layer: 'roads',
+    properties,
+    minZoom: Math.min(
+      ROAD_MIN_ZOOMS[properties.class],
+      properties.isHikingRoute ? HIKING_ROUTE_MIN_ZOOM : Infinity,
+    ),
+    geometry: { type: 'LineString', coordinates },
+  }));
+}
+
+/** One marker for each crossing, whether it is mapped as a node, as a way or as both. */
+function createFordFeatures(roads: Road[], osm: OsmData): TileFeature[] {
+  const fordNodeIds = new Set(osm.taggedNodes.filter(({ tags }) => isTagSet(tags.ford)).map(({ id }) => id));
+  const fords = new Map<string, { coordinates: Coordinate; isOnRoad: boolean }>();
+  for (const { way, wayType } of roads) {
+    const nodeIds = isTagSet(way.tags.ford)
+      ? [way.nodeIds.find((nodeId) => fordNodeIds.has(nodeId)) ?? way.nodeIds[way.nodeIds.length >> 1]!]
+      : way.nodeIds.filter((nodeId) => fordNodeIds.has(nodeId));
+    for (const coordinates of nodeIds
+      .map(osm.getNodeCoordinate)
+      .filter((coordinate) => coordinate !== null)) {
+      const key = String(coordinates);
+      if (!fords.get(key)?.isOnRoad)
+        fords.set(key, { coordinates, isOnRoad: wayType === 'road' || wayType === 'fRoad' });
+    }
+  }
+  return [...fords.values()].map(({ coordinates, isOnRoad }) => ({
+    layer: 'fords',
+    properties: { isOnRoad },
+    minZoom: FORD_MIN_ZOOM,
+    geometry: { type: 'Point', coordinates },
+  }));
+}
+
+/** Road lines with their number shields and fords. */
+export function createRoadFeatures(osm: OsmData, wayParts: WayPart[]): TileFeature[] {
+  const roads = wayParts
+    .filter(({ way: { tags }, wayType }) => (tags.highway || wayType === 'ferry') && tags.area !== 'yes')
+    .map((part) => ({ ...part, roadClass: classifyRoad(part) }));
+  const numberedRoads = roads.flatMap(({ roadClass, roadNumber, wayType, coordinates }) =>
+    roadNumber && wayType !== 'path' && wayType !== 'ferry'
+      ? [{ properties: { class: roadClass, number: roadNumber }, coordinates }]
+      : [],
+  );
+  return [
+    ...createLineFeatures(roads, findHikingWayIds(osm)),
+    ...createShieldFeatures(numberedRoads),
+    ...createFordFeatures(roads, osm),
+  ];
+}

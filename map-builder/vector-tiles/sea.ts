@@ -1,0 +1,99 @@
+import type { Feature as SlicedFeature } from '@maplibre/vt-pbf';
+import {
+  booleanOpWithPolyTree,
+  ClipType,
+  FillRule,
+  PolyTree64,
+  type Paths64,
+  type PolyPath64,
+} from 'clipper2-ts';
+import type { MultiPolygon, Polygon } from 'geojson';
+import { getBounds, type Bounds, type Coordinate } from '@/core/geo/lat-lon';
+import { MIN_TILE_ZOOM } from '@/core/map-style/tile-schema';
+import {
+  TILE_BUFFER,
+  TILE_EXTENT,
+  type SlicedTile,
+  type TileFeature,
+} from '@/map-builder/tiles/encode-vector-tiles';
+
+/** The sea must cover the relief that a coarse elevation model spreads beyond the coast. */
+const SEA_MARGIN_DEG = 0.1;
+
+type Ring = [number, number][];
+
+function createRectangleRing([minX, minY, maxX, maxY]: Bounds): Ring {
+  return [
+    [minX, minY],
+    [maxX, minY],
+    [maxX, maxY],
+    [minX, maxY],
+    [minX, minY],
+  ];
+}
+
+/** The land polygons, and a rectangle around them that marks the tiles to pass to `subtractLandFromSea`. */
+export function createCoastFeatures(land: (Polygon | MultiPolygon)[]): {
+  features: TileFeature[];
+  bounds: Bounds;
+} {
+  const polygons = land.flatMap((geometry) =>
+    geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates,
+  );
+  const [west, south, east, north] = getBounds(polygons.flatMap(([outerRing]) => outerRing as Coordinate[]));
+  const bounds: Bounds = [
+    west - SEA_MARGIN_DEG,
+    south - SEA_MARGIN_DEG,
+    east + SEA_MARGIN_DEG,
+    north + SEA_MARGIN_DEG,
+  ];
+
+  function createFeature(layer: 'land' | 'sea', coordinates: Polygon['coordinates']): TileFeature {
+    return { layer, properties: {}, minZoom: MIN_TILE_ZOOM, geometry: { type: 'Polygon', coordinates } };
+  }
+
+  const seaFeature = createFeature('sea', [createRectangleRing(bounds)]);
+  return { features: [seaFeature, ...polygons.map((rings) => createFeature('land', rings))], bounds };
+}
+
+function toPaths(features: SlicedFeature[]): Paths64 {
+  return features.flatMap(({ geometry }) =>
+    (geometry as Ring[]).map((ring) => ring.map(([x, y]) => ({ x, y }))),
+  );
+}
+
+function toRing({ poly }: PolyPath64): Ring {
+  return [...poly!, poly![0]!].map(({ x, y }) => [x, y]);
+}
+
+function listChildren(node: PolyPath64): PolyPath64[] {
+  return Array.from({ length: node.count }, (_, index) => node.child(index));
+}
+
+function collectPolygons(parent: PolyPath64): Ring[][] {
+  return listChildren(parent).flatMap((outline) => {
+    const holes = listChildren(outline);
+    return [[outline, ...holes].map(toRing), ...holes.flatMap(collectPolygons)];
+  });
+}
+
+function createSlicedPolygon(rings: Ring[]): SlicedFeature {
+  return { type: 3, geometry: rings, tags: {} };
+}
+
+/**
+ * Runs on each tile after simplification, which makes a coastline cross itself. The Boolean operation resolves
+ * the crossings; left in a sea polygon, they would make the renderer's triangulation flood the land.
+ */
+export function subtractLandFromSea(tile: SlicedTile): SlicedTile {
+  const { land } = tile.layers;
+  const tileSquare = createSlicedPolygon([
+    createRectangleRing([-TILE_BUFFER, -TILE_BUFFER, TILE_EXTENT + TILE_BUFFER, TILE_EXTENT + TILE_BUFFER]),
+  ]);
+  if (!land) return { ...tile, layers: { ...tile.layers, sea: [tileSquare] } };
+
+  const tree = new PolyTree64();
+  booleanOpWithPolyTree(ClipType.Difference, toPaths([tileSquare]), toPaths(land), tree, FillRule.NonZero);
+  const sea = collectPolygons(tree).map(createSlicedPolygon);
+  return { ...tile, layers: { ...tile.layers, land: [tileSquare], sea } };
+}

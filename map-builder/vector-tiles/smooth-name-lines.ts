@@ -1,0 +1,48 @@
+import type { Feature as SlicedFeature } from '@maplibre/vt-pbf';
+import simplify from 'simplify-js';
+import type { SlicedTile } from '@/map-builder/tiles/encode-vector-tiles';
+
+/** In tile units, of which 16 make a point. */
+const SAMPLE_SPACING = 64;
+const SIMPLIFICATION_TOLERANCE = 4;
+/** The samples that are averaged on each side. The highest zoom is enlarged, so it must stay nearer the river. */
+const WINDOW_RADIUS = { default: 7, atMaxZoom: 3 };
+
+type TilePoint = [x: number, y: number];
+
+function resampleLine(points: TilePoint[]): TilePoint[] {
+  const samples: TilePoint[] = [];
+  let offset = 0;
+  points.slice(1).forEach(([toX, toY], index) => {
+    const [fromX, fromY] = points[index]!;
+    const length = Math.hypot(toX - fromX, toY - fromY);
+    for (; offset < length; offset += SAMPLE_SPACING)
+      samples.push([fromX + ((toX - fromX) * offset) / length, fromY + ((toY - fromY) * offset) / length]);
+    offset -= length;
+  });
+  return [...samples, points.at(-1)!];
+}
+
+function smoothLine(points: TilePoint[], windowRadius: number): TilePoint[] {
+  const averages = resampleLine(points).map((_, index, samples) => {
+    const radius = Math.min(windowRadius, index, samples.length - 1 - index);
+    const neighbours = samples.slice(index - radius, index + radius + 1);
+    return {
+      x: neighbours.reduce((total, [x]) => total + x, 0) / neighbours.length,
+      y: neighbours.reduce((total, [, y]) => total + y, 0) / neighbours.length,
+    };
+  });
+  return simplify(averages, SIMPLIFICATION_TOLERANCE).map(({ x, y }) => [Math.round(x), Math.round(y)]);
+}
+
+/** Applies a moving average to the lines that river names follow. Renderers place no text on a sharp bend. */
+export function smoothNameLines(tile: SlicedTile, isMaxZoom: boolean): SlicedTile {
+  if (!tile.layers.waterwayNames) return tile;
+  const windowRadius = isMaxZoom ? WINDOW_RADIUS.atMaxZoom : WINDOW_RADIUS.default;
+  const waterwayNames = tile.layers.waterwayNames.map(({ geometry, tags }): SlicedFeature => ({
+    type: 2,
+    tags,
+    geometry: (geometry as TilePoint[][]).map((points) => smoothLine(points, windowRadius)),
+  }));
+  return { ...tile, layers: { ...tile.layers, waterwayNames } };
+}
