@@ -1,7 +1,57 @@
 import type { SqlConnection } from '@/core/adapters';
+import { findAddresses, parsePlaceId } from './addresses';
+import { createCoordinatesPlace } from './coordinates-place';
+import { INDEX_FORMAT_VERSION } from './index-format';
+import { createNearestFinder } from './nearest';
+import { isInMapRegion, parseCoordinates } from './parse-coordinates';
+import { parseQuery } from './parse-query';
 import type { PlaceIndex } from './place';
+import { buildPlaceRowQuery, toPlace, type PlaceRow } from './place-row';
+import { searchPlaceRows } from './search-places';
 
-// SKELETON
-export async function openPlaceIndex(_connection: SqlConnection): Promise<PlaceIndex> {
-  throw new Error('Not implemented');
+const PLACE_QUERY = buildPlaceRowQuery('SELECT ? AS place_id');
+
+async function verifyFormatVersion(connection: SqlConnection): Promise<void> {
+  const [row] = await connection.queryRows<{ user_version: number }>('PRAGMA user_version');
+  if (row?.user_version !== INDEX_FORMAT_VERSION)
+    throw new Error(`Place index: expected format version ${INDEX_FORMAT_VERSION}, got ${row?.user_version}`);
+}
+
+async function readPlaceRow(connection: SqlConnection, placeId: string): Promise<PlaceRow | undefined> {
+  const parsedId = parsePlaceId(placeId);
+  if (!parsedId) return undefined;
+  const rows = await connection.queryRows<PlaceRow>(PLACE_QUERY, [parsedId.rowId]);
+  if (parsedId.houseNumber === null) return rows[0];
+  const addresses = await findAddresses(connection, rows, parsedId.houseNumber);
+  return addresses.find(({ row }) => row.id === placeId)?.row;
+}
+
+/** Takes ownership of `connection`, and closes it when the file is not a place index of this version. */
+export async function openPlaceIndex(connection: SqlConnection): Promise<PlaceIndex> {
+  try {
+    await verifyFormatVersion(connection);
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+  const findNearestRows = createNearestFinder(connection);
+
+  return {
+    async searchPlaces(text, { proximity } = {}) {
+      const point = parseCoordinates(text);
+      if (point) return isInMapRegion(point) ? [createCoordinatesPlace(point)] : [];
+      const query = parseQuery(text);
+      if (!query) return [];
+      return (await searchPlaceRows({ connection, findNearestRows }, query, proximity)).map(toPlace);
+    },
+    async getPlace(placeId) {
+      const row = await readPlaceRow(connection, placeId);
+      return row ? toPlace(row) : null;
+    },
+    async findNearestPlace(point, { isProminentOnly = false } = {}) {
+      const [nearest] = await findNearestRows(isProminentOnly ? 'prominent' : 'named', point, 1);
+      return nearest ? { place: toPlace(nearest.row), distanceM: nearest.distanceM } : null;
+    },
+    close: () => connection.close(),
+  };
 }

@@ -78,7 +78,7 @@ export interface Place extends LatLon {
   elevationM: number | null;
   /** Approximate diameter; 0 for a point. */
   extentM: number;
-  /** Set when `type` is `trail`. */
+  /** Set for a trail that the trail guide describes. */
   trailId: string | null;
 }
 

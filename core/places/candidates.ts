@@ -1,0 +1,111 @@
+import type { SqlConnection } from '@/core/adapters';
+import { COMPLETE_SCOPE, listNearbyCellScopes, TIER_SCOPES } from './index-format';
+import { buildPlaceRowQuery, type PlaceRow } from './place-row';
+import type { PlanePoint } from './plane';
+import { MATCH_SCORES, type QueryTerm } from './query-term';
+import { NEARNESS, PROMINENCE_WEIGHT } from './ranking';
+import { getMaxEditCount, listSingleEdits, listTrigrams } from './typos';
+
+const MAX_POSTINGS_PER_LOOKUP = 100;
+const MAX_CANDIDATE_COUNT = 32;
+const MAX_TYPO_CANDIDATE_COUNT = 16;
+const MAX_TRIGRAM_CANDIDATE_COUNT = 8;
+const MAX_TRIGRAM_SHIFT = 2;
+/** Longer keys are corrected through trigrams alone. */
+const MAX_EDITED_KEY_LENGTH = 20;
+const SEVERAL_TERMS_BONUS = 60;
+/** Sorts after every character of a key. */
+const PREFIX_TERMINATOR = '~';
+
+/**
+ * Selects the best places among `hits` by an estimate of their final score, so that few rows cross to JavaScript.
+ * Parameters 1 and 2 are the x and y of the proximity point, or null.
+ */
+function buildCandidateQuery(hitsQuery: string, limit: number): string {
+  const nearness = `${NEARNESS.maxScore * NEARNESS.halfScoreDistanceM}.0
+    / (${NEARNESS.halfScoreDistanceM} + abs(x - ?1) + abs(y - ?2))`;
+  return buildPlaceRowQuery(`
+    SELECT place_id FROM (${hitsQuery}) AS hits
+    CROSS JOIN postings ON postings.id BETWEEN first_id AND min(last_id, first_id + ${MAX_POSTINGS_PER_LOOKUP})
+    GROUP BY place_id
+    ORDER BY max(score + ${PROMINENCE_WEIGHT} * weight + coalesce(${nearness}, 0))
+      + ${SEVERAL_TERMS_BONUS} * (min(term_index) < max(term_index)) DESC, place_id
+    LIMIT ${limit}`);
+}
+
+type RangeLookup = [scope: number, firstKey: string, lastKey: string, score: number, termIndex: number];
+
+const TERMS_IN_RANGE =
+  'FROM terms WHERE scope = value ->> 0 AND terms.key BETWEEN value ->> 1 AND value ->> 2';
+
+/** Looks up the keys of parameter 4, which is a JSON array that holds an array of keys for each term. */
+function buildKeyHitsQuery(score: number): string {
+  return `
+    SELECT first_posting_id, last_posting_id, ${score}, key_lists.key
+    FROM json_each(?4) AS key_lists CROSS JOIN json_each(key_lists.value) AS keys
+    CROSS JOIN terms ON scope = ${COMPLETE_SCOPE} AND terms.key = keys.value`;
+}
+
+/** Parameter 3 is a JSON array of `RangeLookup`. */
+const MATCH_QUERY = buildCandidateQuery(
+  `SELECT (SELECT first_posting_id ${TERMS_IN_RANGE} ORDER BY terms.key LIMIT 1) AS first_id,
+     (SELECT last_posting_id ${TERMS_IN_RANGE} ORDER BY terms.key DESC LIMIT 1) AS last_id,
+     value ->> 3 AS score, value ->> 4 AS term_index
+   FROM json_each(?3)
+   UNION ALL ${buildKeyHitsQuery(MATCH_SCORES.declined)}`,
+  MAX_CANDIDATE_COUNT,
+);
+
+/** Parameter 3 is a JSON array of trigrams. */
+const TYPO_QUERY = buildCandidateQuery(
+  `SELECT * FROM (
+     SELECT posting_id AS first_id, posting_id AS last_id, ${MATCH_SCORES.prefixWithTypo} AS score, 0 AS term_index
+     FROM json_each(?3) AS typed
+     CROSS JOIN trigrams ON trigram = typed.value
+       AND position BETWEEN typed.key - ${MAX_TRIGRAM_SHIFT} AND typed.key + ${MAX_TRIGRAM_SHIFT}
+     GROUP BY posting_id HAVING count(*) * 3 >= json_array_length(?3)
+     ORDER BY count(*) DESC, (SELECT weight FROM postings WHERE postings.id = posting_id) DESC
+     LIMIT ${MAX_TRIGRAM_CANDIDATE_COUNT})
+   UNION ALL ${buildKeyHitsQuery(MATCH_SCORES.typo)}`,
+  MAX_TYPO_CANDIDATE_COUNT,
+);
+
+/** Places with a name or a word that one of `terms` spells, starts or declines. */
+export function findMatchingCandidates(
+  connection: SqlConnection,
+  terms: QueryTerm[],
+  proximity: PlanePoint | null,
+): Promise<PlaceRow[]> {
+  const cellScopes = proximity ? listNearbyCellScopes(proximity) : [];
+  const lookups: RangeLookup[] = [];
+  terms.forEach(({ spellings }, termIndex) => {
+    for (const key of spellings) {
+      for (const scope of [COMPLETE_SCOPE, ...cellScopes])
+        lookups.push([scope, key, key, MATCH_SCORES.exact, termIndex]);
+      for (const scope of [...TIER_SCOPES, ...cellScopes])
+        lookups.push([scope, key, key + PREFIX_TERMINATOR, MATCH_SCORES.prefix, termIndex]);
+    }
+  });
+  return connection.queryRows(MATCH_QUERY, [
+    proximity?.x ?? null,
+    proximity?.y ?? null,
+    JSON.stringify(lookups),
+    JSON.stringify(terms.map((term) => [...term.baseForms])),
+  ]);
+}
+
+/** Places one edit away from one of `terms`, and prominent places that resemble the first term. */
+export function findTypoCandidates(
+  connection: SqlConnection,
+  terms: QueryTerm[],
+  proximity: PlanePoint | null,
+): Promise<PlaceRow[]> {
+  const keys = terms.map((term) => term.key).filter((key) => getMaxEditCount(key) > 0);
+  if (keys.length === 0) return Promise.resolve([]);
+  return connection.queryRows(TYPO_QUERY, [
+    proximity?.x ?? null,
+    proximity?.y ?? null,
+    JSON.stringify(listTrigrams(keys[0]!)),
+    JSON.stringify(keys.filter((key) => key.length <= MAX_EDITED_KEY_LENGTH).map(listSingleEdits)),
+  ]);
+}

@@ -1,0 +1,49 @@
+import type { ParsedQuery } from './parse-query';
+import type { PlaceCategory } from './place';
+
+/** `Vík campsite` asks for a campsite at Vík, whereas `Dynjandi waterfall` describes Dynjandi itself. */
+export const FACILITY_CATEGORIES: PlaceCategory[] = [
+  'hut',
+  'shelter',
+  'campsite',
+  'pool',
+  'fuel',
+  'lighthouse',
+  'airport',
+  'church',
+  'museum',
+  'lodging',
+  'food',
+  'groceries',
+  'health',
+  'pharmacy',
+  'service',
+];
+
+/** The sources do not say what these are, so any of them could be a waterfall or a lake. */
+const UNSPECIFIC_CATEGORIES: PlaceCategory[] = [
+  'place',
+  'attraction',
+  'viewpoint',
+  'district',
+  'protectedArea',
+];
+const BUILT_CATEGORIES: PlaceCategory[] = ['town', 'street', 'farm', 'building', ...FACILITY_CATEGORIES];
+
+const PENALTIES = { unspecific: 8, otherLandform: 16, built: 45, otherThanFacility: 70 };
+
+/** How much a place loses for not being what the query's category words ask for. */
+export function getCategoryPenalty(
+  { categories, categoryWords }: ParsedQuery,
+  category: PlaceCategory,
+  foldedName: string,
+): number {
+  if (categories.length === 0 || categories.includes(category)) return 0;
+  if (category === 'mountain' && categories.includes('peak')) return 0;
+  if (categoryWords.length > 0 && categoryWords.every((word) => foldedName.includes(word)))
+    return PENALTIES.unspecific;
+  if (categories.some((expected) => FACILITY_CATEGORIES.includes(expected)))
+    return PENALTIES.otherThanFacility;
+  if (UNSPECIFIC_CATEGORIES.includes(category)) return PENALTIES.unspecific;
+  return BUILT_CATEGORIES.includes(category) ? PENALTIES.built : PENALTIES.otherLandform;
+}

@@ -1,0 +1,67 @@
+import { foldName } from './fold-name';
+import type { PlaceCategory } from './place';
+import { createQueryTerm, type QueryTerm } from './query-term';
+import { isStopWord, tokenizeWords } from './vocabulary';
+
+/** Text beyond these limits is ignored; no name is as long. */
+const MAX_QUERY_LENGTH = 100;
+const MAX_WORD_COUNT = 5;
+
+const ROAD_NUMBER_PATTERN =
+  /^(?:(?:f ?)?(?:road|route|highway|vegur|thjodvegur|fjallvegur|leid) )?(?:(?:no|nr|number|numer) )?(?:f ?)?(\d{1,4})(?: road)?$/;
+const HOUSE_NUMBER_PATTERN = /\b(\d{1,4})(?:([a-z])| ([b-h]|a$))?\b/;
+
+export interface HouseNumber {
+  number: number;
+  /** Upper case; empty when there is none. */
+  letter: string;
+}
+
+export interface ParsedQuery {
+  /** The text as typed, in lower case and composed Unicode. */
+  literalText: string;
+  foldedText: string;
+  /** The whole query, and its significant words alone when that differs. */
+  phrases: QueryTerm[];
+  /** The words that a result's name or locality should have. */
+  words: QueryTerm[];
+  /** Folded category words, stop words and numbers, which a name can have or lack. */
+  optionalWords: string[];
+  categories: PlaceCategory[];
+  categoryWords: string[];
+  houseNumber: HouseNumber | null;
+}
+
+/** Null when `text` has no letter or digit. */
+export function parseQuery(text: string): ParsedQuery | null {
+  const literalText = text.replace(/\s+/g, ' ').trim().slice(0, MAX_QUERY_LENGTH).toLowerCase().normalize();
+  const foldedText = foldName(literalText);
+  if (foldedText === '') return null;
+  const query = { literalText, foldedText, optionalWords: [], categoryWords: [], houseNumber: null };
+
+  const roadNumber = ROAD_NUMBER_PATTERN.exec(foldedText)?.[1];
+  if (roadNumber) {
+    const term = createQueryTerm(roadNumber);
+    return { ...query, phrases: [term], words: [term], categories: ['road'] };
+  }
+
+  const house = HOUSE_NUMBER_PATTERN.exec(foldedText);
+  const tokens = tokenizeWords(foldedText.replace(HOUSE_NUMBER_PATTERN, '$1').split(' '));
+  const categoryTokens = tokens.filter((token) => token.category);
+  const plainWords = tokens.flatMap((token) => (token.category ? [] : token.words));
+  const significantWords = plainWords
+    .filter((word) => !isStopWord(word) && !/^\d+$/.test(word))
+    .slice(0, MAX_WORD_COUNT);
+  const words = significantWords.map(createQueryTerm);
+  const phraseTexts = new Set(words.length > 1 ? [foldedText, significantWords.join(' ')] : [foldedText]);
+
+  return {
+    ...query,
+    phrases: significantWords[0] === foldedText ? words : [...phraseTexts].map(createQueryTerm),
+    words,
+    optionalWords: foldedText.split(' ').filter((word) => !significantWords.includes(word)),
+    categories: categoryTokens.map((token) => token.category!),
+    categoryWords: categoryTokens.flatMap((token) => token.words),
+    houseNumber: house && { number: Number(house[1]), letter: (house[2] ?? house[3] ?? '').toUpperCase() },
+  };
+}

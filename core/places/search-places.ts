@@ -1,0 +1,148 @@
+import type { SqlConnection } from '@/core/adapters';
+import { ICELAND_CENTER, type LatLon } from '@/core/geo/lat-lon';
+import { findAddresses } from './addresses';
+import { selectAnchor } from './anchor';
+import { findMatchingCandidates, findTypoCandidates } from './candidates';
+import { FACILITY_CATEGORIES } from './category-match';
+import type { FindNearestRows } from './nearest';
+import type { ParsedQuery } from './parse-query';
+import type { PlaceRow } from './place-row';
+import { projectToPlane } from './plane';
+import { MATCH_SCORES, type QueryTerm } from './query-term';
+import { rankPlaces, sortRankedPlaces, type RankedPlace, type RankingContext } from './ranking';
+
+const MAX_RESULT_COUNT = 20;
+/** Results this far behind the best one are noise. */
+const MAX_SCORE_GAP = 85;
+/** A result with this score beats every correction of a typo, so none is looked for. */
+const CONFIDENT_SCORE = 150;
+/** With this many completions the user is probably still typing a valid name. */
+const MIN_COMPLETION_COUNT = 12;
+const MAX_CORRECTED_TERM_COUNT = 3;
+const ADDRESS_BONUS = { sameLetter: 30, otherLetter: 24 };
+const FACILITY = { count: 5, radiusM: 12_000, bonus: 20, penaltyPerKm: 3 };
+const CATEGORY_NAMESAKES = { count: 5, minLeadingProminence: 50 };
+
+export interface SearchDependencies {
+  connection: SqlConnection;
+  findNearestRows: FindNearestRows;
+}
+
+type Search = SearchDependencies & RankingContext;
+
+/** A single letter among other words would only fetch noise; the phrase covers it. */
+function listLookupTerms({ phrases, words }: ParsedQuery): QueryTerm[] {
+  return [...new Set([...phrases, ...words.filter((word) => word.key.length > 1)])];
+}
+
+async function addTypoMatches(search: Search, ranked: RankedPlace[]): Promise<RankedPlace[]> {
+  const { connection, query, proximity } = search;
+  const completions = ranked.filter(
+    ({ matchScore }) => matchScore >= MATCH_SCORES.prefix && matchScore < MATCH_SCORES.declined,
+  );
+  const isShortPrefix = query.foldedText.length <= 4 && completions.length >= MIN_COMPLETION_COUNT;
+  if (isShortPrefix || (ranked[0]?.score ?? 0) >= CONFIDENT_SCORE) return ranked;
+  const terms =
+    query.words.length === 1 ? [...query.words, ...query.phrases] : [query.phrases.at(-1)!, ...query.words];
+  const rows = await findTypoCandidates(
+    connection,
+    [...new Set(terms)].slice(0, MAX_CORRECTED_TERM_COUNT),
+    proximity,
+  );
+  return sortRankedPlaces([...ranked, ...rankPlaces(rows, search)]);
+}
+
+/** `Reykholt í Borgarfirði`: looks for the other words around the place that one word names. */
+async function addMatchesNearAnchor(search: Search, ranked: RankedPlace[]): Promise<RankedPlace[]> {
+  const { connection, query } = search;
+  const rows = ranked.map(({ row }) => row);
+  const anchor = selectAnchor(query.words, rows);
+  if (!anchor || ranked[0]!.matchScore >= MATCH_SCORES.exact) return ranked;
+  const otherWords = query.words.filter((word) => word !== anchor.word);
+  const nearbyRows = await findMatchingCandidates(connection, otherWords, projectToPlane(anchor.row));
+  return rankPlaces([...rows, ...nearbyRows], { ...search, anchor });
+}
+
+/** `Akureyri airport`: adds the facilities around the best match, whatever their names. */
+async function addNearbyFacilities(
+  { query, findNearestRows }: Search,
+  ranked: RankedPlace[],
+): Promise<RankedPlace[]> {
+  const [best] = ranked;
+  if (!best || best.matchScore >= MATCH_SCORES.declined || query.categories.includes(best.row.category))
+    return ranked;
+  const category = query.categories.find(
+    (candidate) => FACILITY_CATEGORIES.includes(candidate) || best.row.category === 'town',
+  );
+  if (!category) return ranked;
+  const facilities = (await findNearestRows(category, best.row, FACILITY.count))
+    .filter(({ distanceM }) => distanceM <= FACILITY.radiusM + best.row.extentM / 2)
+    .map(({ row, distanceM }) => ({
+      ...best,
+      row,
+      score: best.score + FACILITY.bonus - (FACILITY.penaltyPerKm * distanceM) / 1000,
+    }));
+  return sortRankedPlaces([...facilities, ...ranked]);
+}
+
+async function addAddresses({ connection, query }: Search, ranked: RankedPlace[]): Promise<RankedPlace[]> {
+  const { houseNumber } = query;
+  if (!houseNumber || ranked.length === 0) return ranked;
+  const streets = ranked.map(({ row }) => row);
+  const addresses = (await findAddresses(connection, streets, houseNumber.number)).map(
+    ({ row, streetIndex, letter }) => {
+      const street = ranked[streetIndex]!;
+      const bonus = letter === houseNumber.letter ? ADDRESS_BONUS.sameLetter : ADDRESS_BONUS.otherLetter;
+      return { ...street, row, score: street.score + bonus };
+    },
+  );
+  return sortRankedPlaces([...addresses, ...ranked]);
+}
+
+async function searchByName(search: Search): Promise<PlaceRow[]> {
+  const rows = await findMatchingCandidates(
+    search.connection,
+    listLookupTerms(search.query),
+    search.proximity,
+  );
+  let ranked = rankPlaces(rows, search);
+  for (const refineResults of [addTypoMatches, addMatchesNearAnchor, addNearbyFacilities, addAddresses])
+    ranked = await refineResults(search, ranked);
+  return ranked
+    .filter(({ score }) => score >= ranked[0]!.score - MAX_SCORE_GAP)
+    .slice(0, MAX_RESULT_COUNT)
+    .map(({ row }) => row);
+}
+
+/** The category's nearest places, then a few names that start with the word: `foss` may become Fossvogur. */
+async function searchByCategory(search: Search, origin: LatLon): Promise<PlaceRow[]> {
+  const { connection, findNearestRows, query, proximity } = search;
+  const category = query.categories[0]!;
+  const [nearest, candidates] = await Promise.all([
+    findNearestRows(category, origin, MAX_RESULT_COUNT),
+    findMatchingCandidates(connection, query.phrases, proximity),
+  ]);
+  const namesakes = rankPlaces(candidates, search)
+    .filter(({ matchScore }) => matchScore >= MATCH_SCORES.prefix)
+    .slice(0, CATEGORY_NAMESAKES.count);
+  // A well-known name can fold to a category word, as the crater Víti does to viti (lighthouse).
+  const leading = namesakes.filter(
+    ({ row, matchScore }) =>
+      matchScore >= MATCH_SCORES.exact &&
+      (query.foldedText.includes(' ') || row.category !== category) &&
+      (query.categories.length > 1 || row.prominence >= CATEGORY_NAMESAKES.minLeadingProminence),
+  );
+  const rowsById = new Map([...leading, ...nearest, ...namesakes].map(({ row }) => [row.id, row]));
+  return [...rowsById.values()];
+}
+
+/** Best first. A plain keystroke takes one statement, and one more when it could hold a typo. */
+export function searchPlaceRows(
+  dependencies: SearchDependencies,
+  query: ParsedQuery,
+  proximity?: LatLon,
+): Promise<PlaceRow[]> {
+  const search = { ...dependencies, query, proximity: proximity ? projectToPlane(proximity) : null };
+  const isCategoryOnly = query.words.length === 0 && query.categories.length > 0 && !query.houseNumber;
+  return isCategoryOnly ? searchByCategory(search, proximity ?? ICELAND_CENTER) : searchByName(search);
+}

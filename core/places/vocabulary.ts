@@ -1,0 +1,110 @@
+import { foldName } from './fold-name';
+import type { PlaceCategory } from './place';
+
+/** What people call each category, as comma-separated phrases. Model-labelled. */
+const CATEGORY_WORDS: Partial<Record<PlaceCategory, { en: string; is: string }>> = {
+  hut: {
+    en: 'hut, huts, mountain hut, mountain huts, cabin, cabins',
+    is: 'skáli, skálar, skálinn, fjallaskáli, fjallaskálar, sæluhús',
+  },
+  shelter: { en: 'shelter, shelters, emergency shelter, emergency shelters', is: 'skýli, neyðarskýli' },
+  campsite: {
+    en: 'camp, campsite, campsites, camping, campground, campgrounds, camping site, camping ground',
+    is: 'tjaldsvæði, tjaldsvæðið, tjaldstæði',
+  },
+  waterfall: { en: 'waterfall, waterfalls, falls', is: 'foss, fossar' },
+  hotSpring: {
+    en: 'hot spring, hot springs, hot pot, geyser, geysers, geothermal, geothermal area',
+    is: 'hver, jarðhiti, heit laug, náttúrulaug, náttúrulaugar',
+  },
+  pool: {
+    en: 'pool, pools, swimming, swimming pool, swimming pools, bath, baths, spa',
+    is: 'sund, laug, sundlaug, sundlaugar, sundlaugin',
+  },
+  cave: { en: 'cave, caves, lava cave', is: 'hellir, hellar' },
+  lighthouse: { en: 'lighthouse, lighthouses', is: 'viti, vitar' },
+  viewpoint: {
+    en: 'viewpoint, viewpoints, view, lookout, viewing platform',
+    is: 'útsýni, útsýnisstaður, útsýnisstaðir',
+  },
+  attraction: { en: 'attraction, attractions, sight, sights', is: 'áhugaverðir staðir, áhugaverður staður' },
+  fuel: {
+    en: 'fuel, gas, petrol, diesel, gasoline, gas station, gas stations, petrol station, petrol stations, fuel station',
+    is: 'eldsneyti, bensín, bensínstöð, bensínstöðvar, dísil',
+  },
+  peak: {
+    en: 'peak, peaks, summit, mountain, mountains, mount, mt, volcano, volcanoes, crater',
+    is: 'fjall, fjöll, tindur, tindar, eldfjall',
+  },
+  lake: { en: 'lake, lakes, lagoon, glacier lagoon', is: 'vatn, vötn, stöðuvatn, stöðuvötn' },
+  glacier: { en: 'glacier, glaciers, ice cap', is: 'jökull, jöklar' },
+  river: { en: 'river, rivers', is: '' },
+  beach: { en: 'beach, beaches, black beach, black sand beach', is: '' },
+  island: { en: 'island, islands', is: '' },
+  bay: { en: 'fjord, bay', is: '' },
+  valley: { en: 'valley', is: '' },
+  protectedArea: { en: 'national park, nature reserve', is: 'þjóðgarður, friðland' },
+  town: { en: 'town, towns, village, city, downtown, city centre, city center', is: 'þéttbýli, þorp' },
+  street: { en: 'street', is: '' },
+  road: { en: 'road, route, highway', is: '' },
+  trail: { en: 'trail, trails, hike, hikes, hiking, hiking trail, trek', is: 'gönguleið, gönguleiðir' },
+  airport: { en: 'airport, airports, international airport, domestic airport', is: 'flugvöllur, flugvellir' },
+  church: { en: 'church, churches, cathedral', is: 'kirkja, kirkjur' },
+  museum: { en: 'museum, museums', is: 'safn, söfn' },
+  lodging: {
+    en: 'hotel, hotels, hostel, guesthouse, accommodation, lodging',
+    is: 'gisting, gistiheimili, gistihús',
+  },
+  food: {
+    en: 'restaurant, restaurants, food, cafe, coffee',
+    is: 'veitingar, veitingastaður, kaffihús, matur',
+  },
+  groceries: { en: 'groceries, grocery, grocery store, supermarket', is: 'matvöruverslun, matvörubúð' },
+  health: { en: 'hospital, doctor, clinic', is: 'sjúkrahús, heilsugæsla, læknir' },
+  pharmacy: { en: 'pharmacy', is: 'apótek' },
+};
+
+/** Words that a query can contain, and a name can contain, without the other having to. */
+const STOP_WORDS = new Set(
+  `a i vid ad og hja the in at of on near nearest nearby me and iceland
+   canyon gorge cliff cliffs peninsula area lava field fields rock rocks farm`.split(/\s+/),
+);
+
+const MAX_PHRASE_WORD_COUNT = 3;
+
+interface CategoryPhrase {
+  category: PlaceCategory;
+  isEnglish: boolean;
+}
+
+const CATEGORY_PHRASES = new Map<string, CategoryPhrase>();
+for (const [category, phrasesByLanguage] of Object.entries(CATEGORY_WORDS)) {
+  for (const [language, phrases] of Object.entries(phrasesByLanguage)) {
+    for (const phrase of phrases.split(',').filter(Boolean)) {
+      CATEGORY_PHRASES.set(foldName(phrase).replaceAll(' ', ''), {
+        category: category as PlaceCategory,
+        isEnglish: language === 'en',
+      });
+    }
+  }
+}
+
+export function isStopWord(foldedWord: string): boolean {
+  return STOP_WORDS.has(foldedWord);
+}
+
+/** One word, or the words of one category phrase. */
+export interface Token extends Partial<CategoryPhrase> {
+  words: string[];
+}
+
+/** Splits folded words into tokens, taking the longest category phrase at each position. */
+export function tokenizeWords(words: string[]): Token[] {
+  if (words.length === 0) return [];
+  for (let wordCount = Math.min(MAX_PHRASE_WORD_COUNT, words.length); wordCount > 0; wordCount--) {
+    const phraseWords = words.slice(0, wordCount);
+    const phrase = CATEGORY_PHRASES.get(phraseWords.join(''));
+    if (phrase) return [{ ...phrase, words: phraseWords }, ...tokenizeWords(words.slice(wordCount))];
+  }
+  return [{ words: words.slice(0, 1) }, ...tokenizeWords(words.slice(1))];
+}

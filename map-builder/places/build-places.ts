@@ -1,0 +1,82 @@
+import { sort } from 'd3-array';
+import { foldName } from '@/core/places/fold-name';
+import { readOsm } from '@/map-builder/sources/osm';
+import { listAddressRecords } from './address-records';
+import { createFameScorer } from './fame';
+import { createLocalities, type Localities } from './localities';
+import { mergeRecords } from './merge-records';
+import { readMunicipalities } from './municipalities';
+import { listOsmRecords, listVisitorAmenities } from './osm-records';
+import type { IndexedPlace, PlaceRecord } from './place-record';
+import { computeProminence } from './prominence';
+import { readAddresses } from './read-addresses';
+import { readPlaceNames } from './read-place-names';
+import { removeRedundantPlaces } from './remove-redundant-places';
+import { reconcileSettlements } from './settlements';
+import { joinBoxes, type Position } from './shapes';
+import { addVisitorNames } from './visitor-names';
+import { listNamedWays, listWayRecords, type NamedWay } from './way-records';
+
+/** Stands in for the size of a feature that the sources give only as a point. */
+const SIZE_CLASS_EXTENTS_M = { small: 0, medium: 3000, large: 15_000 };
+
+interface OsmContent {
+  records: PlaceRecord[];
+  ways: NamedWay[];
+  amenities: Position[];
+}
+
+/** A function of its own, so that the extract can be garbage-collected before the other sources are read. */
+async function readOsmContent(sourcesDirectory: string): Promise<OsmContent> {
+  const osm = await readOsm(sourcesDirectory);
+  return { records: listOsmRecords(osm), ways: listNamedWays(osm), amenities: listVisitorAmenities(osm) };
+}
+
+export interface PlaceSources {
+  records: PlaceRecord[];
+  amenities: Position[];
+  localities: Localities;
+}
+
+export async function readPlaceSources(sourcesDirectory: string): Promise<PlaceSources> {
+  const osm = await readOsmContent(sourcesDirectory);
+  const addresses = await readAddresses(sourcesDirectory);
+  const municipalities = await readMunicipalities(sourcesDirectory);
+  const namedRecords = reconcileSettlements(
+    [...osm.records, ...(await readPlaceNames(sourcesDirectory))],
+    addresses,
+  );
+  const localities = createLocalities(namedRecords, addresses, municipalities);
+  const records = [
+    ...namedRecords,
+    ...municipalities.records,
+    ...listWayRecords(osm.ways, localities),
+    ...listAddressRecords(addresses, localities),
+  ];
+  return { records, amenities: osm.amenities, localities };
+}
+
+function computeExtentM({ shape, sizeClass }: PlaceRecord): number {
+  const [minX, minY, maxX, maxY] = joinBoxes(shape.boxes);
+  return Math.max(maxX - minX, maxY - minY) || SIZE_CLASS_EXTENTS_M[sizeClass ?? 'small'];
+}
+
+/** Merges and ranks the records. They are sorted by name, so that one search reads neighbouring database pages. */
+export function buildPlaces({ records, amenities, localities }: PlaceSources): IndexedPlace[] {
+  const mergedRecords = removeRedundantPlaces(mergeRecords(records), localities);
+  const scoreFame = createFameScorer(mergedRecords, amenities, localities);
+  const places = mergedRecords.map((record) => {
+    const town = record.category === 'town' ? localities.findTownSize(record.shape.position) : null;
+    return {
+      record,
+      locality: localities.findLocality(record),
+      prominence: computeProminence(record, {
+        famePoints: scoreFame(record),
+        townAddressCount: town?.addressCount ?? 0,
+      }),
+      extentM: Math.round(town?.radiusM ?? computeExtentM(record)),
+    };
+  });
+  addVisitorNames(places);
+  return sort(places, ({ record }) => foldName(record.name));
+}

@@ -1,0 +1,76 @@
+import { greatest, max } from 'd3-array';
+import type { PlaceCategory } from '@/core/places/place';
+import { GENERIC_CATEGORIES, isLinear } from './merge-rules';
+import type { PlaceRecord } from './place-record';
+import { joinShapes, type Shape } from './shapes';
+
+function describesPlace({ role }: PlaceRecord): boolean {
+  return role !== 'evidence' && role !== 'approach';
+}
+
+/** A specific category beats a generic one. Among generic ones, the later in the list says more. */
+function getSpecificity({ category }: PlaceRecord): number {
+  const genericIndex = GENERIC_CATEGORIES.indexOf(category);
+  return genericIndex < 0 ? GENERIC_CATEGORIES.length : genericIndex;
+}
+
+function selectCategory(records: PlaceRecord[]): PlaceCategory {
+  const founder = records[0]!;
+  const isMinor = records.every(
+    ({ sizeClass, signals }) => (sizeClass ?? 'small') === 'small' && signals.length === 0,
+  );
+  const candidates = records.filter((record) => {
+    if (record === founder) return true;
+    // A house, a reserve or a viewpoint that is named after a landform does not change what the landform is.
+    if (record.role === 'dwelling') return isMinor || founder.role === 'dwelling';
+    if (record.role === 'sight') return record.category === 'attraction' || founder.role === 'sight';
+    return describesPlace(record);
+  });
+  return greatest(candidates, getSpecificity)!.category;
+}
+
+function combineShapes(records: PlaceRecord[], category: PlaceCategory): Shape {
+  const founder = records[0]!;
+  const parts = records.filter(
+    (record) =>
+      record === founder ||
+      (record.source === founder.source &&
+        record.role === founder.role &&
+        (isLinear(record) || record.shape.areaM2 > 0)),
+  );
+  const shape = joinShapes(parts.map((part) => part.shape));
+  const features = records.filter(({ role, source }) => role === 'feature' && source !== 'municipalities');
+  // IS 50V's point is only somewhere on the feature, whereas a mapped attraction is where visitors go.
+  const isImprecise = founder.source === 'placeNames' || founder.category === 'protectedArea';
+  const attraction = isImprecise ? records.find((record) => record.category === 'attraction') : undefined;
+  const summit = category === 'peak' ? records.find((record) => record.category === 'peak') : undefined;
+  return {
+    position: (summit ?? attraction)?.shape.position ?? shape.position,
+    boxes: shape.boxes,
+    lengthM: Math.max(shape.lengthM, max(features, (feature) => feature.shape.lengthM) ?? 0),
+    areaM2: Math.max(shape.areaM2, max(features, (feature) => feature.shape.areaM2) ?? 0),
+  };
+}
+
+/** Combines the records of one real place. The first one founded the place. */
+export function combineRecords(records: PlaceRecord[]): PlaceRecord {
+  const founder = records[0]!;
+  if (records.length === 1) return founder;
+  const descriptions = records.filter((record) => record === founder || describesPlace(record));
+  const official = descriptions.find(({ source }) => source === 'placeNames');
+  const category = selectCategory(records);
+  return {
+    ...founder,
+    name: official?.name ?? founder.name,
+    otherNames: [...new Set(descriptions.flatMap(({ name, otherNames }) => [name, ...otherNames]))],
+    category,
+    shape: combineShapes(records, category),
+    theme: founder.theme ?? official?.theme ?? null,
+    sizeClass: official?.sizeClass ?? null,
+    elevationM:
+      descriptions.find(({ elevationM, role }) => elevationM !== null && role === founder.role)?.elevationM ??
+      null,
+    signals: [...new Set(records.flatMap((record) => record.signals))],
+    houses: records.flatMap((record) => record.houses),
+  };
+}

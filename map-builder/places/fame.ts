@@ -1,0 +1,100 @@
+import { sum } from 'd3-array';
+import { foldName } from '@/core/places/fold-name';
+import type { PlaceCategory } from '@/core/places/place';
+import type { Localities } from './localities';
+import type { FameSignal, PlaceRecord } from './place-record';
+import { createPointIndex } from './point-index';
+import type { Position } from './shapes';
+
+export const BUSINESS_CATEGORIES: PlaceCategory[] = [
+  'lodging',
+  'food',
+  'groceries',
+  'health',
+  'pharmacy',
+  'service',
+  'fuel',
+];
+
+const SIGNAL_POINTS: Record<FameSignal, number> = {
+  attraction: 24,
+  viewpoint: 12,
+  signboard: 12,
+  parking: 10,
+  reserve: 8,
+  volcano: 10,
+  region: 16,
+  wikipedia: 12,
+  iata: 10,
+};
+
+/** Each doubling of a count adds `points`. */
+const MENTIONS = { radiusM: 3000, points: 7, maxPoints: 22 };
+const AMENITIES = { radiusM: 600, points: 4.5, maxPoints: 16, townFactor: 0.4, minorNameFactor: 0.25 };
+const STREET_AMENITIES = { radiusM: 30, points: 5, maxPoints: 35 };
+const MIN_STEM_LENGTH = 5;
+
+function scoreCount(count: number, { points, maxPoints }: { points: number; maxPoints: number }): number {
+  return Math.min(maxPoints, points * Math.log2(1 + count));
+}
+
+/** Matches the start of a compound or a declined form. A short name has to be a whole word. */
+function toMentionPattern(name: string): string {
+  const foldedName = foldName(name);
+  const stem = foldedName.replace(/(ur|ir|ar|[aiu])$/, '');
+  return stem.length >= MIN_STEM_LENGTH ? ` ${stem}` : ` ${foldedName} `;
+}
+
+/** Returns a function that scores the evidence that people visit a place. About 70 points is a national sight. */
+export function createFameScorer(
+  records: PlaceRecord[],
+  amenities: Position[],
+  localities: Localities,
+): (record: PlaceRecord) => number {
+  const findAmenities = createPointIndex(amenities, (position) => position);
+  const findMappedNames = createPointIndex(
+    records
+      .filter(
+        ({ source, role, category, signals }) =>
+          source === 'trails' ||
+          signals.length > 0 ||
+          (source === 'osm' && (role === 'facility' || category === 'road')),
+      )
+      .map((record) => ({ record, text: ` ${foldName(record.name)} ` })),
+    ({ record }) => record.shape.position,
+  );
+
+  /** Hotels, campsites, roads and sights nearby that are named after the place. */
+  function scoreMentions(record: PlaceRecord): number {
+    const mappedNames = findMappedNames(record.shape.position, MENTIONS.radiusM);
+    if (mappedNames.length === 0) return 0;
+    const pattern = toMentionPattern(record.name);
+    return scoreCount(
+      mappedNames.filter((other) => other.record !== record && other.text.includes(pattern)).length,
+      MENTIONS,
+    );
+  }
+
+  function scoreStreet({ houses }: PlaceRecord): number {
+    const frontage = new Set(houses.flatMap((house) => findAmenities(house, STREET_AMENITIES.radiusM)));
+    return scoreCount(frontage.size, STREET_AMENITIES);
+  }
+
+  return (record) => {
+    const { name, category, role, source, sizeClass, shape } = record;
+    const signalPoints = sum(record.signals, (signal) => SIGNAL_POINTS[signal]);
+    if (name === '' || category === 'town' || category === 'road') return 0;
+    if (category === 'street') return scoreStreet(record);
+    if (BUSINESS_CATEGORIES.includes(category) || category === 'building') return signalPoints;
+
+    // A facility shares its name with its neighbours because all are named after the same place.
+    const namePoints = signalPoints + scoreMentions(record) * (role === 'facility' ? 0.5 : 1);
+    const amenityPoints = scoreCount(findAmenities(shape.position, AMENITIES.radiusM).length, AMENITIES);
+    if (amenityPoints === 0) return namePoints;
+    // Amenities beside a hayfield, or in a town, are probably there for something else.
+    const isMinorName =
+      namePoints === 0 && category !== 'waterfall' && (sizeClass === 'small' || source === 'addresses');
+    const townFactor = localities.isInTown(shape.position) ? AMENITIES.townFactor : 1;
+    return namePoints + amenityPoints * townFactor * (isMinorName ? AMENITIES.minorNameFactor : 1);
+  };
+}

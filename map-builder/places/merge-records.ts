@@ -1,0 +1,79 @@
+import { group, least, min, sort } from 'd3-array';
+import { foldName } from '@/core/places/fold-name';
+import { toSearchKey } from '@/core/places/search-key';
+import { tokenizeWords } from '@/core/places/vocabulary';
+import { combineRecords } from './combine-records';
+import { GENERIC_CATEGORIES, getMergeReachM, isLinear } from './merge-rules';
+import { MERGE_ROLES, type PlaceRecord } from './place-record';
+import { computeGapM } from './shapes';
+
+const SOURCE_ORDER: PlaceRecord['source'][] = ['trails', 'osm', 'placeNames', 'addresses', 'municipalities'];
+const SIZE_CLASS_ORDER: PlaceRecord['sizeClass'][] = ['large', 'medium', 'small', null];
+
+/** The records of one real place, with the one that founded it first. */
+type Cluster = PlaceRecord[];
+
+/** Equal for spellings of one name: Hvannadalshnjúkur and Hvannadalshnúkur; Álftavatn and Alftavatn Hut. */
+function computeMergeKey({ name, category }: PlaceRecord): string {
+  const words = foldName(name).split(' ');
+  const properWords = tokenizeWords(words).flatMap((token) => (token.isEnglish ? [] : token.words));
+  const key = toSearchKey((properWords.length > 0 ? properWords : words).join(''));
+  return key.replace('hnjuk', 'hnuk') || `${category} ${name}`;
+}
+
+function sortForMerging(records: PlaceRecord[]): PlaceRecord[] {
+  return sort(
+    records,
+    ({ role }) => MERGE_ROLES.indexOf(role),
+    ({ source }) => SOURCE_ORDER.indexOf(source),
+    ({ sizeClass }) => SIZE_CLASS_ORDER.indexOf(sizeClass),
+    ({ category }) => Number(GENERIC_CATEGORIES.includes(category)),
+    ({ shape }) => -shape.areaM2,
+    ({ name }) => name.length,
+  );
+}
+
+/** Infinity when `record` is too far from every record that shares the founder's role. */
+function computeClusterGapM(cluster: Cluster, record: PlaceRecord): number {
+  let minGapM = Infinity;
+  for (const member of cluster) {
+    if (member.role !== cluster[0]!.role || member.source === 'municipalities') continue;
+    const gapM = computeGapM(member.shape, record.shape);
+    if (gapM < minGapM && gapM <= getMergeReachM(member, record)) minGapM = gapM;
+  }
+  return minGapM;
+}
+
+/** A signboard or a viewpoint belongs to the waterfall, even when the farm of the same name is nearer. */
+function selectCluster(clusters: Cluster[], record: PlaceRecord): Cluster | undefined {
+  const features = clusters.filter(([founder]) => founder!.role === 'feature');
+  const prefersFeature = record.signals.length > 0 && features.length > 0;
+  return least(prefersFeature ? features : clusters, (cluster) => {
+    const sizeRank = min(cluster, ({ sizeClass }) => SIZE_CLASS_ORDER.indexOf(sizeClass ?? 'small'))!;
+    return computeClusterGapM(cluster, record) * (1 + sizeRank);
+  });
+}
+
+function clusterNamesakes(namesakes: PlaceRecord[]): Cluster[] {
+  let clusters: Cluster[] = [];
+  for (const record of namesakes.length > 1 ? sortForMerging(namesakes) : namesakes) {
+    const reachable = clusters.filter((cluster) => computeClusterGapM(cluster, record) < Infinity);
+    const isConnectingPart = isLinear(record) && record.shape.lengthM > 0;
+    const [chain, ...otherChains] = reachable.filter(
+      ([founder], index) =>
+        isConnectingPart &&
+        founder!.category === record.category &&
+        (index === 0 || founder!.trailId === null),
+    );
+    const target = chain ?? selectCluster(reachable, record);
+    if (target) target.push(record, ...otherChains.flat());
+    else if (record.role !== 'evidence') clusters.push([record]);
+    if (otherChains.length > 0) clusters = clusters.filter((cluster) => !otherChains.includes(cluster));
+  }
+  return clusters;
+}
+
+/** Reduces the records of all sources to one record for each real place. */
+export function mergeRecords(records: PlaceRecord[]): PlaceRecord[] {
+  return [...group(records, computeMergeKey).values()].flatMap(clusterNamesakes).map(combineRecords);
+}

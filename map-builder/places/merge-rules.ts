@@ -1,0 +1,93 @@
+import type { PlaceCategory } from '@/core/places/place';
+import type { PlaceRecord } from './place-record';
+
+const NEVER = -1;
+const ADJACENT_M = 300;
+
+/** How far apart two sources can put one feature. IS 50V's point for a long feature can be at its end. */
+const FEATURE_REACHES_M = { small: 1500, medium: 6000, large: 20_000 };
+const SIGHT_REACH_M = 3000;
+
+/** The largest gap between two parts of one way or river. */
+const PART_GAPS_M: Partial<Record<PlaceCategory, number>> = {
+  street: 500,
+  road: 5000,
+  trail: 3000,
+  river: 2500,
+};
+
+/** Facilities that are sights too, and that IS 50V or another source can have as a feature. */
+const LANDMARK_CATEGORIES: PlaceCategory[] = ['church', 'museum', 'pool', 'lighthouse'];
+/** Categories that leave open what the place is. */
+export const GENERIC_CATEGORIES: PlaceCategory[] = [
+  'place',
+  'building',
+  'protectedArea',
+  'viewpoint',
+  'attraction',
+];
+
+/** Parts of these categories join in chains, whatever their order. */
+export function isLinear({ category }: PlaceRecord): boolean {
+  return category in PART_GAPS_M;
+}
+
+function getFeatureReachM({ sizeClass, signals }: PlaceRecord): number {
+  return FEATURE_REACHES_M[signals.includes('region') ? 'medium' : (sizeClass ?? 'small')];
+}
+
+function getFeaturePairReachM(target: PlaceRecord, record: PlaceRecord): number {
+  if (record.source === 'municipalities') return ADJACENT_M;
+  if (target.role === 'town') return record.category === 'place' ? FEATURE_REACHES_M.small : NEVER;
+  const isSameCategory = target.category === record.category;
+  if (isSameCategory && target.shape.lengthM > 0 && record.shape.lengthM > 0)
+    return PART_GAPS_M[record.category] ?? ADJACENT_M;
+  const isSameTheme = !target.theme || !record.theme || target.theme === record.theme;
+  if (!isSameTheme) return target.category === 'place' || record.category === 'place' ? ADJACENT_M : NEVER;
+  // Neighbouring farms often use one minor name for two different things.
+  if (target.source === 'placeNames' && target.sizeClass === 'small') return ADJACENT_M;
+  return Math.max(getFeatureReachM(target), getFeatureReachM(record));
+}
+
+function getSightReachM(target: PlaceRecord, record: PlaceRecord): number {
+  if (record.name === '') return target.category === record.category ? ADJACENT_M : NEVER;
+  if (target.role === 'facility') return LANDMARK_CATEGORIES.includes(target.category) ? ADJACENT_M : NEVER;
+  return target.role === 'way' ? NEVER : Math.max(SIGHT_REACH_M, getFeatureReachM(target));
+}
+
+function getDwellingReachM(target: PlaceRecord, record: PlaceRecord): number {
+  if (target.role === 'facility' || target.category === 'street') return ADJACENT_M;
+  if (target.role === 'way') return NEVER;
+  // A mapped farm is not the lake or the mountain that it is named after. A bare address may be a plot there.
+  const isMappedFarm = record.source === 'osm' && record.category === 'farm';
+  if (target.role === 'feature' && target.category !== 'place')
+    return isMappedFarm ? NEVER : 2.5 * ADJACENT_M;
+  return FEATURE_REACHES_M.small;
+}
+
+/** The largest gap at which `record` describes the same real place as its namesake `target`. */
+export function getMergeReachM(target: PlaceRecord, record: PlaceRecord): number {
+  switch (record.role) {
+    case 'town':
+      return SIGHT_REACH_M;
+    case 'feature':
+      return record.name === '' ? getSightReachM(target, record) : getFeaturePairReachM(target, record);
+    case 'way':
+      if (target.role !== 'way' || record.trailId !== null) return NEVER;
+      return PART_GAPS_M[target.category === record.category ? record.category : 'street']!;
+    case 'facility': {
+      const isSameLandmark =
+        LANDMARK_CATEGORIES.includes(record.category) &&
+        ['place', 'hotSpring', 'lake'].includes(target.category);
+      return target.category === record.category || isSameLandmark ? 1.5 * ADJACENT_M : NEVER;
+    }
+    case 'sight':
+      return getSightReachM(target, record);
+    case 'dwelling':
+      return getDwellingReachM(target, record);
+    case 'approach':
+      return FEATURE_REACHES_M.small;
+    case 'evidence':
+      return 2 * getSightReachM(target, record);
+  }
+}

@@ -1,0 +1,93 @@
+import type { PlaceCategory } from '@/core/places/place';
+import type { PlaceRecord, SettlementRank } from './place-record';
+
+const MAX_PROMINENCE = 100;
+/** This many points of fame close 63 % of the gap between a place's base and the maximum. */
+const FAME_SCALE = 75;
+const UNNAMED_PROMINENCE = 12;
+
+const SIZE_CLASS_BASES = { small: 4, medium: 30, large: 56 };
+const SETTLEMENT_BASES: Record<SettlementRank, number> = { city: 90, town: 66, village: 62, hamlet: 56 };
+
+const CATEGORY_BASES: Partial<Record<PlaceCategory, number>> = {
+  hut: 44,
+  airport: 30,
+  district: 30,
+  lighthouse: 32,
+  museum: 32,
+  pool: 32,
+  campsite: 28,
+  shelter: 28,
+  protectedArea: 28,
+  attraction: 28,
+  glacier: 26,
+  waterfall: 26,
+  hotSpring: 26,
+  beach: 26,
+  church: 24,
+  fuel: 24,
+  island: 24,
+  lodging: 22,
+  health: 22,
+  farm: 18,
+  viewpoint: 18,
+  groceries: 18,
+  pharmacy: 18,
+  cave: 16,
+  food: 16,
+  street: 16,
+  road: 14,
+  trail: 14,
+  lake: 12,
+  mountain: 12,
+  service: 10,
+  bay: 8,
+  river: 8,
+  building: 6,
+};
+
+/** What the place's measured size alone earns. Each tenfold increase adds a fixed amount. */
+function scoreSize(
+  { category, shape, elevationM, houses, trailId, settlementRank }: PlaceRecord,
+  townAddressCount: number,
+): number {
+  const areaMagnitude = Math.log10(shape.areaM2 / 1e6);
+  const lengthMagnitude = Math.log10(shape.lengthM / 1000);
+  switch (category) {
+    case 'town':
+      return SETTLEMENT_BASES[settlementRank!] + 6 * Math.log10(1 + townAddressCount);
+    case 'peak':
+      return 18 + (elevationM ?? 0) / 75;
+    case 'street':
+      return 16 + 7 * Math.log10(1 + houses.length);
+    case 'road':
+      return 16 + 16 * lengthMagnitude;
+    case 'trail':
+      return (trailId === null ? 14 : 26) + 16 * lengthMagnitude;
+    case 'river':
+      return 26 * lengthMagnitude;
+    case 'lake':
+    case 'glacier':
+    case 'island':
+      return 36 + 16 * areaMagnitude;
+    default:
+      return 22 + 7 * areaMagnitude;
+  }
+}
+
+/** From 0 to 100: the highest of what the kind, the size class and the measured size earn, raised by fame. */
+export function computeProminence(
+  record: PlaceRecord,
+  { famePoints, townAddressCount }: { famePoints: number; townAddressCount: number },
+): number {
+  if (record.name === '') return UNNAMED_PROMINENCE;
+  const base = Math.min(
+    MAX_PROMINENCE,
+    Math.max(
+      CATEGORY_BASES[record.category] ?? 0,
+      SIZE_CLASS_BASES[record.sizeClass ?? 'small'],
+      scoreSize(record, townAddressCount),
+    ),
+  );
+  return Math.round(MAX_PROMINENCE - (MAX_PROMINENCE - base) * Math.exp(-famePoints / FAME_SCALE));
+}

@@ -1,0 +1,34 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { TRAIL_SUMMARIES_FILE, type TrailSummary } from '@/map-builder/trails/trail-summary';
+import { createPlaceRecord, type PlaceRecord } from './place-record';
+import { toPosition } from './shapes';
+
+/** A summary has only the midpoint. The ends of a typical trail lie within this share of its length from it. */
+const REACH_PER_LENGTH = 0.4;
+
+function toRecord(summary: TrailSummary): PlaceRecord {
+  const position = toPosition(summary);
+  const { x, y } = position;
+  const reachM = summary.lengthM * REACH_PER_LENGTH;
+  return createPlaceRecord({
+    source: 'trails',
+    name: summary.name,
+    category: 'trail',
+    role: 'way',
+    shape: {
+      position,
+      boxes: [[x - reachM, y - reachM, x + reachM, y + reachM]],
+      lengthM: summary.lengthM,
+      areaM2: 0,
+    },
+    trailId: summary.trailId,
+  });
+}
+
+export async function readTrailRecords(trailsStageDirectory: string): Promise<PlaceRecord[]> {
+  const summaries: TrailSummary[] = JSON.parse(
+    await readFile(join(trailsStageDirectory, TRAIL_SUMMARIES_FILE), 'utf8'),
+  );
+  return summaries.map(toRecord);
+}
