@@ -1,7 +1,40 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { ConditionsTabBar, getSelectedTopic } from '@/components/conditions/ConditionsTabBar';
+import { RefreshButton } from '@/components/conditions/RefreshButton';
+import { RoadsTab } from '@/components/conditions/roads/RoadsTab';
+import { WeatherMapTab } from '@/components/conditions/weather-map/WeatherMapTab';
+import { WeatherTab } from '@/components/conditions/weather/WeatherTab';
+import { WebcamsTab } from '@/components/conditions/webcams/WebcamsTab';
 import { Screen } from '@/components/ui/Screen';
+import type { ConditionsParamList } from '@/hooks/use-app-navigation';
+import { useStrings } from '@/hooks/use-strings';
 
-// SKELETON
+const Tab = createBottomTabNavigator<ConditionsParamList>();
+
 export function ConditionsScreen(): ReactElement {
-  return <Screen title="Conditions" />;
+  const { common, conditions } = useStrings();
+  return (
+    <Tab.Navigator
+      backBehavior="none"
+      screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
+      tabBar={(props) => <ConditionsTabBar {...props} />}
+      layout={({ state, children }) => (
+        <Screen
+          title={common.tabs.Conditions}
+          actions={
+            <RefreshButton topic={getSelectedTopic(state)} label={conditions.refresh} variant="outlined" />
+          }
+          isScrollable={false}
+        >
+          {children}
+        </Screen>
+      )}
+    >
+      <Tab.Screen name="Roads" component={RoadsTab} />
+      <Tab.Screen name="Webcams" component={WebcamsTab} />
+      <Tab.Screen name="Weather" component={WeatherTab} />
+      <Tab.Screen name="WeatherMap" component={WeatherMapTab} />
+    </Tab.Navigator>
+  );
 }

@@ -1,7 +1,85 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { WebcamStatus } from '@/components/conditions/webcams/WebcamStatus';
+import { WebcamViewPicker } from '@/components/conditions/webcams/WebcamViewPicker';
+import { ZoomableImage } from '@/components/conditions/ZoomableImage';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { ThemedText } from '@/components/ui/ThemedText';
+import type { ScreenProps } from '@/hooks/use-app-navigation';
+import { useConditionsTime, useFeedRows } from '@/hooks/use-conditions';
+import { useShowConditionOnMap } from '@/hooks/use-show-condition-on-map';
+import { useFormatter, useStrings } from '@/hooks/use-strings';
+import { useTheme } from '@/hooks/use-theme';
+import { useWebcamImages } from '@/hooks/use-webcam-images';
 
-// SKELETON
-export function WebcamScreen(): ReactElement {
-  return <Screen title="Webcam" />;
+/** A stored image at full size. Opening it makes no request. */
+export function WebcamScreen({ route, navigation }: ScreenProps<'Webcam'>): ReactElement {
+  const { webcamId } = route.params;
+  const { colors } = useTheme();
+  const { common, conditions } = useStrings();
+  const strings = conditions.webcams;
+  const { formatDateTime, formatAge } = useFormatter();
+  const nowMs = useConditionsTime();
+  const showOnMap = useShowConditionOnMap();
+  const webcams = useFeedRows('webcams');
+  const image = useWebcamImages().get(webcamId);
+  const webcam = webcams.find(({ id }) => id === webcamId);
+
+  function describeTime(): string {
+    if (!image) return strings.noImage;
+    if (image.imageTimeMs === null) return strings.fetchedAt(formatDateTime(image.fetchedAtMs));
+    return strings.takenAt(formatDateTime(image.imageTimeMs), formatAge(image.imageTimeMs, nowMs));
+  }
+
+  if (!webcam)
+    return (
+      <Screen title={strings.title}>
+        <EmptyState icon="camera-off-outline" title={strings.removed} />
+      </Screen>
+    );
+
+  const views = webcams.filter(({ siteId }) => siteId === webcam.siteId);
+  return (
+    <Screen
+      title={webcam.name}
+      isScrollable={false}
+      actions={
+        <IconButton
+          icon="map-marker-outline"
+          label={common.showOnMap}
+          onPress={() => showOnMap({ point: webcam })}
+        />
+      }
+      footer={
+        <>
+          <View>
+            <ThemedText variant="bodyStrong">{webcam.description}</ThemedText>
+            <ThemedText variant="detail" color="textMuted">
+              {describeTime()}
+            </ThemedText>
+          </View>
+          {views.length > 1 && (
+            <WebcamViewPicker
+              views={views}
+              selectedId={webcamId}
+              onSelect={(id) => navigation.setParams({ webcamId: id })}
+            />
+          )}
+          <WebcamStatus />
+        </>
+      }
+    >
+      <View style={[styles.stage, { backgroundColor: colors.fill }]}>
+        <ZoomableImage
+          key={webcamId}
+          path={image?.imagePath ?? null}
+          label={webcam.description || webcam.name}
+        />
+      </View>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ stage: { flex: 1 } });

@@ -1,4 +1,53 @@
-// SKELETON
-export function RoadSegmentSheet(_props: { segmentId: string }): null {
-  return null;
+import type { ReactElement } from 'react';
+import { RoadShield } from '@/components/planner/RoadShield';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { ListSection } from '@/components/ui/ListSection';
+import { Sheet } from '@/components/ui/Sheet';
+import { useCurrentNotices, useFeedRows, useIsFeedOutdated, useRoadSegments } from '@/hooks/use-conditions';
+import { useServices } from '@/hooks/use-services';
+import { useLanguage } from '@/hooks/use-settings';
+import { useStrings } from '@/hooks/use-strings';
+import { NoticeRow } from './roads/NoticeRow';
+import { getStatusAppearance, ROAD_APPEARANCES } from './roads/road-appearance';
+import { SourceLine } from './SourceLine';
+
+export function RoadSegmentSheet({ segmentId }: { segmentId: string }): ReactElement {
+  const { mapController } = useServices();
+  const strings = useStrings().conditions.roads;
+  const language = useLanguage();
+  const isOutdated = useIsFeedOutdated('roadReports');
+  const reports = useFeedRows('roadReports');
+  const isOnSegment = (row: { segmentId: string | null }): boolean => row.segmentId === segmentId;
+  const segment = useRoadSegments().find(isOnSegment);
+  const notices = useCurrentNotices().filter(isOnSegment);
+  const report = reports.find(isOnSegment);
+  const { tile, textColor } = report ? getStatusAppearance(report, isOutdated) : ROAD_APPEARANCES.unknown;
+  const roadNumber = segment?.roadNumbers[0];
+
+  return (
+    <Sheet
+      title={report?.name || segment?.name || strings.unnamed}
+      leading={
+        roadNumber !== undefined && <RoadShield roadNumber={roadNumber} variant="bodyStrong" color="text" />
+      }
+      onClose={mapController.closeSheet}
+    >
+      <ListSection>
+        <ListRow
+          leading={<IconTile {...tile} />}
+          title={strings.groups[report?.status ?? 'unknown']}
+          titleColor={textColor}
+          subtitle={report?.note[language] ?? (reports.length > 0 ? strings.noReport : null)}
+        />
+        {report?.isUnploughed && (
+          <ListRow leading={<IconTile icon="snowflake" color="grey" />} title={strings.unploughed} />
+        )}
+        {notices.map((notice) => (
+          <NoticeRow key={notice.id} notice={notice} />
+        ))}
+      </ListSection>
+      <SourceLine provider="roads" name="roadReports" />
+    </Sheet>
+  );
 }

@@ -1,4 +1,14 @@
-// SKELETON
-export function RouteConditions(_props: { route: import('@/core/routing/route').Route }): null {
-  return null;
-}
+import { memo, type ReactElement } from 'react';
+import type { Route } from '@/core/routing/route';
+import { RouteRoads } from './route/RouteRoads';
+import { RouteWeather } from './route/RouteWeather';
+
+/** What the cached road and weather data say about a route. It makes no request. */
+export const RouteConditions = memo(function RouteConditions({ route }: { route: Route }): ReactElement {
+  return (
+    <>
+      <RouteRoads route={route} />
+      <RouteWeather route={route} />
+    </>
+  );
+});

@@ -105,3 +105,12 @@ export function isAutoRefreshDue(name: FeedName, { snapshot, failure }: FeedStat
 export function isOutdated(dataTimeMs: number, nowMs: number): boolean {
   return nowMs - dataTimeMs > millisecondsInDay;
 }
+
+export function getAvailability({
+  snapshot,
+  isLoaded,
+  isRefreshing,
+}: FeedState): 'available' | 'pending' | 'missing' {
+  if (snapshot) return 'available';
+  return !isLoaded || isRefreshing ? 'pending' : 'missing';
+}

@@ -21,7 +21,10 @@ export interface RoadListSection {
 export interface RoadFilter {
   query: string;
   isFRoadsOnly: boolean;
+  group: RoadGroup | null;
 }
+
+export const EMPTY_ROAD_FILTER: RoadFilter = { query: '', isFRoadsOnly: false, group: null };
 
 /** A road number in a folded query: `208`, `f208`, `f 208` or `road 1`. */
 const ROAD_NUMBER_PATTERN = /(?:\b(?:road|route|vegur|thjodvegur) )?(?:\bf ?|\b)(\d+)\b/;
@@ -84,7 +87,7 @@ export function createRoadListItems(
 /** A number matches that road with or without its F, because one road can have sections of both kinds. */
 export function filterRoadListItems(
   items: RoadListItem[],
-  { query, isFRoadsOnly }: RoadFilter,
+  { query, isFRoadsOnly }: Omit<RoadFilter, 'group'>,
 ): RoadListItem[] {
   const foldedQuery = foldName(query);
   const digits = ROAD_NUMBER_PATTERN.exec(foldedQuery)?.[1];

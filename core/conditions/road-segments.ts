@@ -32,6 +32,6 @@ export function decodeRoadSegments(bytes: Uint8Array): RoadSegment[] {
   return segments;
 }
 
-export function decodeSegmentLines({ encodedLines }: RoadSegment): Coordinate[][] {
+export function getSegmentLines({ encodedLines }: RoadSegment): Coordinate[][] {
   return encodedLines.map(decodePolyline);
 }

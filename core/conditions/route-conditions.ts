@@ -1,18 +1,16 @@
-import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-import CheapRuler from 'cheap-ruler';
-import { getBounds, ICELAND_CENTER, toCoordinate, type Coordinate } from '@/core/geo/lat-lon';
+import { toCoordinate, type Coordinate } from '@/core/geo/lat-lon';
 import type { Route, SegmentSpan } from '@/core/routing/route';
 import { findForecastStep } from './forecast';
+import { getDistanceToLineM, ICELAND_RULER } from './iceland-ruler';
 import type { RoadNotice } from './road-records';
 import { createStationSearch } from './station-search';
 import type { ForecastStation } from './station-weather';
-import type { Warning } from './weather-records';
 
-export const CAUTION_TYPES = ['mountainVehiclesOnly', 'difficult', 'unknown'] as const;
-export type CautionType = (typeof CAUTION_TYPES)[number];
+const STATUS_TYPES = ['mountainVehiclesOnly', 'difficult', 'unknown', 'open'] as const;
+type StatusType = (typeof STATUS_TYPES)[number];
 
-export interface RouteCaution {
-  type: CautionType;
+export interface RouteStatusSummary {
+  type: StatusType;
   distanceM: number;
   spans: SegmentSpan[];
 }
@@ -30,31 +28,23 @@ export interface RouteWind {
   timeMs: number;
 }
 
-/** From this mean speed, gusts are a hazard to high-sided vehicles, motorcycles and walkers. */
-export const STRONG_WIND_MS = 15;
-
 const SAMPLE_INTERVAL_M = 2000;
-/** The warning areas are coarse, and cut off stretches of coast road. */
-const WARNING_MARGIN_M = 3000;
 const MAX_STATION_DISTANCE_M = 40_000;
 const MAX_NOTICE_DISTANCE_M = 300;
 
-const ruler = new CheapRuler(ICELAND_CENTER.lat, 'meters');
-
-function getCautionType({ status, isMountainVehiclesOnly }: SegmentSpan): CautionType | null {
+function getStatusType({ status, isMountainVehiclesOnly }: SegmentSpan): StatusType | null {
   if (status === 'closed' || status === 'impassable') return null;
-  if (isMountainVehiclesOnly) return 'mountainVehiclesOnly';
-  return status === 'open' ? null : status;
+  return isMountainVehiclesOnly ? 'mountainVehiclesOnly' : status;
 }
 
 function sumDistancesM(spans: SegmentSpan[]): number {
   return spans.reduce((totalM, { distanceM }) => totalM + distanceM, 0);
 }
 
-/** Closed and impassable sections are not cautions: they are the route's hazards. */
-export function listRouteCautions({ segmentSpans }: Pick<Route, 'segmentSpans'>): RouteCaution[] {
-  return CAUTION_TYPES.flatMap((type) => {
-    const spans = segmentSpans.filter((span) => getCautionType(span) === type);
+/** Closed and impassable sections are left out: they are the route's hazards. */
+export function summarizeRouteStatuses({ segmentSpans }: Pick<Route, 'segmentSpans'>): RouteStatusSummary[] {
+  return STATUS_TYPES.flatMap((type) => {
+    const spans = segmentSpans.filter((span) => getStatusType(span) === type);
     return spans.length > 0 ? { type, spans, distanceM: sumDistancesM(spans) } : [];
   });
 }
@@ -80,34 +70,15 @@ export function sampleRoute({
   for (let index = 1; index < geometry.length; index++) {
     const start = geometry[index - 1]!;
     const end = geometry[index]!;
-    const lengthM = ruler.distance(start, end);
+    const lengthM = ICELAND_RULER.distance(start, end);
     for (; nextSampleM < travelledM + lengthM; nextSampleM += SAMPLE_INTERVAL_M)
       samples.push({
-        coordinate: ruler.along([start, end], nextSampleM - travelledM),
+        coordinate: ICELAND_RULER.along([start, end], nextSampleM - travelledM),
         elapsedMs: (nextSampleM / Math.max(distanceM, 1)) * durationS * 1000,
       });
     travelledM += lengthM;
   }
   return [...samples, { coordinate: geometry.at(-1)!, elapsedMs: durationS * 1000 }];
-}
-
-function crossesPolygon(samples: RouteSample[], ring: Coordinate[]): boolean {
-  const bounds = ruler.bufferBBox(getBounds(ring), WARNING_MARGIN_M);
-  const coordinates = samples
-    .map(({ coordinate }) => coordinate)
-    .filter((point) => ruler.insideBBox(point, bounds));
-  return (
-    coordinates.some((point) => booleanPointInPolygon(point, { type: 'Polygon', coordinates: [ring] })) ||
-    coordinates.some(
-      (point) => ruler.distance(point, ruler.pointOnLine(ring, point).point) <= WARNING_MARGIN_M,
-    )
-  );
-}
-
-export function selectRouteWarnings(samples: RouteSample[], warnings: Warning[]): Warning[] {
-  return warnings.filter(
-    ({ polygons }) => polygons.length === 0 || polygons.some((ring) => crossesPolygon(samples, ring)),
-  );
 }
 
 /**
@@ -119,9 +90,10 @@ export function selectRouteNotices(
   notices: RoadNotice[],
 ): RoadNotice[] {
   function isOnSpan(notice: RoadNotice, { startIndex, endIndex }: SegmentSpan): boolean {
-    const point = toCoordinate(notice);
-    const nearestPoint = ruler.pointOnLine(geometry.slice(startIndex, endIndex + 1), point).point;
-    return ruler.distance(point, nearestPoint) <= MAX_NOTICE_DISTANCE_M;
+    return (
+      getDistanceToLineM(toCoordinate(notice), geometry.slice(startIndex, endIndex + 1)) <=
+      MAX_NOTICE_DISTANCE_M
+    );
   }
   return notices.filter((notice) =>
     segmentSpans.some(

@@ -1,6 +1,6 @@
-import CheapRuler from 'cheap-ruler';
 import Flatbush from 'flatbush';
-import { ICELAND_CENTER, type Coordinate, type LatLon } from '@/core/geo/lat-lon';
+import type { Coordinate, LatLon } from '@/core/geo/lat-lon';
+import { METRES_PER_DEGREE } from './iceland-ruler';
 
 export interface StationNeighbor {
   stationIndex: number;
@@ -11,11 +11,6 @@ export interface StationSearch {
   /** Up to `maxCount` stations, nearest first. */
   findNearest(coordinate: Coordinate, maxCount: number): StationNeighbor[];
 }
-
-const ruler = new CheapRuler(ICELAND_CENTER.lat, 'meters');
-
-/** An equirectangular projection, which is within 6 % across Iceland. */
-export const METRES_PER_DEGREE = { lon: ruler.kx, lat: ruler.ky };
 
 export function createStationSearch(stations: LatLon[]): StationSearch {
   if (stations.length === 0) return { findNearest: () => [] };

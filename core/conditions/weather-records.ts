@@ -47,3 +47,10 @@ export function selectCurrentWarnings(warnings: Warning[], nowMs: number): Warni
         first.validFromMs - second.validFromMs,
     );
 }
+
+/** From this mean speed, gusts are a hazard to high-sided vehicles, motorcycles and walkers. */
+const STRONG_WIND_MS = 15;
+
+export function isStrongWind(windMs: number | null): boolean {
+  return windMs !== null && Math.round(windMs) >= STRONG_WIND_MS;
+}

@@ -1,6 +1,7 @@
 import type { Point } from 'geojson';
 import { mapInSlices } from '@/core/conditions/batches';
-import { createStationSearch, METRES_PER_DEGREE, type StationSearch } from '@/core/conditions/station-search';
+import { METRES_PER_DEGREE } from '@/core/conditions/iceland-ruler';
+import { createStationSearch, type StationSearch } from '@/core/conditions/station-search';
 import { ICELAND_BOUNDS, type Coordinate, type LatLon } from '@/core/geo/lat-lon';
 
 /** A point of the weather map. Its weights depend only on the stations' positions, so all frames share them. */

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { ThemedText } from '@/components/ui/ThemedText';
+import { hasProviderFailure, isOutdated, type FeedName } from '@/core/conditions/feed';
+import { useConditionsTime, useFeedSnapshot, useFeedState } from '@/hooks/use-conditions';
+import { useNetworkType } from '@/hooks/use-network-type';
+import { useFormatter, useStrings } from '@/hooks/use-strings';
+
+/** "Updated …", "Offline — data from …" or the no-data message, with the age of outdated data. */
+export function FeedLabel({ name }: { name: FeedName }): ReactElement {
+  const strings = useStrings().conditions;
+  const { formatDateTime, formatAge } = useFormatter();
+  const nowMs = useConditionsTime();
+  const snapshot = useFeedSnapshot(name);
+  const hasFailed = useFeedState(name, hasProviderFailure);
+  const isOffline = useNetworkType() === 'none' || hasFailed;
+
+  if (!snapshot)
+    return (
+      <ThemedText variant="detail" color="textMuted">
+        {strings.noData}
+      </ThemedText>
+    );
+
+  const { dataTimeMs, skippedRowCount } = snapshot;
+  const isOld = isOutdated(dataTimeMs, nowMs);
+  const color = isOffline || isOld ? 'warning' : 'textMuted';
+  const describeSkipped = name === 'webcamImages' ? strings.skippedImages : strings.skippedRows;
+  const parts = [
+    (isOffline ? strings.offline : strings.updated)(formatDateTime(dataTimeMs)),
+    isOld && formatAge(dataTimeMs, nowMs),
+    skippedRowCount > 0 && describeSkipped(skippedRowCount),
+  ];
+  return (
+    <View style={styles.row}>
+      <Icon name={isOffline ? 'cloud-off-outline' : 'clock-outline'} size={15} color={color} />
+      <ThemedText
+        variant={color === 'warning' ? 'captionStrong' : 'caption'}
+        color={color}
+        style={styles.text}
+      >
+        {parts.filter(Boolean).join(' · ')}
+      </ThemedText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import type { Topic } from '@/core/conditions/feed';
+import { WEBCAM_DOWNLOAD_SIZE_BYTES } from '@/core/conditions/webcam-images';
+import { useNetworkType } from '@/hooks/use-network-type';
+import { useRefreshState } from '@/hooks/use-refresh-state';
+import { useServices } from '@/hooks/use-services';
+import { useFormatter, useStrings } from '@/hooks/use-strings';
+
+interface RefreshButtonProps {
+  topic: Topic;
+  label: string;
+  variant: 'filled' | 'outlined';
+}
+
+/** Refreshes a tab's feeds. Before downloading the webcam images on mobile data, it asks. */
+export function RefreshButton({ topic, label, variant }: RefreshButtonProps): ReactElement {
+  const { conditions } = useServices();
+  const { webcams } = useStrings().conditions;
+  const { formatBytes } = useFormatter();
+  const { isRefreshing, isDisabled } = useRefreshState(topic);
+  const needsConfirmation = useNetworkType() === 'cellular' && topic === 'webcams';
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function startRefresh(): void {
+    setIsConfirming(false);
+    void conditions.refresh(topic);
+  }
+
+  return (
+    <>
+      <Button
+        label={label}
+        icon="refresh"
+        variant={variant}
+        isBusy={isRefreshing}
+        isDisabled={isDisabled}
+        onPress={needsConfirmation ? () => setIsConfirming(true) : startRefresh}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          title={webcams.mobileDataTitle}
+          message={webcams.mobileDataMessage(formatBytes(WEBCAM_DOWNLOAD_SIZE_BYTES))}
+          confirmLabel={webcams.mobileDataConfirm}
+          onConfirm={startRefresh}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

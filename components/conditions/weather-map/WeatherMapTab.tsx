@@ -1,0 +1,91 @@
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { NoDataState } from '@/components/conditions/NoDataState';
+import { SourceLine } from '@/components/conditions/SourceLine';
+import { Chip } from '@/components/ui/Chip';
+import { Divider } from '@/components/ui/Divider';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ThemedText } from '@/components/ui/ThemedText';
+import { SPACING } from '@/constants/theme';
+import { listFrameTimes } from '@/core/conditions/weather-map/weather-frame';
+import type { WeatherVariable } from '@/core/conditions/weather-records';
+import { useConditionsTime, useForecastStations } from '@/hooks/use-conditions';
+import { useStrings } from '@/hooks/use-strings';
+import { useTheme } from '@/hooks/use-theme';
+import { OfficeChart } from './OfficeChart';
+import { TimeControls } from './TimeControls';
+import { VariablePicker } from './VariablePicker';
+import { WeatherLegend } from './WeatherLegend';
+import { WeatherMapView } from './WeatherMapView';
+
+/** On a small phone or with large text, the tab scrolls instead of shrinking the map further. */
+const MIN_MAP_HEIGHT = 240;
+
+export function WeatherMapTab(): ReactElement {
+  const { colors } = useTheme();
+  const { weather, weatherMap } = useStrings().conditions;
+  const stations = useForecastStations();
+  const nowMs = useConditionsTime();
+  const [variable, setVariable] = useState<WeatherVariable>('precip');
+  const [requestedTimeMs, setRequestedTimeMs] = useState(0);
+  const [isChartShown, setIsChartShown] = useState(false);
+  const timesMs = useMemo(() => listFrameTimes(stations, nowMs), [stations, nowMs]);
+  const selectedIndex = Math.max(
+    0,
+    timesMs.findIndex((timeMs) => timeMs >= requestedTimeMs),
+  );
+  // The thumb follows the finger at once, and the map skips the frames that it has no time for.
+  const frameTimeMs = useDeferredValue(timesMs[selectedIndex] ?? nowMs);
+
+  if (stations.length === 0) return <NoDataState name="forecasts" />;
+  if (timesMs.length === 0) return <EmptyState icon="clock-alert-outline" title={weather.forecastEnded} />;
+  return (
+    <ScrollView bounces={false} contentContainerStyle={styles.content}>
+      <VariablePicker value={variable} onChange={setVariable} />
+      <Divider />
+      <View style={styles.map}>
+        <View aria-hidden={isChartShown} style={StyleSheet.absoluteFill}>
+          <WeatherMapView stations={stations} variable={variable} timeMs={frameTimeMs} />
+        </View>
+        {isChartShown && <OfficeChart variable={variable} timeMs={frameTimeMs} />}
+        <View style={styles.chartSwitch}>
+          <Chip
+            label={weatherMap.officeChart}
+            icon={isChartShown ? 'close' : 'image-outline'}
+            isSelected={isChartShown}
+            onPress={() => setIsChartShown(!isChartShown)}
+          />
+        </View>
+      </View>
+      <Divider />
+      <View style={{ backgroundColor: colors.surface }}>
+        {!isChartShown && (
+          <View style={styles.legend}>
+            <WeatherLegend variable={variable} />
+          </View>
+        )}
+        <TimeControls
+          timesMs={timesMs}
+          selectedIndex={selectedIndex}
+          onSelect={(index) => setRequestedTimeMs(timesMs[index]!)}
+        />
+        <View style={styles.source}>
+          {!isChartShown && (
+            <ThemedText variant="caption" color="textMuted">
+              {weatherMap.interpolated}
+            </ThemedText>
+          )}
+          <SourceLine provider="weather" name="forecasts" />
+        </View>
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  map: { flexGrow: 1, minHeight: MIN_MAP_HEIGHT, overflow: 'hidden' },
+  chartSwitch: { position: 'absolute', top: SPACING.xs, right: SPACING.md },
+  legend: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  source: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm, gap: 2 },
+});

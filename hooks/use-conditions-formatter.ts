@@ -1,0 +1,48 @@
+import { getDayStartMs } from '@/core/conditions/forecast-days';
+import { getCompassPoint } from '@/core/geo/measure';
+import type { Strings } from '@/locales';
+import { MISSING_VALUE } from '@/locales/formatter';
+import { useFormatter, useStrings } from './use-strings';
+
+export interface Wind {
+  windMs: number | null;
+  windDirDeg: number | null;
+}
+
+interface ConditionsFormatter {
+  /** `−3°` */
+  formatTemperature(tempC: number | null): string;
+  /** `NE 12 m/s` */
+  formatWind(wind: Wind): string;
+  /** `0.4 mm`; empty when dry. */
+  formatPrecipitation(precipMm: number | null): string;
+  formatDay(timeMs: number, patternName: keyof Strings['conditions']['datePatterns']): string;
+  /** The time alone for today, and with its date otherwise. */
+  formatRecentTime(timeMs: number, nowMs: number): string;
+}
+
+export function useConditionsFormatter(): ConditionsFormatter {
+  const { common, conditions } = useStrings();
+  const { formatNumber, formatQuantity, formatDatePattern, formatTime } = useFormatter();
+  const { datePatterns } = conditions;
+  return {
+    formatTemperature: (tempC) => (tempC === null ? MISSING_VALUE : `${formatNumber(tempC)}°`),
+    formatWind({ windMs, windDirDeg }) {
+      if (windMs === null) return MISSING_VALUE;
+      if (Math.round(windMs) === 0) return conditions.weather.calm;
+      const speed = formatQuantity(windMs, 'm/s');
+      return windDirDeg === null ? speed : `${common.compassPoints[getCompassPoint(windDirDeg)]} ${speed}`;
+    },
+    formatPrecipitation(precipMm) {
+      if (precipMm === null) return MISSING_VALUE;
+      return precipMm > 0 ? formatQuantity(precipMm, 'mm', precipMm < 10 ? 1 : 0) : '';
+    },
+    formatDay: (timeMs, patternName) => formatDatePattern(timeMs, datePatterns[patternName]),
+    formatRecentTime(timeMs, nowMs) {
+      const isToday = getDayStartMs(timeMs) === getDayStartMs(nowMs);
+      return isToday
+        ? formatTime(timeMs)
+        : `${formatTime(timeMs)}, ${formatDatePattern(timeMs, datePatterns.day)}`;
+    },
+  };
+}

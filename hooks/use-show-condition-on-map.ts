@@ -1,0 +1,38 @@
+import { useWindowDimensions } from 'react-native';
+import { getSegmentLines, type RoadSegment } from '@/core/conditions/road-segments';
+import type { LatLon } from '@/core/geo/lat-lon';
+import { getViewBounds } from '@/core/tracks/line-overlay';
+import { useShowMap } from './use-app-navigation';
+import { useServices } from './use-services';
+
+const POINT_ZOOM = 11;
+/** The shares of the window that the search bar and the sheet cover. */
+const COVERED_SHARES = { top: 0.16, bottom: 0.36 };
+
+interface MapTarget {
+  segment?: RoadSegment | null;
+  point: LatLon | null;
+}
+
+/** Returns a function that moves the map to the point, or else to the whole segment, and opens a sheet for it. */
+export function useShowConditionOnMap(): (target: MapTarget) => void {
+  const { mapController } = useServices();
+  const { height } = useWindowDimensions();
+  const showMap = useShowMap();
+
+  return ({ segment, point: target }) => {
+    const point = target && { lat: target.lat, lon: target.lon };
+    const padding = {
+      top: height * COVERED_SHARES.top,
+      right: 72,
+      bottom: height * COVERED_SHARES.bottom,
+      left: 40,
+    };
+    if (point) mapController.moveCamera({ center: point, zoom: POINT_ZOOM, padding });
+    else if (segment) mapController.moveCamera({ bounds: getViewBounds(getSegmentLines(segment)), padding });
+
+    if (segment) mapController.openSheet({ type: 'roadSegment', segmentId: segment.segmentId });
+    else if (point) mapController.openSheet({ type: 'point', point });
+    showMap();
+  };
+}
