@@ -78,6 +78,8 @@ export type ManeuverType =
 
 export interface Maneuver {
   type: ManeuverType;
+  /** An index into `Route.geometry`. */
+  pointIndex: number;
   distanceFromStartM: number;
   /** The road after the maneuver. */
   roadName: string | null;

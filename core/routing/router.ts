@@ -1,6 +1,63 @@
-import type { Router } from './route';
+import { describeRoute } from './description/describe-route';
+import { findEndpointOnCourse, findEndpoints, findIsolatedEndpoints } from './endpoints';
+import { openGraph } from './graph';
+import { createLegFinder } from './leg-finder';
+import type { LegPath } from './leg-path';
+import { MAX_VIA_POINT_COUNT, type Router, type RouteRequest, type RouteResult } from './route';
+import type { Endpoint } from './snapping';
 
-// SKELETON
-export function openRouter(_graphBytes: Uint8Array): Router {
-  throw new Error('Not implemented');
+const MAX_WAYPOINT_COUNT = MAX_VIA_POINT_COUNT + 2;
+
+function assertValidWaypoints({ waypoints }: RouteRequest): void {
+  if (waypoints.length < 2 || waypoints.length > MAX_WAYPOINT_COUNT)
+    throw new RangeError(`Expected 2 to ${MAX_WAYPOINT_COUNT} waypoints, got ${waypoints.length}`);
+  waypoints.forEach(({ lat, lon }, index) => {
+    if (!(Math.abs(lat) <= 90 && Math.abs(lon) <= 180))
+      throw new RangeError(`Waypoint ${index} is not a valid position: lat ${lat}, lon ${lon}`);
+  });
+}
+
+/** Opens the bytes of a `routing.graph` file, which the router keeps and reads in place. */
+export function openRouter(graphBytes: Uint8Array): Router {
+  const graph = openGraph(graphBytes);
+  const legFinder = createLegFinder(graph);
+
+  /** Each leg starts where the previous one ended. */
+  function connectEndpoints(
+    request: RouteRequest,
+    endpoints: Endpoint[][],
+    courseEdge?: number,
+  ): RouteResult {
+    const paths: LegPath[] = [];
+    for (let waypointIndex = 1; waypointIndex < endpoints.length; waypointIndex++) {
+      const previousPath = paths[paths.length - 1];
+      const origin = previousPath ? { starts: [previousPath.end] } : { starts: endpoints[0]!, courseEdge };
+      const path = legFinder.findPreferredPath({ ...origin, ends: endpoints[waypointIndex]! }, request);
+      if (!path) return { status: 'notFound', reason: 'unreachable', waypointIndex };
+      paths.push(path);
+    }
+    return { status: 'found', route: describeRoute(graph, paths, request, courseEdge) };
+  }
+
+  function findRoute(request: RouteRequest): RouteResult {
+    assertValidWaypoints(request);
+    const { waypoints, startCourseDeg, vehicle } = request;
+
+    const isolatedEndpoints = findIsolatedEndpoints(graph, waypoints, request);
+    const isolatedResult = isolatedEndpoints && connectEndpoints(request, isolatedEndpoints);
+    if (isolatedResult?.status === 'found') return isolatedResult;
+
+    const endpoints = waypoints.map((waypoint) => findEndpoints(graph, waypoint, request));
+    const waypointIndex = endpoints.findIndex(({ length }) => length === 0);
+    if (waypointIndex >= 0) return { status: 'notFound', reason: 'noWayNearby', waypointIndex };
+
+    const start =
+      startCourseDeg === undefined || vehicle === 'foot'
+        ? null
+        : findEndpointOnCourse(graph, waypoints[0]!, startCourseDeg, request);
+    if (start) endpoints[0] = [start.endpoint];
+    return connectEndpoints(request, endpoints, start?.directedEdge);
+  }
+
+  return { prepareMetric: legFinder.prepareMetric, findRoute };
 }

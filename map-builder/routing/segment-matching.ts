@@ -1,6 +1,6 @@
 import { toLatLon, type Coordinate } from '@/core/geo/lat-lon';
 import { getBearingDeg, getBearingDeltaDeg } from '@/core/geo/measure';
-import { measureLine } from '@/core/geo/measured-line';
+import { getCoordinateAt } from '@/core/geo/measured-line';
 import type { SourceRoadSegment, SourceSegmentLine } from '@/map-builder/road-segments/read-road-segments';
 import { createLineIndex, type LineIndex, type Projection } from './line-index';
 import {
@@ -11,15 +11,15 @@ import {
   sampleLine,
   type WayEdge,
 } from './way-edges';
-import { getHighwayClass, isRoundabout } from './way-tags';
+import { getDrivingDirection, getHighwayClass, isRoundabout } from './way-tags';
 
 const SAMPLE_STEP_M = 50;
 /** The two sources can differ by this much where a road has been realigned or was traced coarsely. */
-const SAME_NUMBER_TOLERANCE_M = 150;
+export const SAME_NUMBER_TOLERANCE_M = 150;
 const OTHER_NUMBER_TOLERANCE_M = 30;
+const ONE_WAY_TWIN_TOLERANCE_M = 3;
 const MAX_ANGLE_DEG = 40;
 const MIN_RUN_SAMPLE_COUNT = 3;
-const COVERAGE_STEP_M = 200;
 
 export interface SegmentLine extends SourceSegmentLine {
   segment: SourceRoadSegment;
@@ -31,6 +31,8 @@ interface NumberedEdge extends WayEdge {
 
 export interface MatchedEdge extends NumberedEdge {
   segmentLine: SegmentLine | null;
+  /** A second segment with the same line: some tunnels and passes have one for each direction. */
+  twinSegment?: SourceRoadSegment;
 }
 
 interface Indexes {
@@ -124,6 +126,19 @@ function matchEdge(indexes: Indexes, edge: NumberedEdge): MatchedEdge[] {
   return cutEdge(edge, offsetsM).map((part, index) => ({ ...part, segmentLine: runs[index]!.segmentLine }));
 }
 
+function findTwinSegment(indexes: Indexes, edge: MatchedEdge): SourceRoadSegment | undefined {
+  const projections = indexes.segmentLines
+    .projectPoint(getCoordinateAt(edge, edge.distanceM / 2), SAME_NUMBER_TOLERANCE_M)
+    .filter(({ line, isBeyondEnd }) => !isBeyondEnd && hasSameNumber(edge, line));
+  const own = projections.find(({ line }) => line.segment === edge.segmentLine?.segment);
+  if (!own) return undefined;
+  const toleranceM =
+    getDrivingDirection(edge.way.tags) === 'both' ? OTHER_NUMBER_TOLERANCE_M : ONE_WAY_TWIN_TOLERANCE_M;
+  return projections.find(
+    ({ line, distanceM }) => line.segment !== own.line.segment && distanceM <= own.distanceM + toleranceM,
+  )?.line.segment;
+}
+
 /** Where a numbered road leaves a segment's line and rejoins it, the part between belongs to the segment. */
 function fillRealignedParts(edges: MatchedEdge[]): void {
   const matchedEdgesByKey = groupByEndKey(edges.filter((edge) => edge.segmentLine));
@@ -154,27 +169,7 @@ export function matchSegments(edges: NumberedEdge[], segments: SourceRoadSegment
   const matchedEdges = edges.flatMap((edge) =>
     canCarrySegment(edge) ? matchEdge(indexes, edge) : [{ ...edge, segmentLine: null }],
   );
+  for (const edge of matchedEdges) if (edge.segmentLine) edge.twinSegment = findTwinSegment(indexes, edge);
   fillRealignedParts(matchedEdges);
   return matchedEdges;
-}
-
-/** The share of the segments' length, from 0 to 1, that has an edge of the same segment beside it. */
-export function computeMatchedShare(edges: MatchedEdge[], segments: SourceRoadSegment[]): number {
-  const edgeIndex = createLineIndex(edges.filter((edge) => edge.segmentLine));
-  let totalM = 0;
-  let matchedM = 0;
-  for (const segment of segments) {
-    for (const { coordinates } of segment.lines) {
-      const line = measureLine(coordinates);
-      const points = sampleLine(line, COVERAGE_STEP_M);
-      const matchedPoints = points.filter((point) =>
-        edgeIndex
-          .projectPoint(point, SAME_NUMBER_TOLERANCE_M)
-          .some(({ line: edge }) => edge.segmentLine?.segment === segment),
-      );
-      totalM += line.distanceM;
-      matchedM += (line.distanceM * matchedPoints.length) / points.length;
-    }
-  }
-  return totalM === 0 ? 0 : matchedM / totalM;
 }

@@ -1,0 +1,146 @@
+import FlatQueue from 'flatqueue';
+import { getEdgeCost, type EdgeCosts } from './edge-costs';
+import type { Graph } from './graph';
+import { LANDMARK_COST_UNIT_S, NONE } from './graph-format';
+import type { SearchResult, Terminal } from './path-search';
+
+/** The labels of one direction of the search, by node. */
+interface SearchSide {
+  /** 0 for the forward search and 1 for the backward search, which travels its edges in reverse. */
+  direction: 0 | 1;
+  terminals: Terminal[];
+  costs: Float64Array;
+  /** The directed edge by which the search reached the node; NONE where it started. */
+  parentEdges: Int32Array;
+  isSettled: Uint8Array;
+  queue: FlatQueue<number>;
+}
+
+function getTerminalNode(graph: Graph, { directedEdge }: Terminal, direction: 0 | 1): number {
+  return graph.tailNodes[directedEdge ^ 1 ^ direction]!;
+}
+
+/** The costs of the landmark for which `farNode` is farthest relative to `nearNode`: the tightest lower bound. */
+function selectLandmark(
+  graph: Graph,
+  landmarkCosts: Uint16Array,
+  farNode: number,
+  nearNode: number,
+): Uint16Array {
+  const nodeCount = graph.nodeVertices.length;
+  let best = landmarkCosts.subarray(0, nodeCount);
+  for (let offset = nodeCount; offset < landmarkCosts.length; offset += nodeCount) {
+    const costs = landmarkCosts.subarray(offset, offset + nodeCount);
+    if (costs[farNode]! - costs[nearNode]! > best[farNode]! - best[nearNode]!) best = costs;
+  }
+  return best;
+}
+
+/** The forward search's potential: the average of a lower bound to the target and one from the source. */
+function createPotential(graph: Graph, sourceNode: number, targetNode: number): (node: number) => number {
+  const costsAhead = selectLandmark(graph, graph.costsToLandmarks, sourceNode, targetNode);
+  const costsBehind = selectLandmark(graph, graph.costsFromLandmarks, targetNode, sourceNode);
+  const scale = LANDMARK_COST_UNIT_S / 2;
+  return (node) => (costsAhead[node]! - costsBehind[node]!) * scale;
+}
+
+function createSearchSide(graph: Graph, direction: 0 | 1, terminals: Terminal[]): SearchSide {
+  const nodeCount = graph.nodeVertices.length;
+  return {
+    direction,
+    terminals,
+    costs: new Float64Array(nodeCount).fill(Infinity),
+    parentEdges: new Int32Array(nodeCount),
+    isSettled: new Uint8Array(nodeCount),
+    queue: new FlatQueue<number>(),
+  };
+}
+
+/** The edges from `meetingNode` back to the terminal that reached it, each in its direction of travel. */
+function traceToTerminal(
+  graph: Graph,
+  { direction, terminals, costs, parentEdges }: SearchSide,
+  meetingNode: number,
+): { directedEdges: number[]; terminalIndex: number } {
+  const directedEdges: number[] = [];
+  let node = meetingNode;
+  for (let parentEdge = parentEdges[node]!; parentEdge !== NONE; parentEdge = parentEdges[node]!) {
+    directedEdges.push(parentEdge ^ direction);
+    node = graph.tailNodes[parentEdge]!;
+  }
+  const terminalIndex = terminals.findIndex(
+    (terminal) => getTerminalNode(graph, terminal, direction) === node && terminal.cost === costs[node],
+  );
+  return { directedEdges, terminalIndex };
+}
+
+/** Bidirectional A* with landmarks (ALT, by Goldberg and Harrelson). `edgeCosts` must be walking costs. */
+export function searchWalkingPath(
+  graph: Graph,
+  edgeCosts: EdgeCosts,
+  sources: Terminal[],
+  targets: Terminal[],
+): SearchResult | null {
+  const { nodeFirstEdges, nodeEdges, tailNodes } = graph;
+  const forward = createSearchSide(graph, 0, sources);
+  const backward = createSearchSide(graph, 1, targets);
+  const getPotential = createPotential(
+    graph,
+    getTerminalNode(graph, sources[0]!, 0),
+    getTerminalNode(graph, targets[0]!, 1),
+  );
+  let bestCost = Infinity;
+  let meetingNode = NONE;
+
+  function labelNode(side: SearchSide, node: number, cost: number, parentEdge: number): void {
+    side.costs[node] = cost;
+    side.parentEdges[node] = parentEdge;
+    // Landmark costs are rounded, so a settled node can improve and must then be scanned again.
+    side.isSettled[node] = 0;
+    side.queue.push(node, side === forward ? cost + getPotential(node) : cost - getPotential(node));
+    const totalCost = forward.costs[node]! + backward.costs[node]!;
+    if (totalCost < bestCost) {
+      bestCost = totalCost;
+      meetingNode = node;
+    }
+  }
+
+  function scanNextNode(side: SearchSide): void {
+    const { costs, direction, isSettled } = side;
+    const node = side.queue.pop()!;
+    if (isSettled[node]) return;
+    isSettled[node] = 1;
+    const nodeCost = costs[node]!;
+    const endIndex = nodeFirstEdges[node + 1]!;
+    for (let index = nodeFirstEdges[node]!; index < endIndex; index++) {
+      const directedEdge = nodeEdges[index]!;
+      const neighbor = tailNodes[directedEdge ^ 1]!;
+      const neighborCost = costs[neighbor]!;
+      if (neighborCost <= nodeCost) continue;
+      const cost = nodeCost + getEdgeCost(graph, edgeCosts, directedEdge ^ direction);
+      if (cost < neighborCost) labelNode(side, neighbor, cost, directedEdge);
+    }
+  }
+
+  for (const side of [forward, backward]) {
+    for (const terminal of side.terminals) {
+      const node = getTerminalNode(graph, terminal, side.direction);
+      if (terminal.cost < side.costs[node]!) labelNode(side, node, terminal.cost, NONE);
+    }
+  }
+  const roundingMargin = LANDMARK_COST_UNIT_S;
+  while (forward.queue.length > 0 && backward.queue.length > 0) {
+    if (forward.queue.peekValue()! + backward.queue.peekValue()! >= bestCost + roundingMargin) break;
+    scanNextNode(forward.queue.length <= backward.queue.length ? forward : backward);
+  }
+  if (meetingNode === NONE) return null;
+
+  const start = traceToTerminal(graph, forward, meetingNode);
+  const end = traceToTerminal(graph, backward, meetingNode);
+  return {
+    cost: bestCost,
+    sourceIndex: start.terminalIndex,
+    targetIndex: end.terminalIndex,
+    directedEdges: start.directedEdges.reverse().concat(end.directedEdges),
+  };
+}

@@ -1,0 +1,144 @@
+import { getEdgeClass, getOutgoingEdges, getRoadLabel, type Graph } from '@/core/routing/graph';
+import { NONE } from '@/core/routing/graph-format';
+import type { Maneuver, ManeuverType, Vehicle } from '@/core/routing/route';
+import type { LegTrace } from './trace';
+import { classifyTurn, getTurnAngleDeg, hasRoadLabel, isVisibleExit, MAX_STRAIGHT_ANGLE_DEG } from './turns';
+
+/** A slip lane and the turn at its end are one instruction when they lie this close together. */
+const MAX_COMPOUND_TURN_LENGTH_M = 40;
+
+/** From the gentlest to the sharpest. */
+const TURN_SIDES: ManeuverType[][] = [
+  ['straight', 'slightLeft', 'left', 'sharpLeft'],
+  ['straight', 'slightRight', 'right', 'sharpRight'],
+];
+
+/** A roundabout or an unnamed ramp is announced by the road that it leads to. */
+function findAnnouncedEdge(graph: Graph, directedEdges: number[], startIndex: number): number {
+  let index = Math.min(startIndex, directedEdges.length - 1);
+  for (; index < directedEdges.length - 1; index++) {
+    const { isRamp, isRoundabout } = getEdgeClass(graph, directedEdges[index]! >> 1);
+    if (!isRoundabout && (!isRamp || hasRoadLabel(graph, directedEdges[index]!))) break;
+  }
+  return directedEdges[index]! >> 1;
+}
+
+/** `edgeIndex` is the index of the leg's edge that follows the maneuver. */
+function createManeuver(graph: Graph, leg: LegTrace, edgeIndex: number, type: ManeuverType): Maneuver {
+  const edge = findAnnouncedEdge(graph, leg.path.directedEdges, edgeIndex);
+  const { name, roadNumber } = getRoadLabel(graph, graph.edgeRoadIndexes[edge]!);
+  return {
+    type,
+    pointIndex: leg.pointIndexes[edgeIndex]!,
+    distanceFromStartM: leg.distancesFromStartM[edgeIndex]!,
+    roadName: name,
+    roadNumber,
+    exitNumber: null,
+  };
+}
+
+/** Null when the leg ends on the roundabout. */
+function findRoundaboutExit(
+  graph: Graph,
+  directedEdges: number[],
+  entryIndex: number,
+): { exitIndex: number; exitNumber: number } | null {
+  let exitNumber = 1;
+  for (let index = entryIndex + 1; index < directedEdges.length; index++) {
+    const directedEdge = directedEdges[index]!;
+    if (!getEdgeClass(graph, directedEdge >> 1).isRoundabout) return { exitIndex: index, exitNumber };
+    exitNumber += getOutgoingEdges(graph, graph.tailNodes[directedEdge]!).filter(
+      (arm) => !getEdgeClass(graph, arm >> 1).isRoundabout && isVisibleExit(graph, arm),
+    ).length;
+  }
+  return null;
+}
+
+/** Two full turns stay separate, since one instruction for them would describe only half of the maneuver. */
+function appendTurn(maneuvers: Maneuver[], turn: Maneuver): void {
+  const previous = maneuvers[maneuvers.length - 1];
+  const side =
+    previous && turn.distanceFromStartM - previous.distanceFromStartM <= MAX_COMPOUND_TURN_LENGTH_M
+      ? TURN_SIDES.find((types) => types.includes(previous.type) && types.includes(turn.type))
+      : undefined;
+  const levels = side && [side.indexOf(previous!.type), side.indexOf(turn.type)];
+  if (!side || !levels || Math.min(...levels) > 1) {
+    maneuvers.push(turn);
+    return;
+  }
+  const { roadName, roadNumber } = turn;
+  maneuvers[maneuvers.length - 1] = { ...previous!, type: side[Math.max(...levels)]!, roadName, roadNumber };
+}
+
+function buildLegManeuvers(graph: Graph, leg: LegTrace, vehicle: Vehicle): Maneuver[] {
+  const { edgeClasses, edgeClassIndexes, edgeRoadIndexes, roadStrings } = graph;
+  const { directedEdges } = leg.path;
+  const maneuvers: Maneuver[] = [];
+  const firstRoadNumber = createManeuver(graph, leg, 0, 'depart').roadNumber;
+
+  for (let index = 1; index < directedEdges.length; index++) {
+    const fromEdge = directedEdges[index - 1]!;
+    const toEdge = directedEdges[index]!;
+    const to = edgeClasses[edgeClassIndexes[toEdge >> 1]!]!;
+    const roadIndex = edgeRoadIndexes[toEdge >> 1]!;
+    const hasSameLabel = roadIndex === edgeRoadIndexes[fromEdge >> 1];
+
+    if (to.isRoundabout) {
+      const entryIndex = getEdgeClass(graph, fromEdge >> 1).isRoundabout ? index - 1 : index;
+      const exit = findRoundaboutExit(graph, directedEdges, entryIndex);
+      if (!exit) break;
+      maneuvers.push({
+        ...createManeuver(graph, leg, entryIndex, 'roundabout'),
+        exitNumber: exit.exitNumber,
+      });
+      index = exit.exitIndex;
+      continue;
+    }
+    if (to.wayType === 'ferry') {
+      if (!hasSameLabel || getEdgeClass(graph, fromEdge >> 1).wayType !== 'ferry')
+        maneuvers.push(createManeuver(graph, leg, index, 'ferry'));
+      continue;
+    }
+    // Most junctions of a long route are passed straight along a numbered road.
+    if (
+      hasSameLabel &&
+      to.isNumbered &&
+      Math.abs(getTurnAngleDeg(graph, fromEdge, toEdge)) <= MAX_STRAIGHT_ANGLE_DEG
+    )
+      continue;
+
+    const type = classifyTurn(graph, fromEdge, toEdge, vehicle);
+    const numberIndex = roadStrings[roadIndex * 2 + 1]!;
+    const announcedNumber =
+      maneuvers.length > 0 ? maneuvers[maneuvers.length - 1]!.roadNumber : firstRoadNumber;
+    const hasNewNumber =
+      !to.isRamp && numberIndex !== NONE && graph.getString(numberIndex) !== announcedNumber;
+    if (type || hasNewNumber) appendTurn(maneuvers, createManeuver(graph, leg, index, type ?? 'straight'));
+  }
+  return maneuvers;
+}
+
+/** `courseEdge` is the directed edge that the vehicle is moving along at the start, if any. */
+export function buildManeuvers(
+  graph: Graph,
+  legs: LegTrace[],
+  vehicle: Vehicle,
+  courseEdge?: number,
+): Maneuver[] {
+  const maneuvers: Maneuver[] = [];
+  let arrivalEdge = courseEdge;
+  legs.forEach((leg, legIndex) => {
+    const { directedEdges } = leg.path;
+    maneuvers.push(createManeuver(graph, leg, 0, legIndex === 0 ? 'depart' : 'viaPoint'));
+    if (leg.runs.length === 0) return;
+    if (arrivalEdge !== undefined && arrivalEdge !== directedEdges[0]) {
+      const type = classifyTurn(graph, arrivalEdge, directedEdges[0]!, vehicle);
+      if (type) maneuvers.push(createManeuver(graph, leg, 0, type));
+    }
+    maneuvers.push(...buildLegManeuvers(graph, leg, vehicle));
+    arrivalEdge = directedEdges[directedEdges.length - 1];
+  });
+  const lastLeg = legs[legs.length - 1]!;
+  maneuvers.push(createManeuver(graph, lastLeg, lastLeg.path.directedEdges.length, 'arrive'));
+  return maneuvers;
+}

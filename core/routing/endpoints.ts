@@ -1,0 +1,131 @@
+import type { LatLon } from '@/core/geo/lat-lon';
+import { getBearingDeltaDeg } from '@/core/geo/measure';
+import { findApproachEndpoints } from './approach';
+import { getEdgeClass, getOutgoingEdges, type Graph } from './graph';
+import { findNearbySnaps, snapToEdge, type EdgeFilter, type Endpoint, type Snap } from './snapping';
+import {
+  canTravelBackward,
+  canUseEdgeClass,
+  getNetworkBit,
+  UNRESTRICTED_NETWORK_BIT,
+  type AccessOptions,
+} from './vehicles';
+
+/** A route that ends this close to a waypoint has reached it. */
+export const REACHED_RADIUS_M = 150;
+
+/** No point in Iceland is farther than this from a way. */
+const MAX_WAY_DISTANCE_M = 50_000;
+/** An excluded way leads to a point when it is this many times nearer than the vehicle's network. */
+export const APPROACH_DISTANCE_RATIO = 3;
+const ISOLATED_NETWORK_RADIUS_M = 500;
+const COURSE_SNAP_RADIUS_M = 35;
+const MAX_COURSE_DEVIATION_DEG = 60;
+
+const DRIVABLE_NETWORK_BIT = getNetworkBit({ vehicle: '4x4', allowFRoads: true, allowTracks: true });
+
+function toEndpoint({ edge, offsetM }: Snap): Endpoint {
+  return { edge, offsetM, cost: 0 };
+}
+
+/** A route never starts or ends aboard a ferry. */
+export function createNetworkFilter(graph: Graph, networkBit: number): EdgeFilter {
+  return (edge) =>
+    (graph.edgeNetworkMasks[edge]! & networkBit) !== 0 && getEdgeClass(graph, edge).wayType !== 'ferry';
+}
+
+/** A tunnel is no way to the mountain above it, so it takes only the points that lie on its line. */
+function snapToNetwork(graph: Graph, point: LatLon, isInNetwork: EdgeFilter): Snap | null {
+  return (
+    snapToEdge(graph, point, REACHED_RADIUS_M, isInNetwork) ??
+    snapToEdge(graph, point, Infinity, (edge) => isInNetwork(edge) && !getEdgeClass(graph, edge).isTunnel)
+  );
+}
+
+/**
+ * The nearest position in the vehicle's network or, when only an excluded way leads to `point`, the junctions
+ * at which such ways leave the network. Empty when no way is near.
+ */
+export function findEndpoints(graph: Graph, point: LatLon, options: AccessOptions): Endpoint[] {
+  const isInAnyNetwork = createNetworkFilter(graph, UNRESTRICTED_NETWORK_BIT | getNetworkBit(options));
+  const nearestSnap = snapToEdge(graph, point, MAX_WAY_DISTANCE_M, isInAnyNetwork);
+  const isInNetwork = createNetworkFilter(graph, getNetworkBit(options));
+  const snap = nearestSnap && snapToNetwork(graph, point, isInNetwork);
+  if (!snap) return [];
+
+  const approachRadiusM = snap.distanceM / APPROACH_DISTANCE_RATIO;
+  if (snap.distanceM <= REACHED_RADIUS_M || nearestSnap.distanceM > approachRadiusM)
+    return [toEndpoint(snap)];
+  const drivableSnap = snapToEdge(
+    graph,
+    point,
+    approachRadiusM,
+    createNetworkFilter(graph, DRIVABLE_NETWORK_BIT),
+  );
+  const approachSnaps = drivableSnap ? [nearestSnap, drivableSnap] : [nearestSnap];
+  const endpoints = findApproachEndpoints(graph, approachSnaps, isInNetwork, options.vehicle === 'foot');
+  return endpoints.length > 0 ? endpoints : [toEndpoint(snap)];
+}
+
+/** The edge that a moving vehicle is on: the nearest that it can travel in the direction of `courseDeg`. */
+export function findEndpointOnCourse(
+  graph: Graph,
+  point: LatLon,
+  courseDeg: number,
+  options: AccessOptions,
+): { endpoint: Endpoint; directedEdge: number } | null {
+  const isInNetwork = createNetworkFilter(graph, getNetworkBit(options));
+  for (const snap of findNearbySnaps(graph, point, COURSE_SNAP_RADIUS_M, isInNetwork)) {
+    const deviationDeg = Math.abs(getBearingDeltaDeg(snap.bearingDeg, courseDeg));
+    const isForward = deviationDeg <= MAX_COURSE_DEVIATION_DEG;
+    const isBackward =
+      deviationDeg >= 180 - MAX_COURSE_DEVIATION_DEG &&
+      canTravelBackward(getEdgeClass(graph, snap.edge), options.vehicle);
+    if (isForward || isBackward)
+      return { endpoint: toEndpoint(snap), directedEdge: 2 * snap.edge + Number(isBackward) };
+  }
+  return null;
+}
+
+function collectConnectedEdges(graph: Graph, firstEdge: number, isAccepted: EdgeFilter): Set<number> {
+  const edges = new Set([firstEdge]);
+  for (const edge of edges)
+    for (const node of [graph.tailNodes[2 * edge]!, graph.tailNodes[2 * edge + 1]!])
+      for (const directedEdge of getOutgoingEdges(graph, node))
+        if (isAccepted(directedEdge >> 1)) edges.add(directedEdge >> 1);
+  return edges;
+}
+
+/**
+ * Endpoints for a trip that stays on usable ways cut off from the vehicle's network, such as the trails around
+ * a hut that only an F-road leads to. Null unless those ways serve the waypoints better than the network does.
+ */
+export function findIsolatedEndpoints(
+  graph: Graph,
+  points: LatLon[],
+  options: AccessOptions,
+): Endpoint[][] | null {
+  const isInNetwork = createNetworkFilter(graph, getNetworkBit(options));
+  const radiiM = points.map(
+    (point) =>
+      snapToEdge(graph, point, ISOLATED_NETWORK_RADIUS_M, isInNetwork)?.distanceM ??
+      ISOLATED_NETWORK_RADIUS_M,
+  );
+  if (radiiM.every((radiusM) => radiusM <= REACHED_RADIUS_M)) return null;
+
+  const triedEdges = new Set<number>();
+  const isIsolated: EdgeFilter = (edge) => {
+    const edgeClass = getEdgeClass(graph, edge);
+    return edgeClass.wayType !== 'ferry' && !isInNetwork(edge) && canUseEdgeClass(edgeClass, options);
+  };
+  for (const { edge: firstEdge } of findNearbySnaps(graph, points[0]!, radiiM[0]!, isIsolated)) {
+    if (triedEdges.has(firstEdge)) continue;
+    const edges = collectConnectedEdges(graph, firstEdge, isIsolated);
+    const snaps = points.map((point, index) =>
+      snapToEdge(graph, point, radiiM[index]!, (edge) => edges.has(edge)),
+    );
+    if (snaps.every((snap) => snap !== null)) return snaps.map((snap) => [toEndpoint(snap)]);
+    edges.forEach((edge) => triedEdges.add(edge));
+  }
+  return null;
+}

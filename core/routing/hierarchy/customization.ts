@@ -1,0 +1,129 @@
+import type { EdgeCosts } from '@/core/routing/edge-costs';
+import type { Graph } from '@/core/routing/graph';
+import { NONE } from '@/core/routing/graph-format';
+
+/** The weights of a customizable contraction hierarchy (Dibbelt, Strasser and Wagner), by directed arc. */
+export interface Metric {
+  costs: EdgeCosts;
+  weights: Float64Array;
+  /** What gave each weight: 0 for the arc's own edge, or the one-based number of a lower triangle. */
+  triangleNumbers: Uint16Array;
+}
+
+/**
+ * Basic customization. Arcs are stored in order of rank, so an arc's lower triangles are final before it is read.
+ * The edge cost is inlined, because a function call for each edge is slow without a JIT.
+ */
+function customizeArcs(graph: Graph, metric: Metric, startArc: number, endArc: number): void {
+  const { arcEdges, arcFirstTriangles, triangleTailArcs, triangleHeadArcs } = graph;
+  const { edgeClassIndexes, edgeLengthsM } = graph;
+  const { weights, triangleNumbers } = metric;
+  const { costsPerM, fixedCosts, blockedEdge } = metric.costs;
+
+  let triangle = arcFirstTriangles[startArc]!;
+  for (let arc = startArc; arc < endArc; arc++) {
+    const upArc = arc * 2;
+    const downArc = upArc + 1;
+    const upEdge = arcEdges[upArc]!;
+    const downEdge = arcEdges[downArc]!;
+    let upWeight = Infinity;
+    let downWeight = Infinity;
+    if (upEdge >= 0 && upEdge !== blockedEdge) {
+      const index = edgeClassIndexes[upEdge >> 1]! * 2 + (upEdge & 1);
+      upWeight = edgeLengthsM[upEdge >> 1]! * costsPerM[index]! + fixedCosts[index]!;
+    }
+    if (downEdge >= 0 && downEdge !== blockedEdge) {
+      const index = edgeClassIndexes[downEdge >> 1]! * 2 + (downEdge & 1);
+      downWeight = edgeLengthsM[downEdge >> 1]! * costsPerM[index]! + fixedCosts[index]!;
+    }
+
+    let upNumber = 0;
+    let downNumber = 0;
+    const endTriangle = arcFirstTriangles[arc + 1]!;
+    for (let number = 1; triangle < endTriangle; triangle++, number++) {
+      const tailArc = triangleTailArcs[triangle]!;
+      const headArc = triangleHeadArcs[triangle]!;
+      const upCandidate = weights[tailArc + 1]! + weights[headArc]!;
+      if (upCandidate < upWeight) {
+        upWeight = upCandidate;
+        upNumber = number;
+      }
+      const downCandidate = weights[headArc + 1]! + weights[tailArc]!;
+      if (downCandidate < downWeight) {
+        downWeight = downCandidate;
+        downNumber = number;
+      }
+    }
+    weights[upArc] = upWeight;
+    weights[downArc] = downWeight;
+    triangleNumbers[upArc] = upNumber;
+    triangleNumbers[downArc] = downNumber;
+  }
+}
+
+export function customizeMetric(graph: Graph, costs: EdgeCosts): Metric {
+  const { length } = graph.arcEdges;
+  const metric = { costs, weights: new Float64Array(length), triangleNumbers: new Uint16Array(length) };
+  customizeArcs(graph, metric, 0, graph.arcHeads.length);
+  return metric;
+}
+
+export function findChangedClasses(previous: EdgeCosts, next: EdgeCosts): number[] {
+  const classIndexes: number[] = [];
+  for (let index = 0; index < next.fixedCosts.length; index += 2) {
+    // Motor vehicles share their one-way rules, so the forward direction decides.
+    if (
+      previous.costsPerM[index] !== next.costsPerM[index] ||
+      previous.fixedCosts[index] !== next.fixedCosts[index]
+    )
+      classIndexes.push(index >> 1);
+  }
+  return classIndexes;
+}
+
+/** An edge's cost affects only the arcs of its two vertices and of their ancestors in the elimination tree. */
+function markAffectedVertices(graph: Graph, previous: EdgeCosts, next: EdgeCosts): Uint8Array {
+  const { vertexFirstArcs, arcHeads, classFirstEdges, nodeVertices, tailNodes } = graph;
+  const isAffected = new Uint8Array(vertexFirstArcs.length);
+  const isEdgeChanged = new Uint8Array(graph.edgeLengthsM.length);
+
+  function markAncestors(startVertex: number): void {
+    for (let vertex = startVertex; isAffected[vertex] === 0;) {
+      isAffected[vertex] = 1;
+      const arc = vertexFirstArcs[vertex]!;
+      if (arc < vertexFirstArcs[vertex + 1]!) vertex = arcHeads[arc]!;
+    }
+  }
+
+  function markEdges(startEdge: number, endEdge: number): void {
+    isEdgeChanged.fill(1, startEdge, endEdge);
+    for (let edge = startEdge; edge < endEdge; edge++) {
+      const tail = nodeVertices[tailNodes[edge * 2]!]!;
+      const head = nodeVertices[tailNodes[edge * 2 + 1]!]!;
+      markAncestors(tail < head ? tail : head);
+    }
+  }
+
+  for (const index of findChangedClasses(previous, next))
+    markEdges(classFirstEdges[index]!, classFirstEdges[index + 1]!);
+  for (const { blockedEdge } of [previous, next])
+    if (blockedEdge !== NONE) markEdges(blockedEdge >> 1, (blockedEdge >> 1) + 1);
+  graph.splitLinkEdges.forEach((directedEdge, index) => {
+    if (isEdgeChanged[directedEdge >> 1])
+      markAncestors(Math.min(graph.splitLinkTails[index]!, graph.splitLinkHeads[index]!));
+  });
+  return isAffected;
+}
+
+/** Partial customization: changes `metric` to `costs` in place, recomputing only the arcs that can differ. */
+export function updateMetric(graph: Graph, metric: Metric, costs: EdgeCosts): void {
+  const isAffected = markAffectedVertices(graph, metric.costs, costs);
+  metric.costs = costs;
+  let startVertex = isAffected.indexOf(1);
+  while (startVertex >= 0) {
+    // The array has one more element than there are vertices, so every range has an end.
+    const endVertex = isAffected.indexOf(0, startVertex);
+    customizeArcs(graph, metric, graph.vertexFirstArcs[startVertex]!, graph.vertexFirstArcs[endVertex]!);
+    startVertex = isAffected.indexOf(1, endVertex);
+  }
+}

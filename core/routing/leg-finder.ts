@@ -1,0 +1,95 @@
+import { searchWalkingPath } from './a-star';
+import { computeEdgeCosts, getRestrictionPenaltyPerM, type CostContext } from './edge-costs';
+import { getEdgeClass, type Graph } from './graph';
+import { createMetricCache } from './hierarchy/metric-cache';
+import { createHierarchyQuery } from './hierarchy/query';
+import { findLegPath, type LegPath } from './leg-path';
+import type { PathSearch } from './path-search';
+import type { RoutingContext } from './route';
+import type { Endpoint } from './snapping';
+
+/** A re-route continues ahead unless turning around saves more than this. */
+const U_TURN_PENALTY_S = 10 * 60;
+/** No path costs this much in travel time alone, so a cheaper path has no restricted section. */
+const MIN_RESTRICTED_PATH_COST_S = 5e5;
+const MAX_RESTRICTED_LENGTH_RATIO = 1.5;
+
+export interface LegRequest {
+  starts: Endpoint[];
+  ends: Endpoint[];
+  /** The directed edge that the vehicle is moving along. */
+  courseEdge?: number;
+}
+
+export interface LegFinder {
+  prepareMetric(context: RoutingContext): void;
+  findCheapestPath(request: LegRequest, context: CostContext): LegPath | null;
+  /** The cheapest path, or a slightly costlier one that a driver would prefer. */
+  findPreferredPath(request: LegRequest, context: RoutingContext): LegPath | null;
+}
+
+function measureRestrictions(
+  graph: Graph,
+  { directedEdges, startOffsetM, endOffsetM }: LegPath,
+  context: RoutingContext,
+): { penalty: number; segmentCount: number } {
+  const segmentIndexes = new Set<number>();
+  let penalty = 0;
+  directedEdges.forEach((directedEdge, index) => {
+    const edgeClass = getEdgeClass(graph, directedEdge >> 1);
+    const penaltyPerM = getRestrictionPenaltyPerM(graph, edgeClass, context);
+    if (penaltyPerM === 0) return;
+    const endM = index === directedEdges.length - 1 ? endOffsetM : graph.edgeLengthsM[directedEdge >> 1]!;
+    penalty += penaltyPerM * (endM - (index === 0 ? startOffsetM : 0));
+    segmentIndexes.add(edgeClass.segmentIndex);
+  });
+  return { penalty, segmentCount: segmentIndexes.size };
+}
+
+export function createLegFinder(graph: Graph): LegFinder {
+  const metricCache = createMetricCache(graph);
+  const queryHierarchy = createHierarchyQuery(graph);
+
+  function findCheapestPath({ starts, ends }: LegRequest, context: CostContext): LegPath | null {
+    const metric = context.vehicle === 'foot' ? null : metricCache.getMetric(context);
+    const costs = metric?.costs ?? computeEdgeCosts(graph, context);
+    const searchPath: PathSearch = (sources, targets) =>
+      metric ? queryHierarchy(metric, sources, targets) : searchWalkingPath(graph, costs, sources, targets);
+    return findLegPath(graph, { costs, searchPath }, starts, ends);
+  }
+
+  function findPathAhead(request: LegRequest, context: CostContext): LegPath | null {
+    const path = findCheapestPath(request, context);
+    if (request.courseEdge === undefined) return path;
+    const blockedEdge = request.courseEdge ^ 1;
+    if (!path?.directedEdges.includes(blockedEdge)) return path;
+    // Blocking the edge also rules out turning at the next junction and driving back along it.
+    const pathAhead = findCheapestPath(request, { ...context, blockedEdge });
+    return pathAhead && pathAhead.cost <= path.cost + U_TURN_PENALTY_S ? pathAhead : path;
+  }
+
+  /**
+   * Where a closure cannot be avoided, the cheapest path takes any lay-by or detour that saves a closed metre.
+   * The direct path replaces it if it has no more closed segments and not much more closed length.
+   */
+  function findPreferredPath(request: LegRequest, context: RoutingContext): LegPath | null {
+    const path = findPathAhead(request, context);
+    if (!path || context.vehicle === 'foot' || path.cost < MIN_RESTRICTED_PATH_COST_S) return path;
+    const minimum = measureRestrictions(graph, path, context);
+    if (minimum.penalty === 0) return path;
+
+    const directPath = findPathAhead(request, { ...context, relaxRestrictions: true })!;
+    const { penalty, segmentCount } = measureRestrictions(graph, directPath, context);
+    const isComparable =
+      segmentCount <= minimum.segmentCount && penalty <= minimum.penalty * MAX_RESTRICTED_LENGTH_RATIO;
+    return isComparable ? directPath : path;
+  }
+
+  return {
+    prepareMetric(context) {
+      if (context.vehicle !== 'foot') metricCache.getMetric(context);
+    },
+    findCheapestPath,
+    findPreferredPath,
+  };
+}

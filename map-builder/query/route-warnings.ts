@@ -1,0 +1,52 @@
+import type { RoadLabel } from '@/core/routing/graph';
+import type { RouteOptions, RouteWarning } from '@/core/routing/route';
+
+function describeRoad({ name, roadNumber }: RoadLabel): string {
+  if (roadNumber === null) return name ?? 'A road on the route';
+  return name === null ? `Road ${roadNumber}` : `${name} (${roadNumber})`;
+}
+
+function describeRequiredOptions(options: Partial<RouteOptions> | null): string {
+  if (!options) return 'No usable way leads there. Driving off-road is illegal in Iceland.';
+  const changes = [
+    options.vehicle && (options.vehicle === 'foot' ? 'go on foot' : `use a ${options.vehicle}`),
+    options.allowFRoads && 'allow F-roads',
+    options.allowTracks && 'allow tracks',
+  ];
+  return `To get there, ${changes.filter(Boolean).join(' and ')}.`;
+}
+
+function describeGap(waypointIndex: number, waypointCount: number, distanceM: number): string {
+  const distance = `${(distanceM / 1000).toFixed(1)} km`;
+  if (waypointIndex === 0) return `The route begins ${distance} from the start.`;
+  return waypointIndex === waypointCount - 1
+    ? `The route ends ${distance} short of the destination.`
+    : `The route stops ${distance} short of via point ${waypointIndex}.`;
+}
+
+export function describeRouteWarning(warning: RouteWarning, waypointCount: number): string {
+  switch (warning.type) {
+    case 'carExcludesFRoads':
+      return 'A car never uses F-roads. Choose a 4x4 to drive them.';
+    case 'noRoadData':
+      return 'Road status is unknown: there is no road data.';
+    case 'closedSection':
+      return 'The route includes a closed or impassable section.';
+    case 'mountainVehiclesOnly':
+      return 'The route includes a section that only mountain vehicles can pass.';
+    case 'fordsUnavoidable':
+      return 'Fords cannot be avoided: every way there has one.';
+    case 'glacier':
+      return 'The route crosses a glacier. Beware of crevasses.';
+    case 'ferry':
+      return `The route takes a ferry${warning.name === null ? '' : `: ${warning.name}`}.`;
+    case 'seasonalRoad':
+      return `${describeRoad(warning)}: mountain road, seasonal.`;
+    case 'unreadableRestriction':
+      return `${describeRoad(warning)} has a conditional restriction that could not be read.`;
+    case 'waypointNotReached': {
+      const gap = describeGap(warning.waypointIndex, waypointCount, warning.distanceM);
+      return `${gap} ${describeRequiredOptions(warning.requiredOptions)}`;
+    }
+  }
+}

@@ -1,0 +1,109 @@
+import type { Coordinate } from '@/core/geo/lat-lon';
+import type { Link } from '@/map-builder/routing/link-graph';
+import { findMinVertexCut } from './min-vertex-cut';
+
+/** The share of a cell's vertices at each end of a direction that a separator must divide. */
+const TERMINAL_SHARE = 0.25;
+/** East, north and both diagonals, as weights of longitude and latitude at Iceland's latitude. */
+const DIRECTIONS: Coordinate[] = [
+  [1, 0],
+  [0, 1],
+  [0.43, 1],
+  [-0.43, 1],
+];
+
+/**
+ * Removes dead ends and chains, which are most of a road network and add at most one shortcut for each vertex.
+ * Each round takes every other vertex of a chain, which keeps the elimination tree shallow.
+ */
+function eliminateLowDegreeVertices(neighbors: Set<number>[]): { order: number[]; coreVertices: number[] } {
+  const order: number[] = [];
+  const remainingVertices = new Set(neighbors.keys());
+
+  function eliminateVertex(vertex: number): number[] {
+    const adjacentVertices = [...neighbors[vertex]!];
+    for (const neighbor of adjacentVertices) {
+      neighbors[neighbor]!.delete(vertex);
+      for (const other of adjacentVertices) if (other !== neighbor) neighbors[neighbor]!.add(other);
+    }
+    remainingVertices.delete(vertex);
+    order.push(vertex);
+    return adjacentVertices;
+  }
+
+  for (let previousCount = -1; order.length > previousCount;) {
+    previousCount = order.length;
+    const queue = [...remainingVertices];
+    for (const vertex of queue)
+      if (remainingVertices.has(vertex) && neighbors[vertex]!.size <= 1)
+        queue.push(...eliminateVertex(vertex));
+
+    const deferredVertices = new Set<number>();
+    for (const vertex of remainingVertices)
+      if (neighbors[vertex]!.size === 2 && !deferredVertices.has(vertex))
+        for (const neighbor of eliminateVertex(vertex)) deferredVertices.add(neighbor);
+  }
+  return { order, coreVertices: [...remainingVertices] };
+}
+
+function findConnectedCells(neighbors: Set<number>[], vertices: number[]): number[][] {
+  const unvisitedVertices = new Set(vertices);
+  const cells: number[][] = [];
+  for (const firstVertex of unvisitedVertices) {
+    unvisitedVertices.delete(firstVertex);
+    const cell = [firstVertex];
+    for (const vertex of cell)
+      for (const neighbor of neighbors[vertex]!) if (unvisitedVertices.delete(neighbor)) cell.push(neighbor);
+    cells.push(cell);
+  }
+  return cells;
+}
+
+/** Inertial flow (Schild and Sommer): the smallest cut between the two ends of the cell along any direction. */
+function findSeparator(neighbors: Set<number>[], coordinates: Coordinate[], cell: number[]): Set<number> {
+  const cellIndexes = new Map(cell.map((vertex, index) => [vertex, index]));
+  const cellNeighbors = cell.map((vertex) =>
+    [...neighbors[vertex]!]
+      .map((neighbor) => cellIndexes.get(neighbor))
+      .filter((index) => index !== undefined),
+  );
+  const terminalCount = Math.ceil(cell.length * TERMINAL_SHARE);
+  const cuts = DIRECTIONS.map(([lonWeight, latWeight]) => {
+    const positions = cell.map(
+      (vertex) => coordinates[vertex]![0] * lonWeight + coordinates[vertex]![1] * latWeight,
+    );
+    const sorted = [...cell.keys()].sort((first, second) => positions[first]! - positions[second]!);
+    return findMinVertexCut(cellNeighbors, sorted.slice(0, terminalCount), sorted.slice(-terminalCount));
+  });
+  const smallestCut = cuts.reduce((smallest, cut) => (cut.length < smallest.length ? cut : smallest));
+  return new Set(smallestCut.map((index) => cell[index]!));
+}
+
+/** Nested dissection: each separator follows the cells that it divides. */
+function orderByDissection(
+  neighbors: Set<number>[],
+  coordinates: Coordinate[],
+  vertices: number[],
+): number[] {
+  return findConnectedCells(neighbors, vertices).flatMap((cell) => {
+    if (cell.length <= 2) return cell;
+    const separator = findSeparator(neighbors, coordinates, cell);
+    const otherVertices = cell.filter((vertex) => !separator.has(vertex));
+    return [...orderByDissection(neighbors, coordinates, otherVertices), ...separator];
+  });
+}
+
+/** The vertices in order of contraction. The order depends on no costs, so it serves every vehicle. */
+export function computeContractionOrder(coordinates: Coordinate[], links: Link[]): number[] {
+  const neighbors = coordinates.map(() => new Set<number>());
+  for (const { tail, head } of links) {
+    neighbors[tail]!.add(head);
+    neighbors[head]!.add(tail);
+  }
+  const hasLinks = neighbors.map(({ size }) => size > 0);
+  const { order, coreVertices } = eliminateLowDegreeVertices(neighbors);
+  return [
+    ...order.filter((vertex) => hasLinks[vertex]),
+    ...orderByDissection(neighbors, coordinates, coreVertices),
+  ];
+}
