@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { MapButton } from '@/components/ui/MapButton';
-import { findVertexIndex } from '@/core/geo/measured-line';
+import { getRemainingGeometry } from '@/core/navigation/trip';
 import { getViewBounds } from '@/core/tracks/line-overlay';
 import { useMapState } from '@/hooks/use-map-state';
 import { useServices } from '@/hooks/use-services';
@@ -22,10 +22,9 @@ export function CameraButton(): ReactElement {
   function showOverview(): void {
     const state = services.navigator.store.getState();
     if (state.status !== 'guiding') return;
-    const { line } = state.trip;
     const coveredHeight = Math.round(height * COVERED_WINDOW_SHARE);
     mapController.moveCamera({
-      bounds: getViewBounds([line.coordinates.slice(findVertexIndex(line, state.progressM))]),
+      bounds: getViewBounds([getRemainingGeometry(state.trip, state.progressM)]),
       padding: { top: coveredHeight, right: 40, bottom: coveredHeight, left: 40 },
     });
   }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { toLatLon } from '@/core/geo/lat-lon';
-import { getCoordinateAt, measureLine, type MeasuredLine } from '@/core/geo/measured-line';
+import { toLatLon, type Coordinate } from '@/core/geo/lat-lon';
+import { findVertexIndex, getCoordinateAt, measureLine, type MeasuredLine } from '@/core/geo/measured-line';
 import type { Waypoint } from '@/core/planner/waypoints';
 import { VEHICLES, type Maneuver, type Route, type RouteOptions } from '@/core/routing/route';
 import { OFF_ROUTE_DISTANCE_M } from './match-progress';
@@ -60,4 +60,8 @@ export function getManeuverStop({ route, stops }: Trip, maneuver: Maneuver): Way
   if (maneuver.type === 'arrive') return stops.at(-1);
   if (maneuver.type !== 'viaPoint') return undefined;
   return stops[route.maneuvers.filter(({ type }) => type === 'viaPoint').indexOf(maneuver)];
+}
+
+export function getRemainingGeometry({ line }: Trip, progressM: number): Coordinate[] {
+  return [getCoordinateAt(line, progressM), ...line.coordinates.slice(findVertexIndex(line, progressM) + 1)];
 }
