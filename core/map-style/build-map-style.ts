@@ -1,35 +1,88 @@
-import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
-import { OVERLAY_SLOTS, type MapTheme } from '@/core/map/map-view';
-import type { InstalledPackage } from '@/core/packages/installed-package';
+import type {
+  LayerSpecification,
+  SkySpecification,
+  StyleSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
+import type { MapTheme, OverlaySlot } from '@/core/map/map-view';
+import { BASE_FILES } from '@/core/packages/package-files';
 import type { PoiType } from '@/core/places/place';
+import { createBuiltLayers, createProtectedAreaLayers } from './layers/built-layers';
+import { createCliffLayer, createContourLabelLayer, createContourLayers } from './layers/contour-layers';
+import { createGroundLayers } from './layers/ground-layers';
+import { createFordLayer, createLineLabelLayers, createShieldLayer } from './layers/line-label-layers';
+import { createPlaceLayers } from './layers/place-layers';
+import { createRoadLayers } from './layers/road-layers';
+import { createWaterLayers } from './layers/water-layers';
+import { MAP_PALETTES } from './palettes';
+import { createSources, SOURCE_IDS, type PackageOptions } from './sources';
+import { GLYPH_PATH_TEMPLATE, SPRITE_PATH } from './style-assets';
 
-export interface MapStyleOptions {
+export { PLACE_LAYER_IDS } from './layers/place-layers';
+
+const TERRAIN_EXAGGERATION = 1.3;
+
+export interface MapStyleOptions extends PackageOptions {
   theme: MapTheme;
-  base: InstalledPackage;
-  detailed: InstalledPackage | null;
-  /** `FileSystem.getUri`. Sources use `pmtiles://file:///…`; glyphs and sprites use `file:///…`. */
-  getUri(path: string): string;
   showContours: boolean;
   hiddenPoiTypes: PoiType[];
   /** Adds `terrain` and `sky`, which only the maplibre-gl renderer supports. */
   isTerrain3d: boolean;
 }
 
-/** Layers whose features have a `placeId` property, in order of press priority. */
-export const PLACE_LAYER_IDS: string[] = [];
+function createSlotLayers(...slots: OverlaySlot[]): LayerSpecification[] {
+  return slots.map((id) => ({ id, type: 'background', layout: { visibility: 'none' } }));
+}
 
-// SKELETON
-export function buildMapStyle(_options: MapStyleOptions): StyleSpecification {
+function createLayers({
+  theme,
+  detailed,
+  showContours,
+  hiddenPoiTypes,
+}: MapStyleOptions): LayerSpecification[] {
+  return [
+    ...createGroundLayers(theme, detailed !== null),
+    ...(showContours ? createContourLayers(theme) : []),
+    ...createWaterLayers(theme),
+    ...(detailed ? [createCliffLayer(theme)] : []),
+    ...createProtectedAreaLayers(theme),
+    ...createBuiltLayers(theme),
+    ...createSlotLayers('slot-surface'),
+    ...createRoadLayers(theme),
+    ...createSlotLayers('slot-road-status', 'slot-route', 'slot-track'),
+    ...(showContours ? [createContourLabelLayer(theme)] : []),
+    ...createLineLabelLayers(theme),
+    createShieldLayer(theme),
+    createFordLayer(theme),
+    ...createPlaceLayers(theme, hiddenPoiTypes),
+    ...createSlotLayers('slot-marker', 'slot-position'),
+  ];
+}
+
+function createSky(theme: MapTheme): SkySpecification {
+  const { zenith, horizon, fog } = MAP_PALETTES[theme].sky;
+  return {
+    'sky-color': zenith,
+    'horizon-color': horizon,
+    'fog-color': fog,
+    'sky-horizon-blend': 0.6,
+    'horizon-fog-blend': 0.7,
+    'fog-ground-blend': 0.4,
+    'atmosphere-blend': 0,
+  };
+}
+
+export function buildMapStyle(options: MapStyleOptions): StyleSpecification {
+  const { theme, base, getUri, isTerrain3d } = options;
+  const assetsUri = getUri(base.filePaths[BASE_FILES.styleAssets]!).replace(/\/$/, '');
   return {
     version: 8,
-    sources: {},
-    layers: [
-      { id: 'background', type: 'background', paint: { 'background-color': '#dde5d5' } },
-      ...OVERLAY_SLOTS.map((id) => ({
-        id,
-        type: 'background' as const,
-        layout: { visibility: 'none' as const },
-      })),
-    ],
+    glyphs: `${assetsUri}/${GLYPH_PATH_TEMPLATE}`,
+    sprite: `${assetsUri}/${SPRITE_PATH}`,
+    sources: createSources(options, isTerrain3d),
+    layers: createLayers(options),
+    ...(isTerrain3d && {
+      terrain: { source: SOURCE_IDS.mesh, exaggeration: TERRAIN_EXAGGERATION },
+      sky: createSky(theme),
+    }),
   };
 }
