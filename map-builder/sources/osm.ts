@@ -1,4 +1,4 @@
-import { createReadStream } from 'node:fs';
+import { open } from 'node:fs/promises';
 import { finished } from 'node:stream/promises';
 import { OSMTransform } from 'osm-pbf-parser-node';
 import type { Coordinate } from '@/core/geo/lat-lon';
@@ -60,9 +60,16 @@ function findSortedIndex(sortedValues: number[], value: number): number {
 async function parseElements(path: string, onElement: (element: ParsedElement) => void): Promise<void> {
   const parser = new OSMTransform();
   parser.on('data', (elements: ParsedElement[]) => elements.forEach(onElement));
-  for await (const chunk of createReadStream(path, { highWaterMark: 2 ** 20 })) parser.write(chunk);
-  parser.end();
-  await finished(parser);
+  const chunks = (await open(path)).createReadStream({ highWaterMark: 2 ** 20 });
+
+  async function writeChunks(): Promise<void> {
+    for await (const chunk of chunks) parser.write(chunk);
+    parser.end();
+  }
+
+  await Promise.all([finished(parser), writeChunks()]).catch((error: Error) => {
+    throw new Error(`expected a complete OSM PBF file (${error.message})`);
+  });
 }
 
 export async function parseOsmFile(path: string): Promise<OsmData> {

@@ -1,0 +1,144 @@
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, rename, rm } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import type { SourcesManifest } from '@/core/packages/catalog';
+import { formatMegabytes } from '@/map-builder/pipeline/build-progress';
+import { writeFileAtomically } from '@/map-builder/pipeline/host-directory';
+import { BuildError } from '@/map-builder/pipeline/stage';
+import { computeSha256 } from '@/map-builder/pipeline/stage-key';
+import { openDemRaster } from '@/map-builder/sources/dem-raster';
+import { DEM_TILES_DIRECTORY, SOURCE_FILES } from '@/map-builder/sources/source-files';
+import type { DownloadOptions } from './download-file';
+import { SOURCE_DOWNLOADERS } from './source-downloaders';
+import type { SourceUrls } from './source-urls';
+
+export interface FetchOptions extends Omit<DownloadOptions, 'onProgress'> {
+  urls: SourceUrls;
+  outputDirectory: string;
+  /** Downloads finished sources again, except the DEM, whose URLs carry its version. */
+  shouldRefresh: boolean;
+  log(line: string): void;
+}
+
+/** The finished sources. `date` is `YYYY-MM`. */
+type FetchState = Partial<
+  Record<keyof SourceUrls, { urlsHash: string; relativePaths: string[]; date: string }>
+>;
+
+const STATE_FILE = 'fetch-state.json';
+const STAGING_DIRECTORY = 'partial-downloads';
+const PROGRESS_INTERVAL_MS = 5000;
+
+const IS_50V = { attribution: 'IS 50V, Náttúrufræðistofnun', license: 'CC BY 4.0' };
+const OPENSTREETMAP = { attribution: '© OpenStreetMap contributors', license: 'ODbL 1.0' };
+const CREDITS = [
+  { theme: 'roads', name: 'osm', ...OPENSTREETMAP },
+  { theme: 'trails', name: 'osm', ...OPENSTREETMAP },
+  { theme: 'placeNames', name: 'placeNames', ...IS_50V },
+  { theme: 'coastline', name: 'land', ...IS_50V },
+  {
+    theme: 'addresses',
+    name: 'addresses',
+    attribution: 'Staðfangaskrá, Húsnæðis- og mannvirkjastofnun',
+    license: 'Open data, attribution required',
+  },
+  { theme: 'roadSegments', name: 'roadSegments', attribution: 'Vegagerðin', license: 'CC BY 4.0' },
+  {
+    theme: 'elevation',
+    name: 'dem',
+    attribution: 'ÍslandsDEM v1.0, Náttúrufræðistofnun (resampled)',
+    license: 'CC BY 4.0',
+  },
+] as const;
+
+function createProgressLogger(title: string, log: FetchOptions['log']): DownloadOptions['onProgress'] {
+  let loggedAtMs = -Infinity;
+  return (receivedBytes, totalBytes) => {
+    if (performance.now() - loggedAtMs < PROGRESS_INTERVAL_MS) return;
+    loggedAtMs = performance.now();
+    log(
+      `${title}: ${formatMegabytes(receivedBytes)}${totalBytes ? ` of ${formatMegabytes(totalBytes)}` : ''}`,
+    );
+  };
+}
+
+async function readState(outputDirectory: string): Promise<FetchState> {
+  const statePath = join(outputDirectory, STATE_FILE);
+  if (existsSync(statePath)) return JSON.parse(await readFile(statePath, 'utf8'));
+  const fetchedNames = [...Object.values(SOURCE_FILES), DEM_TILES_DIRECTORY].filter(
+    (name) => name !== SOURCE_FILES.trails,
+  );
+  const foreignName = fetchedNames.find((name) => existsSync(join(outputDirectory, name)));
+  if (foreignName)
+    throw new BuildError(
+      `${outputDirectory} has a ${foreignName} that map:fetch did not download. Choose another --output.`,
+    );
+  return {};
+}
+
+function writeJson(path: string, value: FetchState | SourcesManifest): Promise<void> {
+  return writeFileAtomically(path, `${JSON.stringify(value, null, 2)}\n`);
+}
+
+async function moveFiles(relativePaths: string[], fromDirectory: string, toDirectory: string): Promise<void> {
+  for (const relativePath of relativePaths) {
+    await mkdir(dirname(join(toDirectory, relativePath)), { recursive: true });
+    await rename(join(fromDirectory, relativePath), join(toDirectory, relativePath));
+  }
+}
+
+async function fetchSource(
+  { name, title, download }: (typeof SOURCE_DOWNLOADERS)[number],
+  state: FetchState,
+  { urls, outputDirectory, shouldRefresh, log, ...downloadOptions }: FetchOptions,
+): Promise<void> {
+  const urlsHash = computeSha256(urls[name].join('\n'));
+  const previousPaths = state[name]?.relativePaths.map((path) => join(outputDirectory, path)) ?? [];
+  const isFinished = state[name]?.urlsHash === urlsHash && previousPaths.every((path) => existsSync(path));
+  if (isFinished && (!shouldRefresh || name === 'dem')) return log(`${title}: already downloaded`);
+
+  const stagingDirectory = join(outputDirectory, STAGING_DIRECTORY, urlsHash);
+  await mkdir(stagingDirectory, { recursive: true });
+  const onProgress = createProgressLogger(title, log);
+  const { relativePaths, lastModified } = await download(urls[name], stagingDirectory, {
+    ...downloadOptions,
+    onProgress,
+  });
+
+  // The manifest marks a complete set of sources, and its dates no longer hold.
+  const stalePaths = [join(outputDirectory, SOURCE_FILES.manifest), ...previousPaths];
+  if (name === 'dem') stalePaths.push(join(outputDirectory, DEM_TILES_DIRECTORY));
+  for (const path of stalePaths) await rm(path, { recursive: true, force: true });
+  await moveFiles(relativePaths, stagingDirectory, outputDirectory);
+  const date = new Date(Date.parse(lastModified ?? '') || Date.now())
+    .toISOString()
+    .slice(0, 'YYYY-MM'.length);
+  state[name] = { urlsHash, relativePaths, date };
+  await writeJson(join(outputDirectory, STATE_FILE), state);
+  await rm(stagingDirectory, { recursive: true });
+  log(`${title}: done`);
+}
+
+/** A failed source does not stop the others. `sources.json` is written last, when all of them are present. */
+export async function fetchSources(options: FetchOptions): Promise<void> {
+  const { outputDirectory, signal, log } = options;
+  const state = await readState(outputDirectory);
+  await writeJson(join(outputDirectory, STATE_FILE), state);
+
+  const failures: string[] = [];
+  for (const downloader of SOURCE_DOWNLOADERS) {
+    await fetchSource(downloader, state, options).catch((error: Error) => {
+      signal.throwIfAborted();
+      log(`${downloader.title}: failed`);
+      failures.push(`Cannot download ${downloader.title}: ${error.message}`);
+    });
+  }
+  if (failures.length > 0) throw new BuildError([...failures, 'Run the command again to resume.'].join('\n'));
+
+  await rm(join(outputDirectory, STAGING_DIRECTORY), { recursive: true, force: true });
+  await writeJson(join(outputDirectory, SOURCE_FILES.manifest), {
+    isSample: false,
+    demResolutionM: (await openDemRaster(outputDirectory)).cellSizeM,
+    sources: CREDITS.map(({ name, ...credit }) => ({ ...credit, date: state[name]!.date })),
+  });
+}
