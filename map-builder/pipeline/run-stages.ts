@@ -54,13 +54,15 @@ export async function runStages(run: StagesRun): Promise<Record<string, string>>
       stage.dependencies.map((name) => [name, directories[name]!]),
     );
     // One at a time, so that the stages reach the queue for cores in their declared order.
-    const key = await keyComputation.runExclusive(() =>
+    const inputsKey = await keyComputation.runExclusive(() =>
       computeStageKey(modulePath, [
         ...stage.sources.map((sourceName) => getSourcePath(sourcesDirectory, sourceName)),
         ...(stage.assets ?? []).map((path) => resolve(REPOSITORY_DIRECTORY, path)),
         ...Object.values(dependencyDirectories),
       ]),
     );
+    // Of the manifest, stages use only `isSample`. New dates and credits therefore rebuild nothing.
+    const key = `${manifest.isSample ? 'sample' : 'full'}-${inputsKey}`;
     directories[stage.name] = await run.cache.getOrCreateEntry(stage.name, key, (outputDirectory) => {
       const request = { modulePath, sourcesDirectory, manifest, outputDirectory, dependencyDirectories };
       return stage.usesWorkerPool
