@@ -59,7 +59,7 @@ export async function traceContours({ sourcesDirectory, tile, maxZoom }: Contour
     filter: 'smooth',
   });
   if (!grid) return [];
-  for (let index = 0; index < grid.values.length; index++) grid.values[index]! -= PLATEAU_OFFSET_M;
+  for (let index = 0; index < grid.values.length; index++) grid.values[index]! += PLATEAU_OFFSET_M;
   const { finestIntervalM, tolerance } = getLevelOfDetail(tile.zoom, maxZoom);
   const mask = createSurfaceMask(tile);
 

@@ -53,7 +53,11 @@ async function readHeights(
 
 async function parseDemFile(path: string): Promise<DemFile> {
   const { size } = await stat(path);
-  const image = await (await fromFile(path)).getImage();
+  const image = await fromFile(path)
+    .then((tiff) => tiff.getImage())
+    .catch((error: Error) => {
+      throw new Error(`expected a GeoTIFF (${error.message})`);
+    });
   await assertFileComplete(image, size);
 
   const geoKeys = image.getGeoKeys();

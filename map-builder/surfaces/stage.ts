@@ -4,13 +4,14 @@ import { readGeoJson } from '@/map-builder/sources/geojson';
 import { getWayCoordinates, readOsm, type OsmTags } from '@/map-builder/sources/osm';
 import { assembleOsmAreas } from '@/map-builder/sources/osm-areas';
 import type { TileFeature, TileGeometry } from '@/map-builder/tiles/encode-vector-tiles';
+import { classifyArea } from '@/map-builder/vector-tiles/area-features';
 import { writeSurfaceFeatures } from './surface-features';
 
 type SurfaceLayer = 'land' | 'glaciers' | 'water' | 'cliffs';
 
 function getSurfaceLayer(tags: OsmTags): SurfaceLayer | null {
-  if (tags.natural === 'glacier') return 'glaciers';
-  return tags.natural === 'water' ? 'water' : null;
+  const layer = classifyArea(tags)?.layer;
+  return layer === 'glaciers' || layer === 'water' ? layer : null;
 }
 
 function createFeature(layer: SurfaceLayer, geometry: TileGeometry): TileFeature {

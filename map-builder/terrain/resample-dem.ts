@@ -1,4 +1,3 @@
-import { interpolateBilinear } from '@/core/elevation/height-grid-format';
 import type { Coordinate } from '@/core/geo/lat-lon';
 import type { CellWindow } from '@/map-builder/sources/dem-file';
 import { openDemRaster, type DemRaster } from '@/map-builder/sources/dem-raster';
@@ -59,20 +58,30 @@ function applyPrefilter(cells: Float32Array, stride: number): Float32Array {
   return filtered;
 }
 
-/** The uniform cubic B-spline at `fraction` of the way from `second` to `third`. */
-function evaluateSpline(
-  first: number,
-  second: number,
-  third: number,
-  fourth: number,
-  fraction: number,
-): number {
-  const cubic = fourth - first + 3 * (second - third);
-  const quadratic = 3 * (first + third) - 6 * second;
-  const linear = 3 * (third - first);
-  return (
-    (((cubic * fraction + quadratic) * fraction + linear) * fraction + first + 4 * second + third) * (1 / 6)
-  );
+/** The uniform cubic B-spline's weights for the four cells around a point `fraction` past the second. */
+function setSplineWeights(weights: Float64Array, fraction: number): void {
+  const remainder = 1 - fraction;
+  weights[0] = remainder * remainder * remainder * (1 / 6);
+  weights[1] = 2 / 3 + fraction * fraction * (fraction / 2 - 1);
+  weights[2] = 2 / 3 + remainder * remainder * (remainder / 2 - 1);
+  weights[3] = fraction * fraction * fraction * (1 / 6);
+}
+
+/** Fills `positions` with one axis of the cell positions along a row of samples. */
+function setRowPositions(
+  positions: Float64Array,
+  values: Float64Array,
+  latticeSize: number,
+  row: number,
+): void {
+  const latticeRow = Math.floor(row / LATTICE_STEP);
+  const fraction = row / LATTICE_STEP - latticeRow;
+  for (let column = 0, index = latticeRow * latticeSize; column < positions.length; index++) {
+    const start = values[index]! * (1 - fraction) + values[index + latticeSize]! * fraction;
+    const end = values[index + 1]! * (1 - fraction) + values[index + 1 + latticeSize]! * fraction;
+    for (let step = 0; step < LATTICE_STEP; step++)
+      positions[column++] = start + ((end - start) * step) / LATTICE_STEP;
+  }
 }
 
 function interpolateGrid(
@@ -82,24 +91,26 @@ function interpolateGrid(
   size: number,
 ): Float32Array {
   const heights = new Float32Array(size * size);
-  const rowValues = new Float64Array(4);
+  const xPositions = new Float64Array((lattice.size - 1) * LATTICE_STEP);
+  const yPositions = new Float64Array(xPositions.length);
+  const xWeights = new Float64Array(4);
+  const yWeights = new Float64Array(4);
   for (let row = 0; row < size; row++) {
+    setRowPositions(xPositions, lattice.columns, lattice.size, row);
+    setRowPositions(yPositions, lattice.rows, lattice.size, row);
     for (let column = 0; column < size; column++) {
-      const x = interpolateBilinear(lattice.columns, lattice.size, column / LATTICE_STEP, row / LATTICE_STEP);
-      const y = interpolateBilinear(lattice.rows, lattice.size, column / LATTICE_STEP, row / LATTICE_STEP);
-      const cellColumn = Math.floor(x);
-      const cellRow = Math.floor(y);
+      const cellColumn = Math.floor(xPositions[column]!);
+      const cellRow = Math.floor(yPositions[column]!);
+      setSplineWeights(xWeights, xPositions[column]! - cellColumn);
+      setSplineWeights(yWeights, yPositions[column]! - cellRow);
       let index = (cellRow - 1 - window.row) * window.width + cellColumn - 1 - window.column;
-      for (let tap = 0; tap < 4; tap++, index += window.width)
-        rowValues[tap] = evaluateSpline(
-          cells[index]!,
-          cells[index + 1]!,
-          cells[index + 2]!,
-          cells[index + 3]!,
-          x - cellColumn,
-        );
-      const heightM = evaluateSpline(rowValues[0]!, rowValues[1]!, rowValues[2]!, rowValues[3]!, y - cellRow);
-      heights[row * size + column] = Math.max(0, heightM);
+      let heightM = 0;
+      for (let tap = 0; tap < 4; tap++, index += window.width) {
+        const leftM = cells[index]! * xWeights[0]! + cells[index + 1]! * xWeights[1]!;
+        const rightM = cells[index + 2]! * xWeights[2]! + cells[index + 3]! * xWeights[3]!;
+        heightM += (leftM + rightM) * yWeights[tap]!;
+      }
+      if (heightM > 0) heights[row * size + column] = heightM;
     }
   }
   return heights;

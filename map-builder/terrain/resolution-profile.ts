@@ -19,7 +19,7 @@ const RESOLUTION_PROFILES: ResolutionProfile[] = [
   { maxCellSizeM: 15, baseTerrainZoom: 10, detailedTerrainZoom: 12, contourZoom: 13, cliffZoom: 13, minCliffSlopeDeg: 50 },
   { maxCellSizeM: 60, baseTerrainZoom: 10, detailedTerrainZoom: 11, contourZoom: 12, cliffZoom: 12, minCliffSlopeDeg: 45 },
   { maxCellSizeM: 200, baseTerrainZoom: 9, detailedTerrainZoom: 10, contourZoom: 11, cliffZoom: 11, minCliffSlopeDeg: 40 },
-  { maxCellSizeM: Infinity, baseTerrainZoom: 8, detailedTerrainZoom: 9, contourZoom: 10, cliffZoom: 8, minCliffSlopeDeg: 40 },
+  { maxCellSizeM: Infinity, baseTerrainZoom: 7, detailedTerrainZoom: 8, contourZoom: 9, cliffZoom: 7, minCliffSlopeDeg: 40 },
 ];
 
 const EQUATOR_LENGTH_M = 40_075_017;
