@@ -125,7 +125,7 @@ export const tracksStrings = defineStrings({
       noFix: 'Ekkert nothæft GPS-merki. Upptakan heldur áfram þegar það næst aftur.',
       writeFailed:
         'Ekki er hægt að vista ferilinn. Losaðu pláss í símanum og hafðu Vörðu í gangi: ekkert hefur enn glatast.',
-      screenOnOnly: 'Aðeins tekið upp með kveikt á skjánum',
+      screenOnOnly: 'Kveikt þarf að vera á skjánum',
       limitations: {
         backgroundLocation: 'Leyfðu staðsetningu alltaf til að taka upp með slökkt á skjánum.',
         notifications: 'Varða tekur ekki upp í bakgrunni nema tilkynning sýni það. Leyfðu tilkynningar.',
@@ -139,7 +139,7 @@ export const tracksStrings = defineStrings({
         notifications: 'Tilkynning sýnir að upptaka er í gangi.',
       },
       continue: 'Áfram',
-      useScreenOnly: 'Aðeins með kveikt á skjánum',
+      useScreenOnly: 'Aðeins með kveiktum skjá',
       saveTitle: 'Vista feril',
       savedToast: 'Ferill vistaður',
       defaultName: (date) => `Ferill ${date}`,

@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Coordinate } from '@/core/geo/lat-lon';
 import { getCoordinateAt, measureSegments } from '@/core/geo/measured-line';
 import type { MapOverlay, OverlayLayer } from '@/core/map/map-view';
@@ -11,6 +11,8 @@ import { useTheme } from '@/hooks/use-theme';
 import type { ProfileMarker } from './ProfilePlot';
 
 const PADDING = { top: 28, right: 28, bottom: 28, left: 28 };
+/** Leaves room for the profile below, so that the marker is in view while scrubbing. */
+const WINDOW_HEIGHT_FRACTION = 0.3;
 
 export interface LineMapPreviewProps {
   name: string;
@@ -34,6 +36,7 @@ export function LineMapPreview({
   const mapStyle = useMapStyle();
   const { name: themeName, colors } = useTheme();
   const strings = useStrings();
+  const height = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_FRACTION);
   const line = useMemo(() => measureSegments(segments), [segments]);
   const initialView = useMemo(() => ({ bounds: getViewBounds(segments), padding: PADDING }), [segments]);
   const lineOverlay = useMemo(() => createSelectionOverlay(segments, themeName), [segments, themeName]);
@@ -76,7 +79,7 @@ export function LineMapPreview({
 
   if (!mapStyle) return null;
   return (
-    <View style={styles.map}>
+    <View style={{ height }}>
       <MapView
         mapStyle={mapStyle}
         overlays={overlays}
@@ -87,5 +90,3 @@ export function LineMapPreview({
     </View>
   );
 }
-
-const styles = StyleSheet.create({ map: { height: 230 } });

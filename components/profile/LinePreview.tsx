@@ -11,13 +11,13 @@ interface LinePreviewProps extends Omit<LineMapPreviewProps, 'cursorDistanceM'>,
   profile: ElevationProfile | null;
 }
 
-/** A card with a line's map, its figures (`children`) and its profile. Scrubbing moves a marker on the map. */
+/** A card with a line's figures (`children`), its map and its profile. Scrubbing moves a marker on the map. */
 export function LinePreview({ profile, children, ...mapProps }: LinePreviewProps): ReactElement {
   const [cursorDistanceM, setCursorDistanceM] = useState<number | null>(null);
   return (
     <Card style={styles.card}>
-      <LineMapPreview {...mapProps} cursorDistanceM={cursorDistanceM} />
       <View style={styles.section}>{children}</View>
+      <LineMapPreview {...mapProps} cursorDistanceM={cursorDistanceM} />
       {profile && (
         <>
           <Divider />

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
+import { Dialog, DialogSequence } from '@/components/ui/Dialog';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
@@ -14,15 +14,24 @@ import { useTheme } from '@/hooks/use-theme';
 import { useToast } from '@/hooks/use-toast';
 import { DeleteItemDialog, RenameItemDialog } from './SavedItemDialogs';
 
-/** The actions of one card of the list. */
-export function SavedItemMenu({ item, onClose }: { item: SavedItem; onClose(): void }): ReactElement {
+interface SavedItemMenuProps {
+  item: SavedItem;
+  onClose(): void;
+}
+
+type MenuStep = 'actions' | 'rename' | 'delete';
+
+function ActionsDialog({
+  item,
+  onClose,
+  onSelectStep,
+}: SavedItemMenuProps & { onSelectStep(step: MenuStep): void }): ReactElement {
   const { userDatabase } = useServices();
   const { common } = useStrings();
   const { colors } = useTheme();
   const showToast = useToast();
   const showLine = useShowLine();
   const { shareSavedItem, isSharing } = useShareGpx();
-  const [step, setStep] = useState<'menu' | 'rename' | 'delete'>('menu');
 
   function showOnMap(): void {
     onClose();
@@ -34,8 +43,6 @@ export function SavedItemMenu({ item, onClose }: { item: SavedItem; onClose(): v
     if (!isSharing) shareSavedItem(item, onClose);
   }
 
-  if (step === 'rename') return <RenameItemDialog item={item} onClose={onClose} />;
-  if (step === 'delete') return <DeleteItemDialog item={item} onClose={onClose} />;
   return (
     <Dialog title={item.name} onCancel={onClose}>
       <ListSection>
@@ -55,17 +62,29 @@ export function SavedItemMenu({ item, onClose }: { item: SavedItem; onClose(): v
           title={common.rename}
           leading={<IconTile icon="pencil" color="grey" />}
           trailing={null}
-          onPress={() => setStep('rename')}
+          onPress={() => onSelectStep('rename')}
         />
         <ListRow
           title={common.delete}
           titleColor="danger"
           leading={<IconTile icon="delete" color="danger" />}
           trailing={null}
-          onPress={() => setStep('delete')}
+          onPress={() => onSelectStep('delete')}
         />
       </ListSection>
       <Button label={common.cancel} variant="outlined" onPress={onClose} />
     </Dialog>
+  );
+}
+
+/** The actions of one card of the list. */
+export function SavedItemMenu(props: SavedItemMenuProps): ReactElement {
+  const [step, setStep] = useState<MenuStep>('actions');
+  return (
+    <DialogSequence onCancel={props.onClose}>
+      {step === 'actions' && <ActionsDialog {...props} onSelectStep={setStep} />}
+      {step === 'rename' && <RenameItemDialog {...props} />}
+      {step === 'delete' && <DeleteItemDialog {...props} />}
+    </DialogSequence>
   );
 }

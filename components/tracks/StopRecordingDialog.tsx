@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { DialogSequence } from '@/components/ui/Dialog';
 import { NameDialog } from '@/components/ui/NameDialog';
 import { useRecorderState, useSuggestedTrackName } from '@/hooks/use-recorder';
 import { useServices } from '@/hooks/use-services';
@@ -44,22 +46,38 @@ export function StopRecordingDialog({ onCancel, onSaved }: StopRecordingDialogPr
       />
     );
   if (suggestedName === null) return null;
+  const cancelDiscard = (): void => setIsConfirmingDiscard(false);
   return (
-    <NameDialog title={strings.saveTitle} initialName={suggestedName} onSave={saveTrack} onCancel={onCancel}>
-      <Button
-        label={strings.discard}
-        variant="text"
-        tone="danger"
-        onPress={() => setIsConfirmingDiscard(true)}
-      />
+    <DialogSequence onCancel={isConfirmingDiscard ? cancelDiscard : onCancel}>
       {isConfirmingDiscard && (
         <ConfirmDialog
           {...discardProps}
           title={strings.discardTitle}
           message={strings.discardMessage}
-          onCancel={() => setIsConfirmingDiscard(false)}
+          onCancel={cancelDiscard}
         />
       )}
-    </NameDialog>
+      {/* Hidden rather than unmounted, so that the typed name survives a cancelled discard. */}
+      <View style={[styles.nameDialog, isConfirmingDiscard && styles.hidden]}>
+        <NameDialog
+          title={strings.saveTitle}
+          initialName={suggestedName}
+          onSave={saveTrack}
+          onCancel={onCancel}
+        >
+          <Button
+            label={strings.discard}
+            variant="text"
+            tone="danger"
+            onPress={() => setIsConfirmingDiscard(true)}
+          />
+        </NameDialog>
+      </View>
+    </DialogSequence>
   );
 }
+
+const styles = StyleSheet.create({
+  nameDialog: { alignSelf: 'stretch', alignItems: 'center' },
+  hidden: { display: 'none' },
+});

@@ -1,5 +1,6 @@
 import type { Feature, FeatureCollection } from 'geojson';
 import { getBounds, type Bounds, type Coordinate } from '@/core/geo/lat-lon';
+import { OVERLAY_SPRITES } from '@/core/map-style/style-assets';
 import type { MapOverlay, MapTheme, OverlayLayer } from '@/core/map/map-view';
 
 /** Hues that neither the map, the planned route nor a road status uses. */
@@ -50,35 +51,54 @@ export function createLineData(segments: Coordinate[][]): FeatureCollection {
   return { type: 'FeatureCollection', features };
 }
 
-/** A trail, track or plan, with a ring at its start and a disc at its end. */
+function createEndpointLayers(overlayId: string, theme: MapTheme): OverlayLayer[] {
+  const { selection, casing } = LINE_PALETTES[theme];
+  return [
+    {
+      id: `${overlayId}-start`,
+      type: 'circle',
+      filter: ['has', 'isStart'],
+      paint: {
+        'circle-radius': 4,
+        'circle-color': casing,
+        'circle-stroke-color': selection,
+        'circle-stroke-width': 3.5,
+      },
+    },
+    {
+      id: `${overlayId}-end`,
+      type: 'circle',
+      filter: ['has', 'isEnd'],
+      paint: {
+        'circle-radius': 10,
+        'circle-color': selection,
+        'circle-stroke-color': casing,
+        'circle-stroke-width': 2,
+      },
+    },
+    {
+      id: `${overlayId}-flag`,
+      type: 'symbol',
+      filter: ['has', 'isEnd'],
+      layout: { 'icon-image': OVERLAY_SPRITES.flag, 'icon-size': 0.6, 'icon-allow-overlap': true },
+      paint: { 'icon-color': casing },
+    },
+  ];
+}
+
+/** A trail, track or plan, with a ring at its start and a flag at its end. */
 export function createSelectionOverlay(segments: Coordinate[][], theme: MapTheme): MapOverlay {
   const id = 'selected-line';
-  const { selection, casing } = LINE_PALETTES[theme];
-  const endpoints = [
-    createPointFeature(segments.at(-1)!.at(-1)!, {
-      fill: selection,
-      stroke: casing,
-      radius: 7,
-      strokeWidth: 2,
-    }),
-    createPointFeature(segments[0]![0]!, { fill: casing, stroke: selection, radius: 4, strokeWidth: 3.5 }),
+  const features = [
+    ...createLineData(segments).features,
+    createPointFeature(segments[0]![0]!, { isStart: true }),
+    createPointFeature(segments.at(-1)!.at(-1)!, { isEnd: true }),
   ];
-  const endpointLayer: OverlayLayer = {
-    id: `${id}-endpoints`,
-    type: 'circle',
-    filter: ['has', 'radius'],
-    paint: {
-      'circle-radius': ['get', 'radius'],
-      'circle-color': ['get', 'fill'],
-      'circle-stroke-color': ['get', 'stroke'],
-      'circle-stroke-width': ['get', 'strokeWidth'],
-    },
-  };
   return {
     id,
     slot: 'slot-route',
-    data: { type: 'FeatureCollection', features: [...createLineData(segments).features, ...endpoints] },
-    layers: [...createLineLayers(id, theme, 'selection'), endpointLayer],
+    data: { type: 'FeatureCollection', features },
+    layers: [...createLineLayers(id, theme, 'selection'), ...createEndpointLayers(id, theme)],
   };
 }
 

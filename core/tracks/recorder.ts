@@ -6,6 +6,7 @@ import type { Services } from '@/core/services';
 import { createRecording, reduceRecording, type Recording, type RecordingEvent } from './recording';
 import { deleteRecording, readRecording, writeRecording, writeSavedTrack } from './recording-repository';
 import { createRecordingSubscription, type SubscriptionDependencies } from './recording-subscription';
+import { isSignalLost } from './recording-warnings';
 
 export interface RecorderState {
   /** Null while no track is open. */
@@ -39,6 +40,7 @@ export function createRecorder(dependencies: Dependencies): Recorder {
   const subscription = createRecordingSubscription(dependencies, receiveFixes);
   const mutex = new Mutex();
   let lastFailureTimeMs = 0;
+  let wasSignalLost = false;
 
   function dispatchEvent(event: RecordingEvent): void {
     const { recording } = store.getState();
@@ -46,35 +48,39 @@ export function createRecorder(dependencies: Dependencies): Recorder {
     if (next !== recording) store.setState({ recording: next });
   }
 
-  function flushRecording(): Promise<void> {
-    return mutex.runExclusive(async () => {
-      const { recording, hasWriteFailed } = store.getState();
-      if (!recording) return;
-      try {
-        await userDatabase.runTransaction((transaction) => writeRecording(transaction, recording));
-      } catch {
-        lastFailureTimeMs = clock.getTimeMs();
-        if (!hasWriteFailed) device.playHaptic('warning');
-        store.setState({ hasWriteFailed: true });
-        return;
-      }
-      dispatchEvent({
-        type: 'written',
-        fixCount: recording.unwrittenFixes.length,
-        pointCount: recording.unwrittenPoints.length,
-      });
-      if (hasWriteFailed) store.setState({ hasWriteFailed: false });
-    });
+  async function flushRecording(): Promise<void> {
+    const { recording, hasWriteFailed } = store.getState();
+    if (!recording) return;
+    try {
+      await userDatabase.runTransaction((transaction) => writeRecording(transaction, recording));
+    } catch {
+      lastFailureTimeMs = clock.getTimeMs();
+      if (!hasWriteFailed) device.playHaptic('warning');
+      store.setState({ hasWriteFailed: true });
+      return;
+    }
+    const { unwrittenFixes, unwrittenPoints } = recording;
+    dispatchEvent({ type: 'written', fixCount: unwrittenFixes.length, pointCount: unwrittenPoints.length });
+    if (hasWriteFailed) store.setState({ hasWriteFailed: false });
   }
 
-  async function receiveFixes(fixes: Fix[]): Promise<void> {
+  /** No timer runs with the screen off, so only the inaccurate fixes that still arrive can trigger this. */
+  function warnOfSignalLoss(): void {
+    const { recording } = store.getState();
+    const isLost = recording !== null && isSignalLost(recording, location.store.getState().fix?.timeMs ?? 0);
+    if (isLost && !wasSignalLost && appState.getState() === 'background') device.playHaptic('warning');
+    wasSignalLost = isLost;
+  }
+
+  /** Also waits for a write that is under way, because the system may suspend the task once this resolves. */
+  function receiveFixes(fixes: Fix[]): Promise<void> {
     dispatchEvent({ type: 'fixesReceived', fixes });
-    // A repeated fix may be in a write that is under way, and the background task must outlast that write.
-    await mutex.waitForUnlock();
-    const { recording, hasWriteFailed } = store.getState();
-    const isRetryPending =
-      hasWriteFailed && Math.abs(clock.getTimeMs() - lastFailureTimeMs) < RETRY_INTERVAL_MS;
-    if (recording?.unwrittenFixes.length && !isRetryPending) await flushRecording();
+    warnOfSignalLoss();
+    return mutex.runExclusive(async () => {
+      const { recording, hasWriteFailed } = store.getState();
+      const isRetryDue = Math.abs(clock.getTimeMs() - lastFailureTimeMs) >= RETRY_INTERVAL_MS;
+      if (hasWriteFailed ? isRetryDue : recording?.unwrittenFixes.length) await flushRecording();
+    });
   }
 
   async function restoreRecording(): Promise<void> {
@@ -111,7 +117,7 @@ export function createRecorder(dependencies: Dependencies): Recorder {
 
   function changeStatus(type: 'paused' | 'resumed'): Promise<void> {
     dispatchEvent({ type, timeMs: clock.getTimeMs() });
-    return flushRecording();
+    return mutex.runExclusive(flushRecording);
   }
 
   store.subscribe(({ recording }) => subscription.setStatus(recording?.status ?? null));

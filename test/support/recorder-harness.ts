@@ -1,4 +1,4 @@
-import type { Adapters, RawFix } from '@/core/adapters';
+import type { Adapters, RawFix, SqlConnection } from '@/core/adapters';
 import { createLocationService } from '@/core/location/location-service';
 import { createSettingsService } from '@/core/settings/settings';
 import { createLineSelection } from '@/core/tracks/line-selection';
@@ -72,4 +72,24 @@ export async function launchRecorder({
     saveTrack,
     getTotals: () => getRecordingTotals(recorder.store.getState().recording!, timeMs),
   };
+}
+
+/** Calls `onStatement` before each statement on the user database. If it throws, the statement fails. */
+export function interceptSql(storage: Storage, onStatement: (statement: string) => void): Storage {
+  async function interceptCall<Result>(statement: string, runCall: () => Promise<Result>): Promise<Result> {
+    onStatement(statement);
+    return runCall();
+  }
+
+  async function openUserDatabase(fileName: string): Promise<SqlConnection> {
+    const connection = await storage.sql.openUserDatabase(fileName);
+    return {
+      close: connection.close,
+      executeScript: (sql) => interceptCall(sql, () => connection.executeScript(sql)),
+      runStatement: (sql, parameters) => interceptCall(sql, () => connection.runStatement(sql, parameters)),
+      queryRows: (sql, parameters) => interceptCall(sql, () => connection.queryRows(sql, parameters)),
+    };
+  }
+
+  return { ...storage, sql: { ...storage.sql, openUserDatabase } };
 }

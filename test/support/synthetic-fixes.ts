@@ -1,4 +1,5 @@
 import CheapRuler from 'cheap-ruler';
+import fc from 'fast-check';
 import type { RawFix } from '@/core/adapters';
 import { toLatLon, type Coordinate } from '@/core/geo/lat-lon';
 import { createRecording, reduceRecording, type Recording } from '@/core/tracks/recording';
@@ -49,4 +50,25 @@ export function recordBatches(
     (state, fixes) => reduceRecording(state, { type: 'fixesReceived', fixes }),
     recording,
   );
+}
+
+/** Seeded Gauss–Markov noise, one value a second. A `correlation` of 0 is white noise; near 1 it wanders. */
+export function createNoise({
+  seed,
+  count,
+  deviationM,
+  correlation,
+}: Record<'seed' | 'count' | 'deviationM' | 'correlation', number>): number[] {
+  const uniform = fc.noBias(fc.integer({ min: 1, max: 1e9 })).map((value) => value / 1e9);
+  let valueM = 0;
+  return fc.sample(fc.tuple(uniform, uniform), { seed, numRuns: count }).map(([first, second]) => {
+    const gaussian = Math.sqrt(-2 * Math.log(first)) * Math.cos(2 * Math.PI * second);
+    valueM = correlation * valueM + Math.sqrt(1 - correlation ** 2) * deviationM * gaussian;
+    return valueM;
+  });
+}
+
+/** Northwards at 1.25 m/s, so that 800 s make 1 km. */
+export function createWalk(startS: number, endS: number, fields: FixFields = {}): RawFix[] {
+  return createFixes(startS, endS, (elapsedS) => ({ northM: elapsedS * 1.25, ...fields }));
 }

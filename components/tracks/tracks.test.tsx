@@ -1,0 +1,141 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { zipSync } from 'fflate';
+import { BASE_FILES } from '@/core/packages/package-files';
+import { savePlan } from '@/core/plans/plan-repository';
+import { USER_DATABASE_FILE_NAME } from '@/core/user-database/user-database';
+import { DEFAULT_PHONE_INPUTS, GRANTED_PERMISSIONS, type PhoneInputs } from '@/dev/fakes/fake-phone';
+import { FakeMapHost } from '@/test/fakes/fake-map-host';
+import { installPackages } from '@/test/support/install-packages';
+import { PLAN_DRAFT } from '@/test/support/plan-fixture';
+import { renderApp } from '@/test/support/render-app';
+import { createTestAdapters } from '@/test/support/test-adapters';
+
+const POSITION = { lat: 63.99, lon: -19.06 };
+
+/** A phone with a Base map whose files are placeholders, which the fake map view never reads. */
+async function createEnvironment(phone: Partial<PhoneInputs> = { permissions: GRANTED_PERMISSIONS }) {
+  const environment = createTestAdapters({ phone });
+  const host = new FakeMapHost();
+  const placeholder = zipSync({ 'sprite.json': new Uint8Array(1) });
+  host.publishPackage(
+    'base',
+    Object.fromEntries(Object.values(BASE_FILES).map((name) => [name, placeholder])),
+  );
+  const http = host.createHttpClient(environment.adapters.fileSystem, 0);
+  await installPackages({ ...environment.adapters, http }, ['base']);
+  return environment;
+}
+
+async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function renderRecording() {
+  const app = await renderApp({ environment: await createEnvironment() });
+  await pressButton('Record');
+  await screen.findByText('Waiting for GPS');
+  await act(() => app.phone.emitFix(POSITION));
+  return app;
+}
+
+async function renderPlanDetail() {
+  const profile = { distanceM: PLAN_DRAFT.distanceM, elevationsM: [40, 120, 250], ascentM: 210, descentM: 0 };
+  const app = await renderApp({
+    environment: await createEnvironment(),
+    prepareServices: async (services) => void (await savePlan(services, { ...PLAN_DRAFT, profile })),
+  });
+  await userEvent.press(await screen.findByLabelText('Tracks'));
+  await userEvent.press(await screen.findByText(PLAN_DRAFT.name));
+  return app;
+}
+
+test('explains background location before any system prompt', async () => {
+  const { phone } = await renderApp({ environment: await createEnvironment({}) });
+
+  await pressButton('Record');
+
+  expect(await screen.findByText(/uses your location in the background/)).toBeOnTheScreen();
+  expect(phone.store.getState().permissions).toEqual(DEFAULT_PHONE_INPUTS.permissions);
+});
+
+test('does not record when location is refused', async () => {
+  const { services } = await renderApp({
+    environment: await createEnvironment({ promptResponse: 'denied' }),
+  });
+
+  await pressButton('Record');
+  await pressButton('Continue');
+
+  expect(await screen.findByText('Location off — enable in settings')).toBeOnTheScreen();
+  expect(services.recorder.store.getState().recording).toBeNull();
+});
+
+test('says why it does not record in the background without notifications', async () => {
+  const permissions = { ...GRANTED_PERMISSIONS, notifications: 'denied' } as const;
+  await renderApp({ environment: await createEnvironment({ permissions }) });
+
+  await pressButton('Record');
+
+  expect(
+    await screen.findByText(/does not record in the background without a notification/),
+  ).toBeOnTheScreen();
+});
+
+test('warns on unlock after two minutes without a fix', async () => {
+  const { phone } = await renderRecording();
+
+  await act(async () => phone.store.setState({ appState: 'background', clockOffsetMs: 120_000 }));
+  await act(async () => phone.store.setState({ appState: 'active' }));
+
+  expect(await screen.findAllByText(/No usable GPS signal/)).not.toHaveLength(0);
+});
+
+test('continues recording when Stop is cancelled', async () => {
+  await renderRecording();
+
+  await pressButton('Stop');
+  await pressButton('Cancel');
+
+  expect(await screen.findByText('Recording')).toBeOnTheScreen();
+});
+
+test('keeps the typed name when a discard is cancelled', async () => {
+  await renderRecording();
+  await pressButton('Stop');
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Bláhnjúkur');
+
+  await pressButton('Discard track');
+  await pressButton('Cancel');
+
+  expect(await screen.findByDisplayValue('Bláhnjúkur')).toBeOnTheScreen();
+});
+
+test('says that an unreadable database has been kept', async () => {
+  const environment = await createEnvironment();
+  writeFileSync(join(environment.rootDirectory, USER_DATABASE_FILE_NAME), 'not a database '.repeat(500));
+  await renderApp({ environment });
+
+  await userEvent.press(await screen.findByLabelText('Tracks'));
+
+  expect(await screen.findByText(/Nothing has been deleted/)).toBeOnTheScreen();
+});
+
+test('lets a screen reader move the marker along the map preview', async () => {
+  const { map } = await renderPlanDetail();
+  const chart = await screen.findByRole('slider', { name: 'Elevation profile' });
+
+  fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+
+  expect(chart).toHaveAccessibilityValue({ text: /^40\sm at 1\.4\skm$/ });
+  expect(map.getProps().overlays.at(-1)!.data.features).toHaveLength(1);
+});
+
+test('reopens a plan in the planner', async () => {
+  await renderPlanDetail();
+
+  await pressButton(/Open in planner/);
+
+  expect(await screen.findByRole('button', { name: 'Destination: Básar' })).toBeOnTheScreen();
+});

@@ -1,0 +1,111 @@
+import type { Coordinate } from '@/core/geo/lat-lon';
+import { DEFAULT_PHONE_INPUTS } from '@/dev/fakes/fake-phone';
+import type { AppDriver } from './support/app-driver';
+import { expect, test } from './support/fixtures';
+
+const LANDMANNALAUGAR = { lat: 63.9906, lon: -19.0611 };
+const WALK: Coordinate[] = [
+  [LANDMANNALAUGAR.lon, LANDMANNALAUGAR.lat],
+  [-19.1, 63.96],
+];
+const EMPTY_LIST_TEXT = 'No tracks yet — tap Record on the map';
+
+async function startRecording(app: AppDriver) {
+  await app.launchWithMap({ phone: { position: LANDMANNALAUGAR } });
+  await app.pressButton('Record');
+  await expect(app.page.getByText('Recording', { exact: true })).toBeVisible();
+}
+
+/** Covers 390 m. */
+async function walkFiveMinutes({ page }: AppDriver) {
+  await page.evaluate(async (line) => {
+    const { movement } = window.preview;
+    movement.followLine(line, { speedMs: 1.3 });
+    await movement.advanceSeconds(300);
+    movement.stopMoving();
+  }, WALK);
+}
+
+async function readDistanceKm({ page }: AppDriver) {
+  return parseFloat(await page.getByRole('group', { name: /^Distance:/ }).innerText());
+}
+
+async function saveUnderName(app: AppDriver, name: string) {
+  await app.page.getByRole('textbox', { name: 'Name' }).fill(name);
+  await app.pressButton('Save');
+}
+
+test('acceptance 6: recording continues under a notification while the screen is locked', async ({
+  app,
+  page,
+}) => {
+  await app.launchWithMap({
+    phone: { position: LANDMANNALAUGAR, permissions: DEFAULT_PHONE_INPUTS.permissions },
+  });
+  await app.pressButton('Record');
+  await app.pressButton('Continue');
+  expect(await readDistanceKm(app)).toBe(0);
+
+  await app.setPhoneState({ appState: 'background' });
+  await walkFiveMinutes(app);
+  expect((await app.getPhoneState()).notification?.title).toBe('Recording your track');
+  await app.setPhoneState({ appState: 'active' });
+
+  await expect.poll(() => readDistanceKm(app)).toBeCloseTo(0.4, 1);
+  await expect(page.getByRole('group', { name: /^Duration: [56]:/ })).toBeVisible();
+});
+
+test('acceptance 7: a named track is shared as GPX with the same point count', async ({ app, page }) => {
+  await startRecording(app);
+  await walkFiveMinutes(app);
+
+  await app.pressButton('Stop');
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue(/Landmannalaug/);
+  await saveUnderName(app, 'Þórsmörk & <Básar>');
+  await page.getByText('Þórsmörk & <Básar>').click();
+  await app.pressButton('Share GPX');
+
+  await expect.poll(async () => (await app.getPhoneState()).sharedFile?.mimeType).toBe('application/gpx+xml');
+  const gpx = await page.evaluate(async () => {
+    const { services, phone } = window.preview;
+    const bytes = await services.fileSystem.readFile(phone.store.getState().sharedFile!.path);
+    const xml = new DOMParser().parseFromString(new TextDecoder().decode(bytes), 'application/xml');
+    return {
+      name: xml.querySelector('trk > name')?.textContent,
+      pointCount: xml.querySelectorAll('trkpt').length,
+    };
+  });
+  expect(gpx.name).toBe('Þórsmörk & <Básar>');
+  expect(gpx.pointCount).toBeGreaterThan(40);
+  await expect(page.getByText('Track points').locator('../..')).toHaveText(`Track points${gpx.pointCount}`);
+});
+
+test('acceptance 8: a deleted track stays gone after a restart', async ({ app, page }) => {
+  await startRecording(app);
+  await app.pressButton('Stop');
+  await saveUnderName(app, 'Bláhnjúkur');
+  await expect(page.getByText('Bláhnjúkur')).toBeVisible();
+  await app.restart();
+  await app.openTab('Tracks');
+
+  await app.pressButton('More actions: Bláhnjúkur');
+  await app.pressButton('Delete');
+  await expect(page.getByText('Delete this track?')).toBeVisible();
+  await app.pressButton('Delete');
+
+  await expect(page.getByText(EMPTY_LIST_TEXT)).toBeVisible();
+  await app.restart();
+  await app.openTab('Tracks');
+  await expect(page.getByText(EMPTY_LIST_TEXT)).toBeVisible();
+});
+
+test('an open track continues after the app is killed', async ({ app, page }) => {
+  await startRecording(app);
+  await walkFiveMinutes(app);
+  const expected = await readDistanceKm(app);
+
+  await app.restart();
+
+  await expect(page.getByText('Recording', { exact: true })).toBeVisible();
+  expect(await readDistanceKm(app)).toBe(expected);
+});
