@@ -23,6 +23,7 @@ function createPhoneProject(platform) {
     testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/{app,components,hooks,platform}/**/*.test.ts'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/native-mocks/setup.ts'],
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace(
         '(?!(',

@@ -1,5 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { GRANTED_PERMISSIONS } from '@/dev/fakes/fake-phone';
 import { renderApp } from '@/test/support/render-app';
+import { createTestAdapters } from '@/test/support/test-adapters';
 
 jest.mock('./screens/TrailsScreen', () => ({
   TrailsScreen() {
@@ -19,4 +21,15 @@ test('calls 112 from the recovery view of a crashed screen', async () => {
   const { phone } = await openCrashingTab();
   await userEvent.press(screen.getByRole('button', { name: 'Call 112' }));
   expect(phone.store.getState().dialledNumber).toBe('112');
+});
+
+test('keeps recording after a screen has crashed', async () => {
+  const { phone, services } = await openCrashingTab({
+    environment: createTestAdapters({ phone: { permissions: GRANTED_PERMISSIONS } }),
+    prepareServices: ({ recorder }) => recorder.startRecording(),
+  });
+
+  await act(() => phone.emitFix({ lat: 64, lon: -19 }));
+
+  expect(await services.userDatabase.queryRows('SELECT lat FROM journal_fixes')).toEqual([{ lat: 64 }]);
 });
