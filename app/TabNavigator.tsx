@@ -5,6 +5,7 @@ import { RecoveryBoundary } from '@/components/emergency/RecoveryBoundary';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { FONTS } from '@/constants/theme';
 import type { TabParamList } from '@/hooks/use-app-navigation';
+import { useConditionsAutoRefresh } from '@/hooks/use-conditions-auto-refresh';
 import { useIsNavigating } from '@/hooks/use-navigator';
 import { useServices } from '@/hooks/use-services';
 import { useStrings } from '@/hooks/use-strings';
@@ -32,6 +33,7 @@ export function TabNavigator(): ReactElement {
   const strings = useStrings();
   const insets = useSafeAreaInsets();
   const isNavigating = useIsNavigating();
+  useConditionsAutoRefresh();
 
   return (
     <Tab.Navigator

@@ -7,7 +7,7 @@ import { useInstalledPackage } from '@/hooks/use-installed-package';
 import { useMapRenderers } from '@/hooks/use-map-renderers';
 import { useMapState } from '@/hooks/use-map-state';
 import { useMapStyle } from '@/hooks/use-map-style';
-import { useIsNavigating } from '@/hooks/use-navigator';
+import { useIsLowPower, useIsNavigating } from '@/hooks/use-navigator';
 import { useServices } from '@/hooks/use-services';
 import { useSetting } from '@/hooks/use-settings';
 import { useStrings } from '@/hooks/use-strings';
@@ -27,6 +27,7 @@ export function HomeMap(): ReactElement | null {
   const updateSettings = useUpdateSettings();
   const isFocused = useIsFocused();
   const isNavigating = useIsNavigating();
+  const isCovered = useIsLowPower();
   const isDetailedInstalled = useInstalledPackage('detailed') !== null;
   const isTerrain3d = useSetting('showTerrain3d') && isDetailedInstalled;
   const mapStyle = useMapStyle({ isTerrain3d });
@@ -88,7 +89,7 @@ export function HomeMap(): ReactElement | null {
         onLongPress={isNavigating ? undefined : handleLongPress}
         onError={handleError}
       />
-      {isFocused && <PositionTracker mapRef={mapRef} />}
+      {isFocused && !isCovered && <PositionTracker mapRef={mapRef} />}
     </>
   );
 }

@@ -31,7 +31,10 @@ export function PositionTracker({ mapRef }: { mapRef: RefObject<MapViewHandle | 
   const isStale = fix !== null && isFixStale(fix, nowMs);
   useLocationUpdates();
 
-  const layers = useMemo(() => createPositionLayers(colors, isStale), [colors, isStale]);
+  const layers = useMemo(
+    () => createPositionLayers(colors, { isStale, isNavigating }),
+    [colors, isStale, isNavigating],
+  );
   useMapOverlay(
     useMemo(() => fix && createPositionOverlay(fix, headingDeg, layers), [fix, headingDeg, layers]),
   );

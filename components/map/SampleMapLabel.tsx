@@ -1,39 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
-import { ThemedText } from '@/components/ui/ThemedText';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { SampleLabel } from '@/components/packages/SampleLabel';
 import { useInstalledPackage } from '@/hooks/use-installed-package';
-import { useStrings } from '@/hooks/use-strings';
-import { useTheme } from '@/hooks/use-theme';
 
 /** Renders only while the installed Base map is a sample. */
 export function SampleMapLabel(): ReactElement | null {
-  const { colors } = useTheme();
-  const { common } = useStrings();
-  const base = useInstalledPackage('base');
-  if (!base?.entry.isSample) return null;
-  return (
-    <View style={[styles.label, { backgroundColor: colors.warningFill }]}>
-      <Icon name="alert-outline" size={15} color="warning" />
-      <ThemedText variant="captionStrong" color="warning" style={styles.text}>
-        {common.sampleMap}
-      </ThemedText>
-    </View>
-  );
+  return useInstalledPackage('base')?.entry.isSample ? <SampleLabel /> : null;
 }
-
-const styles = StyleSheet.create({
-  label: {
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: 10,
-    paddingVertical: SPACING.xs,
-    borderRadius: RADIUS.md,
-    pointerEvents: 'none',
-  },
-  text: { flexShrink: 1 },
-});

@@ -1,3 +1,4 @@
+import type { SymbolLayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { circle } from '@turf/circle';
 import type { Feature } from 'geojson';
 import type { ThemeColors } from '@/constants/theme';
@@ -6,8 +7,56 @@ import type { Fix } from '@/core/location/fix';
 import { OVERLAY_SPRITES } from '@/core/map-style/style-assets';
 import type { MapOverlay, OverlayLayer } from '@/core/map/map-view';
 
-export function createPositionLayers(colors: ThemeColors, isStale: boolean): OverlayLayer[] {
+function createHeadingLayer(
+  sprite: string,
+  size: number,
+  paint: SymbolLayerSpecification['paint'],
+): OverlayLayer {
+  return {
+    id: `position-${sprite}`,
+    type: 'symbol',
+    filter: ['has', 'headingDeg'],
+    layout: {
+      'icon-image': sprite,
+      'icon-size': size,
+      'icon-rotate': ['get', 'headingDeg'],
+      'icon-rotation-alignment': 'map',
+      'icon-allow-overlap': true,
+      'icon-ignore-placement': true,
+    },
+    paint,
+  };
+}
+
+function createDiscLayer(radius: number, color: string, strokeColor: string): OverlayLayer {
+  return {
+    id: `position-disc-${radius}`,
+    type: 'circle',
+    filter: ['!', ['has', 'accuracyM']],
+    paint: {
+      'circle-radius': radius,
+      'circle-color': color,
+      'circle-stroke-width': 3,
+      'circle-stroke-color': strokeColor,
+    },
+  };
+}
+
+/** A dot with a heading cone, or a large disc with an arrow during navigation. A stale position is grey. */
+export function createPositionLayers(
+  colors: ThemeColors,
+  { isStale, isNavigating }: { isStale: boolean; isNavigating: boolean },
+): OverlayLayer[] {
   const color = isStale ? colors.switchTrack : colors.tint;
+  const markerLayers = isNavigating
+    ? [
+        createDiscLayer(17, colors.surface, color),
+        createHeadingLayer(OVERLAY_SPRITES.navigationArrow, 1.1, { 'icon-color': color }),
+      ]
+    : [
+        createHeadingLayer(OVERLAY_SPRITES.headingCone, 1.4, { 'icon-color': color, 'icon-opacity': 0.35 }),
+        createDiscLayer(8, color, colors.surface),
+      ];
   return [
     {
       id: 'position-accuracy',
@@ -21,31 +70,7 @@ export function createPositionLayers(colors: ThemeColors, isStale: boolean): Ove
       filter: ['has', 'accuracyM'],
       paint: { 'line-color': color, 'line-opacity': 0.5 },
     },
-    {
-      id: 'position-heading',
-      type: 'symbol',
-      filter: ['has', 'headingDeg'],
-      layout: {
-        'icon-image': OVERLAY_SPRITES.headingCone,
-        'icon-size': 1.4,
-        'icon-rotate': ['get', 'headingDeg'],
-        'icon-rotation-alignment': 'map',
-        'icon-allow-overlap': true,
-        'icon-ignore-placement': true,
-      },
-      paint: { 'icon-color': color, 'icon-opacity': 0.35 },
-    },
-    {
-      id: 'position-dot',
-      type: 'circle',
-      filter: ['!', ['has', 'accuracyM']],
-      paint: {
-        'circle-radius': 8,
-        'circle-color': color,
-        'circle-stroke-width': 3,
-        'circle-stroke-color': colors.surface,
-      },
-    },
+    ...markerLayers,
   ];
 }
 

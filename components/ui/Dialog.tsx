@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { createContext, use, type PropsWithChildren, type ReactElement } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
@@ -12,16 +12,24 @@ export interface DialogProps extends PropsWithChildren {
   onCancel(): void;
 }
 
-/** A modal dialog, open while mounted. Unlike a system alert, it follows the night theme. */
-export function Dialog({ title, message, onCancel, children }: DialogProps): ReactElement {
+const TITLE_ID = 'dialog-title';
+const IsModalOpenContext = createContext(false);
+
+/**
+ * One modal for dialogs that replace each other. iOS cannot present a modal while another is being dismissed,
+ * so wrap such dialogs in this component.
+ */
+export function DialogSequence({
+  onCancel,
+  children,
+}: Pick<DialogProps, 'onCancel' | 'children'>): ReactElement {
   const { colors } = useTheme();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
+      aria-labelledby={TITLE_ID}
       onRequestClose={onCancel}
     >
       <KeyboardAvoidingView
@@ -29,17 +37,25 @@ export function Dialog({ title, message, onCancel, children }: DialogProps): Rea
         style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
       >
         <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-          <Card isFloating style={styles.card}>
-            <ThemedText role="heading" variant="subtitle">
-              {title}
-            </ThemedText>
-            {message ? <ThemedText color="textMuted">{message}</ThemedText> : null}
-            {children}
-          </Card>
+          <IsModalOpenContext value>{children}</IsModalOpenContext>
         </ScrollView>
       </KeyboardAvoidingView>
     </Modal>
   );
+}
+
+/** A modal dialog, open while mounted. Unlike a system alert, it follows the night theme. */
+export function Dialog({ title, message, onCancel, children }: DialogProps): ReactElement {
+  const card = (
+    <Card isFloating style={styles.card}>
+      <ThemedText id={TITLE_ID} role="heading" variant="subtitle">
+        {title}
+      </ThemedText>
+      {message ? <ThemedText color="textMuted">{message}</ThemedText> : null}
+      {children}
+    </Card>
+  );
+  return use(IsModalOpenContext) ? card : <DialogSequence onCancel={onCancel}>{card}</DialogSequence>;
 }
 
 const styles = StyleSheet.create({

@@ -6,10 +6,17 @@ type MovableFileHandle = FileSystemFileHandle & {
 
 const ROOT_DIRECTORY = 'documents';
 
+/** Each OPFS call is a slow round trip, and an install writes hundreds of glyph files to a few directories. */
+const directoryCache = new Map<string, FileSystemDirectoryHandle>();
+
 async function getDirectory(path: string, create: boolean): Promise<FileSystemDirectoryHandle> {
-  let directory = await navigator.storage.getDirectory();
-  for (const name of [ROOT_DIRECTORY, ...path.split('/').filter(Boolean)])
+  let directory = directoryCache.get(path);
+  if (directory) return directory;
+  directory = await navigator.storage.getDirectory();
+  for (const name of [ROOT_DIRECTORY, ...path.split('/').filter(Boolean)]) {
     directory = await directory.getDirectoryHandle(name, { create });
+  }
+  directoryCache.set(path, directory);
   return directory;
 }
 
@@ -43,7 +50,12 @@ async function ignoreNotFound<Result>(runOperation: () => Promise<Result>): Prom
 
 /** The preview's storage, in the browser's origin private file system. */
 export function createOpfsFileSystem(getFreeBytes: () => number): FileSystem {
-  const fileSystem: FileSystem = {
+  function assertFreeSpace(path: string, bytes: Uint8Array): void {
+    if (bytes.length > getFreeBytes())
+      throw new Error(`ENOSPC: cannot write ${bytes.length} bytes to ${path}`);
+  }
+
+  return {
     getUri: (path) => `file:///${ROOT_DIRECTORY}/${path}`,
     getImageUri: async (path) => URL.createObjectURL(await (await getFileHandle(path, false)).getFile()),
     getFileSize: (path) =>
@@ -52,10 +64,10 @@ export function createOpfsFileSystem(getFreeBytes: () => number): FileSystem {
       (await ignoreNotFound(async () => Array.fromAsync((await getDirectory(path, false)).keys()))) ?? [],
     readFile: async (path, range) => readBytes(await getFileHandle(path, false), range),
     async writeFile(path, bytes) {
-      await fileSystem.deletePath(path);
-      const file = await fileSystem.openFile(path);
-      if (bytes.length > 0) await file.write(0, bytes);
-      await file.close();
+      assertFreeSpace(path, bytes);
+      const stream = await (await getFileHandle(path, true)).createWritable();
+      await stream.write(bytes as Uint8Array<ArrayBuffer>);
+      await stream.close();
     },
     async openFile(path) {
       const handle = await getFileHandle(path, true);
@@ -74,8 +86,7 @@ export function createOpfsFileSystem(getFreeBytes: () => number): FileSystem {
           return readBytes(handle, range);
         },
         async write(position, bytes) {
-          if (bytes.length > getFreeBytes())
-            throw new Error(`ENOSPC: cannot write ${bytes.length} bytes to ${path}`);
+          assertFreeSpace(path, bytes);
           stream ??= handle.createWritable({ keepExistingData: true });
           await (await stream).write({ type: 'write', position, data: bytes as Uint8Array<ArrayBuffer> });
         },
@@ -90,9 +101,9 @@ export function createOpfsFileSystem(getFreeBytes: () => number): FileSystem {
       await ignoreNotFound(async () => {
         const [directory, name] = await getParent(path, false);
         await directory.removeEntry(name, { recursive: true });
+        directoryCache.clear();
       });
     },
     getFreeBytes: async () => getFreeBytes(),
   };
-  return fileSystem;
 }
