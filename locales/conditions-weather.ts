@@ -3,7 +3,13 @@ import { defineStrings } from './define-strings';
 export const weatherStrings = defineStrings({
   en: {
     /** date-fns patterns. */
-    datePatterns: { weekday: 'EEE', day: 'd MMM', weekdayTime: 'EEE HH:mm', dayTime: 'EEE d MMM HH:mm' },
+    datePatterns: {
+      weekday: 'EEE',
+      weekdayInitial: 'EEEEE',
+      day: 'd MMM',
+      weekdayTime: 'EEE HH:mm',
+      dayTime: 'EEE d MMM HH:mm',
+    },
     warnings: {
       title: 'Warnings',
       none: 'No weather warnings',
@@ -59,7 +65,13 @@ export const weatherStrings = defineStrings({
     },
   },
   is: {
-    datePatterns: { weekday: 'EEE', day: 'd. MMM', weekdayTime: 'EEE HH:mm', dayTime: 'EEE d. MMM HH:mm' },
+    datePatterns: {
+      weekday: 'EEE',
+      weekdayInitial: 'EEEEE',
+      day: 'd. MMM',
+      weekdayTime: 'EEE HH:mm',
+      dayTime: 'EEE d. MMM HH:mm',
+    },
     warnings: {
       title: 'Viðvaranir',
       none: 'Engar veðurviðvaranir',

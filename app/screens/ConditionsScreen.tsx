@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { ConditionsTabBar, getSelectedTopic } from '@/components/conditions/ConditionsTabBar';
 import { RefreshButton } from '@/components/conditions/RefreshButton';
 import { RoadsTab } from '@/components/conditions/roads/RoadsTab';
@@ -12,8 +13,13 @@ import { useStrings } from '@/hooks/use-strings';
 
 const Tab = createBottomTabNavigator<ConditionsParamList>();
 
+/** The width that the title and a labelled Refresh button need at the default text size. */
+const LABELLED_HEADER_WIDTH = 320;
+
 export function ConditionsScreen(): ReactElement {
   const { common, conditions } = useStrings();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForLabel = width / fontScale >= LABELLED_HEADER_WIDTH;
   return (
     <Tab.Navigator
       backBehavior="none"
@@ -23,7 +29,11 @@ export function ConditionsScreen(): ReactElement {
         <Screen
           title={common.tabs.Conditions}
           actions={
-            <RefreshButton topic={getSelectedTopic(state)} label={conditions.refresh} variant="outlined" />
+            <RefreshButton
+              topic={getSelectedTopic(state)}
+              label={conditions.refresh}
+              variant={hasRoomForLabel ? 'outlined' : 'icon'}
+            />
           }
           isScrollable={false}
         >

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { IconButton } from '@/components/ui/IconButton';
 import type { Topic } from '@/core/conditions/feed';
 import { WEBCAM_DOWNLOAD_SIZE_BYTES } from '@/core/conditions/webcam-images';
 import { useNetworkType } from '@/hooks/use-network-type';
@@ -11,7 +12,7 @@ import { useFormatter, useStrings } from '@/hooks/use-strings';
 interface RefreshButtonProps {
   topic: Topic;
   label: string;
-  variant: 'filled' | 'outlined';
+  variant: 'filled' | 'outlined' | 'icon';
 }
 
 /** Refreshes a tab's feeds. Before downloading the webcam images on mobile data, it asks. */
@@ -28,16 +29,27 @@ export function RefreshButton({ topic, label, variant }: RefreshButtonProps): Re
     void conditions.refresh(topic);
   }
 
+  const handlePress = needsConfirmation ? () => setIsConfirming(true) : startRefresh;
   return (
     <>
-      <Button
-        label={label}
-        icon="refresh"
-        variant={variant}
-        isBusy={isRefreshing}
-        isDisabled={isDisabled}
-        onPress={needsConfirmation ? () => setIsConfirming(true) : startRefresh}
-      />
+      {variant === 'icon' ? (
+        <IconButton
+          icon="refresh"
+          color="tint"
+          label={label}
+          isDisabled={isDisabled || isRefreshing}
+          onPress={handlePress}
+        />
+      ) : (
+        <Button
+          label={label}
+          icon="refresh"
+          variant={variant}
+          isBusy={isRefreshing}
+          isDisabled={isDisabled}
+          onPress={handlePress}
+        />
+      )}
       {isConfirming && (
         <ConfirmDialog
           title={webcams.mobileDataTitle}

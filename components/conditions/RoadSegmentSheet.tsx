@@ -24,6 +24,8 @@ export function RoadSegmentSheet({ segmentId }: { segmentId: string }): ReactEle
   const report = reports.find(isOnSegment);
   const { tile, textColor } = report ? getStatusAppearance(report, isOutdated) : ROAD_APPEARANCES.unknown;
   const roadNumber = segment?.roadNumbers[0];
+  const statusName = strings.groups[report?.status ?? 'unknown'];
+  const note = report?.note[language] ?? (reports.length > 0 ? strings.noReport : null);
 
   return (
     <Sheet
@@ -36,9 +38,9 @@ export function RoadSegmentSheet({ segmentId }: { segmentId: string }): ReactEle
       <ListSection>
         <ListRow
           leading={<IconTile {...tile} />}
-          title={strings.groups[report?.status ?? 'unknown']}
+          title={statusName}
           titleColor={textColor}
-          subtitle={report?.note[language] ?? (reports.length > 0 ? strings.noReport : null)}
+          subtitle={note === statusName ? null : note}
         />
         {report?.isUnploughed && (
           <ListRow leading={<IconTile icon="snowflake" color="grey" />} title={strings.unploughed} />

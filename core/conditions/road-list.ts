@@ -41,8 +41,8 @@ function getSearchText(item: RoadListItem): string {
   return searchTexts.get(item)!;
 }
 
-function parseRoadNumber(roadNumber: string): number {
-  return parseInt(roadNumber.replace('F', ''), 10);
+function getDigits(roadNumber: string): string {
+  return roadNumber.replace('F', '');
 }
 
 /** Joins the feeds to the map's segments, in order of road number. A closure notice is listed as a closure. */
@@ -78,13 +78,24 @@ export function createRoadListItems(
   return [...reportItems, ...noticeItems]
     .map((item) => ({
       item,
-      sortKey: parseRoadNumber(item.segment?.roadNumbers[0] ?? '') || UNNUMBERED_SORT_KEY,
+      sortKey: Number(getDigits(item.segment?.roadNumbers[0] ?? '')) || UNNUMBERED_SORT_KEY,
     }))
     .sort((first, second) => first.sortKey - second.sortKey)
     .map(({ item }) => item);
 }
 
-/** A number matches that road with or without its F, because one road can have sections of both kinds. */
+/**
+ * The F is ignored, because one road can have sections of both kinds. When no road has exactly that number,
+ * the user is probably still typing it, so it matches as a prefix.
+ */
+function filterByRoadNumber(items: RoadListItem[], digits: string): RoadListItem[] {
+  function selectItems(isMatch: (roadDigits: string) => boolean): RoadListItem[] {
+    return items.filter(({ segment }) => segment?.roadNumbers.map(getDigits).some(isMatch));
+  }
+  const exactMatches = selectItems((roadDigits) => roadDigits === digits);
+  return exactMatches.length > 0 ? exactMatches : selectItems((roadDigits) => roadDigits.startsWith(digits));
+}
+
 export function filterRoadListItems(
   items: RoadListItem[],
   { query, isFRoadsOnly }: Omit<RoadFilter, 'group'>,
@@ -92,16 +103,9 @@ export function filterRoadListItems(
   const foldedQuery = foldName(query);
   const digits = ROAD_NUMBER_PATTERN.exec(foldedQuery)?.[1];
   const words = foldedQuery.replace(ROAD_NUMBER_PATTERN, '').split(' ').filter(Boolean);
-
-  return items.filter((item) => {
-    if (isFRoadsOnly && !item.segment?.isFRoad) return false;
-    if (
-      digits &&
-      !item.segment?.roadNumbers.some((roadNumber) => parseRoadNumber(roadNumber) === Number(digits))
-    )
-      return false;
-    return words.every((word) => getSearchText(item).includes(word));
-  });
+  return (digits ? filterByRoadNumber(items, digits) : items)
+    .filter(({ segment }) => !isFRoadsOnly || segment?.isFRoad)
+    .filter((item) => words.every((word) => getSearchText(item).includes(word)));
 }
 
 /** Closures come first. Empty groups are left out. */

@@ -1,6 +1,7 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { FeedLabel } from '@/components/conditions/FeedLabel';
+import { FeedSection } from '@/components/conditions/FeedSection';
 import { NoDataState } from '@/components/conditions/NoDataState';
 import { ProviderCredit } from '@/components/conditions/ProviderCredit';
 import { SourceLine } from '@/components/conditions/SourceLine';
@@ -14,7 +15,13 @@ import {
   filterRoadListItems,
   groupRoadListItems,
 } from '@/core/conditions/road-list';
-import { useCurrentNotices, useFeedRows, useIsFeedOutdated, useRoadSegments } from '@/hooks/use-conditions';
+import {
+  useCurrentNotices,
+  useFeedRows,
+  useFeedSnapshot,
+  useIsFeedOutdated,
+  useRoadSegments,
+} from '@/hooks/use-conditions';
 import { useStrings } from '@/hooks/use-strings';
 import { RoadFilterBar } from './RoadFilterBar';
 import { RoadOverview } from './RoadOverview';
@@ -24,6 +31,7 @@ export function RoadsTab(): ReactElement {
   const strings = useStrings().conditions.roads;
   const reports = useFeedRows('roadReports');
   const notices = useCurrentNotices();
+  const hasNoticeData = useFeedSnapshot('roadNotices') !== null;
   const segments = useRoadSegments();
   const isOutdated = { report: useIsFeedOutdated('roadReports'), notice: useIsFeedOutdated('roadNotices') };
   const [filter, setFilter] = useState(EMPTY_ROAD_FILTER);
@@ -78,7 +86,12 @@ export function RoadsTab(): ReactElement {
           action={{ label: strings.showAll, onPress: () => setFilter(EMPTY_ROAD_FILTER) }}
         />
       }
-      ListFooterComponent={<ProviderCredit provider="roads" name="roadReports" />}
+      ListFooterComponent={
+        <>
+          {!hasNoticeData && <FeedSection title={strings.groups.notices} name="roadNotices" />}
+          <ProviderCredit provider="roads" name="roadReports" />
+        </>
+      }
     />
   );
 }

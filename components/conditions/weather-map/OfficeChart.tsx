@@ -49,7 +49,6 @@ export function OfficeChart({
     const title = `${weatherMap.variables[chart.variable]}, ${formatDay(chart.validTimeMs, 'dayTime')}`;
     return (
       <View style={[styles.chart, isPlaceholderData && styles.superseded]}>
-        <ZoomableImage path={chart.imagePath} label={`${weatherMap.officeChart}: ${title}`} />
         <View style={styles.inset}>
           <ThemedText variant="captionStrong" color={chart.validTimeMs === timeMs ? 'text' : 'warning'}>
             {title}
@@ -58,6 +57,7 @@ export function OfficeChart({
             {retrieved(formatDateTime(chart.fetchedAtMs))}
           </ThemedText>
         </View>
+        <ZoomableImage path={chart.imagePath} label={`${weatherMap.officeChart}: ${title}`} />
       </View>
     );
   }
@@ -70,7 +70,7 @@ export function OfficeChart({
 }
 
 const styles = StyleSheet.create({
-  cover: { justifyContent: 'center', paddingTop: MIN_TARGET_SIZE + SPACING.xs },
+  cover: { justifyContent: 'center', paddingBottom: MIN_TARGET_SIZE + SPACING.xs },
   chart: { flex: 1 },
   superseded: { opacity: 0.4 },
   inset: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },

@@ -11,7 +11,7 @@ import { useTheme } from '@/hooks/use-theme';
 const THUMB_SIZE = 22;
 const TRACK_HEIGHT = 6;
 const TRACK_TOP = 12;
-const MIN_LABEL_WIDTH = 28;
+const MIN_LABEL_WIDTHS = { weekday: 29, weekdayInitial: 13 };
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export interface TimeSliderProps {
@@ -73,9 +73,9 @@ export function TimeSlider({ timesMs, selectedIndex, onSelect }: TimeSliderProps
         <View style={styles.days}>
           {days.map(({ startMs, ...frame }) => (
             <View key={startMs} style={[styles.day, frame, { borderColor: colors.border }]}>
-              {frame.width >= MIN_LABEL_WIDTH && (
-                <ThemedText variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1}>
-                  {formatDay(startMs, 'weekday')}
+              {frame.width >= MIN_LABEL_WIDTHS.weekdayInitial && (
+                <ThemedText variant="caption" color="textMuted" maxFontSizeMultiplier={1}>
+                  {formatDay(startMs, frame.width >= MIN_LABEL_WIDTHS.weekday ? 'weekday' : 'weekdayInitial')}
                 </ThemedText>
               )}
             </View>
@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
   track: { height: TRACK_HEIGHT, borderRadius: RADIUS.pill },
   elapsed: { height: TRACK_HEIGHT, borderRadius: RADIUS.pill },
   days: { height: 17 },
-  day: { position: 'absolute', top: 0, bottom: 0, borderLeftWidth: 1, paddingLeft: 3 },
+  day: { position: 'absolute', top: 0, bottom: 0, borderLeftWidth: 1, paddingLeft: 2 },
   thumb: {
     ...FLOATING_SHADOW,
     position: 'absolute',

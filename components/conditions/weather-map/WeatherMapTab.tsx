@@ -85,7 +85,7 @@ export function WeatherMapTab(): ReactElement {
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   map: { flexGrow: 1, minHeight: MIN_MAP_HEIGHT, overflow: 'hidden' },
-  chartSwitch: { position: 'absolute', top: SPACING.xs, right: SPACING.md },
+  chartSwitch: { position: 'absolute', bottom: SPACING.xs, right: SPACING.md },
   legend: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   source: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm, gap: 2 },
 });

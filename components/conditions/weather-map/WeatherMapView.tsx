@@ -1,6 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { memo, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { MissingMapState } from '@/components/map/MissingMap';
+import { IconButton } from '@/components/ui/IconButton';
 import type { ForecastStation } from '@/core/conditions/station-weather';
 import { createInterpolationGrid } from '@/core/conditions/weather-map/interpolation-grid';
 import { createWeatherFrame } from '@/core/conditions/weather-map/weather-frame';
@@ -19,7 +21,7 @@ import { useMapStyle } from '@/hooks/use-map-style';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/hooks/use-theme';
 
-const COUNTRY_VIEW = { bounds: ICELAND_BOUNDS, padding: { top: 16, right: 12, bottom: 8, left: 12 } };
+const COUNTRY_VIEW = { bounds: ICELAND_BOUNDS, padding: { top: 8, right: 12, bottom: 36, left: 12 } };
 const PRESSABLE_LAYER_IDS = [STATION_LAYER_ID];
 
 interface WeatherMapViewProps {
@@ -59,7 +61,7 @@ function useWeatherOverlays({ stations, variable, timeMs }: WeatherMapViewProps)
 
 export const WeatherMapView = memo(function WeatherMapView(props: WeatherMapViewProps): ReactElement {
   const { MapView } = useMapRenderers();
-  const { tabs } = useStrings().conditions;
+  const strings = useStrings();
   const navigation = useAppNavigation();
   const theme = useTheme().name;
   const topographicStyle = useMapStyle();
@@ -76,13 +78,25 @@ export const WeatherMapView = memo(function WeatherMapView(props: WeatherMapView
 
   if (!mapStyle) return <MissingMapState />;
   return (
-    <MapView
-      mapStyle={mapStyle}
-      overlays={overlays}
-      initialView={COUNTRY_VIEW}
-      accessibilityLabel={tabs.WeatherMap}
-      pressableLayerIds={PRESSABLE_LAYER_IDS}
-      onPress={handlePress}
-    />
+    <>
+      <MapView
+        mapStyle={mapStyle}
+        overlays={overlays}
+        initialView={COUNTRY_VIEW}
+        accessibilityLabel={strings.conditions.tabs.WeatherMap}
+        pressableLayerIds={PRESSABLE_LAYER_IDS}
+        onPress={handlePress}
+      />
+      <View style={styles.attribution}>
+        <IconButton
+          icon="information-outline"
+          color="textMuted"
+          label={strings.map.attribution}
+          onPress={() => navigation.navigate('About')}
+        />
+      </View>
+    </>
   );
 });
+
+const styles = StyleSheet.create({ attribution: { position: 'absolute', left: 0, bottom: 0 } });

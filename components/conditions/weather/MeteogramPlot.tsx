@@ -16,8 +16,8 @@ export function MeteogramPlot({ meteogram }: { meteogram: Meteogram }): ReactEle
 
   return (
     <Svg width={meteogram.width} height={PLOT_HEIGHT}>
-      {midnights.map(({ x }) => (
-        <Line key={x} x1={x} x2={x} y1={0} y2={PLOT_HEIGHT} stroke={colors.border} />
+      {midnights.map(({ x, y }) => (
+        <Line key={x} x1={x} x2={x} y1={y} y2={PLOT_HEIGHT} stroke={colors.border} />
       ))}
       <Path d={meteogram.temperatureAreaPath} fill={colors.tint} fillOpacity={0.07} />
       <Path

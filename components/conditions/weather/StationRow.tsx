@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ListRow } from '@/components/ui/ListRow';
 import { ThemedText } from '@/components/ui/ThemedText';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACING } from '@/constants/theme';
 import { findForecastStep } from '@/core/conditions/forecast';
 import type { StationWeather } from '@/core/conditions/station-weather';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -26,30 +27,34 @@ export function StationRow({ station, distanceM, nowMs }: StationRowProps): Reac
   const gustMs = observation?.gustMs ?? null;
 
   return (
-    <ListRow
-      leading={
-        <View style={styles.temperature}>
-          <Temperature tempC={reading?.tempC ?? null} variant="subtitle" />
-        </View>
-      }
-      title={station.name}
-      subtitle={`${formatDistance(distanceM)} · ${observation ? formatRecentTime(observation.timeMs, nowMs) : strings.noObservation}`}
-      trailing={
-        <View style={styles.wind}>
-          {reading && <WindReading wind={reading} />}
-          {gustMs !== null && (
-            <ThemedText variant="caption" color="textMuted">
-              {strings.gusts(formatNumber(gustMs))}
-            </ThemedText>
-          )}
-        </View>
-      }
+    <Touchable
       onPress={() => navigation.navigate('StationForecast', { stationId: station.id })}
-    />
+      style={styles.row}
+    >
+      <View style={styles.line}>
+        <ThemedText style={styles.name}>{station.name}</ThemedText>
+        <Temperature tempC={reading?.tempC ?? null} variant="subtitle" />
+      </View>
+      <View style={[styles.line, styles.details]}>
+        {reading && <WindReading wind={reading} />}
+        {gustMs !== null && (
+          <ThemedText variant="detail" color="textMuted">
+            {strings.gusts(formatNumber(gustMs))}
+          </ThemedText>
+        )}
+        <ThemedText variant="caption" color="textMuted" style={styles.source}>
+          {formatDistance(distanceM)} ·{' '}
+          {observation ? formatRecentTime(observation.timeMs, nowMs) : strings.noObservation}
+        </ThemedText>
+      </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  temperature: { minWidth: 36, alignItems: 'center' },
-  wind: { maxWidth: '40%', alignItems: 'flex-end' },
+  row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm },
+  name: { flex: 1 },
+  details: { flexWrap: 'wrap' },
+  source: { marginLeft: 'auto' },
 });

@@ -37,7 +37,10 @@ export function WeatherTab(): ReactElement {
     <ScrollView contentContainerStyle={styles.content}>
       <WarningList warnings={warnings} emptyTitle={strings.warnings.none} />
       <NearestForecast point={mapCenter} />
-      <FeedSection title={strings.weather.stations} name={stations.length > 0 ? 'observations' : 'stations'}>
+      <FeedSection
+        title={strings.weather.stations}
+        name={stations.length > 0 && observations.length > 0 ? 'observations' : 'forecasts'}
+      >
         <ListSection>
           {nearbyStations
             .slice(0, STATION_COUNTS[isExpanded ? 'expanded' : 'collapsed'])

@@ -38,29 +38,32 @@ async function readBody(response: HttpResponse, url: string): Promise<Uint8Array
   return body;
 }
 
-/** Rejects with a ProviderError only. The timeout covers the whole body. */
-export async function requestBytes(
+async function sendRequest(
   http: HttpClient,
   { url, accept }: ProviderRequest,
+  signal: AbortSignal,
 ): Promise<ProviderResponse> {
+  const response = await http.fetch(url, { signal, headers: { Accept: accept } });
+  const { ok, status, headers } = response;
+  if (!ok) throw new ProviderError('refused', `Request to ${url} failed with status ${status}`, status);
+  return { bytes: await readBody(response, url), headers };
+}
+
+/** Rejects with a ProviderError only. The timeout covers the whole body. */
+export async function requestBytes(http: HttpClient, request: ProviderRequest): Promise<ProviderResponse> {
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const timeout = new Promise<never>((_, reject) => {
+    const message = `Request to ${request.url} exceeded ${REQUEST_TIMEOUT_MS} ms`;
+    timer = setTimeout(() => reject(new ProviderError('timeout', message)), REQUEST_TIMEOUT_MS);
+  });
+
   try {
-    const response = await http.fetch(url, { signal: controller.signal, headers: { Accept: accept } });
-    if (!response.ok)
-      throw new ProviderError(
-        'refused',
-        `Request to ${url} failed with status ${response.status}`,
-        response.status,
-      );
-    return { bytes: await readBody(response, url), headers: response.headers };
+    return await Promise.race([sendRequest(http, request, controller.signal), timeout]);
   } catch (error) {
-    if (controller.signal.aborted)
-      throw new ProviderError('timeout', `Request to ${url} exceeded ${REQUEST_TIMEOUT_MS} ms`);
-    // Stops the transfer of a body that has not been read to its end.
     controller.abort();
     if (error instanceof ProviderError) throw error;
-    throw new ProviderError('unreachable', `Request to ${url} failed: ${String(error)}`);
+    throw new ProviderError('unreachable', `Request to ${request.url} failed: ${String(error)}`);
   } finally {
     clearTimeout(timer);
   }

@@ -11,6 +11,8 @@ import { WEATHER_MAP_PALETTES, WEATHER_SCALES } from './weather-palette';
 
 export const STATION_LAYER_ID = 'weather-stations';
 
+/** Below this zoom there is room for the stations' values only. */
+const MIN_NAME_ZOOM = 5.5;
 const CIRCLE_RADIUS_M = 2 * GRID_SPACING_M;
 /** The field has no detail beyond these zooms, so it fades out between them and leaves the stations' values. */
 const FIELD_FADE_ZOOMS = { start: 8, end: 10 };
@@ -19,12 +21,24 @@ const FIELD_FADE_ZOOMS = { start: 8, end: 10 };
 export function createWeatherBaseStyle(mapStyle: StyleSpecification, theme: MapTheme): StyleSpecification {
   const { sea, land, outline } = WEATHER_MAP_PALETTES[theme];
   const { layers } = mapStyle;
+  const nameLayers = layers
+    .filter((layer) => 'source' in layer && layer.source === SOURCE_IDS.labels)
+    .map((layer) => ({ ...layer, minzoom: Math.max(layer.minzoom ?? 0, MIN_NAME_ZOOM) }));
   return {
     ...mapStyle,
     layers: [
       { id: 'background', type: 'background', paint: { 'background-color': sea } },
       { id: 'land', type: 'fill', ...selectTileLayer('land'), paint: { 'fill-color': land } },
-      ...layers.filter(({ id, type }) => type === 'hillshade' || id === 'slot-surface'),
+      ...layers.filter(({ type }) => type === 'hillshade'),
+      { id: 'sea', type: 'fill', ...selectTileLayer('sea'), paint: { 'fill-color': sea } },
+      ...layers.filter(({ id }) => id === 'slot-surface'),
+      // Dims the field offshore, so that the country keeps its shape.
+      {
+        id: 'sea-mask',
+        type: 'fill',
+        ...selectTileLayer('sea'),
+        paint: { 'fill-color': sea, 'fill-opacity': 0.7 },
+      },
       {
         id: 'roads',
         type: 'line',
@@ -38,17 +52,16 @@ export function createWeatherBaseStyle(mapStyle: StyleSpecification, theme: MapT
       {
         id: 'coast',
         type: 'line',
-        ...selectTileLayer('land'),
+        ...selectTileLayer('sea'),
         layout: { 'line-join': 'round' },
         paint: {
           'line-color': outline,
-          'line-opacity': 0.7,
+          'line-opacity': 0.6,
           'line-width': interpolateByZoom({ 4: 0.6, 10: 1.2 }),
         },
       },
-      ...layers.filter(
-        (layer) => layer.id === 'slot-marker' || ('source' in layer && layer.source === SOURCE_IDS.labels),
-      ),
+      ...nameLayers,
+      ...layers.filter(({ id }) => id === 'slot-marker'),
     ],
   };
 }
@@ -101,7 +114,7 @@ export function createStationLayers(theme: MapTheme): OverlayLayer[] {
         'text-padding': 8,
         'text-offset': ['case', hasArrow, ['literal', [0, 1]], ['literal', [0, 0]]],
         'icon-image': ['case', hasArrow, OVERLAY_SPRITES.windArrow, ''],
-        'icon-size': interpolateByZoom({ 4: 0.6, 8: 0.85 }),
+        'icon-size': interpolateByZoom({ 4: 0.7, 8: 0.95 }),
         // The arrow points downwind.
         'icon-rotate': ['+', ['coalesce', ['get', 'windDirDeg'], 0], 180],
         'icon-rotation-alignment': 'map',

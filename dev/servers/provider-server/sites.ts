@@ -66,6 +66,7 @@ async function selectSites(sourcesDirectory: string): Promise<Site[]> {
 
   const sites: Site[] = [];
   for (const candidate of candidates) {
+    if (sites.some(({ name }) => name === candidate.name)) continue;
     const spacingM = sortByDistance(sites, candidate)[0]?.distanceM ?? Infinity;
     if (spacingM >= MIN_SPACINGS_M[candidate.type])
       sites.push({ ...candidate, id: FIRST_SITE_ID + sites.length });

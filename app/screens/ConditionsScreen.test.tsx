@@ -1,0 +1,86 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
+import { REFRESH_LOCK_MS } from '@/core/conditions/feed';
+import type { NetworkType } from '@/core/adapters';
+import { createConditionsEnvironment } from '@/test/support/conditions-environment';
+import { renderApp } from '@/test/support/render-app';
+
+interface OpenOptions {
+  tabName?: string;
+  /** Null starts without a cache. */
+  cacheAgeMs?: number | null;
+  networkType?: NetworkType;
+}
+
+/** Opens Conditions over a cache that the fake client filled. The app's own requests all fail. */
+async function openConditions({ tabName, cacheAgeMs = 0, networkType = 'none' }: OpenOptions) {
+  const environment = await createConditionsEnvironment();
+  if (cacheAgeMs !== null) {
+    for (const topic of ['roads', 'webcams', 'weather'] as const) await environment.service.refresh(topic);
+    environment.advanceTime(cacheAgeMs);
+  }
+  environment.phone.store.setState({ networkType });
+  const fetch = jest.spyOn(environment.adapters.http, 'fetch');
+
+  await renderApp({ environment, settings: { hasInstalledMap: true } });
+  await userEvent.press(await screen.findByLabelText('Conditions'));
+  if (tabName) await userEvent.press(await screen.findByRole('tab', { name: tabName }));
+  fetch.mockClear();
+  return { ...environment, fetch };
+}
+
+test('explains that there is no data yet', async () => {
+  await openConditions({ cacheAgeMs: null });
+  expect(await screen.findByText('No data yet — connect once to fetch conditions')).toBeOnTheScreen();
+});
+
+test('shows the age of road data that is older than a day', async () => {
+  await openConditions({ cacheAgeMs: 2 * millisecondsInDay });
+  expect(await screen.findAllByText('Offline — data from 12:00, 15 Jan 2027 · 2 days ago')).not.toHaveLength(
+    0,
+  );
+});
+
+test('disables Refresh after a failure, and enables it again a minute later', async () => {
+  const { advanceTime } = await openConditions({ networkType: 'wifi' });
+
+  await userEvent.press(screen.getByRole('button', { name: 'Refresh' }));
+  expect(await screen.findByText(/Refresh is back in a minute/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Refresh' })).toBeDisabled();
+
+  advanceTime(REFRESH_LOCK_MS);
+  expect(
+    await screen.findByRole('button', { name: 'Refresh', disabled: false }, { timeout: 10_000 }),
+  ).toBeOnTheScreen();
+});
+
+test('asks before downloading webcams on mobile data', async () => {
+  const { fetch } = await openConditions({ tabName: 'Webcams', networkType: 'cellular' });
+  await userEvent.press(screen.getByRole('button', { name: 'Refresh' }));
+  expect(await screen.findByText('Use mobile data?')).toBeOnTheScreen();
+  expect(fetch).not.toHaveBeenCalled();
+});
+
+test('opens a webcam without a request', async () => {
+  const { fetch } = await openConditions({ tabName: 'Webcams', networkType: 'wifi' });
+  await userEvent.press(await screen.findByRole('button', { name: /Camera 10/ }));
+  expect(await screen.findByText('Taken 12:00, 15 Jan 2027 (just now)')).toBeOnTheScreen();
+  expect(fetch).not.toHaveBeenCalled();
+});
+
+test('opens a station’s forecast from the list', async () => {
+  await openConditions({ tabName: 'Weather' });
+  await userEvent.press(await screen.findByRole('button', { name: /gusts 14/ }));
+  expect(await screen.findByRole('button', { name: /Today/ })).toHaveTextContent(
+    /4° \/ −1°.*SE 20.m\/s6\.5.mm/u,
+  );
+});
+
+test('a screen reader can step the time slider', async () => {
+  await openConditions({ tabName: 'Weather map' });
+  const slider = await screen.findByRole('slider', { name: 'Forecast time' });
+  await act(async () =>
+    fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } }),
+  );
+  expect(slider).toHaveAccessibilityValue({ text: 'Fri 15 Jan 14:00' });
+});

@@ -1,0 +1,114 @@
+import { toBaseSegmentId } from '@/core/conditions/road-status';
+import { parseRoadNotices, parseRoadReports, parseWebcams } from './parse-road-feeds';
+
+const CONDITION_ROW = {
+  IdButur: 123450037,
+  StuttNafnButs: 'Heiði',
+  FulltNafnButs: ' Heiðarvegur: Á - Fell ',
+  AstandYfirbord: 'GREIDFAERT',
+  AstandVidbotaruppl: null,
+  AstandLysing: 'Greiðfært',
+  AstandLysingEn: 'Easily passable',
+  Snjomokstursregla: '7X',
+  DagsKeyrtUt: '2027-01-15T11:58:00Z',
+};
+const WEBCAM_ROW = {
+  Maelist_nr: 1,
+  Myndavel: 'Heiði',
+  Breidd: 64,
+  Lengd: -21,
+  Slod: 'https://www.vegagerdin.is/a.jpg',
+};
+
+function formatRows(template: object, ...changes: object[]) {
+  return JSON.stringify(changes.map((fields) => ({ ...template, ...fields })));
+}
+
+async function parseReport(fields: object) {
+  return (await parseRoadReports(formatRows(CONDITION_ROW, fields))).rows[0];
+}
+
+describe('road reports', () => {
+  test.each([
+    ['GREIDFAERT', null, 'open'],
+    ['GREIDFAERT', 'ALLUR_AKSTUR_BANN', 'closed'],
+    ['GREIDFAERT', 'STORHRID', 'difficult'],
+    ['GREIDFAERT', 'NYR_KODI', 'unknown'],
+    ['HALKA', 'NYR_KODI', 'difficult'],
+    ['OFAERT_VEDUR', null, 'impassable'],
+    ['LOKAD', null, 'closed'],
+    ['EKKI_I_THJONUSTU', null, 'unknown'],
+    ['NYR_KODI', null, 'unknown'],
+    ['', null, 'unknown'],
+  ])('surface %j with additional code %j is %s', async (AstandYfirbord, AstandVidbotaruppl, expected) => {
+    expect((await parseReport({ AstandYfirbord, AstandVidbotaruppl })).status).toBe(expected);
+  });
+
+  test.each(['AstandYfirbord', 'AstandVidbotaruppl'])(
+    'reads "mountain vehicles only" from %s',
+    async (field) => {
+      expect(await parseReport({ [field]: 'FAERT_FJALLABILUM' })).toMatchObject({
+        status: 'difficult',
+        isMountainVehiclesOnly: true,
+      });
+    },
+  );
+
+  test('matches a segment whose id has an older version', async () => {
+    expect((await parseReport({ IdButur: 506070037 })).segmentId).toBe(toBaseSegmentId(506070036));
+  });
+
+  test('appends an axle limit to the provider’s words', async () => {
+    expect((await parseReport({ AsthungiLysing: '5 tonn' })).note.en).toBe('Easily passable · 5 tonn');
+  });
+
+  test('keeps the more severe of two rows for one segment', async () => {
+    const { rows } = await parseRoadReports(formatRows(CONDITION_ROW, {}, { AstandYfirbord: 'LOKAD' }, {}));
+    expect(rows).toMatchObject([{ status: 'closed' }]);
+  });
+
+  test('skips and counts bad rows', async () => {
+    expect(
+      await parseRoadReports(formatRows(CONDITION_ROW, { IdButur: 'x' }, {}, { AstandYfirbord: null })),
+    ).toMatchObject({
+      rows: [{ name: 'Heiðarvegur: Á - Fell' }],
+      skippedRowCount: 2,
+    });
+  });
+
+  test.each([
+    ['HTML', '<!doctype html><title>Sign in</title>'],
+    ['truncated JSON', formatRows(CONDITION_ROW, {}, {}).slice(0, -20)],
+    ['an error object', '{"message":"No data"}'],
+    ['an empty body', ''],
+    ['rows of another format', '[{"id":1},null]'],
+  ])('rejects %s', async (_, body) => {
+    await expect(parseRoadReports(body)).rejects.toMatchObject({ reason: 'invalid' });
+  });
+});
+
+test('a notice without English text falls back to the Icelandic', async () => {
+  const { rows } = await parseRoadNotices(
+    formatRows({ IdPunktur: 1, Breidd: 65, Lengd: -18 }, { Aths: 'Brúin er lokuð', AthsEn: null }),
+  );
+  expect(rows[0].text.en).toBe('Brúin er lokuð');
+});
+
+describe('webcams', () => {
+  test('are listed once each, over HTTPS, in a fixed order', async () => {
+    const { rows } = await parseWebcams(
+      formatRows(WEBCAM_ROW, { Slod: 'http://www.vegagerdin.is/b.jpg' }, {}, {}),
+    );
+    expect(rows.map(({ id }) => id)).toEqual([
+      'https://www.vegagerdin.is/a.jpg',
+      'https://www.vegagerdin.is/b.jpg',
+    ]);
+  });
+
+  test.each(['https://example.test/a.jpg', 'https://vegagerdin.is.example.test/a.jpg', 'a.jpg'])(
+    'skip the image URL %s',
+    async (Slod) => {
+      expect((await parseWebcams(formatRows(WEBCAM_ROW, {}, { Slod }))).skippedRowCount).toBe(1);
+    },
+  );
+});
