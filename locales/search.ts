@@ -13,6 +13,8 @@ export const searchStrings = defineStrings({
       'No Icelandic letters needed: “Thorsmork” finds Þórsmörk. Addresses and roads such as F208 work too.',
     noResultsTitle: 'No places found',
     noResultsHint: 'Try just the first letters of the name, a road number such as F208, or one of these.',
+    outsideMapHint:
+      'These coordinates are outside Iceland. Check the digits: latitude comes first, as in 64.146, -21.942.',
     failedTitle: 'The place index could not be read',
     failedHint: 'Try again. If it keeps failing, check the map in Settings, under Map storage.',
     showMore: (count: number) => `Show ${count} more`,
@@ -100,6 +102,8 @@ export const searchStrings = defineStrings({
     introHint: 'Leitaðu að örnefni, heimilisfangi eða vegnúmeri eins og F208, eða límdu inn hnit.',
     noResultsTitle: 'Enginn staður fannst',
     noResultsHint: 'Prófaðu fyrstu stafina í nafninu, vegnúmer eins og F208 eða einn af þessum flokkum.',
+    outsideMapHint:
+      'Þessi hnit eru utan Íslands. Athugaðu tölurnar: breiddin kemur á undan, t.d. 64.146, -21.942.',
     failedTitle: 'Ekki tókst að lesa staðaskrána',
     failedHint: 'Reyndu aftur. Ef það dugar ekki skaltu athuga kortið í stillingum.',
     showMore: (count) => `Sýna ${count} í viðbót`,

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListSection } from '@/components/ui/ListSection';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { SPACING } from '@/constants/theme';
+import { parseCoordinates } from '@/core/places/parse-coordinates';
 import type { Place } from '@/core/places/place';
 import { usePlaceSearch, useSearchOrigin } from '@/hooks/use-place-search';
 import { useRecentPlaces } from '@/hooks/use-recent-places';
@@ -96,7 +97,7 @@ export function PlaceSearch({ label, shortcuts, onSelect }: PlaceSearchProps): R
         <EmptyState
           icon="map-marker-question-outline"
           title={search.noResultsTitle}
-          hint={search.noResultsHint}
+          hint={parseCoordinates(results.query) ? search.outsideMapHint : search.noResultsHint}
         />
         <CategoryChips onSearch={setQuery} />
       </>

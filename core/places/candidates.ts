@@ -4,15 +4,14 @@ import { buildPlaceRowQuery, type PlaceRow } from './place-row';
 import type { PlanePoint } from './plane';
 import { MATCH_SCORES, type QueryTerm } from './query-term';
 import { NEARNESS, PROMINENCE_WEIGHT } from './ranking';
-import { getMaxEditCount, listSingleEdits, listTrigrams } from './typos';
+import { KEY_ALPHABET } from './search-key';
+import { listSingleEdits, listTrigrams } from './typos';
 
-const MAX_POSTINGS_PER_LOOKUP = 100;
-const MAX_CANDIDATE_COUNT = 32;
-const MAX_TYPO_CANDIDATE_COUNT = 16;
-const MAX_TRIGRAM_CANDIDATE_COUNT = 8;
+const MAX_POSTINGS_PER_LOOKUP = 80;
+const MAX_CANDIDATE_COUNT = 26;
+const MAX_TYPO_CANDIDATE_COUNT = 14;
+const MAX_TRIGRAM_CANDIDATE_COUNT = 6;
 const MAX_TRIGRAM_SHIFT = 2;
-/** Longer keys are corrected through trigrams alone. */
-const MAX_EDITED_KEY_LENGTH = 20;
 const SEVERAL_TERMS_BONUS = 60;
 /** Sorts after every character of a key. */
 const PREFIX_TERMINATOR = '~';
@@ -57,16 +56,25 @@ const MATCH_QUERY = buildCandidateQuery(
 );
 
 /** Parameter 3 is a JSON array of trigrams. */
+const TRIGRAM_HITS_QUERY = `
+  SELECT posting_id AS first_id, posting_id AS last_id, ${MATCH_SCORES.typo} AS score, 0 AS term_index
+  FROM json_each(?3) AS typed
+  CROSS JOIN trigrams ON trigram = typed.value
+    AND position BETWEEN typed.key - ${MAX_TRIGRAM_SHIFT} AND typed.key + ${MAX_TRIGRAM_SHIFT}
+  GROUP BY posting_id HAVING count(*) * 3 >= json_array_length(?3)
+  ORDER BY count(*) DESC, (SELECT weight FROM postings WHERE postings.id = posting_id) DESC
+  LIMIT ${MAX_TRIGRAM_CANDIDATE_COUNT}`;
+
+/** Parameter 5 is a JSON array of gaps. SQLite fills them, which spares JavaScript hundreds of strings. */
+const GAP_HITS_QUERY = `
+  SELECT first_posting_id, last_posting_id, ${MATCH_SCORES.typo}, 0
+  FROM json_each(?5) AS gaps CROSS JOIN json_each('${JSON.stringify([...KEY_ALPHABET])}') AS letters
+  CROSS JOIN terms ON scope = ${COMPLETE_SCOPE}
+    AND terms.key = (gaps.value ->> 0) || letters.value || (gaps.value ->> 1)`;
+
 const TYPO_QUERY = buildCandidateQuery(
-  `SELECT * FROM (
-     SELECT posting_id AS first_id, posting_id AS last_id, ${MATCH_SCORES.prefixWithTypo} AS score, 0 AS term_index
-     FROM json_each(?3) AS typed
-     CROSS JOIN trigrams ON trigram = typed.value
-       AND position BETWEEN typed.key - ${MAX_TRIGRAM_SHIFT} AND typed.key + ${MAX_TRIGRAM_SHIFT}
-     GROUP BY posting_id HAVING count(*) * 3 >= json_array_length(?3)
-     ORDER BY count(*) DESC, (SELECT weight FROM postings WHERE postings.id = posting_id) DESC
-     LIMIT ${MAX_TRIGRAM_CANDIDATE_COUNT})
-   UNION ALL ${buildKeyHitsQuery(MATCH_SCORES.typo)}`,
+  `SELECT * FROM (${TRIGRAM_HITS_QUERY})
+   UNION ALL ${buildKeyHitsQuery(MATCH_SCORES.typo)} UNION ALL ${GAP_HITS_QUERY}`,
   MAX_TYPO_CANDIDATE_COUNT,
 );
 
@@ -94,18 +102,24 @@ export function findMatchingCandidates(
   ]);
 }
 
-/** Places one edit away from one of `terms`, and prominent places that resemble the first term. */
+export interface TypoLookup {
+  /** Prominent names that resemble this key are fetched. */
+  similarKey: string;
+  /** All names that are one edit away from these keys are fetched. */
+  editedKeys: string[];
+}
+
 export function findTypoCandidates(
   connection: SqlConnection,
-  terms: QueryTerm[],
+  { similarKey, editedKeys }: TypoLookup,
   proximity: PlanePoint | null,
 ): Promise<PlaceRow[]> {
-  const keys = terms.map((term) => term.key).filter((key) => getMaxEditCount(key) > 0);
-  if (keys.length === 0) return Promise.resolve([]);
+  const edits = editedKeys.map(listSingleEdits);
   return connection.queryRows(TYPO_QUERY, [
     proximity?.x ?? null,
     proximity?.y ?? null,
-    JSON.stringify(listTrigrams(keys[0]!)),
-    JSON.stringify(keys.filter((key) => key.length <= MAX_EDITED_KEY_LENGTH).map(listSingleEdits)),
+    JSON.stringify(listTrigrams(similarKey)),
+    JSON.stringify([edits.flatMap((edit) => edit.keys)]),
+    JSON.stringify(edits.flatMap((edit) => edit.gaps)),
   ]);
 }

@@ -30,7 +30,7 @@ const UNSPECIFIC_CATEGORIES: PlaceCategory[] = [
 ];
 const BUILT_CATEGORIES: PlaceCategory[] = ['town', 'street', 'farm', 'building', ...FACILITY_CATEGORIES];
 
-const PENALTIES = { unspecific: 8, otherLandform: 16, built: 45, otherThanFacility: 70 };
+const PENALTIES = { unspecific: 8, otherLandform: 16, built: 45, wrongKind: 70 };
 
 /** How much a place loses for not being what the query's category words ask for. */
 export function getCategoryPenalty(
@@ -40,10 +40,10 @@ export function getCategoryPenalty(
 ): number {
   if (categories.length === 0 || categories.includes(category)) return 0;
   if (category === 'mountain' && categories.includes('peak')) return 0;
-  if (categoryWords.length > 0 && categoryWords.every((word) => foldedName.includes(word)))
-    return PENALTIES.unspecific;
-  if (categories.some((expected) => FACILITY_CATEGORIES.includes(expected)))
-    return PENALTIES.otherThanFacility;
+  // A road number implies its category without a word.
+  if (categoryWords.length === 0) return PENALTIES.wrongKind;
+  if (categoryWords.every((word) => foldedName.includes(word))) return PENALTIES.unspecific;
+  if (categories.some((expected) => FACILITY_CATEGORIES.includes(expected))) return PENALTIES.wrongKind;
   if (UNSPECIFIC_CATEGORIES.includes(category)) return PENALTIES.unspecific;
   return BUILT_CATEGORIES.includes(category) ? PENALTIES.built : PENALTIES.otherLandform;
 }

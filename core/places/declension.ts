@@ -1,19 +1,36 @@
+import { toSearchKey } from './search-key';
+
 // These rules work on search keys: ö is `o`, ð is `d`, y is `i`, and no letter is doubled.
 
-/** Case endings, each with the nominative endings that it can replace. */
-const NOMINATIVE_ENDINGS: [caseEnding: string, nominativeEndings: string[]][] = [
-  ['', ['ur', 'r']],
-  ['i', ['', 'ur', 'ir', 'ar']],
-  ['a', ['i', 'ar', 'ir', 'ur', '']],
-  ['u', ['a', 'i', '']],
-  ['um', ['ar', 'ir', 'ur', '', 'i', 'u']],
-  ['jum', ['ir', '', 'i']],
-  ['m', ['r', 'ar']],
-  ['s', ['', 'ur', 'r']],
-  ['ar', ['', 'ur', 'i']],
-  ['jar', ['', 'ur', 'r']],
-  ['vikur', ['vik']],
-  ['ar', ['a']],
+type StemChange = [pattern: RegExp, replacement: string];
+
+// Changes within the stem, from an oblique case back to the nominative.
+const O_TO_A: StemChange = [/o([^aeiou]+)$/, 'a$1']; // götu, gata
+const O_TO_E: StemChange = [/o([^aeiou]+)$/, 'e$1']; // völlum, vellir
+const A_TO_O: StemChange = [/a([^aeiou]+)$/, 'o$1']; // hafnar, höfn
+const A_TO_E: StemChange = [/a([^aeiou]+)$/, 'e$1']; // valla, vellir
+const E_TO_O: StemChange = [/e([^aeiou]+)$/, 'o$1']; // velli, völlur
+const BREAKING: StemChange = [/i(rd|l)$/, 'jo$1']; // firði, fjörður
+const SYNCOPE: StemChange[] = [
+  [/([^aeiou])([lrn])$/, '$1u$2'], // jökli, jökull
+  [/([^aeiou])([lr])$/, '$1a$2'], // hamri, hamar
+  [/([^aeiou])l$/, '$1il'], // hengli, hengill
+  [/atl$/, 'etil'], // katli, ketill
+];
+
+/** Case endings, each with the nominative endings that it can replace and the stem changes that it can cause. */
+const CASE_RULES: [caseEnding: string, nominativeEndings: string[], stemChanges: StemChange[]][] = [
+  ['', ['ur', 'r'], []],
+  ['i', ['', 'ur', 'ir'], [E_TO_O, BREAKING, ...SYNCOPE]],
+  ['a', ['i', 'ar', 'ir', ''], [A_TO_O, A_TO_E]],
+  ['u', ['a', ''], [O_TO_A]],
+  ['um', ['ar', 'ir', 'ur', '', 'i'], [O_TO_A, O_TO_E, ...SYNCOPE]],
+  ['jum', ['ir', '', 'i'], []],
+  ['m', ['r', 'ar'], []],
+  ['s', ['', 'ur', 'r'], []],
+  ['ar', ['', 'ur', 'i', 'a'], [A_TO_O]],
+  ['jar', ['', 'ur', 'r'], []],
+  ['kur', ['k'], [E_TO_O]],
 ];
 
 /** Forms of the attached article, each with the part of the noun's ending that it absorbs. */
@@ -37,25 +54,13 @@ const ARTICLES: [article: string, nounEnding: string][] = [
   ['nir', ''],
 ];
 
-/** Changes within the stem, from an oblique case back to the nominative. */
-const STEM_CHANGES: [pattern: RegExp, replacement: string][] = [
-  // U-umlaut: götu, gata; stöðum, staðir; hafnar, höfn.
-  [/o([^aeiou]+)$/, 'a$1'],
-  [/a([^aeiou]+)$/, 'o$1'],
-  // I-umlaut and breaking: velli, völlur; firði, fjörður; fjörðum, firðir.
-  [/e([^aeiou]+)$/, 'o$1'],
-  [/i(rd|l|rn)$/, 'jo$1'],
-  [/j[ao]rd$/, 'ird'],
-  // Syncope: jökli, jökull; hamri, hamar; katli, ketill.
-  [/([^aeiou])([lrn])$/, '$1u$2'],
-  [/([^aeiou])([lrn])$/, '$1a$2'],
-  [/([^aeiou])l$/, '$1il'],
-  [/atl$/, 'etil'],
-];
-
-/** A leading adjective declines too: Stóru-Laugum, Stóru-Laugar; Syðra-Hóli, Syðri-Hóll. */
-const ADJECTIVE_PATTERN =
-  /^(stor|litl|efr|nedr|sidr|itr|inr|fremr|vestr|eistr|nirdr|min|meir|efst|nedst|sidst|ist|inst|fremst|gaml|goml|nij|lang|long|ha|bla|fagr|fogr|breid|djup|gran|raud|svart|svort|hvit|mikl|kald|kold)[aiu](?=...)/;
+/** A leading adjective declines too: Syðra-Hóli, Syðri-Hóll; Fögrubrekku, Fagrabrekka. */
+const ADJECTIVE_STEMS =
+  `stor litl efr nedr sidr itr inr fremr vestr vestar eistr austar nirdr min meir efst nedst
+  sidst ist inst fremst gaml goml lang long lag fagr fogr breid djup gran raud svart svort hvit mikl kald kold
+  ljot mjo brat brot thur helg nij`.split(/\s+/);
+// The stems há, blá and grá absorb a following a in a key.
+const ADJECTIVE_PATTERN = new RegExp(`^(?:(${ADJECTIVE_STEMS.join('|')})[aiu]|(ha|bla|gra)u?)(?=...)`);
 
 const MIN_STEM_LENGTH = 2;
 
@@ -75,11 +80,10 @@ function listIndefiniteForms(key: string): string[] {
 
 function listNominatives(key: string): string[] {
   const nominatives = [key];
-  for (const [caseEnding, nominativeEndings] of NOMINATIVE_ENDINGS) {
+  for (const [caseEnding, nominativeEndings, stemChanges] of CASE_RULES) {
     const stem = removeEnding(key, caseEnding);
     if (stem === null) continue;
-    const changedStems = caseEnding === '' ? [] : STEM_CHANGES.map((change) => stem.replace(...change));
-    for (const nominativeStem of new Set([stem, ...changedStems])) {
+    for (const nominativeStem of new Set([stem, ...stemChanges.map((change) => stem.replace(...change))])) {
       for (const ending of nominativeEndings) nominatives.push(nominativeStem + ending);
     }
   }
@@ -89,9 +93,19 @@ function listNominatives(key: string): string[] {
 function listAdjectiveForms(key: string): string[] {
   const match = ADJECTIVE_PATTERN.exec(key);
   if (!match) return [key];
-  const stem = match[1]!.replace(/o(?=ml|ng|gr|rt|ld)/, 'a');
+  const stem = (match[1] ?? match[2]!).replace(/o(?=ml|ng|gr|rt|ld)|(?<=br)o/, 'a');
   const noun = key.slice(match[0].length);
-  return [key, `${stem}a${noun}`, `${stem}i${noun}`];
+  return [...new Set([key, `${stem}a${noun}`, `${stem.replace(/j$/, '')}i${noun}`].map(toSearchKey))];
+}
+
+/** Some names keep their article: Bláa lóninu, Bláa lónið; Perlunni, Perlan; Dalakofanum, Dalakofinn. */
+function listDefiniteNominatives(key: string): string[] {
+  return [
+    key.replace(/inu$/, 'id'),
+    key.replace(/un[ia]$/, 'an'),
+    key.replace(/i?n[ia]$|[aiu]?num$/, 'in'),
+    key.replace(/i?num$/, 'urin'),
+  ];
 }
 
 /**
@@ -99,13 +113,12 @@ function listAdjectiveForms(key: string): string[] {
  * which exist.
  */
 export function listBaseForms(key: string): string[] {
-  const nouns = listIndefiniteForms(key).flatMap(listNominatives);
-  // Some names keep their article: Bláa lóninu, Bláa lónið; Perlunni, Perlan; Gjánni, Gjáin.
-  const definiteNoun = key
-    .replace(/inu$/, 'id')
-    .replace(/un[ia]$/, 'an')
-    .replace(/i?n[ia]$/, 'in');
-  const baseForms = new Set([...nouns, definiteNoun].flatMap(listAdjectiveForms));
+  const baseForms = new Set(
+    listAdjectiveForms(key).flatMap((form) => [
+      ...listIndefiniteForms(form).flatMap(listNominatives),
+      ...listDefiniteNominatives(form),
+    ]),
+  );
   baseForms.delete(key);
   return [...baseForms];
 }

@@ -1,7 +1,7 @@
 import { foldName } from './fold-name';
 import type { PlaceCategory } from './place';
 import { createQueryTerm, type QueryTerm } from './query-term';
-import { isStopWord, tokenizeWords } from './vocabulary';
+import { isLiteralCategoryPhrase, isStopWord, tokenizeWords, type Token } from './vocabulary';
 
 /** Text beyond these limits is ignored; no name is as long. */
 const MAX_QUERY_LENGTH = 100;
@@ -9,6 +9,8 @@ const MAX_WORD_COUNT = 5;
 
 const ROAD_NUMBER_PATTERN =
   /^(?:(?:f ?)?(?:road|route|highway|vegur|thjodvegur|fjallvegur|leid) )?(?:(?:no|nr|number|numer) )?(?:f ?)?(\d{1,4})(?: road)?$/;
+/** Roman numerals number the parts of a divided farm, which the index holds as one place. */
+const NUMERAL_PATTERN = /^(\d+|ii|iii|iv)$/;
 const HOUSE_NUMBER_PATTERN = /\b(\d{1,4})(?:([a-z])| ([b-h]|a$))?\b/;
 
 export interface HouseNumber {
@@ -32,6 +34,15 @@ export interface ParsedQuery {
   houseNumber: HouseNumber | null;
 }
 
+/** Many names are Icelandic category words. `Víti`, `Viti crater` and `Hotel Laug` ask for names. */
+function tokenizeQuery(words: string[], literalText: string): Token[] {
+  const tokens = tokenizeWords(words);
+  if (!tokens.every((token) => token.category)) return tokens;
+  const hasOtherAccents = /^\S*[áéíóúý]\S*$/.test(literalText) && !isLiteralCategoryPhrase(literalText);
+  const isName = hasOtherAccents || tokens.some((token) => token.isEnglish);
+  return tokens.map((token) => (isName && !token.isEnglish ? { words: token.words } : token));
+}
+
 /** Null when `text` has no letter or digit. */
 export function parseQuery(text: string): ParsedQuery | null {
   const literalText = text.replace(/\s+/g, ' ').trim().slice(0, MAX_QUERY_LENGTH).toLowerCase().normalize();
@@ -46,11 +57,11 @@ export function parseQuery(text: string): ParsedQuery | null {
   }
 
   const house = HOUSE_NUMBER_PATTERN.exec(foldedText);
-  const tokens = tokenizeWords(foldedText.replace(HOUSE_NUMBER_PATTERN, '$1').split(' '));
+  const tokens = tokenizeQuery(foldedText.replace(HOUSE_NUMBER_PATTERN, '$1').split(' '), literalText);
   const categoryTokens = tokens.filter((token) => token.category);
   const plainWords = tokens.flatMap((token) => (token.category ? [] : token.words));
   const significantWords = plainWords
-    .filter((word) => !isStopWord(word) && !/^\d+$/.test(word))
+    .filter((word) => !isStopWord(word) && !NUMERAL_PATTERN.test(word))
     .slice(0, MAX_WORD_COUNT);
   const words = significantWords.map(createQueryTerm);
   const phraseTexts = new Set(words.length > 1 ? [foldedText, significantWords.join(' ')] : [foldedText]);

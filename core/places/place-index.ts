@@ -1,4 +1,5 @@
 import type { SqlConnection } from '@/core/adapters';
+import { ICELAND_CENTER } from '@/core/geo/lat-lon';
 import { findAddresses, parsePlaceId } from './addresses';
 import { createCoordinatesPlace } from './coordinates-place';
 import { INDEX_FORMAT_VERSION } from './index-format';
@@ -7,9 +8,15 @@ import { isInMapRegion, parseCoordinates } from './parse-coordinates';
 import { parseQuery } from './parse-query';
 import type { PlaceIndex } from './place';
 import { buildPlaceRowQuery, toPlace, type PlaceRow } from './place-row';
-import { searchPlaceRows } from './search-places';
+import { searchPlaceRows, type SearchDependencies } from './search-places';
 
 const PLACE_QUERY = buildPlaceRowQuery('SELECT ? AS place_id');
+
+/** The file never changes, so one read lock can last for the connection. The page cache is 8 MB. */
+const CONNECTION_SETTINGS = 'PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -8000';
+
+/** Matches no name, so that it runs both search statements. */
+const WARM_UP_TEXT = 'upphitun';
 
 async function verifyFormatVersion(connection: SqlConnection): Promise<void> {
   const [row] = await connection.queryRows<{ user_version: number }>('PRAGMA user_version');
@@ -26,15 +33,23 @@ async function readPlaceRow(connection: SqlConnection, placeId: string): Promise
   return addresses.find(({ row }) => row.id === placeId)?.row;
 }
 
+/** Loads the schema and the upper pages of each table while the keyboard opens, and exposes a damaged file. */
+async function warmUpIndex(dependencies: SearchDependencies): Promise<void> {
+  await searchPlaceRows(dependencies, parseQuery(WARM_UP_TEXT)!, ICELAND_CENTER);
+  await dependencies.findNearestRows('named', ICELAND_CENTER, 1);
+}
+
 /** Takes ownership of `connection`, and closes it when the file is not a place index of this version. */
 export async function openPlaceIndex(connection: SqlConnection): Promise<PlaceIndex> {
+  const findNearestRows = createNearestFinder(connection);
   try {
+    await connection.executeScript(CONNECTION_SETTINGS);
     await verifyFormatVersion(connection);
+    await warmUpIndex({ connection, findNearestRows });
   } catch (error) {
     await connection.close();
     throw error;
   }
-  const findNearestRows = createNearestFinder(connection);
 
   return {
     async searchPlaces(text, { proximity } = {}) {

@@ -91,10 +91,10 @@ function scoreName(foldedName: string, row: PlaceRow, context: RankingContext): 
     return score === 0 ? -Infinity : score - (phraseIndex === 0 ? 0 : categoryPenalty);
   });
   const score = Math.max(...phraseScores, scoreWords(foldedName, row, context) - categoryPenalty);
-  return foldedName === query.foldedText ? score + FOLDED_TEXT_BONUS : score;
+  return foldedName === query.foldedText && query.categories.length === 0 ? score + FOLDED_TEXT_BONUS : score;
 }
 
-export function scoreNearness(distanceM: number): number {
+function scoreNearness(distanceM: number): number {
   return (NEARNESS.maxScore * NEARNESS.halfScoreDistanceM) / (NEARNESS.halfScoreDistanceM + distanceM);
 }
 

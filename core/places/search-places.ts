@@ -10,17 +10,14 @@ import type { PlaceRow } from './place-row';
 import { projectToPlane } from './plane';
 import { MATCH_SCORES, type QueryTerm } from './query-term';
 import { rankPlaces, sortRankedPlaces, type RankedPlace, type RankingContext } from './ranking';
+import { planTypoLookup } from './typo-policy';
+import { PREPOSITIONS } from './vocabulary';
 
 const MAX_RESULT_COUNT = 20;
 /** Results this far behind the best one are noise. */
 const MAX_SCORE_GAP = 85;
-/** A result with this score beats every correction of a typo, so none is looked for. */
-const CONFIDENT_SCORE = 150;
-/** With this many completions the user is probably still typing a valid name. */
-const MIN_COMPLETION_COUNT = 12;
-const MAX_CORRECTED_TERM_COUNT = 3;
 const ADDRESS_BONUS = { sameLetter: 30, otherLetter: 24 };
-const FACILITY = { count: 5, radiusM: 12_000, bonus: 20, penaltyPerKm: 3 };
+const NEARBY = { count: 5, radiusM: 8000, maxBonus: 20 };
 const CATEGORY_NAMESAKES = { count: 5, minLeadingProminence: 50 };
 
 export interface SearchDependencies {
@@ -36,19 +33,9 @@ function listLookupTerms({ phrases, words }: ParsedQuery): QueryTerm[] {
 }
 
 async function addTypoMatches(search: Search, ranked: RankedPlace[]): Promise<RankedPlace[]> {
-  const { connection, query, proximity } = search;
-  const completions = ranked.filter(
-    ({ matchScore }) => matchScore >= MATCH_SCORES.prefix && matchScore < MATCH_SCORES.declined,
-  );
-  const isShortPrefix = query.foldedText.length <= 4 && completions.length >= MIN_COMPLETION_COUNT;
-  if (isShortPrefix || (ranked[0]?.score ?? 0) >= CONFIDENT_SCORE) return ranked;
-  const terms =
-    query.words.length === 1 ? [...query.words, ...query.phrases] : [query.phrases.at(-1)!, ...query.words];
-  const rows = await findTypoCandidates(
-    connection,
-    [...new Set(terms)].slice(0, MAX_CORRECTED_TERM_COUNT),
-    proximity,
-  );
+  const lookup = planTypoLookup(search.query, ranked);
+  if (!lookup) return ranked;
+  const rows = await findTypoCandidates(search.connection, lookup, search.proximity);
   return sortRankedPlaces([...ranked, ...rankPlaces(rows, search)]);
 }
 
@@ -63,26 +50,29 @@ async function addMatchesNearAnchor(search: Search, ranked: RankedPlace[]): Prom
   return rankPlaces([...rows, ...nearbyRows], { ...search, anchor });
 }
 
-/** `Akureyri airport`: adds the facilities around the best match, whatever their names. */
-async function addNearbyFacilities(
+/** `Akureyri airport`: adds the places of that category around the best match, whatever their names. */
+async function addNearbyCategory(
   { query, findNearestRows }: Search,
   ranked: RankedPlace[],
 ): Promise<RankedPlace[]> {
   const [best] = ranked;
-  if (!best || best.matchScore >= MATCH_SCORES.declined || query.categories.includes(best.row.category))
+  if (!best || best.matchScore >= MATCH_SCORES.exact || query.categories.includes(best.row.category))
     return ranked;
+  const isLocative =
+    best.row.category === 'town' || query.optionalWords.some((word) => PREPOSITIONS.includes(word));
   const category = query.categories.find(
-    (candidate) => FACILITY_CATEGORIES.includes(candidate) || best.row.category === 'town',
+    (candidate) => isLocative || FACILITY_CATEGORIES.includes(candidate),
   );
   if (!category) return ranked;
-  const facilities = (await findNearestRows(category, best.row, FACILITY.count))
-    .filter(({ distanceM }) => distanceM <= FACILITY.radiusM + best.row.extentM / 2)
+  const radiusM = NEARBY.radiusM + best.row.extentM / 2;
+  const nearby = (await findNearestRows(category, best.row, NEARBY.count))
+    .filter(({ distanceM }) => distanceM <= radiusM)
     .map(({ row, distanceM }) => ({
       ...best,
       row,
-      score: best.score + FACILITY.bonus - (FACILITY.penaltyPerKm * distanceM) / 1000,
+      score: best.score + NEARBY.maxBonus * (1 - distanceM / radiusM),
     }));
-  return sortRankedPlaces([...facilities, ...ranked]);
+  return sortRankedPlaces([...nearby, ...ranked]);
 }
 
 async function addAddresses({ connection, query }: Search, ranked: RankedPlace[]): Promise<RankedPlace[]> {
@@ -106,7 +96,7 @@ async function searchByName(search: Search): Promise<PlaceRow[]> {
     search.proximity,
   );
   let ranked = rankPlaces(rows, search);
-  for (const refineResults of [addTypoMatches, addMatchesNearAnchor, addNearbyFacilities, addAddresses])
+  for (const refineResults of [addTypoMatches, addMatchesNearAnchor, addNearbyCategory, addAddresses])
     ranked = await refineResults(search, ranked);
   return ranked
     .filter(({ score }) => score >= ranked[0]!.score - MAX_SCORE_GAP)

@@ -1,4 +1,4 @@
-import { KEY_ALPHABET } from './search-key';
+import { toSearchKey } from './search-key';
 
 /** Short keys allow fewer edits, because almost any edit turns them into another name. */
 export function getMaxEditCount(key: string): number {
@@ -7,21 +7,23 @@ export function getMaxEditCount(key: string): number {
   return key.length < 13 ? 2 : 3;
 }
 
-/** Every key that is one deletion, transposition, substitution or insertion away from `key`. */
-export function listSingleEdits(key: string): string[] {
-  const edits: string[] = [];
-  for (let index = 0; index <= key.length; index++) {
+export interface SingleEdits {
+  /** The keys that one deletion or transposition gives. */
+  keys: string[];
+  /** Any letter between a head and its tail gives one substitution or insertion. */
+  gaps: [head: string, tail: string][];
+}
+
+export function listSingleEdits(key: string): SingleEdits {
+  const edits: SingleEdits = { keys: [], gaps: [] };
+  for (let index = 0; index < key.length; index++) {
     const head = key.slice(0, index);
-    const tail = key.slice(index);
-    const remainder = tail.slice(1);
-    if (tail) edits.push(head + remainder);
-    if (remainder) edits.push(head + remainder[0] + tail[0] + remainder.slice(1));
-    // A letter typed between two equal letters keeps the key from collapsing them.
-    if (remainder && remainder[0] === key[index - 1]) edits.push(head + remainder.slice(1));
-    for (const letter of KEY_ALPHABET) {
-      edits.push(head + letter + tail);
-      if (tail) edits.push(head + letter + remainder);
-    }
+    const letter = key[index];
+    const tail = key.slice(index + 1);
+    edits.gaps.push([head, letter + tail], [head, tail]);
+    // Deleting a letter can bring two equal letters together, which a key holds as one.
+    edits.keys.push(tail[0] === key[index - 1] ? head + tail.slice(1) : head + tail);
+    if (tail) edits.keys.push(toSearchKey(head + tail[0] + letter + tail.slice(1)));
   }
   return edits;
 }

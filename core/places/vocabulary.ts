@@ -64,11 +64,15 @@ const CATEGORY_WORDS: Partial<Record<PlaceCategory, { en: string; is: string }>>
   pharmacy: { en: 'pharmacy', is: 'apótek' },
 };
 
+/** Words that put something near a place: `hot springs near Mývatn`. */
+export const PREPOSITIONS = ['a', 'i', 'vid', 'ad', 'hja', 'nalaegt', 'in', 'at', 'on', 'near', 'around'];
+
 /** Words that a query can contain, and a name can contain, without the other having to. */
-const STOP_WORDS = new Set(
-  `a i vid ad og hja the in at of on near nearest nearby me and iceland
-   canyon gorge cliff cliffs peninsula area lava field fields rock rocks farm`.split(/\s+/),
-);
+const STOP_WORDS = new Set([
+  ...PREPOSITIONS,
+  ...'og and the of nearest nearby me iceland'.split(' '),
+  ...'canyon gorge cliff cliffs peninsula area lava field fields rock rocks farm'.split(' '),
+]);
 
 const MAX_PHRASE_WORD_COUNT = 3;
 
@@ -78,9 +82,11 @@ interface CategoryPhrase {
 }
 
 const CATEGORY_PHRASES = new Map<string, CategoryPhrase>();
+const LITERAL_PHRASES = new Set<string>(['hótel', 'café']);
 for (const [category, phrasesByLanguage] of Object.entries(CATEGORY_WORDS)) {
   for (const [language, phrases] of Object.entries(phrasesByLanguage)) {
     for (const phrase of phrases.split(',').filter(Boolean)) {
+      LITERAL_PHRASES.add(phrase.trim());
       CATEGORY_PHRASES.set(foldName(phrase).replaceAll(' ', ''), {
         category: category as PlaceCategory,
         isEnglish: language === 'en',
@@ -91,6 +97,11 @@ for (const [category, phrasesByLanguage] of Object.entries(CATEGORY_WORDS)) {
 
 export function isStopWord(foldedWord: string): boolean {
   return STOP_WORDS.has(foldedWord);
+}
+
+/** True for a category phrase with its own accents: `viti` is a lighthouse, and `víti` a name. */
+export function isLiteralCategoryPhrase(lowerCaseText: string): boolean {
+  return LITERAL_PHRASES.has(lowerCaseText);
 }
 
 /** One word, or the words of one category phrase. */

@@ -1,5 +1,8 @@
 import { groups } from 'd3-array';
+import { listBaseForms } from '@/core/places/declension';
+import { foldName } from '@/core/places/fold-name';
 import type { PlaceCategory } from '@/core/places/place';
+import { toSearchKey } from '@/core/places/search-key';
 import { classifyBuildingName, isWayName } from './classify-name';
 import type { Localities } from './localities';
 import { createPlaceRecord, type PlaceRecord } from './place-record';
@@ -38,13 +41,21 @@ function listBuildingRecords(address: Address): PlaceRecord[] {
   return suffixCategory ? [toBuildingRecord(name, suffixCategory, address)] : [];
 }
 
+/** The register's dative, when the app's declension rules would not lead from it to the name. */
+function listIrregularForms({ name, dativeName }: Address): string[] {
+  const [key, dativeKey] = [toSearchKey(foldName(name)), toSearchKey(foldName(dativeName))];
+  const isSameName = dativeKey[0] === key[0] && Math.abs(dativeKey.length - key.length) <= 2;
+  return isSameName && dativeKey !== key && !listBaseForms(dativeKey).includes(key) ? [dativeName] : [];
+}
+
 /** `addresses` share a name and a postcode. They are one street, or else one record each. */
 function toRecords(addresses: Address[], localities: Localities): PlaceRecord[] {
   const { name } = addresses[0]!;
+  const otherNames = listIrregularForms(addresses[0]!);
   const facilityCategory = classifyBuildingName(name);
   const records = addresses.map((address) => {
     const { houseNumber: number, houseLetter: letter } = address;
-    const record = toBuildingRecord(name, facilityCategory, address);
+    const record = { ...toBuildingRecord(name, facilityCategory, address), otherNames };
     if (number !== null) record.houses = [{ number, letter, ...record.shape.position }];
     if (!facilityCategory) record.category = 'farm';
     if (!facilityCategory && address.suffix !== '' && number === null) record.role = 'evidence';
@@ -59,14 +70,28 @@ function toRecords(addresses: Address[], localities: Localities): PlaceRecord[] 
     isWayName(name) || shapes.length >= MIN_RURAL_STREET_HOUSE_COUNT || localities.isInTown(shape.position);
   if (!isStreet) return records;
   const houses = numberedRecords.flatMap((record) => record.houses);
-  return [createPlaceRecord({ source: 'addresses', name, category: 'street', role: 'way', shape, houses })];
+  return [
+    createPlaceRecord({
+      source: 'addresses',
+      name,
+      otherNames,
+      category: 'street',
+      role: 'way',
+      shape,
+      houses,
+    }),
+  ];
 }
 
 /** Converts the register to streets with their houses, farms, named buildings, huts and lighthouses. */
 export function listAddressRecords(addresses: Address[], localities: Localities): PlaceRecord[] {
   const namedAddresses = addresses
     .filter(({ name }) => !UTILITY_NAME_PATTERN.test(name))
-    .map((address) => ({ ...address, name: address.name.replace(PART_NUMBER_PATTERN, '') }));
+    .map((address) => ({
+      ...address,
+      name: address.name.replace(PART_NUMBER_PATTERN, ''),
+      dativeName: address.dativeName.replace(PART_NUMBER_PATTERN, ''),
+    }));
   return [
     ...groups(namedAddresses, ({ name, postcode }) => `${postcode} ${name}`).flatMap(([, namesakes]) =>
       toRecords(namesakes, localities),

@@ -6,14 +6,15 @@ import { createFameScorer } from './fame';
 import { createLocalities, type Localities } from './localities';
 import { mergeRecords } from './merge-records';
 import { readMunicipalities } from './municipalities';
-import { listOsmRecords, listVisitorAmenities } from './osm-records';
+import { listOsmRecords } from './osm-records';
 import type { IndexedPlace, PlaceRecord } from './place-record';
 import { computeProminence } from './prominence';
 import { readAddresses } from './read-addresses';
 import { readPlaceNames } from './read-place-names';
 import { removeRedundantPlaces } from './remove-redundant-places';
 import { reconcileSettlements } from './settlements';
-import { joinBoxes, type Position } from './shapes';
+import { joinBoxes } from './shapes';
+import { indexSurroundings, type Surroundings } from './surroundings';
 import { addVisitorNames } from './visitor-names';
 import { listNamedWays, listWayRecords, type NamedWay } from './way-records';
 
@@ -23,18 +24,18 @@ const SIZE_CLASS_EXTENTS_M = { small: 0, medium: 3000, large: 15_000 };
 interface OsmContent {
   records: PlaceRecord[];
   ways: NamedWay[];
-  amenities: Position[];
+  surroundings: Surroundings;
 }
 
 /** A function of its own, so that the extract can be garbage-collected before the other sources are read. */
 async function readOsmContent(sourcesDirectory: string): Promise<OsmContent> {
   const osm = await readOsm(sourcesDirectory);
-  return { records: listOsmRecords(osm), ways: listNamedWays(osm), amenities: listVisitorAmenities(osm) };
+  return { records: listOsmRecords(osm), ways: listNamedWays(osm), surroundings: indexSurroundings(osm) };
 }
 
 export interface PlaceSources {
   records: PlaceRecord[];
-  amenities: Position[];
+  surroundings: Surroundings;
   localities: Localities;
 }
 
@@ -53,7 +54,7 @@ export async function readPlaceSources(sourcesDirectory: string): Promise<PlaceS
     ...listWayRecords(osm.ways, localities),
     ...listAddressRecords(addresses, localities),
   ];
-  return { records, amenities: osm.amenities, localities };
+  return { records, surroundings: osm.surroundings, localities };
 }
 
 function computeExtentM({ shape, sizeClass }: PlaceRecord): number {
@@ -62,9 +63,9 @@ function computeExtentM({ shape, sizeClass }: PlaceRecord): number {
 }
 
 /** Merges and ranks the records. They are sorted by name, so that one search reads neighbouring database pages. */
-export function buildPlaces({ records, amenities, localities }: PlaceSources): IndexedPlace[] {
+export function buildPlaces({ records, surroundings, localities }: PlaceSources): IndexedPlace[] {
   const mergedRecords = removeRedundantPlaces(mergeRecords(records), localities);
-  const scoreFame = createFameScorer(mergedRecords, amenities, localities);
+  const scoreFame = createFameScorer(mergedRecords, surroundings, localities);
   const places = mergedRecords.map((record) => {
     const town = record.category === 'town' ? localities.findTownSize(record.shape.position) : null;
     return {

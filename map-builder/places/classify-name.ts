@@ -20,11 +20,14 @@ const ENDINGS_BY_THEME: Partial<Record<Theme, [ending: RegExp, category: PlaceCa
   ice: [[/jökull$/, 'glacier']],
 };
 
-/** Derives a category from an Icelandic ending. In `Jökulsá á Fjöllum` the words before the preposition count. */
+/** Removes what tells namesakes apart: `Básar á Goðalandi` to `Básar`. */
+export function removeQualifier(name: string): string {
+  return name.replace(/ (á|í|við|hjá|undir|-) .*| (eystri|vestri|syðri|nyrðri|efri|neðri)$/, '');
+}
+
+/** Derives a category from an Icelandic ending. */
 export function classifyName(name: string, theme: Theme | null): PlaceCategory {
-  const head = name
-    .toLowerCase()
-    .replace(/ (á|í|við|hjá|undir) .*| (eystri|vestri|syðri|nyrðri|efri|neðri)$/, '');
+  const head = removeQualifier(name.toLowerCase());
   const endings = (theme && ENDINGS_BY_THEME[theme]) ?? [];
   return endings.find(([ending]) => ending.test(head))?.[1] ?? 'place';
 }

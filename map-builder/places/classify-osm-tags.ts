@@ -59,6 +59,7 @@ const SIGNAL_RULES: [selectors: TagSelector[], signal: FameSignal][] = [
   [['leisure=nature_reserve', 'boundary=national_park|protected_area'], 'reserve'],
   [['natural=volcano|geyser'], 'volcano'],
   [['place=region'], 'region'],
+  [['place=locality'], 'locality'],
   [['wikipedia'], 'wikipedia'],
   [['iata'], 'iata'],
 ];

@@ -4,6 +4,9 @@ import { GENERIC_CATEGORIES, isLinear } from './merge-rules';
 import type { PlaceRecord } from './place-record';
 import { joinShapes, type Shape } from './shapes';
 
+/** A body of water this small that is mapped as an attraction is a bath or a crater rather than a lake. */
+const MAX_POND_AREA_M2 = 200_000;
+
 function describesPlace({ role }: PlaceRecord): boolean {
   return role !== 'evidence' && role !== 'approach';
 }
@@ -16,6 +19,9 @@ function getSpecificity({ category }: PlaceRecord): number {
 
 function selectCategory(records: PlaceRecord[]): PlaceCategory {
   const founder = records[0]!;
+  const isAttraction = records.some(({ category }) => category === 'attraction');
+  if (isAttraction && founder.category === 'lake' && founder.shape.areaM2 < MAX_POND_AREA_M2)
+    return 'attraction';
   const isMinor = records.every(
     ({ sizeClass, signals }) => (sizeClass ?? 'small') === 'small' && signals.length === 0,
   );

@@ -2,9 +2,9 @@ import { sum } from 'd3-array';
 import { foldName } from '@/core/places/fold-name';
 import type { PlaceCategory } from '@/core/places/place';
 import type { Localities } from './localities';
-import type { FameSignal, PlaceRecord } from './place-record';
+import { hasOwnName, type FameSignal, type PlaceRecord } from './place-record';
 import { createPointIndex } from './point-index';
-import type { Position } from './shapes';
+import type { Surroundings } from './surroundings';
 
 export const BUSINESS_CATEGORIES: PlaceCategory[] = [
   'lodging',
@@ -23,14 +23,19 @@ const SIGNAL_POINTS: Record<FameSignal, number> = {
   parking: 10,
   reserve: 8,
   volcano: 10,
-  region: 16,
+  region: 20,
+  locality: 10,
+  footpath: 10,
   wikipedia: 12,
   iata: 10,
 };
 
 /** Each doubling of a count adds `points`. */
 const MENTIONS = { radiusM: 3000, points: 7, maxPoints: 22 };
-const AMENITIES = { radiusM: 600, points: 4.5, maxPoints: 16, townFactor: 0.4, minorNameFactor: 0.25 };
+const AMENITIES = { radiusM: 600, points: 4.5, maxPoints: 16 };
+const FOOTPATH = { radiusM: 150, points: 8 };
+/** Amenities in a town, or beside a hayfield or a farm, are probably there for something else. */
+const SURROUNDINGS_FACTORS = { town: 0.4, minorName: 0.3 };
 const STREET_AMENITIES = { radiusM: 30, points: 5, maxPoints: 35 };
 const MIN_STEM_LENGTH = 5;
 
@@ -48,10 +53,9 @@ function toMentionPattern(name: string): string {
 /** Returns a function that scores the evidence that people visit a place. About 70 points is a national sight. */
 export function createFameScorer(
   records: PlaceRecord[],
-  amenities: Position[],
+  { findAmenities, findFootpathVertices }: Surroundings,
   localities: Localities,
 ): (record: PlaceRecord) => number {
-  const findAmenities = createPointIndex(amenities, (position) => position);
   const findMappedNames = createPointIndex(
     records
       .filter(
@@ -80,21 +84,24 @@ export function createFameScorer(
     return scoreCount(frontage.size, STREET_AMENITIES);
   }
 
+  function scoreSurroundings({ shape: { position } }: PlaceRecord): number {
+    const points =
+      scoreCount(findAmenities(position, AMENITIES.radiusM).length, AMENITIES) +
+      (findFootpathVertices(position, FOOTPATH.radiusM).length > 0 ? FOOTPATH.points : 0);
+    return points > 0 && localities.isInTown(position) ? points * SURROUNDINGS_FACTORS.town : points;
+  }
+
   return (record) => {
-    const { name, category, role, source, sizeClass, shape } = record;
-    const signalPoints = sum(record.signals, (signal) => SIGNAL_POINTS[signal]);
-    if (name === '' || category === 'town' || category === 'road') return 0;
+    const { category, role } = record;
+    if (!hasOwnName(record) || category === 'town' || category === 'road') return 0;
     if (category === 'street') return scoreStreet(record);
+    const signalPoints = sum(record.signals, (signal) => SIGNAL_POINTS[signal]);
     if (BUSINESS_CATEGORIES.includes(category) || category === 'building') return signalPoints;
 
-    // A facility shares its name with its neighbours because all are named after the same place.
-    const namePoints = signalPoints + scoreMentions(record) * (role === 'facility' ? 0.5 : 1);
-    const amenityPoints = scoreCount(findAmenities(shape.position, AMENITIES.radiusM).length, AMENITIES);
-    if (amenityPoints === 0) return namePoints;
-    // Amenities beside a hayfield, or in a town, are probably there for something else.
-    const isMinorName =
-      namePoints === 0 && category !== 'waterfall' && (sizeClass === 'small' || source === 'addresses');
-    const townFactor = localities.isInTown(shape.position) ? AMENITIES.townFactor : 1;
-    return namePoints + amenityPoints * townFactor * (isMinorName ? AMENITIES.minorNameFactor : 1);
+    // A facility or a farm often shares its name with its neighbours because all are named after a third place.
+    const mentionFactor = role === 'facility' || category === 'farm' ? 0.5 : 1;
+    const namePoints = signalPoints + scoreMentions(record) * mentionFactor;
+    const isMinorName = namePoints === 0 && (category === 'place' || category === 'farm');
+    return namePoints + scoreSurroundings(record) * (isMinorName ? SURROUNDINGS_FACTORS.minorName : 1);
   };
 }

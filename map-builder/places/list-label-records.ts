@@ -16,7 +16,12 @@ function selectTheme({ category, theme }: PlaceRecord): LabelRecord['theme'] {
 export function listLabelRecords(places: IndexedPlace[]): LabelRecord[] {
   return places.flatMap(({ record, prominence }, placeId) => {
     const { name, category, elevationM, sizeClass, shape } = record;
-    if (LINE_CATEGORIES.includes(category) || record.source === 'municipalities') return [];
+    if (
+      LINE_CATEGORIES.includes(category) ||
+      record.source === 'municipalities' ||
+      record.role === 'evidence'
+    )
+      return [];
     return {
       id: String(placeId),
       name,

@@ -2,6 +2,7 @@ import { group, least, min, sort } from 'd3-array';
 import { foldName } from '@/core/places/fold-name';
 import { toSearchKey } from '@/core/places/search-key';
 import { tokenizeWords } from '@/core/places/vocabulary';
+import { removeQualifier } from './classify-name';
 import { combineRecords } from './combine-records';
 import { GENERIC_CATEGORIES, getMergeReachM, isLinear } from './merge-rules';
 import { MERGE_ROLES, type PlaceRecord } from './place-record';
@@ -14,8 +15,9 @@ const SIZE_CLASS_ORDER: PlaceRecord['sizeClass'][] = ['large', 'medium', 'small'
 type Cluster = PlaceRecord[];
 
 /** Equal for spellings of one name: Hvannadalshnjúkur and Hvannadalshnúkur; Álftavatn and Alftavatn Hut. */
-function computeMergeKey({ name, category }: PlaceRecord): string {
-  const words = foldName(name).split(' ');
+function computeMergeKey({ name, category, role }: PlaceRecord): string {
+  const isQualified = role === 'sight' || role === 'evidence' || category === 'hut';
+  const words = foldName(isQualified ? removeQualifier(name) : name).split(' ');
   const properWords = tokenizeWords(words).flatMap((token) => (token.isEnglish ? [] : token.words));
   const key = toSearchKey((properWords.length > 0 ? properWords : words).join(''));
   return key.replace('hnjuk', 'hnuk') || `${category} ${name}`;
@@ -33,11 +35,13 @@ function sortForMerging(records: PlaceRecord[]): PlaceRecord[] {
   );
 }
 
-/** Infinity when `record` is too far from every record that shares the founder's role. */
+/** Infinity when out of reach. Only records with the founder's role, or the parts of one approach, extend the reach. */
 function computeClusterGapM(cluster: Cluster, record: PlaceRecord): number {
   let minGapM = Infinity;
   for (const member of cluster) {
-    if (member.role !== cluster[0]!.role || member.source === 'municipalities') continue;
+    const isLink =
+      member.role === cluster[0]!.role || (member.role === 'approach' && record.role === 'approach');
+    if (!isLink || member.source === 'municipalities') continue;
     const gapM = computeGapM(member.shape, record.shape);
     if (gapM < minGapM && gapM <= getMergeReachM(member, record)) minGapM = gapM;
   }
@@ -54,6 +58,11 @@ function selectCluster(clusters: Cluster[], record: PlaceRecord): Cluster | unde
   });
 }
 
+/** A signboard or a plot is the only trace of a name that no source has elsewhere. */
+function canFoundPlace({ role, name }: PlaceRecord, clusters: Cluster[]): boolean {
+  return role !== 'evidence' || (clusters.length === 0 && /^\p{Lu}\p{Ll}{5,}$/u.test(name));
+}
+
 function clusterNamesakes(namesakes: PlaceRecord[]): Cluster[] {
   let clusters: Cluster[] = [];
   for (const record of namesakes.length > 1 ? sortForMerging(namesakes) : namesakes) {
@@ -67,7 +76,7 @@ function clusterNamesakes(namesakes: PlaceRecord[]): Cluster[] {
     );
     const target = chain ?? selectCluster(reachable, record);
     if (target) target.push(record, ...otherChains.flat());
-    else if (record.role !== 'evidence') clusters.push([record]);
+    else if (canFoundPlace(record, clusters)) clusters.push([record]);
     if (otherChains.length > 0) clusters = clusters.filter((cluster) => !otherChains.includes(cluster));
   }
   return clusters;

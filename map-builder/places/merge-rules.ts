@@ -86,7 +86,7 @@ export function getMergeReachM(target: PlaceRecord, record: PlaceRecord): number
     case 'dwelling':
       return getDwellingReachM(target, record);
     case 'approach':
-      return FEATURE_REACHES_M.small;
+      return SIGHT_REACH_M;
     case 'evidence':
       return 2 * getSightReachM(target, record);
   }

@@ -2,17 +2,10 @@ import { toLatLon } from '@/core/geo/lat-lon';
 import type { PlaceCategory } from '@/core/places/place';
 import { getWayCoordinates, type OsmData, type OsmTags } from '@/map-builder/sources/osm';
 import { assembleOsmAreas } from '@/map-builder/sources/osm-areas';
-import { classifyBuildingName } from './classify-name';
+import { classifyBuildingName, removeQualifier } from './classify-name';
 import { classifyOsmTags, createTagMatcher, listFameSignals } from './classify-osm-tags';
 import { createPlaceRecord, normalizeName, type PlaceRecord, type SettlementRank } from './place-record';
-import {
-  createLineShape,
-  createPointShape,
-  createShape,
-  toPosition,
-  type Position,
-  type Shape,
-} from './shapes';
+import { createLineShape, createPointShape, createShape, type Shape } from './shapes';
 
 const NAME_KEYS = [
   'name',
@@ -53,7 +46,6 @@ const THEMES: Partial<Record<PlaceCategory, PlaceRecord['theme']>> = {
   glacier: 'ice',
 };
 
-const isVisitorAmenity = createTagMatcher(['tourism', 'amenity=parking|toilets|cafe|restaurant|bar|pub']);
 const isLinearFeature = createTagMatcher([
   'waterway=river|stream|waterfall',
   'natural=valley|ridge|cliff|gorge',
@@ -95,7 +87,11 @@ function toRecord(tags: OsmTags, shape: Shape): PlaceRecord {
   return createPlaceRecord({
     source: 'osm',
     name,
-    otherNames: [...otherNames, ...CODE_KEYS.flatMap((key) => tags[key] ?? [])],
+    otherNames: [
+      ...otherNames,
+      ...(category === 'hut' ? [removeQualifier(name)] : []),
+      ...CODE_KEYS.flatMap((key) => tags[key] ?? []),
+    ],
     category,
     role,
     shape,
@@ -121,15 +117,4 @@ export function listOsmRecords(osm: OsmData): PlaceRecord[] {
       return line.length < 2 ? [] : toRecord(way.tags, createLineShape(line));
     });
   return [...nodeRecords, ...areaRecords, ...lineRecords];
-}
-
-/** Car parks, toilets, viewpoints, lodging and the like, with or without names. */
-export function listVisitorAmenities(osm: OsmData): Position[] {
-  const coordinates = [
-    ...osm.taggedNodes.filter(({ tags }) => isVisitorAmenity(tags)).map(({ coordinate }) => coordinate),
-    ...[...osm.ways.values()]
-      .filter(({ tags }) => isVisitorAmenity(tags))
-      .flatMap((way) => getWayCoordinates(osm, way).slice(0, 1)),
-  ];
-  return coordinates.map((coordinate) => toPosition(toLatLon(coordinate)));
 }

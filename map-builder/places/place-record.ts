@@ -16,7 +16,7 @@ export const MERGE_ROLES = [
   'dwelling',
   /** A way that is named after its destination. */
   'approach',
-  /** A signboard, a car park or a plot. It is evidence for its namesake, and is dropped without one. */
+  /** A signboard, a car park or a plot. It is evidence for its namesake. */
   'evidence',
 ] as const;
 export type MergeRole = (typeof MERGE_ROLES)[number];
@@ -32,6 +32,8 @@ export type FameSignal =
   | 'reserve'
   | 'volcano'
   | 'region'
+  | 'locality'
+  | 'footpath'
   | 'wikipedia'
   | 'iata';
 
@@ -82,6 +84,11 @@ export function createPlaceRecord(
     signals: fields.signals ?? [],
     houses: fields.houses ?? [],
   };
+}
+
+/** False for an unnamed point, and for a way or a signboard that carries the name of something else. */
+export function hasOwnName({ name, role }: PlaceRecord): boolean {
+  return name !== '' && role !== 'approach' && role !== 'evidence';
 }
 
 export interface Locality {

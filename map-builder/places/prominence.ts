@@ -1,12 +1,12 @@
 import type { PlaceCategory } from '@/core/places/place';
-import type { PlaceRecord, SettlementRank } from './place-record';
+import { hasOwnName, type PlaceRecord, type SettlementRank } from './place-record';
 
 const MAX_PROMINENCE = 100;
 /** This many points of fame close 63 % of the gap between a place's base and the maximum. */
 const FAME_SCALE = 75;
 const UNNAMED_PROMINENCE = 12;
 
-const SIZE_CLASS_BASES = { small: 4, medium: 30, large: 56 };
+const SIZE_CLASS_BASES = { small: 4, medium: 26, large: 52 };
 const SETTLEMENT_BASES: Record<SettlementRank, number> = { city: 90, town: 66, village: 62, hamlet: 56 };
 
 const CATEGORY_BASES: Partial<Record<PlaceCategory, number>> = {
@@ -35,7 +35,6 @@ const CATEGORY_BASES: Partial<Record<PlaceCategory, number>> = {
   pharmacy: 18,
   cave: 16,
   food: 16,
-  street: 16,
   road: 14,
   trail: 14,
   lake: 12,
@@ -59,13 +58,15 @@ function scoreSize(
     case 'peak':
       return 18 + (elevationM ?? 0) / 75;
     case 'street':
-      return 16 + 7 * Math.log10(1 + houses.length);
+      return 14 + 5 * Math.log10(1 + houses.length);
     case 'road':
       return 16 + 16 * lengthMagnitude;
     case 'trail':
       return (trailId === null ? 14 : 26) + 16 * lengthMagnitude;
     case 'river':
       return 26 * lengthMagnitude;
+    case 'airport':
+      return 38 + 14 * areaMagnitude;
     case 'lake':
     case 'glacier':
     case 'island':
@@ -80,7 +81,7 @@ export function computeProminence(
   record: PlaceRecord,
   { famePoints, townAddressCount }: { famePoints: number; townAddressCount: number },
 ): number {
-  if (record.name === '') return UNNAMED_PROMINENCE;
+  if (!hasOwnName(record)) return UNNAMED_PROMINENCE;
   const base = Math.min(
     MAX_PROMINENCE,
     Math.max(

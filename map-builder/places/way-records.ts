@@ -73,14 +73,16 @@ function toRoadRecord(digits: string, parts: RoadPart[]): PlaceRecord {
 function toWayRecord(way: NamedWay, localities: Localities): PlaceRecord {
   const [name = '', ...otherNames] = way.names;
   const isInTown = localities.isInTown(way.shape.position);
+  const role = isWayName(name) || (isInTown && !way.isPath) ? 'way' : 'approach';
   const ruralCategory = way.isPath ? 'trail' : 'road';
   return createPlaceRecord({
     source: 'osm',
     name,
     otherNames,
     category: isInTown || way.isResidential ? 'street' : ruralCategory,
-    role: isWayName(name) || (isInTown && !way.isPath) ? 'way' : 'approach',
+    role,
     shape: way.shape,
+    signals: role === 'approach' && way.isPath ? ['footpath'] : [],
   });
 }
 

@@ -6,7 +6,7 @@ import type { PlaceCategory } from '@/core/places/place';
 import type { PlanePoint } from '@/core/places/plane';
 import { BUSINESS_CATEGORIES } from './fame';
 import { insertRows } from './insert-rows';
-import type { IndexedPlace } from './place-record';
+import { hasOwnName, type IndexedPlace } from './place-record';
 import { computeBox } from './shapes';
 
 /** One point says little about where a long road or a whole reserve is. */
@@ -47,9 +47,9 @@ function isReferencePlace({ record: { category }, prominence, extentM }: Indexed
 }
 
 function listLayerNames(place: IndexedPlace): LayerName[] {
-  const { name, category, source } = place.record;
+  const { category, source } = place.record;
   const isPlaceName =
-    name !== '' &&
+    hasOwnName(place.record) &&
     source !== 'municipalities' &&
     !BUSINESS_CATEGORIES.includes(category) &&
     !DIFFUSE_CATEGORIES.includes(category);

@@ -1,0 +1,45 @@
+import type { TypoLookup } from './candidates';
+import type { ParsedQuery } from './parse-query';
+import { MATCH_SCORES, type QueryTerm } from './query-term';
+import type { RankedPlace } from './ranking';
+import { getMaxEditCount } from './typos';
+
+/** A whole-name match with this score beats every correction. */
+const CONFIDENT_SCORE = 150;
+/** Text that starts a name this prominent, or this many names, is taken to be unfinished and not mistyped. */
+const CONFIDENT_COMPLETION = { prominence: 45, count: 10 };
+const MAX_EDITED_KEY_COUNT = 2;
+const MAX_EDITED_KEY_LENGTH = 20;
+/** One typo can spoil most trigrams of a key this short. */
+const MAX_SHORT_KEY_LENGTH = 7;
+
+function isWordFound(word: QueryTerm, ranked: RankedPlace[]): boolean {
+  return ranked.some(({ row }) =>
+    row.foldedNames.split(/\W/).some((nameWord) => word.scoreMatch(nameWord) >= MATCH_SCORES.prefix),
+  );
+}
+
+function isConfident(query: ParsedQuery, matches: RankedPlace[]): boolean {
+  const [best] = matches;
+  if (!best) return false;
+  if (query.foldedText.includes(' ') || best.score >= CONFIDENT_SCORE) return true;
+  return (
+    best.matchScore < MATCH_SCORES.declined &&
+    (best.row.prominence >= CONFIDENT_COMPLETION.prominence || matches.length >= CONFIDENT_COMPLETION.count)
+  );
+}
+
+/** Decides which corrections are worth a statement, given the results for the text as typed. Null for none. */
+export function planTypoLookup(query: ParsedQuery, ranked: RankedPlace[]): TypoLookup | null {
+  const matches = ranked.filter(({ matchScore }) => matchScore >= MATCH_SCORES.prefix);
+  if (isConfident(query, matches)) return null;
+  const suspectWords = query.words.filter((word) => query.words.length === 1 || !isWordFound(word, ranked));
+  const keys = [...new Set([...suspectWords, query.phrases.at(-1)!])]
+    .map(({ key }) => key)
+    .filter((key) => getMaxEditCount(key) > 0);
+  if (keys[0] === undefined) return null;
+  // Text that spells a minor name can still be a typo for a prominent one: Laugarvegur for Laugavegur.
+  const maxKeyLength = matches.length > 0 ? MAX_SHORT_KEY_LENGTH : MAX_EDITED_KEY_LENGTH;
+  const editedKeys = keys.filter((key) => key.length <= maxKeyLength).slice(0, MAX_EDITED_KEY_COUNT);
+  return { similarKey: keys[0], editedKeys };
+}

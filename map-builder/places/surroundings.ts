@@ -1,0 +1,34 @@
+import { toLatLon, type Coordinate } from '@/core/geo/lat-lon';
+import { projectToPlane, type PlanePoint } from '@/core/places/plane';
+import { getWayCoordinates, type OsmData } from '@/map-builder/sources/osm';
+import { createTagMatcher } from './classify-osm-tags';
+import { createPointIndex, type FindWithin } from './point-index';
+
+const isVisitorAmenity = createTagMatcher(['tourism', 'amenity=parking|toilets|cafe|restaurant|bar|pub']);
+const isFootpath = createTagMatcher(['highway=path|footway|steps']);
+
+/** What is mapped around places, with or without names. */
+export interface Surroundings {
+  /** Car parks, toilets, viewpoints, lodging and the like. */
+  findAmenities: FindWithin<PlanePoint>;
+  findFootpathVertices: FindWithin<PlanePoint>;
+}
+
+function indexCoordinates(coordinates: Coordinate[]): FindWithin<PlanePoint> {
+  return createPointIndex(coordinates.map(toLatLon).map(projectToPlane), (point) => point);
+}
+
+export function indexSurroundings(osm: OsmData): Surroundings {
+  const ways = [...osm.ways.values()];
+  return {
+    findAmenities: indexCoordinates([
+      ...osm.taggedNodes.filter(({ tags }) => isVisitorAmenity(tags)).map(({ coordinate }) => coordinate),
+      ...ways
+        .filter(({ tags }) => isVisitorAmenity(tags))
+        .flatMap((way) => getWayCoordinates(osm, way).slice(0, 1)),
+    ]),
+    findFootpathVertices: indexCoordinates(
+      ways.filter(({ tags }) => isFootpath(tags)).flatMap((way) => getWayCoordinates(osm, way)),
+    ),
+  };
+}
