@@ -1,13 +1,15 @@
 import type { NetworkType } from '@/core/adapters';
-import type { DownloadStatus, PauseReason } from './package-state';
+import { getPlannedBytes, getVerifiedBytes } from './download-plan';
+import type { Download, DownloadStatus, PauseReason } from './package-state';
 
-/** Null when a download may use this network. */
+/** Null when the download may use this network, or has every chunk and needs none. */
 export function getNetworkPauseReason(
   networkType: NetworkType,
-  isMobileDataAllowed: boolean,
+  download: Download | null,
 ): PauseReason | null {
+  if (!download || getVerifiedBytes(download) === getPlannedBytes(download)) return null;
   if (networkType === 'none') return 'offline';
-  return networkType === 'cellular' && !isMobileDataAllowed ? 'mobileData' : null;
+  return networkType === 'cellular' && !download.isMobileDataAllowed ? 'mobileData' : null;
 }
 
 /** Whether a download continues without the user after a restart, a network change or a return to the app. */

@@ -55,25 +55,25 @@ export function createPackageInstaller(context: PackageContext): PackageInstalle
     await run?.completion;
   }
 
+  function pauseIfNetworkUnusable(): void {
+    const { download } = store.getState();
+    const reason = getNetworkPauseReason(networkType.getState(), download);
+    if (reason && isRunning(download?.status)) void pauseDownload(reason);
+  }
+
   function startDownload(entry: CatalogEntry, allowMobileData: boolean): Promise<void> {
     const state = store.getState();
-    const isMobileDataAllowed = allowMobileData || (state.download?.isMobileDataAllowed ?? false);
-    const pauseReason = getNetworkPauseReason(networkType.getState(), isMobileDataAllowed);
-    if (currentRun && isRunning(state.download?.status))
-      return pauseReason ? pauseDownload(pauseReason) : currentRun.completion;
+    if (currentRun && isRunning(state.download?.status)) return currentRun.completion;
 
+    const controller = new AbortController();
+    const completion = directoryMutex.runExclusive(() => runDownload(controller.signal));
+    currentRun = { controller, completion };
     store.dispatch({
       type: 'started',
       plan: planDownload(state, entry, crypto.createUuid),
-      isMobileDataAllowed,
+      isMobileDataAllowed: allowMobileData || (state.download?.isMobileDataAllowed ?? false),
     });
-    if (pauseReason) return pauseDownload(pauseReason);
-    const controller = new AbortController();
-    currentRun = {
-      controller,
-      completion: directoryMutex.runExclusive(() => runDownload(controller.signal)),
-    };
-    return currentRun.completion;
+    return completion;
   }
 
   /** Waits for the running download to stop first, so that it cannot commit files that are being deleted. */
@@ -90,11 +90,15 @@ export function createPackageInstaller(context: PackageContext): PackageInstalle
     });
   }
 
+  // Covers a start on an unusable network, and chunks that verification finds it must request again.
+  store.subscribe(pauseIfNetworkUnusable);
+
   return {
     startDownload,
     pauseDownload,
     async applyNetworkRules() {
       if (networkType.getState() === 'wifi') store.dispatch({ type: 'wifiConnected' });
+      pauseIfNetworkUnusable();
       const { download } = store.getState();
       if (download && canResumeAutomatically(download.status)) await startDownload(download.entry, false);
     },
