@@ -14,8 +14,8 @@ const FIT_DEBOUNCE_MS = 120;
 export function usePlannerCamera(sheetHeight: number): (lines: Coordinate[][]) => void {
   const { mapController, planner } = useServices();
   const insets = useSafeAreaInsets();
-  const pendingResult = usePlannerState(({ result, isCameraFitPending, isComputing }) =>
-    isCameraFitPending && !isComputing && result.status === 'found' ? result : null,
+  const resultToFit = usePlannerState(({ result, shouldFitCamera, isComputing }) =>
+    shouldFitCamera && !isComputing && result.status === 'found' ? result : null,
   );
 
   function fitLines(lines: Coordinate[][]): void {
@@ -23,17 +23,19 @@ export function usePlannerCamera(sheetHeight: number): (lines: Coordinate[][]) =
     mapController.moveCamera({ bounds: getViewBounds(lines), padding });
   }
 
-  const fitPendingResult = useEffectEvent(() => {
-    if (!pendingResult) return;
-    const { primary, mainRoad } = pendingResult;
+  const fitResult = useEffectEvent(() => {
+    if (!resultToFit) return;
+    const { primary, mainRoad } = resultToFit;
     fitLines([primary.waypoints.map(toCoordinate), primary.route.geometry, mainRoad?.route.geometry ?? []]);
-    planner.clearCameraFit();
   });
 
   useEffect(() => {
-    const timer = setTimeout(fitPendingResult, FIT_DEBOUNCE_MS);
+    const timer = setTimeout(fitResult, FIT_DEBOUNCE_MS);
     return () => clearTimeout(timer);
-  }, [pendingResult, sheetHeight]);
+  }, [resultToFit, sheetHeight]);
+
+  // Returning from another sheet keeps the view that the user had.
+  useEffect(() => planner.clearCameraFit, [planner]);
 
   return fitLines;
 }

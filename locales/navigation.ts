@@ -43,7 +43,7 @@ export const navigationStrings = defineStrings({
       impassable: (distance: string) => `Impassable in ${distance}`,
     },
     hazardHere: { ford: 'Ford here', closed: 'This road is closed', impassable: 'This road is impassable' },
-    hazardAdvice: { ford: 'Stop and judge the crossing', closed: 'Do not go on', impassable: 'Do not go on' },
+    hazardAdvice: { ford: 'Stop and check it', closed: 'Do not go on', impassable: 'Do not go on' },
     signal: {
       waiting: { title: 'Waiting for GPS', text: 'Guidance starts with the first precise position.' },
       lost: { title: 'GPS lost', text: 'Guidance goes on when the signal is back.' },
@@ -116,9 +116,9 @@ export const navigationStrings = defineStrings({
     },
     hazardHere: { ford: 'Vað hér', closed: 'Vegurinn er lokaður', impassable: 'Vegurinn er ófær' },
     hazardAdvice: {
-      ford: 'Stansaðu og kannaðu vaðið',
-      closed: 'Ekki halda áfram',
-      impassable: 'Ekki halda áfram',
+      ford: 'Kannaðu vaðið',
+      closed: 'Snúðu við',
+      impassable: 'Snúðu við',
     },
     signal: {
       waiting: { title: 'Beðið eftir GPS', text: 'Leiðsögn hefst þegar nákvæm staðsetning fæst.' },

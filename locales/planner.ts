@@ -9,6 +9,7 @@ export const plannerStrings = defineStrings({
     addAsVia: 'Go via here',
     navigate: 'Navigate',
     details: 'Details',
+    showMap: 'Map',
     savePlan: 'Save plan',
     planSaved: 'Saved under Tracks & plans',
     waypoints: {
@@ -124,6 +125,7 @@ export const plannerStrings = defineStrings({
     addAsVia: 'Koma við hér',
     navigate: 'Hefja leiðsögn',
     details: 'Nánar',
+    showMap: 'Kort',
     savePlan: 'Vista leið',
     planSaved: 'Vistað undir „Ferlar og leiðir“',
     waypoints: {

@@ -30,7 +30,7 @@ export function CameraButton(): ReactElement {
   }
 
   if (isFollowing)
-    return <MapButton icon="map-marker-distance" label={strings.overview} onPress={showOverview} />;
+    return <MapButton icon="fit-to-screen-outline" label={strings.overview} onPress={showOverview} />;
   return (
     <MapButton
       icon={<Icon name="navigation" color="onTint" />}

@@ -16,6 +16,7 @@ import { ArrivalCard } from './ArrivalCard';
 import { CameraButton } from './CameraButton';
 import { HazardBanners } from './HazardBanners';
 import { LowPowerView } from './LowPowerView';
+import { ManeuverArrow } from './ManeuverArrow';
 import { NavigationNotices } from './NavigationNotices';
 import { ScreenLockNotice } from './ScreenLockNotice';
 import { Speedometer } from './Speedometer';
@@ -44,6 +45,7 @@ export function NavigationView(): ReactElement {
       <View style={styles.banners}>
         {!arrivedTrip && (
           <>
+            <ManeuverArrow />
             <TurnBanner />
             <HazardBanners />
             <NavigationNotices />
@@ -53,21 +55,21 @@ export function NavigationView(): ReactElement {
         <SampleMapLabel />
       </View>
       <View style={styles.controls}>
-        {!arrivedTrip && (
-          <>
-            <View style={styles.speedometer}>
+        <View style={styles.column}>
+          {!arrivedTrip && (
+            <>
+              <CameraButton />
               <Speedometer />
-            </View>
-            <CameraButton />
-            <MapButton
-              icon="battery-heart-variant"
-              label={strings.lowPower}
-              onPress={() => setLowPower(true)}
-            />
-          </>
-        )}
-        <RecordButton />
-        <EmergencyButton />
+            </>
+          )}
+        </View>
+        <View style={styles.column}>
+          {!arrivedTrip && (
+            <MapButton icon="battery-50" label={strings.lowPower} onPress={() => setLowPower(true)} />
+          )}
+          <RecordButton />
+          <EmergencyButton />
+        </View>
       </View>
       <RecordingPanel isCompact />
       {arrivedTrip ? <ArrivalCard trip={arrivedTrip} /> : <TripPanel />}
@@ -92,13 +94,11 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   banners: { flex: 1, gap: MAP_CONTROL.gap, pointerEvents: 'box-none' },
-  // The speedometer and four buttons fit 320 pt only with this gap.
   controls: {
     flexDirection: 'row',
     alignItems: 'flex-end',
-    justifyContent: 'flex-end',
-    gap: 8,
+    justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  speedometer: { marginRight: 'auto' },
+  column: { gap: MAP_CONTROL.gap, pointerEvents: 'box-none' },
 });

@@ -45,10 +45,7 @@ export function TripPanel(): ReactElement | null {
     <Card isFloating style={styles.panel}>
       <View style={styles.row}>
         <View accessible style={styles.flexible}>
-          <View style={styles.line}>
-            <ThemedText variant="figure">{strings.arrivalAt(figures.arrivalTime)}</ThemedText>
-            <RemainingHazards />
-          </View>
+          <ThemedText variant="figure">{strings.arrivalAt(figures.arrivalTime)}</ThemedText>
           <ThemedText variant="bodyStrong" color="textMuted" maxFontSizeMultiplier={1.3}>
             {`${figures.remainingDistance} · ${figures.remainingTime}`}
           </ThemedText>
@@ -60,7 +57,12 @@ export function TripPanel(): ReactElement | null {
           style={styles.endButton}
         />
       </View>
-      <ProgressBar label={strings.progress} fraction={figures.progressFraction} />
+      <View style={styles.progressRow}>
+        <View style={styles.progressBar}>
+          <ProgressBar label={strings.progress} fraction={figures.progressFraction} />
+        </View>
+        <RemainingHazards />
+      </View>
       <NextViaPoint />
     </Card>
   );
@@ -69,7 +71,8 @@ export function TripPanel(): ReactElement | null {
 const styles = StyleSheet.create({
   panel: { paddingVertical: SPACING.md, gap: SPACING.sm, borderRadius: RADIUS.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  progressRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  progressBar: { flexGrow: 1, minWidth: 60 },
   viaPoint: { marginTop: -SPACING.sm, marginBottom: -SPACING.md },
   endButton: { minWidth: 80 },
   flexible: { flex: 1 },

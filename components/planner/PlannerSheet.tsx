@@ -76,30 +76,30 @@ export function PlannerSheet(): ReactElement {
         }
       >
         <PlanProblem />
-        {plannedRoute ? <RouteSummary onShowDetails={() => sheetRef.current?.expand()} /> : <WaypointList />}
+        {plannedRoute ? <RouteSummary /> : <WaypointList />}
       </View>
       {plannedRoute && (
         <>
-          <RouteWarnings plannedRoute={plannedRoute} placement="belowSummary" />
+          <RouteWarnings plannedRoute={plannedRoute} severity="major" />
+          <SampleMapLabel />
           <WaypointList />
         </>
       )}
       <RouteOptionsSection />
       {plannedRoute && (
         <>
-          <RouteWarnings plannedRoute={plannedRoute} placement="belowOptions" />
+          <RouteWarnings plannedRoute={plannedRoute} severity="minor" />
           <RouteStats plannedRoute={plannedRoute} />
+          <PlanActions plannedRoute={plannedRoute} planName={title} />
           <HazardList
             hazards={plannedRoute.route.hazards}
             onPress={(hazard) => showHazard(plannedRoute.route, hazard)}
           />
           <RouteConditions route={plannedRoute.route} />
-          <SampleMapLabel />
-          <PlanActions plannedRoute={plannedRoute} planName={title} />
         </>
       )}
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ summary: { gap: SPACING.md } });
+const styles = StyleSheet.create({ summary: { gap: SPACING.sm } });

@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { Touchable } from '@/components/ui/Touchable';
-import { SPACING } from '@/constants/theme';
+import { SPACING, type TextVariant } from '@/constants/theme';
 import type { RouteAlternatives } from '@/core/planner/plan-route';
 import type { AlternativeId } from '@/core/planner/planner-state';
 import {
@@ -12,6 +12,7 @@ import {
   getMainRoadNumbers,
   getRoadCaution,
   getUnreachedWaypoints,
+  isMajorWarning,
 } from '@/core/planner/route-summary';
 import type { Route } from '@/core/routing/route';
 import { usePlannerState } from '@/hooks/use-planner';
@@ -31,7 +32,7 @@ function RouteBadges({ route }: { route: Route }): ReactElement {
       {route.warnings.some(({ type }) => type === 'glacier') && (
         <RouteBadge icon="snowflake-alert" label={badges.glacier} />
       )}
-      {getUnreachedWaypoints(route).length > 0 && (
+      {getUnreachedWaypoints(route).some(isMajorWarning) && (
         <RouteBadge icon="map-marker-alert-outline" label={badges.stopsShort} tone="warning" />
       )}
       {route.warnings.some(({ type }) => type === 'ferry') && (
@@ -42,16 +43,22 @@ function RouteBadges({ route }: { route: Route }): ReactElement {
   );
 }
 
-function SingleRouteCard({ route }: { route: Route }): ReactElement {
+function RouteFigures({ route, variant }: { route: Route; variant: TextVariant }): ReactElement {
   const { formatDistance, formatDuration } = useFormatter();
   return (
+    <View style={styles.figures}>
+      <ThemedText variant={variant}>{formatDuration(route.durationS)}</ThemedText>
+      <ThemedText variant="bodyStrong" color="textMuted">
+        {formatDistance(route.distanceM)}
+      </ThemedText>
+    </View>
+  );
+}
+
+function SingleRouteCard({ route }: { route: Route }): ReactElement {
+  return (
     <Card accessible style={styles.singleCard}>
-      <View style={styles.figures}>
-        <ThemedText variant="figure">{formatDuration(route.durationS)}</ThemedText>
-        <ThemedText variant="subtitle" color="textMuted">
-          {formatDistance(route.distanceM)}
-        </ThemedText>
-      </View>
+      <RouteFigures route={route} variant="figure" />
       <View style={styles.badges}>
         {getMainRoadNumbers(route).map((roadNumber) => (
           <RoadShield key={roadNumber} roadNumber={roadNumber} />
@@ -66,32 +73,21 @@ function AlternativeCard({ id, route }: { id: AlternativeId; route: Route }): Re
   const { planner } = useServices();
   const { colors } = useTheme();
   const strings = useStrings().planner.alternatives;
-  const { formatDistance, formatDuration } = useFormatter();
   const isSelected = usePlannerState((state) => state.alternativeId === id);
   const color = isSelected ? 'tint' : 'textMuted';
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      onPress={() => planner.selectAlternative(id)}
-      style={styles.flexible}
-    >
+    <Touchable role="radio" aria-checked={isSelected} onPress={() => planner.selectAlternative(id)}>
       <Card style={[styles.alternativeCard, { borderColor: isSelected ? colors.tint : colors.border }]}>
-        <View style={styles.heading}>
-          <ThemedText variant="detailStrong" color={color} style={styles.flexible}>
-            {strings[id]}
-          </ThemedText>
-          <Icon name={isSelected ? 'check-circle' : 'circle-outline'} size={18} color={color} />
+        <View style={styles.flexible}>
+          <RouteFigures route={route} variant="subtitle" />
+          <View style={styles.badges}>
+            <ThemedText variant="detailStrong" color={color} style={styles.alternativeName}>
+              {strings[id]}
+            </ThemedText>
+            <RouteBadges route={route} />
+          </View>
         </View>
-        <View style={styles.figures}>
-          <ThemedText variant="subtitle">{formatDuration(route.durationS)}</ThemedText>
-          <ThemedText variant="detail" color="textMuted">
-            {formatDistance(route.distanceM)}
-          </ThemedText>
-        </View>
-        <View style={styles.badges}>
-          <RouteBadges route={route} />
-        </View>
+        <Icon name={isSelected ? 'check-circle' : 'circle-outline'} size={22} color={color} />
       </Card>
     </Touchable>
   );
@@ -116,7 +112,7 @@ export function RouteCards({ primary, mainRoad }: Pick<RouteAlternatives, Altern
         <AlternativeCard id="primary" route={primary.route} />
         <AlternativeCard id="mainRoad" route={mainRoad.route} />
       </View>
-      <ThemedText variant="detail" color="textMuted">
+      <ThemedText variant="captionStrong" color="textMuted" style={styles.difference}>
         {`${strings.primary}: ${distanceText}, ${durationText}`}
       </ThemedText>
     </View>
@@ -126,16 +122,19 @@ export function RouteCards({ primary, mainRoad }: Pick<RouteAlternatives, Altern
 const styles = StyleSheet.create({
   singleCard: { paddingVertical: SPACING.md, gap: SPACING.xs },
   comparison: { gap: SPACING.xs },
-  alternatives: { flexDirection: 'row', gap: SPACING.sm },
+  alternatives: { gap: 6 },
   alternativeCard: {
-    flexGrow: 1,
-    paddingHorizontal: 10,
-    paddingVertical: SPACING.sm,
-    gap: 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.xs,
+    paddingBottom: 6,
+    gap: 0,
     borderWidth: 1.5,
   },
-  heading: { flexDirection: 'row', alignItems: 'center' },
+  alternativeName: { marginRight: SPACING.xs },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
   badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
+  difference: { textAlign: 'center' },
   flexible: { flex: 1 },
 });

@@ -8,7 +8,7 @@ import { useStrings } from '@/hooks/use-strings';
 import { VehiclePicker } from './VehiclePicker';
 
 const TOGGLES = [
-  { key: 'allowFRoads', icon: 'image-filter-hdr', color: 'orange' },
+  { key: 'allowFRoads', icon: 'image-filter-hdr', color: 'purple' },
   { key: 'allowTracks', icon: 'tire', color: 'brown' },
   { key: 'avoidFords', icon: 'waves', color: 'blue' },
 ] as const;

@@ -16,7 +16,7 @@ export function RouteStats({ plannedRoute }: { plannedRoute: PlannedRoute }): Re
   const { route } = plannedRoute;
   const { colors } = useTheme();
   const { common, planner: strings } = useStrings();
-  const { formatDistance, formatDuration, formatElevation } = useFormatter();
+  const { formatElevation } = useFormatter();
   const isDetailedInstalled = useInstalledPackage('detailed') !== null;
   const { data: profile, isPending } = useRouteProfile(plannedRoute);
 
@@ -38,17 +38,14 @@ export function RouteStats({ plannedRoute }: { plannedRoute: PlannedRoute }): Re
 
   return (
     <Card>
+      <WayTypeBar route={route} />
+      <Divider />
       <StatGrid
-        variant="bodyStrong"
         stats={[
-          { label: common.distance, value: formatDistance(route.distanceM) },
-          { label: common.time, value: formatDuration(route.durationS) },
           { label: common.ascent, value: formatElevation(profile?.ascentM ?? null) },
           { label: common.descent, value: formatElevation(profile?.descentM ?? null) },
         ]}
       />
-      <WayTypeBar route={route} />
-      <Divider />
       {renderProfile()}
     </Card>
   );

@@ -7,9 +7,10 @@ import { useServices } from '@/hooks/use-services';
 import { useStrings } from '@/hooks/use-strings';
 import { RouteCards } from './RouteCards';
 import { SavedPlanNotice } from './SavedPlanNotice';
+import { SheetToggleButton } from './SheetToggleButton';
 
 /** What the collapsed sheet shows of a route. */
-export function RouteSummary({ onShowDetails }: { onShowDetails(): void }): ReactElement | null {
+export function RouteSummary(): ReactElement | null {
   const services = useServices();
   const strings = useStrings().planner;
   const result = usePlannerState((state) => state.result);
@@ -33,7 +34,7 @@ export function RouteSummary({ onShowDetails }: { onShowDetails(): void }): Reac
           isBusy={isComputing}
           onPress={startNavigation}
         />
-        <Button label={strings.details} onPress={onShowDetails} variant="outlined" />
+        <SheetToggleButton />
       </ButtonRow>
       {savedPlan && <SavedPlanNotice savedPlan={savedPlan} route={plannedRoute.route} />}
     </>

@@ -2,21 +2,11 @@ import type { ReactElement } from 'react';
 import type { ButtonAction } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import type { PlannedRoute } from '@/core/planner/plan-route';
-import type { UnreachedWaypoint } from '@/core/planner/route-summary';
+import { isMajorWarning, type UnreachedWaypoint } from '@/core/planner/route-summary';
 import type { RouteOptions, RouteWarning } from '@/core/routing/route';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useServices } from '@/hooks/use-services';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
-
-type WarningPlacement = 'belowSummary' | 'belowOptions';
-
-/** Warnings that decide whether the trip can be made come first. The others follow the toggles. */
-const SUMMARY_WARNING_TYPES: RouteWarning['type'][] = [
-  'closedSection',
-  'mountainVehiclesOnly',
-  'glacier',
-  'waypointNotReached',
-];
 
 function WarningNotice({
   warning,
@@ -123,12 +113,12 @@ function WarningNotice({
 
 export function RouteWarnings({
   plannedRoute,
-  placement,
+  severity,
 }: {
   plannedRoute: PlannedRoute;
-  placement: WarningPlacement;
+  severity: 'major' | 'minor';
 }): ReactElement[] {
   return plannedRoute.route.warnings
-    .filter(({ type }) => SUMMARY_WARNING_TYPES.includes(type) === (placement === 'belowSummary'))
+    .filter((warning) => isMajorWarning(warning) === (severity === 'major'))
     .map((warning, index) => <WarningNotice key={index} warning={warning} plannedRoute={plannedRoute} />);
 }

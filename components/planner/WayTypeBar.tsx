@@ -9,10 +9,10 @@ import { useTheme } from '@/hooks/use-theme';
 
 const WAY_TYPE_COLORS: [WayType, TileColorName][] = [
   ['road', 'teal'],
-  ['fRoad', 'orange'],
+  ['fRoad', 'purple'],
   ['track', 'brown'],
   ['path', 'green'],
-  ['ferry', 'indigo'],
+  ['ferry', 'blue'],
 ];
 
 export function WayTypeBar({ route }: { route: Route }): ReactElement {

@@ -11,12 +11,22 @@ export interface WaypointMarker extends LatLon {
   text: string | null;
 }
 
+const MAX_OVERVIEW_ICON_COUNT = 8;
+
 function createLines(kind: RouteFeatureKind, lines: Coordinate[][]): Feature[] {
   return createLineData(lines).features.map((feature) => ({ ...feature, properties: { kind } }));
 }
 
-function createPoint(kind: RouteFeatureKind, coordinate: Coordinate): Feature {
-  return createPointFeature(coordinate, { kind });
+/** In an overview, fords that would overlap are drawn as dots, between a few that keep their icon. */
+function createHazardPoints({ hazards, distanceM }: Route): Feature[] {
+  let lastIconM = -Infinity;
+  return hazards.map((hazard) => {
+    const isFord = hazard.type === 'ford';
+    const hasOverviewIcon =
+      !isFord || hazard.distanceFromStartM - lastIconM > distanceM / MAX_OVERVIEW_ICON_COUNT;
+    if (hasOverviewIcon) lastIconM = hazard.distanceFromStartM;
+    return createPointFeature(toCoordinate(hazard), { kind: isFord ? 'ford' : 'closure', hasOverviewIcon });
+  });
 }
 
 /** Only the router's geometry is drawn: nothing joins the route to a waypoint that it does not reach. */
@@ -40,10 +50,8 @@ export function createRouteLineData(route: Route): FeatureCollection {
 export function createRouteMarkerData(route: Route | null, waypoints: WaypointMarker[]): FeatureCollection {
   const routeEnds = route ? [route.geometry[0]!, route.geometry.at(-1)!] : [];
   const features = [
-    ...routeEnds.map((coordinate) => createPoint('routeEnd', coordinate)),
-    ...(route?.hazards ?? []).map((hazard) =>
-      createPoint(hazard.type === 'ford' ? 'ford' : 'closure', toCoordinate(hazard)),
-    ),
+    ...routeEnds.map((coordinate) => createPointFeature(coordinate, { kind: 'routeEnd' })),
+    ...(route ? createHazardPoints(route) : []),
     ...waypoints.map(({ text, ...point }) =>
       createPointFeature(toCoordinate(point), { kind: 'waypoint', ...(text !== null && { text }) }),
     ),

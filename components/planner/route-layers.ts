@@ -4,6 +4,7 @@ import { MAP_FONTS, OVERLAY_SPRITES } from '@/core/map-style/style-assets';
 import type { OverlayLayer } from '@/core/map/map-view';
 import type { RouteFeatureKind } from './route-features';
 
+const MAX_OVERVIEW_ZOOM = 10;
 const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' } as const;
 
 function filterByKind(...kinds: RouteFeatureKind[]): ExpressionSpecification {
@@ -83,13 +84,23 @@ export function createRouteLineLayers(colors: ThemeColors): OverlayLayer[] {
 }
 
 export function createRouteMarkerLayers(colors: ThemeColors): OverlayLayer[] {
+  const hazardIconFilter: ExpressionSpecification = [
+    'all',
+    filterByKind('ford', 'closure'),
+    ['any', ['==', ['get', 'hasOverviewIcon'], true], ['>', ['zoom'], MAX_OVERVIEW_ZOOM]],
+  ];
   return [
+    createDiscLayer('route-ford-dot', filterByKind('ford'), {
+      radius: 4,
+      fill: colors.danger,
+      stroke: colors.surface,
+    }),
     createDiscLayer('route-end', filterByKind('routeEnd'), {
       radius: 4.5,
       fill: colors.surface,
       stroke: colors.tint,
     }),
-    createDiscLayer('route-hazard-disc', filterByKind('ford', 'closure'), {
+    createDiscLayer('route-hazard-disc', hazardIconFilter, {
       radius: 11,
       fill: colors.danger,
       stroke: colors.surface,
@@ -97,7 +108,7 @@ export function createRouteMarkerLayers(colors: ThemeColors): OverlayLayer[] {
     {
       id: 'route-hazard-icon',
       type: 'symbol',
-      filter: filterByKind('ford', 'closure'),
+      filter: hazardIconFilter,
       layout: {
         'icon-image': ['match', ['get', 'kind'], 'ford', OVERLAY_SPRITES.ford, OVERLAY_SPRITES.closure],
         'icon-size': 0.65,

@@ -7,6 +7,7 @@ import { projectOntoLine, type Projection } from './project-onto-line';
 export const OFF_ROUTE_DISTANCE_M = 50;
 
 const MIN_WINDOW_M = 200;
+const MAX_BACKTRACK_M = 300;
 /** The window allows the road to be this many times as long as the straight line from the last match. */
 const MAX_SINUOSITY = 3;
 const WINDOW_SPEED_MS = 35;
@@ -68,4 +69,15 @@ export function matchProgress(
   const costs = projections.map(getCost);
   const bestProjection = projections[costs.indexOf(Math.min(...costs))];
   return { progressM: bestProjection?.progressM ?? null, offsetM: nearestOffsetM };
+}
+
+/** Going back a short way, to a car park or a viewpoint, does not count as leaving the route. */
+export function isJustBehindProgress(line: MeasuredLine, point: LatLon, progressM: number): boolean {
+  const query = {
+    point,
+    fromM: progressM - MAX_BACKTRACK_M,
+    toM: progressM,
+    maxOffsetM: OFF_ROUTE_DISTANCE_M,
+  };
+  return projectOntoLine(line, query).projections.length > 0;
 }

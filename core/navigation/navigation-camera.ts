@@ -18,7 +18,9 @@ export function updateNavigationCamera(
     if (!isGuidingOnMap(previous)) mapController.setFollowMode('headingUp');
   } else if (selectTrip(previous) && !selectTrip(state)) {
     mapController.moveCamera({ bearingDeg: 0 });
-  } else if (isGuidingOnMap(previous) && state.status === 'guiding') {
+  } else if (state.status === 'arrived') {
+    mapController.setFollowMode('headingUp');
+  } else if (isGuidingOnMap(previous)) {
     mapController.setFollowMode('off');
   }
 }

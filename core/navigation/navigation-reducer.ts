@@ -4,7 +4,7 @@ import type { Fix } from '@/core/location/fix';
 import type { Waypoint } from '@/core/planner/waypoints';
 import { filterFix } from './fix-filter';
 import { getAnnouncementDistanceM, getManeuverIndex, getRemainingDistanceM } from './guidance';
-import { matchProgress } from './match-progress';
+import { isJustBehindProgress, matchProgress } from './match-progress';
 import type { GuidingState, NavigationState } from './navigation-state';
 import { getRerouteStops, hasRoadStatusChanged, isRerouteDue } from './reroute-rules';
 import { getRemainingStops, type Trip, type TripRequest } from './trip';
@@ -38,6 +38,8 @@ function matchFix(state: GuidingState, fix: Fix, elapsedS: number): GuidingState
     anchor,
     elapsedS,
   });
+  if (progressM === null && isJustBehindProgress(trip.line, fix, state.progressM))
+    return { ...state, offRoute: null };
   if (progressM === null)
     return { ...state, offRoute: { sinceMs: state.offRoute?.sinceMs ?? fix.timeMs, distanceM: offsetM } };
 

@@ -1,14 +1,15 @@
-import type { RoadStatusCode, RoadStatusMap } from '@/core/conditions/road-status';
+import type { RoadStatusMap } from '@/core/conditions/road-status';
 import { getDistanceM } from '@/core/geo/measure';
 import type { Fix } from '@/core/location/fix';
 import type { Waypoint } from '@/core/planner/waypoints';
+import { getStatusRestriction, isTooRoughFor, type Restriction } from '@/core/routing/restrictions';
+import type { Vehicle } from '@/core/routing/route';
 import { matchProgress, OFF_ROUTE_DISTANCE_M } from './match-progress';
 import type { GuidingState } from './navigation-state';
 import { getRemainingStops } from './trip';
 
 const OFF_ROUTE_TIMEOUT_MS = 10_000;
 const MIN_APPROACH_DISTANCE_M = 1000;
-const BLOCKING_STATUSES: RoadStatusCode[] = ['closed', 'impassable'];
 
 export function isRerouteDue({ offRoute, lastReroute }: GuidingState, fix: Fix): boolean {
   if (!offRoute || fix.timeMs - offRoute.sinceMs < OFF_ROUTE_TIMEOUT_MS) return false;
@@ -33,6 +34,10 @@ export function getRerouteStops(
   return getRemainingStops(trip, nearest.progressM ?? 0);
 }
 
+function isRelevantRestriction(restriction: Restriction, vehicle: Vehicle): boolean {
+  return restriction === 'closed' || restriction === 'impassable' || isTooRoughFor(restriction, vehicle);
+}
+
 /** True when a segment ahead has been blocked, reopened or restricted since the route was computed. */
 export function hasRoadStatusChanged(
   { trip, progressM }: GuidingState,
@@ -41,11 +46,10 @@ export function hasRoadStatusChanged(
   return trip.route.segmentSpans.some((span) => {
     const current = roadStatuses.get(span.segmentId);
     if (!current || span.distanceFromStartM + span.distanceM <= progressM) return false;
-    if (trip.options.vehicle === 'car' && current.isMountainVehiclesOnly !== span.isMountainVehiclesOnly)
-      return true;
+    const restrictions = [current, { ...current, ...span }].map(getStatusRestriction);
     return (
-      current.status !== span.status &&
-      [current, span].some(({ status }) => BLOCKING_STATUSES.includes(status))
+      restrictions[0] !== restrictions[1] &&
+      restrictions.some((restriction) => isRelevantRestriction(restriction, trip.options.vehicle))
     );
   });
 }

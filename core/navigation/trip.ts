@@ -62,6 +62,10 @@ export function getManeuverStop({ route, stops }: Trip, maneuver: Maneuver): Way
   return stops[route.maneuvers.filter(({ type }) => type === 'viaPoint').indexOf(maneuver)];
 }
 
-export function getRemainingGeometry({ line }: Trip, progressM: number): Coordinate[] {
-  return [getCoordinateAt(line, progressM), ...line.coordinates.slice(findVertexIndex(line, progressM) + 1)];
+export function getRemainingGeometry({ line }: Trip, progressM: number, endM = line.distanceM): Coordinate[] {
+  const vertices = line.coordinates.slice(
+    findVertexIndex(line, progressM) + 1,
+    findVertexIndex(line, endM) + 1,
+  );
+  return [getCoordinateAt(line, progressM), ...vertices, getCoordinateAt(line, endM)];
 }

@@ -1,4 +1,5 @@
 import type { Route, RouteOptions, Router, RouteResult, RoutingContext } from '@/core/routing/route';
+import { VEHICLE_RULES } from '@/core/routing/vehicles';
 import { getUnreachedWaypoints, getWayTypeDistancesM } from './route-summary';
 import type { Waypoint } from './waypoints';
 
@@ -34,7 +35,7 @@ function getTotalGapM(route: Route): number {
 
 /** False where the toggle gives no choice to present: a car ignores it, and a walker has no main road. */
 export function hasHighlandAlternative({ vehicle }: RouteOptions): boolean {
-  return vehicle !== 'car' && vehicle !== 'foot';
+  return VEHICLE_RULES[vehicle].canUseFRoads && vehicle !== 'foot';
 }
 
 export function planRoute(

@@ -23,7 +23,7 @@ export interface PlannerState {
   /** The plan that was reopened, until it is edited. */
   savedPlan: SavedPlan | null;
   /** Set by the user's edits only, so that a background recomputation does not move the map. */
-  isCameraFitPending: boolean;
+  shouldFitCamera: boolean;
 }
 
 export const INITIAL_PLANNER_STATE: PlannerState = {
@@ -34,7 +34,7 @@ export const INITIAL_PLANNER_STATE: PlannerState = {
   isComputing: false,
   alternativeId: 'primary',
   savedPlan: null,
-  isCameraFitPending: false,
+  shouldFitCamera: false,
 };
 
 export function selectPlannedRoute({ result, alternativeId }: PlannerState): PlannedRoute | null {

@@ -110,7 +110,7 @@ export function createPlanner(dependencies: Dependencies): Planner {
     store.setState({
       isOpen: true,
       isComputing: true,
-      isCameraFitPending: true,
+      shouldFitCamera: true,
       savedPlan: null,
       ...changes,
     });
@@ -118,6 +118,12 @@ export function createPlanner(dependencies: Dependencies): Planner {
     const isGranted = location.store.getState().permissions.foregroundLocation === 'granted';
     if (isPositionRequired(store.getState()) && !isGranted)
       void location.requestPermission('foregroundLocation');
+  }
+
+  function refreshRoute(): void {
+    const { result, isComputing } = store.getState();
+    if (result.status === 'found' && !isComputing) store.setState({ shouldFitCamera: false });
+    void recomputeRoute();
   }
 
   function getOpenWaypoints(): WaypointInput[] {
@@ -129,12 +135,11 @@ export function createPlanner(dependencies: Dependencies): Planner {
     const state = store.getState();
     if (state.isComputing || !isPositionRequired(state)) return;
     const fix = getFreshFix(dependencies);
-    if (fix && (!position || getDistanceM(position, fix) > POSITION_REFRESH_DISTANCE_M))
-      void recomputeRoute();
+    if (fix && (!position || getDistanceM(position, fix) > POSITION_REFRESH_DISTANCE_M)) refreshRoute();
   }
 
-  conditions.roadStatuses.subscribe(() => void recomputeRoute());
-  packages.installed.subscribe(() => void recomputeRoute());
+  conditions.roadStatuses.subscribe(refreshRoute);
+  packages.installed.subscribe(refreshRoute);
   location.store.subscribe(handleLocationChange);
 
   return {
@@ -174,6 +179,6 @@ export function createPlanner(dependencies: Dependencies): Planner {
       if (changes.vehicle) storedVehicle.write(changes.vehicle).catch(() => undefined);
     },
     selectAlternative: (alternativeId) => store.setState({ alternativeId, savedPlan: null }),
-    clearCameraFit: () => store.setState({ isCameraFitPending: false }),
+    clearCameraFit: () => store.setState({ shouldFitCamera: false }),
   };
 }

@@ -3,6 +3,7 @@ import type { Hazard, Route, RouteSection, RouteSpan, RouteWarning, WayType } fr
 
 export type UnreachedWaypoint = Extract<RouteWarning, { type: 'waypointNotReached' }>;
 
+const MAX_SHORT_WALK_M = 500;
 const MAIN_ROAD_COUNT = 3;
 const MIN_MAIN_ROAD_SHARE = 0.1;
 
@@ -40,6 +41,14 @@ export function countHazards(hazards: Pick<Hazard, 'type'>[]): { fordCount: numb
 
 export function getUnreachedWaypoints(route: Route): UnreachedWaypoint[] {
   return route.warnings.filter((warning) => warning.type === 'waypointNotReached');
+}
+
+/** Warnings that decide whether the trip can be made. A short walk from a car park is not one. */
+export function isMajorWarning(warning: RouteWarning): boolean {
+  if (warning.type === 'waypointNotReached') return warning.distanceM > MAX_SHORT_WALK_M;
+  return (
+    warning.type === 'closedSection' || warning.type === 'mountainVehiclesOnly' || warning.type === 'glacier'
+  );
 }
 
 export type RoadCaution = 'mountainVehiclesOnly' | 'difficult' | 'seasonal' | 'noRoadData' | 'unknown';
