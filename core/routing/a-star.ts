@@ -2,6 +2,7 @@ import FlatQueue from 'flatqueue';
 import { getEdgeCost, type EdgeCosts } from './edge-costs';
 import type { Graph } from './graph';
 import { LANDMARK_COST_UNIT_S, NONE } from './graph-format';
+import { createPotential } from './landmark-potential';
 import type { SearchResult, Terminal } from './path-search';
 
 /** The labels of one direction of the search, by node. */
@@ -18,30 +19,6 @@ interface SearchSide {
 
 function getTerminalNode(graph: Graph, { directedEdge }: Terminal, direction: 0 | 1): number {
   return graph.tailNodes[directedEdge ^ 1 ^ direction]!;
-}
-
-/** The costs of the landmark for which `farNode` is farthest relative to `nearNode`: the tightest lower bound. */
-function selectLandmark(
-  graph: Graph,
-  landmarkCosts: Uint16Array,
-  farNode: number,
-  nearNode: number,
-): Uint16Array {
-  const nodeCount = graph.nodeVertices.length;
-  let best = landmarkCosts.subarray(0, nodeCount);
-  for (let offset = nodeCount; offset < landmarkCosts.length; offset += nodeCount) {
-    const costs = landmarkCosts.subarray(offset, offset + nodeCount);
-    if (costs[farNode]! - costs[nearNode]! > best[farNode]! - best[nearNode]!) best = costs;
-  }
-  return best;
-}
-
-/** The forward search's potential: the average of a lower bound to the target and one from the source. */
-function createPotential(graph: Graph, sourceNode: number, targetNode: number): (node: number) => number {
-  const costsAhead = selectLandmark(graph, graph.costsToLandmarks, sourceNode, targetNode);
-  const costsBehind = selectLandmark(graph, graph.costsFromLandmarks, targetNode, sourceNode);
-  const scale = LANDMARK_COST_UNIT_S / 2;
-  return (node) => (costsAhead[node]! - costsBehind[node]!) * scale;
 }
 
 function createSearchSide(graph: Graph, direction: 0 | 1, terminals: Terminal[]): SearchSide {
@@ -81,6 +58,7 @@ export function searchWalkingPath(
   sources: Terminal[],
   targets: Terminal[],
 ): SearchResult | null {
+  if (sources.length === 0 || targets.length === 0) return null;
   const { nodeFirstEdges, nodeEdges, tailNodes } = graph;
   const forward = createSearchSide(graph, 0, sources);
   const backward = createSearchSide(graph, 1, targets);
@@ -105,7 +83,7 @@ export function searchWalkingPath(
     }
   }
 
-  function scanNextNode(side: SearchSide): void {
+  function scanNextNode(side: SearchSide, oppositeCosts: Float64Array): void {
     const { costs, direction, isSettled } = side;
     const node = side.queue.pop()!;
     if (isSettled[node]) return;
@@ -117,6 +95,8 @@ export function searchWalkingPath(
       const neighbor = tailNodes[directedEdge ^ 1]!;
       const neighborCost = costs[neighbor]!;
       if (neighborCost <= nodeCost) continue;
+      const isDeadEnd = nodeFirstEdges[neighbor + 1]! - nodeFirstEdges[neighbor]! === 1;
+      if (isDeadEnd && oppositeCosts[neighbor] === Infinity) continue;
       const cost = nodeCost + getEdgeCost(graph, edgeCosts, directedEdge ^ direction);
       if (cost < neighborCost) labelNode(side, neighbor, cost, directedEdge);
     }
@@ -131,7 +111,8 @@ export function searchWalkingPath(
   const roundingMargin = LANDMARK_COST_UNIT_S;
   while (forward.queue.length > 0 && backward.queue.length > 0) {
     if (forward.queue.peekValue()! + backward.queue.peekValue()! >= bestCost + roundingMargin) break;
-    scanNextNode(forward.queue.length <= backward.queue.length ? forward : backward);
+    if (forward.queue.length <= backward.queue.length) scanNextNode(forward, backward.costs);
+    else scanNextNode(backward, forward.costs);
   }
   if (meetingNode === NONE) return null;
 

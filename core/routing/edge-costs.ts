@@ -13,6 +13,8 @@ export const FORD_BANK_DELAY_S = 30;
 /** An allowed, numbered F-road costs this share of the vehicle's road speed: 70 km/h for a 4x4. */
 const F_ROAD_COSTING_SPEED_SHARE = 70 / 90;
 const DESTINATION_ONLY_FACTOR = 5;
+/** By a road's importance. Keeps through traffic off streets and farm roads that would save a minute or two. */
+const ROAD_PREFERENCE_FACTORS = [1, 1.5, 1.5, 1.3, 1, 1, 1];
 const MAIN_ROAD_IMPORTANCE = 5;
 const MAIN_ROAD_WALKING_FACTOR = 1.25;
 
@@ -51,10 +53,15 @@ function getCostingSpeedKmh(edgeClass: EdgeClass, vehicle: Vehicle): number {
   return Math.max(speedKmh, VEHICLE_RULES[vehicle].maxSpeedsKmh!.road * F_ROAD_COSTING_SPEED_SHARE);
 }
 
+function getDrivingFactor({ wayType, importance, destinationOnlyMask }: EdgeClass, vehicle: Vehicle): number {
+  if (destinationOnlyMask & getVehicleBit(vehicle)) return DESTINATION_ONLY_FACTOR;
+  return wayType === 'road' ? ROAD_PREFERENCE_FACTORS[importance]! : 1;
+}
+
 function getTravelCostPerM(edgeClass: EdgeClass, vehicle: Vehicle): number {
   if (vehicle === 'foot') return 0;
-  const { destinationOnlyMask, seasonalLengthM } = edgeClass;
-  const factor = destinationOnlyMask & getVehicleBit(vehicle) ? DESTINATION_ONLY_FACTOR : 1;
+  const { seasonalLengthM } = edgeClass;
+  const factor = getDrivingFactor(edgeClass, vehicle);
   const seasonalCost = seasonalLengthM > 0 ? VEHICLE_RULES[vehicle].obstaclePenaltyS / seasonalLengthM : 0;
   return (factor * SECONDS_PER_M_AT_1_KMH) / getCostingSpeedKmh(edgeClass, vehicle) + seasonalCost;
 }

@@ -34,28 +34,27 @@ export function createNetworkFilter(graph: Graph, networkBit: number): EdgeFilte
     (graph.edgeNetworkMasks[edge]! & networkBit) !== 0 && getEdgeClass(graph, edge).wayType !== 'ferry';
 }
 
-/** A tunnel is no way to the mountain above it, so it takes only the points that lie on its line. */
-function snapToNetwork(graph: Graph, point: LatLon, isInNetwork: EdgeFilter): Snap | null {
-  return (
-    snapToEdge(graph, point, REACHED_RADIUS_M, isInNetwork) ??
-    snapToEdge(graph, point, Infinity, (edge) => isInNetwork(edge) && !getEdgeClass(graph, edge).isTunnel)
-  );
+/** The nearest position in the vehicle's network, if a route that ends there has reached `point`. */
+export function findReachedEndpoint(graph: Graph, point: LatLon, options: AccessOptions): Endpoint | null {
+  const snap = snapToEdge(graph, point, REACHED_RADIUS_M, createNetworkFilter(graph, getNetworkBit(options)));
+  return snap && toEndpoint(snap);
 }
 
 /**
- * The nearest position in the vehicle's network or, when only an excluded way leads to `point`, the junctions
- * at which such ways leave the network. Empty when no way is near.
+ * For a point that the vehicle's network does not reach: the junctions at which the excluded ways that lead to
+ * it leave the network or, if none does, the network's nearest position. Empty when no way is near.
  */
-export function findEndpoints(graph: Graph, point: LatLon, options: AccessOptions): Endpoint[] {
+export function findDistantEndpoints(graph: Graph, point: LatLon, options: AccessOptions): Endpoint[] {
   const isInAnyNetwork = createNetworkFilter(graph, UNRESTRICTED_NETWORK_BIT | getNetworkBit(options));
   const nearestSnap = snapToEdge(graph, point, MAX_WAY_DISTANCE_M, isInAnyNetwork);
   const isInNetwork = createNetworkFilter(graph, getNetworkBit(options));
-  const snap = nearestSnap && snapToNetwork(graph, point, isInNetwork);
+  // A tunnel is no way to the mountain above it.
+  const isAboveGround: EdgeFilter = (edge) => isInNetwork(edge) && !getEdgeClass(graph, edge).isTunnel;
+  const snap = nearestSnap && snapToEdge(graph, point, Infinity, isAboveGround);
   if (!snap) return [];
 
   const approachRadiusM = snap.distanceM / APPROACH_DISTANCE_RATIO;
-  if (snap.distanceM <= REACHED_RADIUS_M || nearestSnap.distanceM > approachRadiusM)
-    return [toEndpoint(snap)];
+  if (nearestSnap.distanceM > approachRadiusM) return [toEndpoint(snap)];
   const drivableSnap = snapToEdge(
     graph,
     point,
@@ -111,7 +110,6 @@ export function findIsolatedEndpoints(
       snapToEdge(graph, point, ISOLATED_NETWORK_RADIUS_M, isInNetwork)?.distanceM ??
       ISOLATED_NETWORK_RADIUS_M,
   );
-  if (radiiM.every((radiusM) => radiusM <= REACHED_RADIUS_M)) return null;
 
   const triedEdges = new Set<number>();
   const isIsolated: EdgeFilter = (edge) => {

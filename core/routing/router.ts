@@ -1,5 +1,10 @@
 import { describeRoute } from './description/describe-route';
-import { findEndpointOnCourse, findEndpoints, findIsolatedEndpoints } from './endpoints';
+import {
+  findDistantEndpoints,
+  findEndpointOnCourse,
+  findIsolatedEndpoints,
+  findReachedEndpoint,
+} from './endpoints';
 import { openGraph } from './graph';
 import { createLegFinder } from './leg-finder';
 import type { LegPath } from './leg-path';
@@ -43,11 +48,16 @@ export function openRouter(graphBytes: Uint8Array): Router {
     assertValidWaypoints(request);
     const { waypoints, startCourseDeg, vehicle } = request;
 
-    const isolatedEndpoints = findIsolatedEndpoints(graph, waypoints, request);
+    const reachedEndpoints = waypoints.map((waypoint) => findReachedEndpoint(graph, waypoint, request));
+    const isolatedEndpoints = reachedEndpoints.includes(null)
+      ? findIsolatedEndpoints(graph, waypoints, request)
+      : null;
     const isolatedResult = isolatedEndpoints && connectEndpoints(request, isolatedEndpoints);
     if (isolatedResult?.status === 'found') return isolatedResult;
 
-    const endpoints = waypoints.map((waypoint) => findEndpoints(graph, waypoint, request));
+    const endpoints = reachedEndpoints.map((endpoint, index) =>
+      endpoint ? [endpoint] : findDistantEndpoints(graph, waypoints[index]!, request),
+    );
     const waypointIndex = endpoints.findIndex(({ length }) => length === 0);
     if (waypointIndex >= 0) return { status: 'notFound', reason: 'noWayNearby', waypointIndex };
 

@@ -12,6 +12,7 @@ import { computeRowOffsets } from './row-offsets';
 import { computeMatchedShare } from './segment-coverage';
 import { buildTopology } from './topology';
 import { findForbiddenSequences } from './turn-restrictions';
+import { assignTwinSegments } from './twin-segments';
 import { computeWalkingTimesS } from './walking-times';
 import { classifyNetwork, type ClassifiedEdge } from './way-classification';
 
@@ -26,7 +27,9 @@ export async function buildGraph(
   reportProgress: (fraction: number) => void = () => {},
 ): Promise<{ bytes: Uint8Array; statistics: StageStatistics }> {
   const { osm, segments, elevationModel } = sources;
-  const { edges, arrays: attributeArrays } = buildEdgeAttributes(osm, await classifyNetwork(sources));
+  const classifiedEdges = await classifyNetwork(sources);
+  assignTwinSegments(classifiedEdges, segments);
+  const { edges, arrays: attributeArrays } = buildEdgeAttributes(osm, classifiedEdges);
   if (edges.length === 0) throw new SourceError(SOURCE_FILES.osm, 'the extract has no roads or paths');
   reportProgress(0.55);
 
@@ -43,7 +46,7 @@ export async function buildGraph(
     ...attributeArrays,
     ...hierarchyArrays,
     ...buildEdgeGeometry(edges),
-    ...computeLandmarkCosts(topology, { walkingTimesS, edgeNetworkMasks }),
+    ...computeLandmarkCosts(topology, walkingTimesS),
     edgeNetworkMasks,
     walkingTimesS,
     tailNodes: topology.tailNodes,

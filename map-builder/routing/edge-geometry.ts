@@ -7,7 +7,7 @@ import { getCoordinateAt, measureLine, type MeasuredLine } from '@/core/geo/meas
 import { COORDINATE_SCALE, DEGREES_PER_BEARING_UNIT, type GraphArrays } from '@/core/routing/graph-format';
 import { computeRowOffsets } from './row-offsets';
 
-const SIMPLIFICATION_TOLERANCE_M = 1.5;
+const SIMPLIFICATION_TOLERANCE_M = 2;
 /** A bearing over this length describes the way out of a junction better than its first piece does. */
 const BEARING_BASELINE_M = 20;
 /** Positions along an edge are divided by its length, which must not be 0. */

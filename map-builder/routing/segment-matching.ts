@@ -1,6 +1,5 @@
 import { toLatLon, type Coordinate } from '@/core/geo/lat-lon';
 import { getBearingDeg, getBearingDeltaDeg } from '@/core/geo/measure';
-import { getCoordinateAt } from '@/core/geo/measured-line';
 import type { SourceRoadSegment, SourceSegmentLine } from '@/map-builder/road-segments/read-road-segments';
 import { createLineIndex, type LineIndex, type Projection } from './line-index';
 import {
@@ -11,13 +10,12 @@ import {
   sampleLine,
   type WayEdge,
 } from './way-edges';
-import { getDrivingDirection, getHighwayClass, isRoundabout } from './way-tags';
+import { getHighwayClass, isRoundabout } from './way-tags';
 
 const SAMPLE_STEP_M = 50;
 /** The two sources can differ by this much where a road has been realigned or was traced coarsely. */
 export const SAME_NUMBER_TOLERANCE_M = 150;
 const OTHER_NUMBER_TOLERANCE_M = 30;
-const ONE_WAY_TWIN_TOLERANCE_M = 3;
 const MAX_ANGLE_DEG = 40;
 const MIN_RUN_SAMPLE_COUNT = 3;
 
@@ -31,7 +29,7 @@ interface NumberedEdge extends WayEdge {
 
 export interface MatchedEdge extends NumberedEdge {
   segmentLine: SegmentLine | null;
-  /** A second segment with the same line: some tunnels and passes have one for each direction. */
+  /** See `assignTwinSegments`. */
   twinSegment?: SourceRoadSegment;
 }
 
@@ -46,13 +44,17 @@ interface Run {
   sampleCount: number;
 }
 
+export function indexSegmentLines(segments: SourceRoadSegment[]): LineIndex<SegmentLine> {
+  return createLineIndex(segments.flatMap((segment) => segment.lines.map((line) => ({ ...line, segment }))));
+}
+
 /** A roundabout also carries the crossing road, which a closure of the segment must not block. */
 function canCarrySegment({ way }: WayEdge): boolean {
   const wayType = getHighwayClass(way.tags)?.wayType;
   return (wayType === 'road' || wayType === 'track') && !isRoundabout(way.tags);
 }
 
-function hasSameNumber(edge: NumberedEdge, line: SegmentLine): boolean {
+export function hasSameNumber(edge: NumberedEdge, line: SegmentLine): boolean {
   return edge.roadNumber !== null && edge.roadNumber.replace('F', '') === line.roadNumber?.replace('F', '');
 }
 
@@ -126,19 +128,6 @@ function matchEdge(indexes: Indexes, edge: NumberedEdge): MatchedEdge[] {
   return cutEdge(edge, offsetsM).map((part, index) => ({ ...part, segmentLine: runs[index]!.segmentLine }));
 }
 
-function findTwinSegment(indexes: Indexes, edge: MatchedEdge): SourceRoadSegment | undefined {
-  const projections = indexes.segmentLines
-    .projectPoint(getCoordinateAt(edge, edge.distanceM / 2), SAME_NUMBER_TOLERANCE_M)
-    .filter(({ line, isBeyondEnd }) => !isBeyondEnd && hasSameNumber(edge, line));
-  const own = projections.find(({ line }) => line.segment === edge.segmentLine?.segment);
-  if (!own) return undefined;
-  const toleranceM =
-    getDrivingDirection(edge.way.tags) === 'both' ? OTHER_NUMBER_TOLERANCE_M : ONE_WAY_TWIN_TOLERANCE_M;
-  return projections.find(
-    ({ line, distanceM }) => line.segment !== own.line.segment && distanceM <= own.distanceM + toleranceM,
-  )?.line.segment;
-}
-
 /** Where a numbered road leaves a segment's line and rejoins it, the part between belongs to the segment. */
 function fillRealignedParts(edges: MatchedEdge[]): void {
   const matchedEdgesByKey = groupByEndKey(edges.filter((edge) => edge.segmentLine));
@@ -161,15 +150,12 @@ function fillRealignedParts(edges: MatchedEdge[]): void {
 /** Ties each edge to the segment that follows it, and cuts the edge where that changes. */
 export function matchSegments(edges: NumberedEdge[], segments: SourceRoadSegment[]): MatchedEdge[] {
   const indexes: Indexes = {
-    segmentLines: createLineIndex(
-      segments.flatMap((segment) => segment.lines.map((line) => ({ ...line, segment }))),
-    ),
+    segmentLines: indexSegmentLines(segments),
     edges: createLineIndex(edges.filter(canCarrySegment)),
   };
   const matchedEdges = edges.flatMap((edge) =>
     canCarrySegment(edge) ? matchEdge(indexes, edge) : [{ ...edge, segmentLine: null }],
   );
-  for (const edge of matchedEdges) if (edge.segmentLine) edge.twinSegment = findTwinSegment(indexes, edge);
   fillRealignedParts(matchedEdges);
   return matchedEdges;
 }

@@ -7,7 +7,7 @@ import { findRequiredOptions } from '@/core/routing/required-options';
 import type { Route, RouteLeg, RouteRequest } from '@/core/routing/route';
 import { buildManeuvers } from './maneuvers';
 import { buildHazards, buildSections, buildSegmentSpans, buildStructureSpans } from './spans';
-import { traceRoute } from './trace';
+import { groupEdgeRuns, traceRoute, type EdgeRun } from './trace';
 import { buildWarnings } from './warnings';
 
 function sumParts(parts: RouteLeg[]): RouteLeg {
@@ -26,9 +26,13 @@ export function describeRoute(
   request: RouteRequest,
   courseEdge?: number,
 ): Route {
-  const { geometry, legs: legTraces } = traceRoute(graph, paths, request);
-  const runs = legTraces.flatMap((leg) => leg.runs);
-  const legs = legTraces.map((leg) => sumParts(leg.runs));
+  const { geometry, legs: legTraces } = traceRoute(graph, paths);
+  const runs: EdgeRun[] = [];
+  const legs = legTraces.map((legTrace) => {
+    const legRuns = groupEdgeRuns(graph, legTrace, request);
+    runs.push(...legRuns);
+    return sumParts(legRuns);
+  });
 
   const gapsM = [0, ...legTraces.map((leg) => leg.pointIndexes[leg.pointIndexes.length - 1]!)].map(
     (pointIndex, index) => getDistanceM(toLatLon(geometry[pointIndex]!), request.waypoints[index]!),

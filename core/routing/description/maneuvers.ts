@@ -1,8 +1,7 @@
 import { getEdgeClass, getOutgoingEdges, getRoadLabel, type Graph } from '@/core/routing/graph';
-import { NONE } from '@/core/routing/graph-format';
 import type { Maneuver, ManeuverType, Vehicle } from '@/core/routing/route';
 import type { LegTrace } from './trace';
-import { classifyTurn, getTurnAngleDeg, hasRoadLabel, isVisibleExit, MAX_STRAIGHT_ANGLE_DEG } from './turns';
+import { classifyTurn, findNextRoadChange, isVisibleExit } from './turns';
 
 /** A slip lane and the turn at its end are one instruction when they lie this close together. */
 const MAX_COMPOUND_TURN_LENGTH_M = 40;
@@ -13,19 +12,19 @@ const TURN_SIDES: ManeuverType[][] = [
   ['straight', 'slightRight', 'right', 'sharpRight'],
 ];
 
-/** A roundabout or an unnamed ramp is announced by the road that it leads to. */
+/** A roundabout or a ramp is announced by the road that it leads to. */
 function findAnnouncedEdge(graph: Graph, directedEdges: number[], startIndex: number): number {
   let index = Math.min(startIndex, directedEdges.length - 1);
   for (; index < directedEdges.length - 1; index++) {
     const { isRamp, isRoundabout } = getEdgeClass(graph, directedEdges[index]! >> 1);
-    if (!isRoundabout && (!isRamp || hasRoadLabel(graph, directedEdges[index]!))) break;
+    if (!isRoundabout && !isRamp) break;
   }
   return directedEdges[index]! >> 1;
 }
 
 /** `edgeIndex` is the index of the leg's edge that follows the maneuver. */
 function createManeuver(graph: Graph, leg: LegTrace, edgeIndex: number, type: ManeuverType): Maneuver {
-  const edge = findAnnouncedEdge(graph, leg.path.directedEdges, edgeIndex);
+  const edge = findAnnouncedEdge(graph, leg.directedEdges, edgeIndex);
   const { name, roadNumber } = getRoadLabel(graph, graph.edgeRoadIndexes[edge]!);
   return {
     type,
@@ -71,18 +70,15 @@ function appendTurn(maneuvers: Maneuver[], turn: Maneuver): void {
 }
 
 function buildLegManeuvers(graph: Graph, leg: LegTrace, vehicle: Vehicle): Maneuver[] {
-  const { edgeClasses, edgeClassIndexes, edgeRoadIndexes, roadStrings } = graph;
-  const { directedEdges } = leg.path;
+  const { directedEdges } = leg;
   const maneuvers: Maneuver[] = [];
-  const firstRoadNumber = createManeuver(graph, leg, 0, 'depart').roadNumber;
+  const departure = createManeuver(graph, leg, 0, 'depart');
 
-  for (let index = 1; index < directedEdges.length; index++) {
+  let index = findNextRoadChange(graph, directedEdges, 0);
+  for (; index < directedEdges.length; index = findNextRoadChange(graph, directedEdges, index)) {
     const fromEdge = directedEdges[index - 1]!;
     const toEdge = directedEdges[index]!;
-    const to = edgeClasses[edgeClassIndexes[toEdge >> 1]!]!;
-    const roadIndex = edgeRoadIndexes[toEdge >> 1]!;
-    const hasSameLabel = roadIndex === edgeRoadIndexes[fromEdge >> 1];
-
+    const to = getEdgeClass(graph, toEdge >> 1);
     if (to.isRoundabout) {
       const entryIndex = getEdgeClass(graph, fromEdge >> 1).isRoundabout ? index - 1 : index;
       const exit = findRoundaboutExit(graph, directedEdges, entryIndex);
@@ -92,28 +88,16 @@ function buildLegManeuvers(graph: Graph, leg: LegTrace, vehicle: Vehicle): Maneu
         exitNumber: exit.exitNumber,
       });
       index = exit.exitIndex;
-      continue;
-    }
-    if (to.wayType === 'ferry') {
-      if (!hasSameLabel || getEdgeClass(graph, fromEdge >> 1).wayType !== 'ferry')
+    } else if (to.wayType === 'ferry') {
+      if (getEdgeClass(graph, fromEdge >> 1).wayType !== 'ferry')
         maneuvers.push(createManeuver(graph, leg, index, 'ferry'));
-      continue;
+    } else {
+      const type = classifyTurn(graph, fromEdge, toEdge, vehicle);
+      const { roadNumber } = getRoadLabel(graph, graph.edgeRoadIndexes[toEdge >> 1]!);
+      const previous = maneuvers[maneuvers.length - 1] ?? departure;
+      const hasNewNumber = !to.isRamp && roadNumber !== null && roadNumber !== previous.roadNumber;
+      if (type || hasNewNumber) appendTurn(maneuvers, createManeuver(graph, leg, index, type ?? 'straight'));
     }
-    // Most junctions of a long route are passed straight along a numbered road.
-    if (
-      hasSameLabel &&
-      to.isNumbered &&
-      Math.abs(getTurnAngleDeg(graph, fromEdge, toEdge)) <= MAX_STRAIGHT_ANGLE_DEG
-    )
-      continue;
-
-    const type = classifyTurn(graph, fromEdge, toEdge, vehicle);
-    const numberIndex = roadStrings[roadIndex * 2 + 1]!;
-    const announcedNumber =
-      maneuvers.length > 0 ? maneuvers[maneuvers.length - 1]!.roadNumber : firstRoadNumber;
-    const hasNewNumber =
-      !to.isRamp && numberIndex !== NONE && graph.getString(numberIndex) !== announcedNumber;
-    if (type || hasNewNumber) appendTurn(maneuvers, createManeuver(graph, leg, index, type ?? 'straight'));
   }
   return maneuvers;
 }
@@ -128,9 +112,9 @@ export function buildManeuvers(
   const maneuvers: Maneuver[] = [];
   let arrivalEdge = courseEdge;
   legs.forEach((leg, legIndex) => {
-    const { directedEdges } = leg.path;
+    const { directedEdges, distancesFromStartM } = leg;
     maneuvers.push(createManeuver(graph, leg, 0, legIndex === 0 ? 'depart' : 'viaPoint'));
-    if (leg.runs.length === 0) return;
+    if (distancesFromStartM[0] === distancesFromStartM[directedEdges.length]) return;
     if (arrivalEdge !== undefined && arrivalEdge !== directedEdges[0]) {
       const type = classifyTurn(graph, arrivalEdge, directedEdges[0]!, vehicle);
       if (type) maneuvers.push(createManeuver(graph, leg, 0, type));
@@ -139,6 +123,6 @@ export function buildManeuvers(
     arrivalEdge = directedEdges[directedEdges.length - 1];
   });
   const lastLeg = legs[legs.length - 1]!;
-  maneuvers.push(createManeuver(graph, lastLeg, lastLeg.path.directedEdges.length, 'arrive'));
+  maneuvers.push(createManeuver(graph, lastLeg, lastLeg.directedEdges.length, 'arrive'));
   return maneuvers;
 }

@@ -66,8 +66,12 @@ export function buildSegmentSpans(
     previousSegmentIndex = segmentIndex;
     const segmentId = getSegmentId(graph, segmentIndex);
     const roadStatus = roadStatuses?.get(segmentId);
+    const { startIndex, endIndex, distanceFromStartM, distanceM } = run;
     spans.push({
-      ...toSpan(run),
+      startIndex,
+      endIndex,
+      distanceFromStartM,
+      distanceM,
       segmentId,
       roadNumber: run.road.roadNumber,
       name: getSegmentName(graph, segmentIndex),

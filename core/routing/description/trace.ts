@@ -3,7 +3,7 @@ import { getCoordinateAt, measureLine } from '@/core/geo/measured-line';
 import type { EdgeClass } from '@/core/routing/edge-class';
 import { FORD_BANK_DELAY_S, SECONDS_PER_M_AT_1_KMH } from '@/core/routing/edge-costs';
 import { getEdgeCoordinates, getRoadLabel, type Graph, type RoadLabel } from '@/core/routing/graph';
-import { COORDINATE_SCALE, NONE } from '@/core/routing/graph-format';
+import { COORDINATE_SCALE } from '@/core/routing/graph-format';
 import type { LegPath } from '@/core/routing/leg-path';
 import { getRestriction, type Restriction } from '@/core/routing/restrictions';
 import type { RouteSpan, RoutingContext } from '@/core/routing/route';
@@ -18,123 +18,117 @@ export interface EdgeRun extends RouteSpan {
 }
 
 export interface LegTrace {
-  path: LegPath;
-  runs: EdgeRun[];
+  directedEdges: number[];
   /** Where each edge starts in the route's geometry, followed by where the leg ends. */
-  pointIndexes: number[];
+  pointIndexes: Int32Array;
   /** The distances from the route's start to the same points. */
-  distancesFromStartM: number[];
+  distancesFromStartM: Float64Array;
 }
 
-/** Leaves out the edge's first point, which the previous edge ended with. */
-function appendEdge({ points, edgeFirstPoints }: Graph, directedEdge: number, geometry: Coordinate[]): void {
-  const scale = COORDINATE_SCALE;
-  const firstOffset = edgeFirstPoints[directedEdge >> 1]! * 2;
-  const lastOffset = edgeFirstPoints[(directedEdge >> 1) + 1]! * 2 - 2;
-  if (directedEdge & 1) {
-    for (let offset = lastOffset - 2; offset >= firstOffset; offset -= 2)
-      geometry.push([points[offset]! / scale, points[offset + 1]! / scale]);
-  } else {
-    for (let offset = firstOffset + 2; offset <= lastOffset; offset += 2)
-      geometry.push([points[offset]! / scale, points[offset + 1]! / scale]);
-  }
-}
-
-function appendEdgePart(
-  coordinates: Coordinate[],
-  startM: number,
-  endM: number,
-  geometry: Coordinate[],
-): void {
-  const line = measureLine(coordinates);
+/** Appends the travelled part of a leg's first or last edge, and returns its length. */
+function appendEdgePart(graph: Graph, path: LegPath, edgeIndex: number, geometry: Coordinate[]): number {
+  const directedEdge = path.directedEdges[edgeIndex]!;
+  const isLast = edgeIndex === path.directedEdges.length - 1;
+  const startM = edgeIndex === 0 ? path.startOffsetM : 0;
+  const endM = isLast ? path.endOffsetM : graph.edgeLengthsM[directedEdge >> 1]!;
+  const line = measureLine(getEdgeCoordinates(graph, directedEdge));
   if (geometry.length === 0) geometry.push(getCoordinateAt(line, startM));
-  line.distancesM.forEach((distanceM, index) => {
-    if (distanceM > startM && distanceM < endM && index < coordinates.length - 1)
-      geometry.push(coordinates[index]!);
+  line.distancesM.slice(0, -1).forEach((distanceM, index) => {
+    if (distanceM > startM && distanceM < endM) geometry.push(line.coordinates[index]!);
   });
   geometry.push(getCoordinateAt(line, endM));
+  return endM - startM;
 }
 
 /** Appends the leg's points to `geometry`. `legStartM` is the length of the route before the leg. */
-function traceLeg(
-  graph: Graph,
-  path: LegPath,
-  context: RoutingContext,
-  { geometry, legStartM }: { geometry: Coordinate[]; legStartM: number },
-): LegTrace {
-  const { edgeLengthsM, edgeClassIndexes, edgeRoadIndexes, walkingTimesS } = graph;
-  const { directedEdges, startOffsetM, endOffsetM } = path;
-  const isWalking = context.vehicle === 'foot';
+function traceLeg(graph: Graph, path: LegPath, geometry: Coordinate[], legStartM: number): LegTrace {
+  const { points, edgeFirstPoints, edgeLengthsM } = graph;
+  const { directedEdges } = path;
+  const scale = COORDINATE_SCALE;
   const lastIndex = directedEdges.length - 1;
-  const runs: EdgeRun[] = [];
-  const pointIndexes = [Math.max(0, geometry.length - 1)];
-  const distancesFromStartM = [legStartM];
-
-  function addRun(startEdgeIndex: number, endEdgeIndex: number, walkingTimeS: number): void {
-    const edge = directedEdges[startEdgeIndex]! >> 1;
-    const edgeClass = graph.edgeClasses[edgeClassIndexes[edge]!]!;
-    const distanceFromStartM = distancesFromStartM[startEdgeIndex]!;
-    const distanceM = distancesFromStartM[endEdgeIndex]! - distanceFromStartM;
-    if (distanceM === 0) return;
-    const fordDelayS = (endEdgeIndex - startEdgeIndex) * edgeClass.fordBankCount * FORD_BANK_DELAY_S;
-    runs.push({
-      startIndex: pointIndexes[startEdgeIndex]!,
-      endIndex: pointIndexes[endEdgeIndex]!,
-      distanceFromStartM,
-      distanceM,
-      edgeClass,
-      road: getRoadLabel(graph, edgeRoadIndexes[edge]!),
-      restriction: getRestriction(graph, edgeClass, context),
-      durationS: isWalking
-        ? walkingTimeS
-        : (distanceM * SECONDS_PER_M_AT_1_KMH) / getSpeedKmh(edgeClass, context.vehicle) + fordDelayS,
-    });
-  }
-
+  const pointIndexes = new Int32Array(lastIndex + 2);
+  const distancesFromStartM = new Float64Array(lastIndex + 2);
   let distanceFromStartM = legStartM;
-  let runStartIndex = 0;
-  let runWalkingTimeS = 0;
+  pointIndexes[0] = Math.max(0, geometry.length - 1);
+  distancesFromStartM[0] = legStartM;
+
   for (let index = 0; index <= lastIndex; index++) {
     const directedEdge = directedEdges[index]!;
-    const edge = directedEdge >> 1;
-    let lengthM = edgeLengthsM[edge]!;
-    if (index > 0 && index < lastIndex) {
-      appendEdge(graph, directedEdge, geometry);
+    if (index === 0 || index === lastIndex) {
+      distanceFromStartM += appendEdgePart(graph, path, index, geometry);
     } else {
-      const startM = index === 0 ? startOffsetM : 0;
-      const endM = index === lastIndex ? endOffsetM : lengthM;
-      appendEdgePart(getEdgeCoordinates(graph, directedEdge), startM, endM, geometry);
-      lengthM = endM - startM;
+      const edge = directedEdge >> 1;
+      const isBackward = directedEdge & 1;
+      const firstOffset = edgeFirstPoints[edge]! * 2;
+      const lastOffset = edgeFirstPoints[edge + 1]! * 2 - 2;
+      const step = isBackward ? -2 : 2;
+      const endOffset = isBackward ? firstOffset : lastOffset;
+      // The edge's first point is skipped, because the previous edge ended with it.
+      for (let offset = isBackward ? lastOffset : firstOffset; offset !== endOffset;) {
+        offset += step;
+        geometry.push([points[offset]! / scale, points[offset + 1]! / scale]);
+      }
+      distanceFromStartM += edgeLengthsM[edge]!;
     }
-    if (isWalking) runWalkingTimeS += (walkingTimesS[directedEdge]! * lengthM) / edgeLengthsM[edge]!;
-    distanceFromStartM += lengthM;
-    pointIndexes.push(geometry.length - 1);
-    distancesFromStartM.push(distanceFromStartM);
-
-    const nextEdge = index < lastIndex ? directedEdges[index + 1]! >> 1 : NONE;
-    if (
-      edgeClassIndexes[nextEdge] !== edgeClassIndexes[edge] ||
-      edgeRoadIndexes[nextEdge] !== edgeRoadIndexes[edge]
-    ) {
-      addRun(runStartIndex, index + 1, runWalkingTimeS);
-      runStartIndex = index + 1;
-      runWalkingTimeS = 0;
-    }
+    pointIndexes[index + 1] = geometry.length - 1;
+    distancesFromStartM[index + 1] = distanceFromStartM;
   }
-  return { path, runs, pointIndexes, distancesFromStartM };
+  return { directedEdges, pointIndexes, distancesFromStartM };
 }
 
-export function traceRoute(
-  graph: Graph,
-  paths: LegPath[],
-  context: RoutingContext,
-): { geometry: Coordinate[]; legs: LegTrace[] } {
+export function traceRoute(graph: Graph, paths: LegPath[]): { geometry: Coordinate[]; legs: LegTrace[] } {
   const geometry: Coordinate[] = [];
   let legStartM = 0;
   const legs = paths.map((path) => {
-    const leg = traceLeg(graph, path, context, { geometry, legStartM });
+    const leg = traceLeg(graph, path, geometry, legStartM);
     legStartM = leg.distancesFromStartM[path.directedEdges.length]!;
     return leg;
   });
   return { geometry, legs };
+}
+
+function sumWalkingTimeS(graph: Graph, leg: LegTrace, startEdgeIndex: number, endEdgeIndex: number): number {
+  let timeS = 0;
+  for (let index = startEdgeIndex; index < endEdgeIndex; index++) {
+    const directedEdge = leg.directedEdges[index]!;
+    const travelledM = leg.distancesFromStartM[index + 1]! - leg.distancesFromStartM[index]!;
+    timeS += (graph.walkingTimesS[directedEdge]! * travelledM) / graph.edgeLengthsM[directedEdge >> 1]!;
+  }
+  return timeS;
+}
+
+/** A leg of no length has no runs. */
+export function groupEdgeRuns(graph: Graph, leg: LegTrace, context: RoutingContext): EdgeRun[] {
+  const { edgeClassIndexes, edgeRoadIndexes } = graph;
+  const { directedEdges, pointIndexes, distancesFromStartM } = leg;
+  const { vehicle } = context;
+  const edgeCount = directedEdges.length;
+  const runs: EdgeRun[] = [];
+  for (let start = 0, end = 0; start < edgeCount; start = end) {
+    const classIndex = edgeClassIndexes[directedEdges[start]! >> 1]!;
+    const roadIndex = edgeRoadIndexes[directedEdges[start]! >> 1]!;
+    for (end++; end < edgeCount; end++) {
+      const edge = directedEdges[end]! >> 1;
+      if (edgeClassIndexes[edge] !== classIndex || edgeRoadIndexes[edge] !== roadIndex) break;
+    }
+
+    const edgeClass = graph.edgeClasses[classIndex]!;
+    const distanceM = distancesFromStartM[end]! - distancesFromStartM[start]!;
+    if (distanceM === 0) continue;
+    const fordDelayS = edgeClass.isFord ? (end - start) * edgeClass.fordBankCount * FORD_BANK_DELAY_S : 0;
+    runs.push({
+      startIndex: pointIndexes[start]!,
+      endIndex: pointIndexes[end]!,
+      distanceFromStartM: distancesFromStartM[start]!,
+      distanceM,
+      edgeClass,
+      road: getRoadLabel(graph, roadIndex),
+      restriction: getRestriction(graph, edgeClass, context),
+      durationS:
+        vehicle === 'foot'
+          ? sumWalkingTimeS(graph, leg, start, end)
+          : (distanceM * SECONDS_PER_M_AT_1_KMH) / getSpeedKmh(edgeClass, vehicle) + fordDelayS,
+    });
+  }
+  return runs;
 }

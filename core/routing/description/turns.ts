@@ -2,19 +2,20 @@ import { getEdgeClass, getOutgoingEdges, type Graph } from '@/core/routing/graph
 import { DEGREES_PER_BEARING_UNIT, NONE } from '@/core/routing/graph-format';
 import type { ManeuverType, Vehicle } from '@/core/routing/route';
 
-export const MAX_STRAIGHT_ANGLE_DEG = 25;
+const MAX_STRAIGHT_ANGLE_DEG = 25;
+const MAX_STRAIGHT_BEARING_UNITS = Math.floor(MAX_STRAIGHT_ANGLE_DEG / DEGREES_PER_BEARING_UNIT);
 const MAX_SLIGHT_ANGLE_DEG = 50;
 const MIN_SHARP_ANGLE_DEG = 135;
 /** Two ways whose directions differ by less than this form a fork. */
 const MAX_FORK_ANGLE_DEG = 40;
 
 /** From -180 to 180; positive is to the right. */
-export function getTurnAngleDeg({ departureBearings }: Graph, fromEdge: number, toEdge: number): number {
+function getTurnAngleDeg({ departureBearings }: Graph, fromEdge: number, toEdge: number): number {
   const bearingUnits = (departureBearings[toEdge]! - departureBearings[fromEdge ^ 1]!) & 0xff;
   return bearingUnits * DEGREES_PER_BEARING_UNIT - 180;
 }
 
-export function getTurnType(angleDeg: number): ManeuverType {
+function getTurnType(angleDeg: number): ManeuverType {
   const magnitudeDeg = Math.abs(angleDeg);
   if (magnitudeDeg <= MAX_STRAIGHT_ANGLE_DEG) return 'straight';
   if (magnitudeDeg <= MAX_SLIGHT_ANGLE_DEG) return angleDeg < 0 ? 'slightLeft' : 'slightRight';
@@ -28,9 +29,28 @@ export function isVisibleExit(graph: Graph, directedEdge: number): boolean {
   return wayType !== 'path' && !(isOneWay && directedEdge & 1);
 }
 
-export function hasRoadLabel({ edgeRoadIndexes, roadStrings }: Graph, directedEdge: number): boolean {
-  const offset = edgeRoadIndexes[directedEdge >> 1]! * 2;
-  return roadStrings[offset] !== NONE || roadStrings[offset + 1] !== NONE;
+/**
+ * The index of the first edge after `edgeIndex` that does not continue straight along a numbered road.
+ * Nearly all junctions of a long route are of that kind, so the loop that skips them calls no function.
+ */
+export function findNextRoadChange(graph: Graph, directedEdges: number[], edgeIndex: number): number {
+  const { departureBearings, edgeClassIndexes, edgeRoadIndexes, edgeClasses } = graph;
+  const edgeCount = directedEdges.length;
+  let fromEdge = directedEdges[edgeIndex]!;
+  const roadIndex = edgeRoadIndexes[fromEdge >> 1];
+  if (!edgeClasses[edgeClassIndexes[fromEdge >> 1]!]!.isNumbered) return edgeIndex + 1;
+  for (let index = edgeIndex + 1; index < edgeCount; index++) {
+    const toEdge = directedEdges[index]!;
+    if (
+      edgeRoadIndexes[toEdge >> 1] !== roadIndex ||
+      edgeClasses[edgeClassIndexes[toEdge >> 1]!]!.isRoundabout
+    )
+      return index;
+    const angle = ((departureBearings[toEdge]! - departureBearings[fromEdge ^ 1]!) & 0xff) - 0x80;
+    if (angle > MAX_STRAIGHT_BEARING_UNITS || angle < -MAX_STRAIGHT_BEARING_UNITS) return index;
+    fromEdge = toEdge;
+  }
+  return edgeCount;
 }
 
 /** By number where both have one, else by name. */

@@ -12,13 +12,14 @@ export interface Metric {
 
 /**
  * Basic customization. Arcs are stored in order of rank, so an arc's lower triangles are final before it is read.
- * The edge cost is inlined, because a function call for each edge is slow without a JIT.
+ * The loop calls no function and reads no global, because both are slow without a JIT.
  */
 function customizeArcs(graph: Graph, metric: Metric, startArc: number, endArc: number): void {
   const { arcEdges, arcFirstTriangles, triangleTailArcs, triangleHeadArcs } = graph;
   const { edgeClassIndexes, edgeLengthsM } = graph;
   const { weights, triangleNumbers } = metric;
   const { costsPerM, fixedCosts, blockedEdge } = metric.costs;
+  const infinity = Infinity;
 
   let triangle = arcFirstTriangles[startArc]!;
   for (let arc = startArc; arc < endArc; arc++) {
@@ -26,15 +27,15 @@ function customizeArcs(graph: Graph, metric: Metric, startArc: number, endArc: n
     const downArc = upArc + 1;
     const upEdge = arcEdges[upArc]!;
     const downEdge = arcEdges[downArc]!;
-    let upWeight = Infinity;
-    let downWeight = Infinity;
-    if (upEdge >= 0 && upEdge !== blockedEdge) {
-      const index = edgeClassIndexes[upEdge >> 1]! * 2 + (upEdge & 1);
-      upWeight = edgeLengthsM[upEdge >> 1]! * costsPerM[index]! + fixedCosts[index]!;
-    }
-    if (downEdge >= 0 && downEdge !== blockedEdge) {
-      const index = edgeClassIndexes[downEdge >> 1]! * 2 + (downEdge & 1);
-      downWeight = edgeLengthsM[downEdge >> 1]! * costsPerM[index]! + fixedCosts[index]!;
+    const directedEdge = upEdge < 0 ? downEdge : upEdge;
+    let upWeight = infinity;
+    let downWeight = infinity;
+    if (directedEdge >= 0) {
+      // Driving costs the same in each direction that the arc has an edge for.
+      const index = edgeClassIndexes[directedEdge >> 1]! * 2;
+      const cost = edgeLengthsM[directedEdge >> 1]! * costsPerM[index]! + fixedCosts[index]!;
+      if (upEdge >= 0 && upEdge !== blockedEdge) upWeight = cost;
+      if (downEdge >= 0 && downEdge !== blockedEdge) downWeight = cost;
     }
 
     let upNumber = 0;
