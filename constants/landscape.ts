@@ -14,8 +14,8 @@ const DAY_COLORS = {
   river: '#BFE3E6',
   moss: '#4E8455',
   foreground: '#0A5560',
-  stone: '#E4DFD0',
-  stoneShade: '#56696B',
+  stone: '#BFBBAC',
+  stoneShade: '#45585B',
 };
 
 export type LandscapeColors = typeof DAY_COLORS;

@@ -100,7 +100,6 @@ export const packagesStrings = defineStrings({
     },
     statistics: {
       placeCount: 'Searchable places',
-      lakeCount: 'Lakes and ponds',
       hutCount: 'Huts',
       trailCount: 'Hiking trails',
       roadLengthKm: 'Roads and paths (km)',
@@ -114,9 +113,9 @@ export const packagesStrings = defineStrings({
     },
     states: {
       notInstalled: 'Ekki uppsett',
-      downloading: 'Sæki',
+      downloading: 'Í niðurhali',
       paused: 'Í bið',
-      verifying: 'Yfirfer skrárnar',
+      verifying: 'Í yfirferð',
       installed: 'Uppsett',
       failed: 'Niðurhal mistókst',
       updateAvailable: 'Uppfærsla í boði',
@@ -206,7 +205,6 @@ export const packagesStrings = defineStrings({
     },
     statistics: {
       placeCount: 'Staðir í leit',
-      lakeCount: 'Vötn og tjarnir',
       hutCount: 'Skálar',
       trailCount: 'Gönguleiðir',
       roadLengthKm: 'Vegir og stígar (km)',

@@ -1,4 +1,8 @@
+import { BASE_FILES, DETAILED_FILES, type PackageId } from './package-files';
+
 export interface DownloadPolicy {
+  /** The map cannot be drawn without these, so a package that lacks one is refused. */
+  requiredFileNames: Partial<Record<PackageId, string[]>>;
   /** iOS continues only the transfers that were queued before the app was suspended. */
   concurrentChunkCount: number;
   catalogTimeoutMs: number;
@@ -11,6 +15,16 @@ export interface DownloadPolicy {
 }
 
 export const DEFAULT_DOWNLOAD_POLICY: DownloadPolicy = {
+  requiredFileNames: {
+    base: [
+      BASE_FILES.vectorTiles,
+      BASE_FILES.labelTiles,
+      BASE_FILES.contourTiles,
+      BASE_FILES.terrainTiles,
+      BASE_FILES.styleAssets,
+    ],
+    detailed: [DETAILED_FILES.terrainTiles, DETAILED_FILES.cliffTiles],
+  },
   // Within both platforms' connection limit per host, so no request reaches its stall timeout in a queue.
   concurrentChunkCount: 4,
   catalogTimeoutMs: 15_000,

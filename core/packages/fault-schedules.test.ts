@@ -1,7 +1,8 @@
+import { hash } from 'node:crypto';
 import fc from 'fast-check';
 import { zipSync } from 'fflate';
 import { MAP_SERVER_FAULTS } from '@/dev/servers/map-server-faults';
-import { computeSha256, type PackageFiles } from '@/test/fakes/fake-map-host';
+import type { PackageFiles } from '@/test/fakes/fake-map-host';
 import { createBytes, FIRST_VERSION, PackageHarness, SECOND_VERSION } from '@/test/support/package-harness';
 import { runToCompletion } from '@/test/support/run-timers';
 
@@ -52,7 +53,7 @@ const SCHEDULES = fc.sample(scheduleArbitrary, { seed: 112, numRuns: 200, unbias
 type Schedule = (typeof SCHEDULES)[number];
 
 function hashFiles(files: PackageFiles) {
-  return Object.fromEntries(Object.entries(files).map(([name, bytes]) => [name, computeSha256(bytes)]));
+  return Object.fromEntries(Object.entries(files).map(([name, bytes]) => [name, hash('sha256', bytes)]));
 }
 
 async function createHarness(isUpdate: boolean) {

@@ -45,6 +45,12 @@ test.each([{ checksum: '0'.repeat(64) }, { sizeBytes: 1 }])(
   },
 );
 
+test('refuses a package that lacks a file needed to draw the map', async () => {
+  harness.policy.requiredFileNames = { base: ['contours.pmtiles'] };
+  harness.host.publishPackage('base', FIRST_VERSION);
+  await expectRefusal('invalidPackage');
+});
+
 test('concurrent refreshes share one request', async () => {
   await runToCompletion(Promise.all([harness.packages.refreshCatalog(), harness.packages.refreshCatalog()]));
   expect(harness.host.catalogRequestCount).toBe(1);

@@ -8,6 +8,7 @@ import {
   type Catalog,
   type CatalogEntry,
 } from './catalog';
+import type { DownloadPolicy } from './download-policy';
 import { sumSizes } from './manifest';
 import type { PackageAdapters } from './package-context';
 import { isHtml, PackageError } from './package-error';
@@ -55,10 +56,16 @@ function parseCatalog(json: unknown): Catalog {
   return result.data;
 }
 
-async function assertConsistent(crypto: PackageAdapters['crypto'], entry: CatalogEntry): Promise<void> {
+async function assertConsistent(
+  crypto: PackageAdapters['crypto'],
+  entry: CatalogEntry,
+  requiredFileNames: string[] = [],
+): Promise<void> {
   const { files } = entry;
+  const fileNames = new Set(files.map(({ name }) => name));
   const checks = {
-    'file names are not unique': new Set(files.map(({ name }) => name)).size === files.length,
+    'file names are not unique': fileNames.size === files.length,
+    'a required file is missing': requiredFileNames.every((name) => fileNames.has(name)),
     'sizeBytes is not the sum of its files': entry.sizeBytes === sumSizes(files),
     "a file's sizeBytes is not the sum of its chunks": files.every(
       (file) => file.sizeBytes === sumSizes(file.chunks),
@@ -74,9 +81,10 @@ async function assertConsistent(crypto: PackageAdapters['crypto'], entry: Catalo
 /** Rejects with a PackageError, or with the HTTP client's error when the host is unreachable. */
 export async function fetchCatalog(
   { http, crypto, mapHostUrl }: Pick<PackageAdapters, 'http' | 'crypto' | 'mapHostUrl'>,
-  timeoutMs: number,
+  { catalogTimeoutMs, requiredFileNames }: DownloadPolicy,
 ): Promise<Catalog> {
-  const catalog = parseCatalog(parseJson(await fetchText(http, `${mapHostUrl}/${CATALOG_PATH}`, timeoutMs)));
-  for (const entry of catalog.packages) await assertConsistent(crypto, entry);
+  const text = await fetchText(http, `${mapHostUrl}/${CATALOG_PATH}`, catalogTimeoutMs);
+  const catalog = parseCatalog(parseJson(text));
+  for (const entry of catalog.packages) await assertConsistent(crypto, entry, requiredFileNames[entry.id]);
   return catalog;
 }

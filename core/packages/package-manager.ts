@@ -81,7 +81,7 @@ export function createPackageManager(
   async function loadCatalog(): Promise<void> {
     catalogStatus.setState({ type: 'loading' }, true);
     try {
-      const catalog = await fetchCatalog(adapters, policy.catalogTimeoutMs);
+      const catalog = await fetchCatalog(adapters, policy);
       for (const packageId of PACKAGE_IDS) {
         const entry = catalog.packages.find(({ id }) => id === packageId) ?? null;
         packages[packageId].store.dispatch({ type: 'catalogLoaded', entry });

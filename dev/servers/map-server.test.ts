@@ -35,7 +35,11 @@ function createClient() {
   const { adapters, rootDirectory } = createTestAdapters({ serverUrl: server.url });
   return {
     rootDirectory,
-    packages: createPackageManager(adapters, { ...DEFAULT_DOWNLOAD_POLICY, retryDelaysMs: [1] }),
+    packages: createPackageManager(adapters, {
+      ...DEFAULT_DOWNLOAD_POLICY,
+      requiredFileNames: {},
+      retryDelaysMs: [1],
+    }),
   };
 }
 

@@ -16,8 +16,6 @@ const LOGIN_PAGE = '<!DOCTYPE html><html><body><h1>Guest Wi-Fi</h1><p>Sign in to
 const CATALOG_FAULTS: MapServerFault[] = ['serverError', 'captivePortal'];
 
 export interface MapServer extends LocalServer {
-  /** The path of every catalog and chunk request so far, relative to the host. */
-  requestedPaths: string[];
   setFault(fault: MapServerFault): void;
   /** Serves the catalog of `directory`. Chunks of earlier directories stay available. */
   setHostDirectory(directory: string): void;
@@ -65,7 +63,6 @@ export async function startMapServer({
   port?: number;
 }): Promise<MapServer> {
   const hostDirectories = [hostDirectory];
-  const requestedPaths: string[] = [];
   let currentFault: MapServerFault = 'none';
 
   const app = express().use(cors());
@@ -76,19 +73,16 @@ export async function startMapServer({
     response.sendStatus(fault ? 204 : 400);
   });
   app.get(`/${CATALOG_PATH}`, (_request, response) => {
-    requestedPaths.push(CATALOG_PATH);
     const fault = CATALOG_FAULTS.includes(currentFault) ? currentFault : 'none';
     sendFile(response, join(hostDirectories[0]!, CATALOG_PATH), fault);
   });
   app.get(new RegExp(`^/${getChunkPath('[0-9a-f]{64}')}$`), (request, response) => {
-    requestedPaths.push(request.path.slice(1));
     const paths = hostDirectories.map((directory) => join(directory, request.path));
     sendFile(response, paths.find(existsSync), currentFault);
   });
 
   return {
     ...(await startLocalServer(app, port)),
-    requestedPaths,
     setFault(fault) {
       currentFault = fault;
     },

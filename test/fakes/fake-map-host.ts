@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import type { FileSystem, HttpClient } from '@/core/adapters';
 import {
   FORMAT_VERSION,
@@ -17,10 +17,6 @@ const SLOW_SLICE_DELAY_MS = 20_000;
 const LOGIN_PAGE = '<!doctype html><title>Sign in</title>';
 
 export type PackageFiles = Record<string, Uint8Array>;
-
-export function computeSha256(data: Uint8Array | string): string {
-  return createHash('sha256').update(data).digest('hex');
-}
 
 /** Never resolves for a null delay. Rejects when `signal` is aborted. */
 function waitForSlice(delayMs: number | null, signal: AbortSignal): Promise<void> {
@@ -49,7 +45,7 @@ export class FakeMapHost {
 
   publishPackage(id: PackageId, contents: PackageFiles, fields: Partial<CatalogEntry> = {}): CatalogEntry {
     const files = Object.entries(contents).map(([name, bytes]) => this.storeFile(name, bytes));
-    const checksum = computeSha256(serializeChunkList(files));
+    const checksum = hash('sha256', serializeChunkList(files));
     const entry: CatalogEntry = {
       id,
       version: checksum.slice(0, 8),
@@ -102,10 +98,10 @@ export class FakeMapHost {
   private storeFile(name: string, bytes: Uint8Array): CatalogFile {
     const chunks = Array.from({ length: Math.ceil(bytes.length / CHUNK_BYTES) }, (_, chunkIndex) => {
       const chunkBytes = bytes.slice(chunkIndex * CHUNK_BYTES, (chunkIndex + 1) * CHUNK_BYTES);
-      const sha256 = computeSha256(chunkBytes);
+      const sha256 = hash('sha256', chunkBytes);
       this.chunks.set(sha256, chunkBytes);
       return { sha256, sizeBytes: chunkBytes.length };
     });
-    return { name, sizeBytes: bytes.length, sha256: computeSha256(bytes), chunks };
+    return { name, sizeBytes: bytes.length, sha256: hash('sha256', bytes), chunks };
   }
 }

@@ -1,10 +1,12 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash, hash, randomUUID } from 'node:crypto';
 import { createStore } from 'zustand/vanilla';
 import type { AppState, NetworkType } from '@/core/adapters';
+import { DEFAULT_DOWNLOAD_POLICY } from '@/core/packages/download-policy';
 import { toMapPackage } from '@/core/packages/map-package';
+import type { PackageAdapters } from '@/core/packages/package-context';
 import type { PackageId } from '@/core/packages/package-files';
 import { createPackageManager } from '@/core/packages/package-manager';
-import { computeSha256, FakeMapHost, type PackageFiles } from '@/test/fakes/fake-map-host';
+import { FakeMapHost, type PackageFiles } from '@/test/fakes/fake-map-host';
 import { InMemoryFileSystem } from '@/test/fakes/in-memory-file-system';
 import { InMemoryKeyValueStore } from '@/test/fakes/in-memory-key-value-store';
 
@@ -43,6 +45,7 @@ function interceptCalls<Target extends object>(target: Target, intercept: () => 
 
 /** The real package manager on in-memory storage that outlives a simulated kill of the process. */
 export class PackageHarness {
+  readonly policy = { ...DEFAULT_DOWNLOAD_POLICY, requiredFileNames: {} };
   readonly host = new FakeMapHost();
   readonly fileSystem = new InMemoryFileSystem();
   readonly keyValueStore = new InMemoryKeyValueStore();
@@ -99,7 +102,7 @@ export class PackageHarness {
       await keyValueStore.setItem(key, value);
     };
     const fileSystem = interceptCalls(this.fileSystem, hangIfKilled);
-    return createPackageManager({
+    const adapters: PackageAdapters = {
       mapHostUrl: 'memory:',
       fileSystem,
       http: this.host.createHttpClient(fileSystem),
@@ -115,11 +118,12 @@ export class PackageHarness {
       clock: { getTimeMs: () => Date.now() },
       networkType: this.networkType,
       appState: this.appState,
-    });
+    };
+    return createPackageManager(adapters, this.policy);
   }
 
   private recordDigest(bytes: Uint8Array) {
-    const sha256 = computeSha256(bytes);
+    const sha256 = hash('sha256', bytes);
     this.computedDigests.push(sha256);
     return sha256;
   }
