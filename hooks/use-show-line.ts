@@ -40,7 +40,7 @@ export function useFitLine(): (segments: Coordinate[][]) => void {
 
 /** Returns a function that draws a trail, track or plan on the home map, and opens the map fitted to it. */
 export function useShowLine(): (line: SelectedLine) => void {
-  const { lineSelection, mapController } = useServices();
+  const { lineSelection, mapController, planner } = useServices();
   const strings = useStrings();
   const showToast = useToast();
   const showMap = useShowMap();
@@ -48,6 +48,7 @@ export function useShowLine(): (line: SelectedLine) => void {
 
   return (line) => {
     lineSelection.selectLine(line).catch(() => showToast(strings.common.saveFailed));
+    planner.closePlanner();
     mapController.closeSheet();
     fitLine(line.segments);
     showMap();

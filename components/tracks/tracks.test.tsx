@@ -129,7 +129,10 @@ test('lets a screen reader move the marker along the map preview', async () => {
   fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
 
   expect(chart).toHaveAccessibilityValue({ text: /^40\sm at 1\.4\skm$/ });
-  expect(map.getProps().overlays.at(-1)!.data.features).toHaveLength(1);
+  expect(map.getProps().overlays.at(-1)!.data.features.at(-1)!.geometry).toEqual({
+    type: 'Point',
+    coordinates: [expect.closeTo(-19.969, 3), expect.closeTo(63.622, 3)],
+  });
 });
 
 test('reopens a plan in the planner', async () => {

@@ -3,10 +3,10 @@ import { getBounds, type Bounds, type Coordinate } from '@/core/geo/lat-lon';
 import { OVERLAY_SPRITES } from '@/core/map-style/style-assets';
 import type { MapOverlay, MapTheme, OverlayLayer } from '@/core/map/map-view';
 
-/** Hues that neither the map, the planned route nor a road status uses. */
+/** Distinct from each other, from the teal route and from the purple of F-roads. */
 export const LINE_PALETTES = {
-  day: { recording: '#B5279B', selection: '#5B3FD0', casing: '#FFFFFF' },
-  night: { recording: '#CF6FBE', selection: '#9585E6', casing: '#101314' },
+  day: { recording: '#EE2C98', selection: '#4345DB', casing: '#FFFFFF' },
+  night: { recording: '#DB649F', selection: '#858BE8', casing: '#101314' },
 } satisfies Record<MapTheme, object>;
 
 /** About 450 m each way, so that fitting a very short line does not zoom in beyond the map's detail. */
