@@ -48,9 +48,13 @@ export function createPositionLayers(
   { isStale, isNavigating }: { isStale: boolean; isNavigating: boolean },
 ): OverlayLayer[] {
   const color = isStale ? colors.switchTrack : colors.tint;
-  const markerLayers = isNavigating
+  const markerLayers: OverlayLayer[] = isNavigating
     ? [
         createDiscLayer(17, colors.surface, color),
+        {
+          ...createDiscLayer(7, color, colors.surface),
+          filter: ['!', ['any', ['has', 'accuracyM'], ['has', 'headingDeg']]],
+        },
         createHeadingLayer(OVERLAY_SPRITES.navigationArrow, 1.1, { 'icon-color': color }),
       ]
     : [
