@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { WebcamStatus } from '@/components/conditions/webcams/WebcamStatus';
 import { WebcamViewPicker } from '@/components/conditions/webcams/WebcamViewPicker';
 import { ZoomableImage } from '@/components/conditions/ZoomableImage';
@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ThemedText } from '@/components/ui/ThemedText';
+import { SPACING } from '@/constants/theme';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { useConditionsTime, useFeedRows } from '@/hooks/use-conditions';
 import { useShowConditionOnMap } from '@/hooks/use-show-condition-on-map';
@@ -52,34 +53,36 @@ export function WebcamScreen({ route, navigation }: ScreenProps<'Webcam'>): Reac
           onPress={() => showOnMap({ point: webcam })}
         />
       }
-      footer={
-        <>
-          <View>
-            <ThemedText variant="bodyStrong">{webcam.description}</ThemedText>
-            <ThemedText variant="detail" color="textMuted">
-              {describeTime()}
-            </ThemedText>
-          </View>
-          {views.length > 1 && (
-            <WebcamViewPicker
-              views={views}
-              selectedId={webcamId}
-              onSelect={(id) => navigation.setParams({ webcamId: id })}
-            />
-          )}
-          <WebcamStatus />
-        </>
-      }
     >
-      <View style={[styles.stage, { backgroundColor: colors.fill }]}>
+      <View style={[styles.image, { backgroundColor: colors.fill }]}>
         <ZoomableImage
           key={webcamId}
           path={image?.imagePath ?? null}
           label={webcam.description || webcam.name}
         />
       </View>
+      <ScrollView bounces={false} style={styles.details} contentContainerStyle={styles.detailsContent}>
+        <View>
+          <ThemedText variant="bodyStrong">{webcam.description}</ThemedText>
+          <ThemedText variant="detail" color="textMuted">
+            {describeTime()}
+          </ThemedText>
+        </View>
+        {views.length > 1 && (
+          <WebcamViewPicker
+            views={views}
+            selectedId={webcamId}
+            onSelect={(id) => navigation.setParams({ webcamId: id })}
+          />
+        )}
+        <WebcamStatus />
+      </ScrollView>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ stage: { flex: 1 } });
+const styles = StyleSheet.create({
+  image: { flex: 1, minHeight: '40%' },
+  details: { flexGrow: 0 },
+  detailsContent: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, gap: SPACING.sm },
+});

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import type { Route } from '@/core/routing/route';
+import { RouteNotices } from './route/RouteNotices';
 import { RouteRoads } from './route/RouteRoads';
 import { RouteWeather } from './route/RouteWeather';
 
@@ -9,6 +10,7 @@ export const RouteConditions = memo(function RouteConditions({ route }: { route:
     <>
       <RouteRoads route={route} />
       <RouteWeather route={route} />
+      <RouteNotices route={route} />
     </>
   );
 });

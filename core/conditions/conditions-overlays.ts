@@ -121,7 +121,7 @@ export function createWebcamOverlay(webcams: Webcam[], markerColor: string, symb
         id: 'webcams-symbol',
         type: 'symbol',
         minzoom: 6,
-        layout: { 'icon-image': OVERLAY_SPRITES.webcam, 'icon-size': 0.6, 'icon-allow-overlap': true },
+        layout: { 'icon-image': OVERLAY_SPRITES.webcam, 'icon-size': 0.6, 'icon-padding': 0 },
         paint: { 'icon-color': symbolColor },
       },
     ],

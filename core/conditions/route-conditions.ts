@@ -82,7 +82,7 @@ export function sampleRoute({
 }
 
 /**
- * The notices that the route passes. A closure counts anywhere on a segment that the route uses,
+ * The notices that the route passes, in order. A closure counts anywhere on a segment that the route uses,
  * because its points mark only the ends of the closed stretch.
  */
 export function selectRouteNotices(
@@ -95,11 +95,12 @@ export function selectRouteNotices(
       MAX_NOTICE_DISTANCE_M
     );
   }
-  return notices.filter((notice) =>
-    segmentSpans.some(
-      (span) => span.segmentId === notice.segmentId && (notice.isClosure || isOnSpan(notice, span)),
+  const passedNotices = segmentSpans.flatMap((span) =>
+    notices.filter(
+      (notice) => notice.segmentId === span.segmentId && (notice.isClosure || isOnSpan(notice, span)),
     ),
   );
+  return [...new Set(passedNotices)];
 }
 
 /** The strongest wind forecast at the station nearest to each sample, for the time at which the route passes. */
@@ -111,8 +112,8 @@ export function findStrongestWind(
   const stationSearch = createStationSearch(stations);
   let strongest: RouteWind | null = null;
   for (const { coordinate, elapsedMs } of samples) {
-    const [nearest] = stationSearch.findNearest(coordinate, 1);
-    if (!nearest || nearest.distanceM > MAX_STATION_DISTANCE_M) continue;
+    const [nearest] = stationSearch.findNearest(coordinate, 1, MAX_STATION_DISTANCE_M);
+    if (!nearest) continue;
 
     const station = stations[nearest.stationIndex]!;
     const step = findForecastStep(station.forecast, departureMs + elapsedMs);

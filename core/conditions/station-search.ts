@@ -8,8 +8,8 @@ export interface StationNeighbor {
 }
 
 export interface StationSearch {
-  /** Up to `maxCount` stations, nearest first. */
-  findNearest(coordinate: Coordinate, maxCount: number): StationNeighbor[];
+  /** Nearest first. */
+  findNearest(coordinate: Coordinate, maxCount: number, maxDistanceM: number): StationNeighbor[];
 }
 
 export function createStationSearch(stations: LatLon[]): StationSearch {
@@ -23,10 +23,10 @@ export function createStationSearch(stations: LatLon[]): StationSearch {
   tree.finish();
 
   return {
-    findNearest([lon, lat], maxCount) {
+    findNearest([lon, lat], maxCount, maxDistanceM) {
       const x = lon * METRES_PER_DEGREE.lon;
       const y = lat * METRES_PER_DEGREE.lat;
-      return tree.neighbors(x, y, maxCount).map((stationIndex) => {
+      return tree.neighbors(x, y, maxCount, maxDistanceM).map((stationIndex) => {
         const point = points[stationIndex]!;
         return { stationIndex, distanceM: Math.hypot(point.x - x, point.y - y) };
       });

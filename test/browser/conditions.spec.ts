@@ -51,6 +51,8 @@ test('acceptance 10: Conditions shows earlier data with its time in airplane mod
   await app.openTab('Weather');
   await expect(getShownText(page, OFFLINE_LABEL)).toBeVisible();
   await expect(getShownText(page, /^(Red|Orange|Yellow) warning$/)).toHaveText('Red warning');
+  // The browser is set to New York, and the observation's time has no zone.
+  await expect(page.getByRole('button', { name: /gusts .* 12:00$/ }).first()).toBeVisible();
 
   await app.openTab('Weather map');
   await expect(getShownText(page, OFFLINE_LABEL)).toBeVisible();

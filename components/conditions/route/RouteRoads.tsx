@@ -1,30 +1,20 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { FeedSection } from '@/components/conditions/FeedSection';
-import { NoticeRow } from '@/components/conditions/roads/NoticeRow';
 import { ROAD_APPEARANCES } from '@/components/conditions/roads/road-appearance';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { Notice } from '@/components/ui/Notice';
-import {
-  getUnreportedDistanceM,
-  selectRouteNotices,
-  summarizeRouteStatuses,
-} from '@/core/conditions/route-conditions';
+import { getUnreportedDistanceM, summarizeRouteStatuses } from '@/core/conditions/route-conditions';
 import type { Route, SegmentSpan } from '@/core/routing/route';
-import {
-  useConditionsTime,
-  useCurrentNotices,
-  useFeedSnapshot,
-  useIsFeedOutdated,
-} from '@/hooks/use-conditions';
+import { useConditionsTime, useFeedSnapshot, useIsFeedOutdated } from '@/hooks/use-conditions';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
 
 const MAX_NAME_COUNT = 4;
 /** Almost every route starts and ends on a street that has no report. */
 const MIN_UNREPORTED_DISTANCE_M = 1000;
 
-/** How much of a route has each road status, and the notices along it. */
+/** How much of a route has each road status. */
 export function RouteRoads({ route }: { route: Route }): ReactElement {
   const { conditions } = useStrings();
   const strings = conditions.route;
@@ -32,8 +22,6 @@ export function RouteRoads({ route }: { route: Route }): ReactElement {
   const nowMs = useConditionsTime();
   const snapshot = useFeedSnapshot('roadReports');
   const isOutdated = useIsFeedOutdated('roadReports');
-  const allNotices = useCurrentNotices();
-  const notices = useMemo(() => selectRouteNotices(route, allNotices), [route, allNotices]);
   const unreportedDistanceM = getUnreportedDistanceM(route);
 
   function listNames(spans: SegmentSpan[]): string {
@@ -69,13 +57,6 @@ export function RouteRoads({ route }: { route: Route }): ReactElement {
             value={formatDistance(unreportedDistanceM)}
           />
         )}
-        {notices.map((notice) => (
-          <NoticeRow
-            key={notice.id}
-            notice={notice}
-            roadName={route.segmentSpans.find(({ segmentId }) => segmentId === notice.segmentId)?.name}
-          />
-        ))}
       </ListSection>
     </FeedSection>
   );

@@ -14,7 +14,7 @@ export interface GridNode {
 }
 
 export const GRID_SPACING_M = 11_000;
-export const FADE_START_M = 22_000;
+const FADE_START_M = 22_000;
 export const FADE_END_M = 50_000;
 
 const NEIGHBOR_COUNT = 6;
@@ -43,9 +43,9 @@ function listLatticePoints(): Coordinate[] {
 }
 
 function createNode(coordinates: Coordinate, stationSearch: StationSearch): GridNode | null {
-  const neighbors = stationSearch.findNearest(coordinates, NEIGHBOR_COUNT);
-  const nearestDistanceM = neighbors[0]?.distanceM ?? Infinity;
-  if (nearestDistanceM >= FADE_END_M) return null;
+  const neighbors = stationSearch.findNearest(coordinates, NEIGHBOR_COUNT, FADE_END_M);
+  const nearestDistanceM = neighbors[0]?.distanceM;
+  if (nearestDistanceM === undefined) return null;
   return {
     geometry: { type: 'Point', coordinates },
     coverage: roundToThousandths(Math.min(1, (FADE_END_M - nearestDistanceM) / (FADE_END_M - FADE_START_M))),

@@ -8,7 +8,10 @@ import { interpolateValue, roundToThousandths, type GridNode } from './interpola
 /** What the weather map draws for one variable at one time. */
 export interface WeatherFrame {
   field: FeatureCollection<Point, { value: number; coverage: number }>;
-  stationValues: FeatureCollection<Point, { stationId: string; label: string; windDirDeg?: number }>;
+  stationValues: FeatureCollection<
+    Point,
+    { stationId: string; name: string; label: string; windDirDeg?: number }
+  >;
 }
 
 interface FrameOptions {
@@ -72,7 +75,12 @@ export function createWeatherFrame({
     const windDirDeg = variable === 'wind' ? steps[index]!.windDirDeg : null;
     return createFeature(
       { type: 'Point', coordinates: toCoordinate(station) },
-      { stationId: station.id, label: formatValue(value), ...(windDirDeg !== null && { windDirDeg }) },
+      {
+        stationId: station.id,
+        name: station.name,
+        label: formatValue(value),
+        ...(windDirDeg !== null && { windDirDeg }),
+      },
     );
   });
 

@@ -13,6 +13,7 @@ export const STATION_LAYER_ID = 'weather-stations';
 
 /** Below this zoom there is room for the stations' values only. */
 const MIN_NAME_ZOOM = 5.5;
+const STATION_NAME_ZOOM = 7;
 const CIRCLE_RADIUS_M = 2 * GRID_SPACING_M;
 /** The field has no detail beyond these zooms, so it fades out between them and leaves the stations' values. */
 const FIELD_FADE_ZOOMS = { start: 8, end: 10 };
@@ -22,7 +23,14 @@ export function createWeatherBaseStyle(mapStyle: StyleSpecification, theme: MapT
   const { sea, land, outline } = WEATHER_MAP_PALETTES[theme];
   const { layers } = mapStyle;
   const nameLayers = layers
-    .filter((layer) => 'source' in layer && layer.source === SOURCE_IDS.labels)
+    // Symbols that never yield, such as huts, would collide with the values.
+    .filter(
+      (layer) =>
+        layer.type === 'symbol' &&
+        layer.source === SOURCE_IDS.labels &&
+        !layer.layout?.['icon-allow-overlap'] &&
+        !layer.layout?.['text-allow-overlap'],
+    )
     .map((layer) => ({ ...layer, minzoom: Math.max(layer.minzoom ?? 0, MIN_NAME_ZOOM) }));
   return {
     ...mapStyle,
@@ -108,11 +116,18 @@ export function createStationLayers(theme: MapTheme): OverlayLayer[] {
       id: STATION_LAYER_ID,
       type: 'symbol',
       layout: {
-        'text-field': ['get', 'label'],
+        'text-field': [
+          'step',
+          ['zoom'],
+          ['format', ['get', 'label'], {}],
+          STATION_NAME_ZOOM,
+          ['format', ['get', 'label'], {}, '\n', {}, ['get', 'name'], { 'font-scale': 0.7 }],
+        ],
+        'text-anchor': 'top',
         'text-font': [MAP_FONTS.semiBold],
         'text-size': interpolateByZoom({ 4: 13, 8: 17 }),
         'text-padding': 8,
-        'text-offset': ['case', hasArrow, ['literal', [0, 1]], ['literal', [0, 0]]],
+        'text-offset': ['case', hasArrow, ['literal', [0, 0.5]], ['literal', [0, -0.6]]],
         'icon-image': ['case', hasArrow, OVERLAY_SPRITES.windArrow, ''],
         'icon-size': interpolateByZoom({ 4: 0.7, 8: 0.95 }),
         // The arrow points downwind.
