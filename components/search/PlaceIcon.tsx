@@ -6,6 +6,7 @@ import type { TileColorName } from '@/constants/theme';
 import { isPlaceSubtype, type PlaceCategory, type PlaceSubtype } from '@/core/places/place';
 
 const SUBTYPE_SYMBOLS: Record<PlaceSubtype, { icon: IconName; color: TileColorName }> = {
+  volcano: { icon: 'volcano', color: 'brown' },
   mountain: PLACE_SYMBOLS.peak,
   valley: { icon: 'terrain', color: 'green' },
   river: { icon: 'wave', color: 'blue' },

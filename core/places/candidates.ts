@@ -8,6 +8,8 @@ import { KEY_ALPHABET } from './search-key';
 import { listSingleEdits, listTrigrams } from './typos';
 
 const MAX_POSTINGS_PER_LOOKUP = 80;
+/** The top tier is read whole, so a first letter always finds the most prominent places. */
+const MAX_TOP_TIER_POSTINGS = 1000;
 const MAX_CANDIDATE_COUNT = 26;
 const MAX_TYPO_CANDIDATE_COUNT = 14;
 const MAX_TRIGRAM_CANDIDATE_COUNT = 6;
@@ -25,14 +27,21 @@ function buildCandidateQuery(hitsQuery: string, limit: number): string {
     / (${NEARNESS.halfScoreDistanceM} + abs(x - ?1) + abs(y - ?2))`;
   return buildPlaceRowQuery(`
     SELECT place_id FROM (${hitsQuery}) AS hits
-    CROSS JOIN postings ON postings.id BETWEEN first_id AND min(last_id, first_id + ${MAX_POSTINGS_PER_LOOKUP})
+    CROSS JOIN postings ON postings.id BETWEEN first_id AND min(last_id, first_id + max_count - 1)
     GROUP BY place_id
     ORDER BY max(score + ${PROMINENCE_WEIGHT} * weight + coalesce(${nearness}, 0))
       + ${SEVERAL_TERMS_BONUS} * (min(term_index) < max(term_index)) DESC, place_id
     LIMIT ${limit}`);
 }
 
-type RangeLookup = [scope: number, firstKey: string, lastKey: string, score: number, termIndex: number];
+type RangeLookup = [
+  scope: number,
+  firstKey: string,
+  lastKey: string,
+  maxCount: number,
+  score: number,
+  termIndex: number,
+];
 
 const TERMS_IN_RANGE =
   'FROM terms WHERE scope = value ->> 0 AND terms.key BETWEEN value ->> 1 AND value ->> 2';
@@ -40,7 +49,7 @@ const TERMS_IN_RANGE =
 /** Looks up the keys of parameter 4, which is a JSON array that holds an array of keys for each term. */
 function buildKeyHitsQuery(score: number): string {
   return `
-    SELECT first_posting_id, last_posting_id, ${score}, key_lists.key
+    SELECT first_posting_id, last_posting_id, ${MAX_POSTINGS_PER_LOOKUP}, ${score}, key_lists.key
     FROM json_each(?4) AS key_lists CROSS JOIN json_each(key_lists.value) AS keys
     CROSS JOIN terms ON scope = ${COMPLETE_SCOPE} AND terms.key = keys.value`;
 }
@@ -49,7 +58,7 @@ function buildKeyHitsQuery(score: number): string {
 const MATCH_QUERY = buildCandidateQuery(
   `SELECT (SELECT first_posting_id ${TERMS_IN_RANGE} ORDER BY terms.key LIMIT 1) AS first_id,
      (SELECT last_posting_id ${TERMS_IN_RANGE} ORDER BY terms.key DESC LIMIT 1) AS last_id,
-     value ->> 3 AS score, value ->> 4 AS term_index
+     value ->> 3 AS max_count, value ->> 4 AS score, value ->> 5 AS term_index
    FROM json_each(?3)
    UNION ALL ${buildKeyHitsQuery(MATCH_SCORES.declined)}`,
   MAX_CANDIDATE_COUNT,
@@ -57,17 +66,18 @@ const MATCH_QUERY = buildCandidateQuery(
 
 /** Parameter 3 is a JSON array of trigrams. */
 const TRIGRAM_HITS_QUERY = `
-  SELECT posting_id AS first_id, posting_id AS last_id, ${MATCH_SCORES.typo} AS score, 0 AS term_index
+  SELECT first_posting_id AS first_id, last_posting_id AS last_id, ${MAX_POSTINGS_PER_LOOKUP} AS max_count,
+    ${MATCH_SCORES.typo} AS score, 0 AS term_index
   FROM json_each(?3) AS typed
   CROSS JOIN trigrams ON trigram = typed.value
     AND position BETWEEN typed.key - ${MAX_TRIGRAM_SHIFT} AND typed.key + ${MAX_TRIGRAM_SHIFT}
-  GROUP BY posting_id HAVING count(*) * 3 >= json_array_length(?3)
-  ORDER BY count(*) DESC, (SELECT weight FROM postings WHERE postings.id = posting_id) DESC
+  GROUP BY first_posting_id HAVING count(*) * 3 >= json_array_length(?3)
+  ORDER BY count(*) DESC, (SELECT weight FROM postings WHERE postings.id = first_posting_id) DESC
   LIMIT ${MAX_TRIGRAM_CANDIDATE_COUNT}`;
 
 /** Parameter 5 is a JSON array of gaps. SQLite fills them, which spares JavaScript hundreds of strings. */
 const GAP_HITS_QUERY = `
-  SELECT first_posting_id, last_posting_id, ${MATCH_SCORES.typo}, 0
+  SELECT first_posting_id, last_posting_id, ${MAX_POSTINGS_PER_LOOKUP}, ${MATCH_SCORES.typo}, 0
   FROM json_each(?5) AS gaps CROSS JOIN json_each('${JSON.stringify([...KEY_ALPHABET])}') AS letters
   CROSS JOIN terms ON scope = ${COMPLETE_SCOPE}
     AND terms.key = (gaps.value ->> 0) || letters.value || (gaps.value ->> 1)`;
@@ -89,9 +99,11 @@ export function findMatchingCandidates(
   terms.forEach(({ spellings }, termIndex) => {
     for (const key of spellings) {
       for (const scope of [COMPLETE_SCOPE, ...cellScopes])
-        lookups.push([scope, key, key, MATCH_SCORES.exact, termIndex]);
-      for (const scope of [...TIER_SCOPES, ...cellScopes])
-        lookups.push([scope, key, key + PREFIX_TERMINATOR, MATCH_SCORES.prefix, termIndex]);
+        lookups.push([scope, key, key, MAX_POSTINGS_PER_LOOKUP, MATCH_SCORES.exact, termIndex]);
+      for (const scope of [...TIER_SCOPES, ...cellScopes]) {
+        const maxCount = scope === TIER_SCOPES[0] ? MAX_TOP_TIER_POSTINGS : MAX_POSTINGS_PER_LOOKUP;
+        lookups.push([scope, key, key + PREFIX_TERMINATOR, maxCount, MATCH_SCORES.prefix, termIndex]);
+      }
     }
   });
   return connection.queryRows(MATCH_QUERY, [

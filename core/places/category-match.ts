@@ -30,6 +30,8 @@ const UNSPECIFIC_CATEGORIES: PlaceCategory[] = [
 ];
 const BUILT_CATEGORIES: PlaceCategory[] = ['town', 'street', 'farm', 'building', ...FACILITY_CATEGORIES];
 
+const SUMMIT_CATEGORIES: PlaceCategory[] = ['peak', 'volcano', 'mountain'];
+
 const PENALTIES = { unspecific: 8, otherLandform: 16, built: 45, wrongKind: 70 };
 
 /** How much a place loses for not being what the query's category words ask for. */
@@ -39,7 +41,7 @@ export function getCategoryPenalty(
   foldedName: string,
 ): number {
   if (categories.length === 0 || categories.includes(category)) return 0;
-  if (category === 'mountain' && categories.includes('peak')) return 0;
+  if (SUMMIT_CATEGORIES.includes(category) && SUMMIT_CATEGORIES.includes(categories[0]!)) return 0;
   // A road number implies its category without a word.
   if (categoryWords.length === 0) return PENALTIES.wrongKind;
   if (categoryWords.every((word) => foldedName.includes(word))) return PENALTIES.unspecific;

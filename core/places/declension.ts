@@ -20,7 +20,8 @@ const SYNCOPE: StemChange[] = [
 
 /** Case endings, each with the nominative endings that it can replace and the stem changes that it can cause. */
 const CASE_RULES: [caseEnding: string, nominativeEndings: string[], stemChanges: StemChange[]][] = [
-  ['', ['ur', 'r'], []],
+  ['', ['ur'], []],
+  ['ba', ['bar'], []],
   ['i', ['', 'ur', 'ir'], [E_TO_O, BREAKING, ...SYNCOPE]],
   ['a', ['i', 'ar', 'ir', ''], [A_TO_O, A_TO_E]],
   ['u', ['a', ''], [O_TO_A]],

@@ -31,7 +31,8 @@ export const INDEX_SCHEMA = `
     x INTEGER NOT NULL, y INTEGER NOT NULL
   );
   CREATE TABLE trigrams (
-    trigram TEXT, position INTEGER, posting_id INTEGER, PRIMARY KEY (trigram, position, posting_id)
+    trigram TEXT, position INTEGER, first_posting_id INTEGER, last_posting_id INTEGER NOT NULL,
+    PRIMARY KEY (trigram, position, first_posting_id)
   ) WITHOUT ROWID;
   CREATE TABLE layers (name TEXT PRIMARY KEY, first_bucket_id INTEGER NOT NULL, bucket_tree BLOB NOT NULL);
   CREATE TABLE bucket_points (

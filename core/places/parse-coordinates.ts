@@ -38,7 +38,7 @@ function normalizeSymbols(text: string): string {
     .replace(/[″”“]|''/g, '"')
     .replace(/[−–—‑]/g, '-')
     .replace(/%2C/g, ',')
-    .replace(/\bM?(LAT(ITUDE)?|LON(G|GITUDE)?|LNG)\b[.:=]?|\+/g, ' ')
+    .replace(/\bM?(LAT(ITUDE)?|LON(G|GITUDE)?|LNG)\b[.:=]?|#MAP=\d+|\+/g, ' ')
     .replace(/\s+/g, ' ');
 }
 

@@ -31,6 +31,7 @@ export type PlaceType = (typeof PLACE_TYPES)[number];
 
 /** Finer kinds of place, each with the type that it is grouped and drawn under. */
 const TYPES_BY_SUBTYPE = {
+  volcano: 'peak',
   mountain: 'place',
   valley: 'place',
   river: 'place',

@@ -20,7 +20,7 @@ export function toSearchKey(foldedName: string): string {
   return foldedName
     .replace(/[ ywcqz]/g, (letter) => EQUIVALENT_LETTERS[letter] ?? '')
     .replace(/([ao])e+/g, '$1')
-    .replace(/([a-z])\1+/g, '$1');
+    .replace(/([a-z])\1\1?/g, '$1');
 }
 
 /** `key` itself, followed by the keys that it has when some of its letters stand for þ, ð or æ. */

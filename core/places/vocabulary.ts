@@ -33,9 +33,10 @@ const CATEGORY_WORDS: Partial<Record<PlaceCategory, { en: string; is: string }>>
     is: 'eldsneyti, bensín, bensínstöð, bensínstöðvar, dísil',
   },
   peak: {
-    en: 'peak, peaks, summit, mountain, mountains, mount, mt, volcano, volcanoes, crater',
-    is: 'fjall, fjöll, tindur, tindar, eldfjall',
+    en: 'peak, peaks, summit, mountain, mountains, mount, mt',
+    is: 'fjall, fjöll, tindur, tindar',
   },
+  volcano: { en: 'volcano, volcanoes, crater, craters', is: 'eldfjall, eldfjöll, eldstöð' },
   lake: { en: 'lake, lakes, lagoon, glacier lagoon', is: 'vatn, vötn, stöðuvatn, stöðuvötn' },
   glacier: { en: 'glacier, glaciers, ice cap', is: 'jökull, jöklar' },
   river: { en: 'river, rivers', is: '' },

@@ -7,11 +7,11 @@ import { classifyBuildingName, isWayName } from './classify-name';
 import type { Localities } from './localities';
 import { createPlaceRecord, type PlaceRecord } from './place-record';
 import type { Address } from './read-addresses';
-import { computeBox, createPointShape, joinShapes } from './shapes';
+import { computeBox, createPointShape, joinShapes, toPosition } from './shapes';
 
 /** Plots, road verges, car parks and substations, which nobody looks for by name. */
 const UTILITY_NAME_PATTERN =
-  /spild|millisp|vegs[vt]æði|vegslóði|bílastæði|bílskúr|spennist|dreifist|dælust|tengivirki|borhola|(^| )(lóð|land)( |$)|^(í|á|við|úr) /i;
+  /spild|millisp|vegs[vt]æði|vegslóði|bílastæði|bílskúr|leikvöllur|spennist|dreifist|dælust|tengivirki|borhola|(^| )(lóð|land)( |$)|^(í|á|við|úr) /i;
 /** The parts of a divided farm: `Háls II`, `Steinar 2 og 3`. */
 const PART_NUMBER_PATTERN = / (\d|[IVX]+(?!\p{Ll})).*$/u;
 const MIN_RURAL_STREET_HOUSE_COUNT = 8;
@@ -52,12 +52,13 @@ function listIrregularForms({ name, dativeName }: Address): string[] {
 function toRecords(addresses: Address[], localities: Localities): PlaceRecord[] {
   const { name } = addresses[0]!;
   const otherNames = listIrregularForms(addresses[0]!);
+  const isInTown = localities.isInTown(toPosition(addresses[0]!));
   const facilityCategory = classifyBuildingName(name);
   const records = addresses.map((address) => {
     const { houseNumber: number, houseLetter: letter } = address;
     const record = { ...toBuildingRecord(name, facilityCategory, address), otherNames };
     if (number !== null) record.houses = [{ number, letter, ...record.shape.position }];
-    if (!facilityCategory) record.category = 'farm';
+    if (!facilityCategory && !isInTown) record.category = 'farm';
     if (!facilityCategory && address.suffix !== '' && number === null) record.role = 'evidence';
     return record;
   });
@@ -66,8 +67,7 @@ function toRecords(addresses: Address[], localities: Localities): PlaceRecord[] 
   if (numberedRecords.length === 0) return records;
   const shapes = numberedRecords.map((record) => record.shape);
   const shape = { ...joinShapes(shapes), boxes: [computeBox(shapes.map(({ position }) => position))] };
-  const isStreet =
-    isWayName(name) || shapes.length >= MIN_RURAL_STREET_HOUSE_COUNT || localities.isInTown(shape.position);
+  const isStreet = isWayName(name) || shapes.length >= MIN_RURAL_STREET_HOUSE_COUNT || isInTown;
   if (!isStreet) return records;
   const houses = numberedRecords.flatMap((record) => record.houses);
   return [

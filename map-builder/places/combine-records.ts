@@ -22,20 +22,22 @@ function selectCategory(records: PlaceRecord[]): PlaceCategory {
   const isAttraction = records.some(({ category }) => category === 'attraction');
   if (isAttraction && founder.category === 'lake' && founder.shape.areaM2 < MAX_POND_AREA_M2)
     return 'attraction';
-  const isMinor = records.every(
-    ({ sizeClass, signals }) => (sizeClass ?? 'small') === 'small' && signals.length === 0,
-  );
+  const isMinorLandName = founder.theme === 'land' && founder.sizeClass === 'small' && !isAttraction;
   const candidates = records.filter((record) => {
     if (record === founder) return true;
     // A house, a reserve or a viewpoint that is named after a landform does not change what the landform is.
-    if (record.role === 'dwelling') return isMinor || founder.role === 'dwelling';
+    if (record.role === 'dwelling')
+      return (
+        founder.role === 'dwelling' ||
+        (isMinorLandName && record.source === 'osm' && record.category === 'farm')
+      );
     if (record.role === 'sight') return record.category === 'attraction' || founder.role === 'sight';
     return describesPlace(record);
   });
   return greatest(candidates, getSpecificity)!.category;
 }
 
-function combineShapes(records: PlaceRecord[], category: PlaceCategory): Shape {
+function combineShapes(records: PlaceRecord[]): Shape {
   const founder = records[0]!;
   const parts = records.filter(
     (record) =>
@@ -49,9 +51,8 @@ function combineShapes(records: PlaceRecord[], category: PlaceCategory): Shape {
   // IS 50V's point is only somewhere on the feature, whereas a mapped attraction is where visitors go.
   const isImprecise = founder.source === 'placeNames' || founder.category === 'protectedArea';
   const attraction = isImprecise ? records.find((record) => record.category === 'attraction') : undefined;
-  const summit = category === 'peak' ? records.find((record) => record.category === 'peak') : undefined;
   return {
-    position: (summit ?? attraction)?.shape.position ?? shape.position,
+    position: attraction?.shape.position ?? shape.position,
     boxes: shape.boxes,
     lengthM: Math.max(shape.lengthM, max(features, (feature) => feature.shape.lengthM) ?? 0),
     areaM2: Math.max(shape.areaM2, max(features, (feature) => feature.shape.areaM2) ?? 0),
@@ -64,19 +65,20 @@ export function combineRecords(records: PlaceRecord[]): PlaceRecord {
   if (records.length === 1) return founder;
   const descriptions = records.filter((record) => record === founder || describesPlace(record));
   const official = descriptions.find(({ source }) => source === 'placeNames');
-  const category = selectCategory(records);
+  const signals = new Set(records.flatMap((record) => record.signals));
+  if (founder.role === 'feature' && records.some(({ role }) => role === 'dwelling')) signals.add('address');
   return {
     ...founder,
     name: official?.name ?? founder.name,
     otherNames: [...new Set(descriptions.flatMap(({ name, otherNames }) => [name, ...otherNames]))],
-    category,
-    shape: combineShapes(records, category),
+    category: selectCategory(records),
+    shape: combineShapes(records),
     theme: founder.theme ?? official?.theme ?? null,
     sizeClass: official?.sizeClass ?? null,
     elevationM:
       descriptions.find(({ elevationM, role }) => elevationM !== null && role === founder.role)?.elevationM ??
       null,
-    signals: [...new Set(records.flatMap((record) => record.signals))],
+    signals: [...signals],
     houses: records.flatMap((record) => record.houses),
   };
 }

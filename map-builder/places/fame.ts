@@ -26,6 +26,7 @@ const SIGNAL_POINTS: Record<FameSignal, number> = {
   region: 20,
   locality: 10,
   footpath: 10,
+  address: 8,
   wikipedia: 12,
   iata: 10,
 };
@@ -61,7 +62,7 @@ export function createFameScorer(
       .filter(
         ({ source, role, category, signals }) =>
           source === 'trails' ||
-          signals.length > 0 ||
+          signals.some((signal) => signal !== 'address') ||
           (source === 'osm' && (role === 'facility' || category === 'road')),
       )
       .map((record) => ({ record, text: ` ${foldName(record.name)} ` })),

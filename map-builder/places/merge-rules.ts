@@ -73,6 +73,8 @@ export function getMergeReachM(target: PlaceRecord, record: PlaceRecord): number
     case 'feature':
       return record.name === '' ? getSightReachM(target, record) : getFeaturePairReachM(target, record);
     case 'way':
+      // The houses of a hamlet are often numbered under its own name.
+      if (target.role === 'town' && record.category === 'street') return FEATURE_REACHES_M.small;
       if (target.role !== 'way' || record.trailId !== null) return NEVER;
       return PART_GAPS_M[target.category === record.category ? record.category : 'street']!;
     case 'facility': {

@@ -36,6 +36,7 @@ const UNNAMED_CATEGORIES: PlaceCategory[] = [
 
 const THEMES: Partial<Record<PlaceCategory, PlaceRecord['theme']>> = {
   peak: 'land',
+  volcano: 'land',
   mountain: 'land',
   valley: 'land',
   island: 'land',

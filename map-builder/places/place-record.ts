@@ -34,6 +34,7 @@ export type FameSignal =
   | 'region'
   | 'locality'
   | 'footpath'
+  | 'address'
   | 'wikipedia'
   | 'iata';
 
@@ -63,7 +64,10 @@ export interface PlaceRecord {
 type RequiredField = 'source' | 'name' | 'category' | 'role' | 'shape';
 
 export function normalizeName(name: string): string {
-  return name.normalize().replace(/\s+/g, ' ').trim();
+  return name
+    .normalize()
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 }
 
 export function createPlaceRecord(

@@ -56,6 +56,7 @@ function scoreSize(
     case 'town':
       return SETTLEMENT_BASES[settlementRank!] + 6 * Math.log10(1 + townAddressCount);
     case 'peak':
+    case 'volcano':
       return 18 + (elevationM ?? 0) / 75;
     case 'street':
       return 14 + 5 * Math.log10(1 + houses.length);

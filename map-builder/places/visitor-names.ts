@@ -3,7 +3,6 @@ import type { IndexedPlace } from './place-record';
 
 /** What visitors call some places, by a name that the sources have. Model-labelled. It never affects prominence. */
 const VISITOR_NAMES: Record<string, string[]> = {
-  '1': ['Ring Road', 'Hringvegur'],
   Bakkagerði: ['Borgarfjörður eystri'],
   'Bláa lónið': ['Blue Lagoon'],
   'Brú milli heimsálfa': ['Bridge Between Continents'],
@@ -13,6 +12,7 @@ const VISITOR_NAMES: Record<string, string[]> = {
   'Gamla laugin': ['Secret Lagoon'],
   Geysir: ['Great Geysir'],
   Heimskautagerði: ['Arctic Henge'],
+  Hringvegur: ['Ring Road'],
   Hverir: ['Námaskarð Geothermal Area'],
   Jökulsárlón: ['Glacier Lagoon'],
   Keflavíkurflugvöllur: ['Keflavík Airport', 'Keflavík International Airport'],

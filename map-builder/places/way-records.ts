@@ -7,8 +7,10 @@ import { listOsmNames } from './osm-records';
 import { createPlaceRecord, type PlaceRecord } from './place-record';
 import { createLineShape, joinShapes, type Shape } from './shapes';
 
-/** A road takes a name that covers at least this share of its length. The Ring Road has no such name. */
+/** A road takes a name that covers at least this share of its length. */
 const MIN_ROAD_NAME_SHARE = 0.35;
+/** Its parts carry regional names, and none carries its own. */
+const RING_ROAD = { number: '1', name: 'Hringvegur' };
 
 /** Service ways are left out, because a named one is nearly always a driveway that carries its farm's name. */
 const isRoad = createTagMatcher([
@@ -59,7 +61,7 @@ function findMainName(parts: RoadPart[]): string {
 function toRoadRecord(digits: string, parts: RoadPart[]): PlaceRecord {
   const highlandParts = parts.filter(({ roadNumber }) => roadNumber !== digits);
   const mainParts = highlandParts.length > 0 ? highlandParts : parts;
-  const name = findMainName(mainParts);
+  const name = digits === RING_ROAD.number ? RING_ROAD.name : findMainName(mainParts);
   return createPlaceRecord({
     source: 'osm',
     name: `${mainParts[0]!.roadNumber} ${name}`.trim(),

@@ -2,7 +2,7 @@ import { groups, range, sort } from 'd3-array';
 import Flatbush from 'flatbush';
 import type { Database } from 'node-sqlite3-wasm';
 import { BUCKET_SIZE, type LayerName } from '@/core/places/index-format';
-import type { PlaceCategory } from '@/core/places/place';
+import { getPlaceType, type PlaceCategory } from '@/core/places/place';
 import type { PlanePoint } from '@/core/places/plane';
 import { BUSINESS_CATEGORIES } from './fame';
 import { insertRows } from './insert-rows';
@@ -12,24 +12,21 @@ import { computeBox } from './shapes';
 /** One point says little about where a long road or a whole reserve is. */
 const DIFFUSE_CATEGORIES: PlaceCategory[] = ['road', 'trail', 'protectedArea'];
 
-/** Kinds of place that have one spot, from which a distance and a direction make sense to a rescuer. */
-const REFERENCE_CATEGORIES: PlaceCategory[] = [
-  'town',
-  'hut',
-  'shelter',
-  'peak',
-  'mountain',
-  'waterfall',
-  'hotSpring',
-  'lake',
-  'lighthouse',
-  'island',
-  'airport',
-  'attraction',
-];
-const MIN_REFERENCE_PROMINENCE = 44;
-/** Every attraction has the signal that makes it one, so it needs more to count as well known. */
-const MIN_ATTRACTION_PROMINENCE = 62;
+/** The least prominence at which a rescuer or another traveller is likely to know a place of each kind. */
+const MIN_REFERENCE_PROMINENCES: Partial<Record<PlaceCategory, number>> = {
+  town: 0,
+  hut: 0,
+  peak: 45,
+  volcano: 45,
+  mountain: 50,
+  lake: 50,
+  island: 50,
+  airport: 50,
+  lighthouse: 50,
+  waterfall: 55,
+  hotSpring: 60,
+  attraction: 66,
+};
 const MAX_REFERENCE_EXTENT_M = 15_000;
 
 interface LayerPoint extends PlanePoint {
@@ -38,12 +35,7 @@ interface LayerPoint extends PlanePoint {
 }
 
 function isReferencePlace({ record: { category }, prominence, extentM }: IndexedPlace): boolean {
-  const minProminence = category === 'attraction' ? MIN_ATTRACTION_PROMINENCE : MIN_REFERENCE_PROMINENCE;
-  return (
-    REFERENCE_CATEGORIES.includes(category) &&
-    prominence >= minProminence &&
-    extentM <= MAX_REFERENCE_EXTENT_M
-  );
+  return prominence >= (MIN_REFERENCE_PROMINENCES[category] ?? Infinity) && extentM <= MAX_REFERENCE_EXTENT_M;
 }
 
 function listLayerNames(place: IndexedPlace): LayerName[] {
@@ -53,7 +45,9 @@ function listLayerNames(place: IndexedPlace): LayerName[] {
     source !== 'municipalities' &&
     !BUSINESS_CATEGORIES.includes(category) &&
     !DIFFUSE_CATEGORIES.includes(category);
-  const layerNames: LayerName[] = category === 'place' ? [] : [category];
+  const layerNames: LayerName[] = [...new Set([category, getPlaceType(category)])].filter(
+    (name) => name !== 'place',
+  );
   if (isPlaceName) layerNames.push('named');
   if (isPlaceName && isReferencePlace(place)) layerNames.push('prominent');
   return layerNames;

@@ -69,8 +69,8 @@ function writeScope(database: Database, scope: number, postings: Posting[], firs
   insertRows(database, 'postings', postingRows);
   insertRows(database, 'terms', terms);
   if (scope !== TRIGRAM_SCOPE) return;
-  const trigramRows = terms.flatMap(([, key, postingId]) =>
-    listTrigrams(key).map((trigram, position) => [trigram, position, postingId]),
+  const trigramRows = terms.flatMap(([, key, ...postingIds]) =>
+    listTrigrams(key).map((trigram, position) => [trigram, position, ...postingIds]),
   );
   insertRows(database, 'trigrams', trigramRows);
 }

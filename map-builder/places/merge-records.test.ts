@@ -1,0 +1,86 @@
+import { mergeRecords } from './merge-records';
+import { createPlaceRecord, type PlaceRecord } from './place-record';
+import { createLineShape, createPointShape } from './shapes';
+
+const DEGREES_PER_KM = 1 / 111.2;
+
+function createRecord(northKm: number, fields: Partial<PlaceRecord>): PlaceRecord {
+  const shape = createPointShape({ lat: 64 + northKm * DEGREES_PER_KM, lon: -19 });
+  return createPlaceRecord({
+    source: 'osm',
+    name: 'Varða',
+    category: 'place',
+    role: 'feature',
+    shape,
+    ...fields,
+  });
+}
+
+function createOfficialName(northKm: number, fields: Partial<PlaceRecord> = {}): PlaceRecord {
+  return createRecord(northKm, { source: 'placeNames', theme: 'land', sizeClass: 'small', ...fields });
+}
+
+function createStreetPart(startKm: number, endKm: number): PlaceRecord {
+  const shape = createLineShape([startKm, endKm].map((northKm) => [-19, 64 + northKm * DEGREES_PER_KM]));
+  return createRecord(0, { category: 'street', role: 'way', shape });
+}
+
+function listMergedCategories(records: PlaceRecord[]): string[] {
+  return mergeRecords(records)
+    .map(({ category }) => category)
+    .sort();
+}
+
+test('a summit keeps its mapped position and takes the official spelling', () => {
+  const summit = createRecord(0, { name: 'Vörðuhnúkur', category: 'peak', elevationM: 900 });
+  expect(mergeRecords([createOfficialName(0.8, { name: 'Vörðuhnjúkur' }), summit])).toMatchObject([
+    { name: 'Vörðuhnjúkur', category: 'peak', elevationM: 900, shape: { position: summit.shape.position } },
+  ]);
+});
+
+test('an attraction, a car park and an address named after a waterfall count as evidence for it', () => {
+  const records = [
+    createRecord(0.4, { role: 'evidence', signals: ['parking'] }),
+    createRecord(0.1, {
+      name: 'Varða Waterfall',
+      category: 'attraction',
+      role: 'sight',
+      signals: ['attraction'],
+    }),
+    createRecord(0.3, { source: 'addresses', category: 'farm', role: 'dwelling' }),
+    createOfficialName(0, { category: 'waterfall', theme: 'water' }),
+  ];
+  expect(mergeRecords(records)).toMatchObject([
+    { category: 'waterfall', signals: ['attraction', 'parking'] },
+  ]);
+});
+
+test('a valley and the hut in it are two places', () => {
+  const records = [
+    createOfficialName(0, { category: 'valley' }),
+    createRecord(0.1, { category: 'hut', role: 'facility' }),
+  ];
+  expect(listMergedCategories(records)).toEqual(['hut', 'valley']);
+});
+
+test('a town and its fjord are two places', () => {
+  const records = [
+    createRecord(0, { category: 'town', role: 'town' }),
+    createOfficialName(1, { category: 'bay', theme: 'sea' }),
+  ];
+  expect(listMergedCategories(records)).toEqual(['bay', 'town']);
+});
+
+test('two buildings of one hut are one place', () => {
+  const records = [0, 0.05].map((northKm) => createRecord(northKm, { category: 'hut', role: 'facility' }));
+  expect(listMergedCategories(records)).toEqual(['hut']);
+});
+
+test('minor namesakes on neighbouring farms stay apart', () => {
+  expect(mergeRecords([createOfficialName(0), createOfficialName(1)])).toHaveLength(2);
+});
+
+test('the parts of a street are joined in any order', () => {
+  const streets = mergeRecords([createStreetPart(0, 1), createStreetPart(2, 3), createStreetPart(1, 2)]);
+  expect(streets.map(({ shape }) => Math.round(shape.lengthM / 1000))).toEqual([3]);
+});
