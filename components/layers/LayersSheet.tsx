@@ -15,7 +15,7 @@ import { useUpdateSettings } from '@/hooks/use-update-settings';
 import { PoiTypeChips } from './PoiTypeChips';
 
 /** The sheet opens low enough to show the effect of each switch on the map. */
-const COLLAPSED_HEIGHT_FRACTION = 0.58;
+const COLLAPSED_HEIGHT_FRACTION = 0.52;
 
 export function LayersSheet(): ReactElement {
   const { mapController } = useServices();

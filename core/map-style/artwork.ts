@@ -65,11 +65,11 @@ export function createArtwork(palette: MapPalette): Record<ArtworkName, Artwork>
       `<circle cx="8" cy="8" r="6.8" fill="${symbolBackground}" stroke="${label.water}" stroke-width="1.4"/>` +
         drawStrokes('M4.4 6.4q1.2-1.5 2.4 0t2.4 0t2.4 0M4.4 10q1.2-1.5 2.4 0t2.4 0t2.4 0', label.water, 1.2),
     ),
-    // A line pattern's lower half lies on the right of the line.
+    // A line pattern's upper half lies on the right of the line.
     cliff: {
       width: 4,
       height: 12,
-      elements: `<path d="M0 5.3H4V6.5H2.9L2 11.5L1.1 6.5H0z" fill="${rock}"/>`,
+      elements: `<path d="M0 6.7H4V5.5H2.9L2 .5L1.1 5.5H0z" fill="${rock}"/>`,
     },
   };
 }

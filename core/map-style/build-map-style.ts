@@ -10,7 +10,7 @@ import { createBuiltLayers, createProtectedAreaLayers } from './layers/built-lay
 import { createCliffLayer, createContourLabelLayer, createContourLayers } from './layers/contour-layers';
 import { createGroundLayers } from './layers/ground-layers';
 import { createFordLayer, createLineLabelLayers, createShieldLayer } from './layers/line-label-layers';
-import { createPlaceLayers } from './layers/place-layers';
+import { createPlaceLayers, MAJOR_PLACE_LAYER_IDS, MINOR_PLACE_LAYER_IDS } from './layers/place-layers';
 import { createRoadLayers } from './layers/road-layers';
 import { createWaterLayers } from './layers/water-layers';
 import { MAP_PALETTES } from './palettes';
@@ -51,9 +51,10 @@ function createLayers({
     ...createSlotLayers('slot-road-status', 'slot-route', 'slot-track'),
     ...(showContours ? [createContourLabelLayer(theme)] : []),
     ...createLineLabelLayers(theme),
+    ...createPlaceLayers(MINOR_PLACE_LAYER_IDS, theme, hiddenPoiTypes),
     createShieldLayer(theme),
     createFordLayer(theme),
-    ...createPlaceLayers(theme, hiddenPoiTypes),
+    ...createPlaceLayers(MAJOR_PLACE_LAYER_IDS, theme, hiddenPoiTypes),
     ...createSlotLayers('slot-marker', 'slot-position'),
   ];
 }

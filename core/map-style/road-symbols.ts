@@ -10,6 +10,8 @@ export interface Stroke {
   widths: Record<number, number> & { [LEGEND_ZOOM]: number };
   /** Dash and gap lengths, in multiples of the width. */
   dashes?: number[];
+  /** Set when the stroke appears later than its road. */
+  minZoom?: number;
 }
 
 /** All casings are drawn before all fills, so that roads merge at junctions. */
@@ -49,11 +51,12 @@ export function createRoadSymbols({ road, water }: MapPalette): Record<RoadSymbo
       fill: { color: road.local.fill, widths: { 7: 0, 9: 1.1, 13: 3.5, 18: 29 } },
     },
     fRoad: {
-      casing: { color: road.fRoad.casing, widths: { 4: 0.8, 6: 1.4, 8: 2.6, 10: 3.6, 13: 5.4, 18: 22 } },
+      casing: { color: road.fRoad.casing, widths: { 4: 0.7, 6: 1.2, 8: 1.9, 10: 3.6, 13: 5.4, 18: 22 } },
       fill: {
         color: road.fRoad.fill,
-        widths: { 6: 0, 8: 1.1, 10: 1.7, 13: 2.8, 18: 14 },
-        dashes: [2.5, 2.5],
+        widths: { 9: 1.1, 10: 1.7, 13: 2.8, 18: 14 },
+        dashes: [3, 3],
+        minZoom: 9,
       },
     },
     secondary: {

@@ -40,7 +40,8 @@ export function createSources(
       ? getArchiveUrl(detailed, DETAILED_FILES.terrainTiles)
       : getArchiveUrl(base, BASE_FILES.terrainTiles),
     encoding: 'terrarium',
-    tileSize: TERRAIN_TILE_SIZE,
+    // Two pixels a point keep the relief crisp. The 3D view reads far more tiles, so it takes one.
+    tileSize: hasMesh ? TERRAIN_TILE_SIZE : TERRAIN_TILE_SIZE / 2,
   };
   return {
     [SOURCE_IDS.vector]: { type: 'vector', url: getArchiveUrl(base, BASE_FILES.vectorTiles) },

@@ -12,6 +12,7 @@ export type ContourIntervalM = 100 | 20 | 10;
 export const CONTOUR_MIN_ZOOMS: Record<ContourIntervalM, number> = { 100: 9, 20: 11, 10: 13 };
 export const CLIFF_MIN_ZOOM = 11;
 export const FORD_MIN_ZOOM = 9;
+export const COASTAL_BAND_MAX_ZOOM = 7;
 
 export const LAND_COVER_CLASSES = [
   'heath',
@@ -50,6 +51,8 @@ export const HIKING_ROUTE_MIN_ZOOM = 8;
 /** Selects the typography of a point label. `poi` and `peak` labels have an icon. */
 export type LabelClass = 'town' | 'farm' | 'land' | 'water' | 'sea' | 'ice' | 'peak' | 'poi';
 
+export type LabelSide = 'north' | 'south' | 'west';
+
 /** Wherever the icon of one of these is drawn, so is its name. */
 export const ALWAYS_LABELLED_TYPES: PlaceType[] = ['hut', 'shelter'];
 
@@ -60,6 +63,8 @@ export interface TileLayerProperties {
   /** The square of each tile that has land. The sea is drawn over it, and over the relief. */
   land: NoProperties;
   sea: NoProperties;
+  /** Overlapping strips of sea along the coast, which together make a vignette. They do not show depth. */
+  coastalBands: NoProperties;
   landCover: { class: LandCoverClass };
   glaciers: NoProperties;
   water: NoProperties;
@@ -85,6 +90,8 @@ export interface TileLayerProperties {
     rank: number;
     minZoom: number;
     sortKey: number;
+    /** The side of a town's dot on which its name stands at country zoom. */
+    side?: LabelSide;
     elevationM?: number;
   };
   /** `intervalM` is the largest of 100, 20 and 10 that divides `elevationM`. */

@@ -5,21 +5,19 @@ import { projectToWorld } from '@/map-builder/tiles/tile-address';
 /** Every candidate that has found no room by this zoom appears at it. */
 export const LAST_LABEL_ZOOM = 17;
 
-const TILE_SIZE_PT = 512;
+/** A tile is drawn between 512 and 1024 pt wide. Below this size the renderer resolves the few collisions. */
+const TILE_SIZE_PT = 640;
 const GRID_CELL_SIZE_PT = 256;
+const MAX_GRID_COLUMNS = 2 ** 20;
 
 export interface LabelCandidate {
   coordinate: Coordinate;
   /** The lowest zoom that the candidate's importance justifies. */
   earliestZoom: number;
-  /** The box that the label occupies on the screen, centred on `coordinate`. */
   widthPt: number;
   heightPt: number;
-}
-
-interface ProjectedCandidate<Candidate> {
-  candidate: Candidate;
-  worldPoint: [x: number, y: number];
+  /** From `coordinate` to the centre of the label. */
+  offsetPt?: { x: number; y: number };
 }
 
 export interface SpacingRule<Candidate> {
@@ -28,61 +26,68 @@ export interface SpacingRule<Candidate> {
   maxGapPt: number;
 }
 
+/** In points from the north-west corner of the world. */
+interface Box {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+function computeBox({ coordinate, widthPt, heightPt, offsetPt }: LabelCandidate, zoom: number): Box {
+  const [worldX, worldY] = projectToWorld(coordinate);
+  const worldSizePt = TILE_SIZE_PT * 2 ** zoom;
+  const left = worldX * worldSizePt + (offsetPt?.x ?? 0) - widthPt / 2;
+  const top = worldY * worldSizePt + (offsetPt?.y ?? 0) - heightPt / 2;
+  return { left, top, right: left + widthPt, bottom: top + heightPt };
+}
+
+/** Negative when the boxes overlap. */
+function measureGapPt(first: Box, second: Box): number {
+  return Math.max(
+    first.left - second.right,
+    second.left - first.right,
+    first.top - second.bottom,
+    second.top - first.bottom,
+  );
+}
+
+function listCellKeys({ left, top, right, bottom }: Box, marginPt: number): number[] {
+  const keys: number[] = [];
+  const firstColumn = Math.floor((left - marginPt) / GRID_CELL_SIZE_PT);
+  const firstRow = Math.floor((top - marginPt) / GRID_CELL_SIZE_PT);
+  for (let row = firstRow; row * GRID_CELL_SIZE_PT <= bottom + marginPt; row++) {
+    for (let column = firstColumn; column * GRID_CELL_SIZE_PT <= right + marginPt; column++)
+      keys.push(row * MAX_GRID_COLUMNS + column);
+  }
+  return keys;
+}
+
 /** A spatial hash of the labels that are visible at one zoom. */
 class CollisionGrid<Candidate extends LabelCandidate> {
-  private readonly cells = new Map<number, ProjectedCandidate<Candidate>[]>();
-  private readonly worldSizePt: number;
+  private readonly cells = new Map<number, { candidate: Candidate; box: Box }[]>();
 
   constructor(
     private readonly zoom: number,
     private readonly rule: SpacingRule<Candidate>,
-  ) {
-    this.worldSizePt = TILE_SIZE_PT * 2 ** zoom;
-  }
+  ) {}
 
-  insertLabel(label: ProjectedCandidate<Candidate>): void {
-    for (const key of this.listCellKeys(label, 0)) {
+  insertLabel(candidate: Candidate): void {
+    const box = computeBox(candidate, this.zoom);
+    for (const key of listCellKeys(box, 0)) {
       if (!this.cells.has(key)) this.cells.set(key, []);
-      this.cells.get(key)!.push(label);
+      this.cells.get(key)!.push({ candidate, box });
     }
   }
 
-  hasRoom(label: ProjectedCandidate<Candidate>): boolean {
-    return this.listCellKeys(label, this.rule.maxGapPt).every(
-      (key) => !this.cells.get(key)?.some((neighbour) => this.isTooClose(label, neighbour)),
+  hasRoom(candidate: Candidate): boolean {
+    const box = computeBox(candidate, this.zoom);
+    return listCellKeys(box, this.rule.maxGapPt).every((key) =>
+      (this.cells.get(key) ?? []).every((neighbour) => {
+        const requiredGapPt = this.rule.getGapPt(candidate, neighbour.candidate, this.zoom);
+        return requiredGapPt === null || measureGapPt(box, neighbour.box) >= requiredGapPt;
+      }),
     );
-  }
-
-  private isTooClose(
-    label: ProjectedCandidate<Candidate>,
-    neighbour: ProjectedCandidate<Candidate>,
-  ): boolean {
-    const gapPt = this.rule.getGapPt(label.candidate, neighbour.candidate, this.zoom);
-    if (gapPt === null) return false;
-    const distanceXPt = Math.abs(label.worldPoint[0] - neighbour.worldPoint[0]) * this.worldSizePt;
-    const distanceYPt = Math.abs(label.worldPoint[1] - neighbour.worldPoint[1]) * this.worldSizePt;
-    return (
-      distanceXPt < (label.candidate.widthPt + neighbour.candidate.widthPt) / 2 + gapPt &&
-      distanceYPt < (label.candidate.heightPt + neighbour.candidate.heightPt) / 2 + gapPt
-    );
-  }
-
-  private listCellKeys({ candidate, worldPoint }: ProjectedCandidate<Candidate>, marginPt: number): number[] {
-    const columnCount = this.worldSizePt / GRID_CELL_SIZE_PT;
-    const centerColumn = worldPoint[0] * columnCount;
-    const centerRow = worldPoint[1] * columnCount;
-    const columnRadius = (candidate.widthPt / 2 + marginPt) / GRID_CELL_SIZE_PT;
-    const rowRadius = (candidate.heightPt / 2 + marginPt) / GRID_CELL_SIZE_PT;
-    const keys: number[] = [];
-    for (let row = Math.floor(centerRow - rowRadius); row <= centerRow + rowRadius; row++) {
-      for (
-        let column = Math.floor(centerColumn - columnRadius);
-        column <= centerColumn + columnRadius;
-        column++
-      )
-        keys.push(row * columnCount + column);
-    }
-    return keys;
   }
 }
 
@@ -94,22 +99,14 @@ export function assignMinZooms<Candidate extends LabelCandidate>(
   candidates: Candidate[],
   rule: SpacingRule<Candidate>,
 ): Map<Candidate, number> {
-  const labels = candidates.map((candidate) => ({
-    candidate,
-    worldPoint: projectToWorld(candidate.coordinate),
-  }));
   const minZooms = new Map(candidates.map((candidate) => [candidate, LAST_LABEL_ZOOM]));
-  const hiddenLabels = new Set(labels);
-  const visibleLabels: typeof labels = [];
   for (let zoom = MIN_TILE_ZOOM; zoom < LAST_LABEL_ZOOM; zoom++) {
     const grid = new CollisionGrid(zoom, rule);
-    for (const label of visibleLabels) grid.insertLabel(label);
-    for (const label of hiddenLabels) {
-      if (zoom < label.candidate.earliestZoom || !grid.hasRoom(label)) continue;
-      grid.insertLabel(label);
-      hiddenLabels.delete(label);
-      visibleLabels.push(label);
-      minZooms.set(label.candidate, zoom);
+    for (const [candidate, minZoom] of minZooms) if (minZoom < zoom) grid.insertLabel(candidate);
+    for (const [candidate, minZoom] of minZooms) {
+      if (minZoom < zoom || zoom < candidate.earliestZoom || !grid.hasRoom(candidate)) continue;
+      grid.insertLabel(candidate);
+      minZooms.set(candidate, zoom);
     }
   }
   return minZooms;

@@ -1,10 +1,10 @@
 import type { LabelRecord } from '@/map-builder/places/label-record';
 import type { TileFeature } from '@/map-builder/tiles/encode-vector-tiles';
 import { assignMinZooms } from './assign-min-zooms';
-import { compareLabelPriority, createPlaceLabel, PLACE_SPACING } from './label-rules';
+import { createPlaceLabel, getSeawardSide, PLACE_SPACING } from './label-rules';
 
 export function createLabelFeatures(records: LabelRecord[]): Extract<TileFeature, { layer: 'labels' }>[] {
-  const labels = records.map(createPlaceLabel).sort(compareLabelPriority);
+  const labels = records.map(createPlaceLabel).sort((first, second) => second.priority - first.priority);
   return [...assignMinZooms(labels, PLACE_SPACING)].map(([label, minZoom], sortKey) => {
     const { id: placeId, name, type, elevationM } = label.record;
     return {
@@ -17,6 +17,7 @@ export function createLabelFeatures(records: LabelRecord[]): Extract<TileFeature
         rank: label.rank,
         minZoom,
         sortKey,
+        ...(type === 'town' && { side: getSeawardSide(label.record) }),
         ...(type === 'peak' && elevationM !== null && { elevationM: Math.round(elevationM) }),
       },
       minZoom,

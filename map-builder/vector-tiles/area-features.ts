@@ -1,9 +1,8 @@
-import { getMetresPerPoint } from '@/core/map/camera';
-import { MIN_TILE_ZOOM, type LandCoverClass } from '@/core/map-style/tile-schema';
-import { toLatLon } from '@/core/geo/lat-lon';
+import { MIN_TILE_ZOOM, type LandCoverClass, type TileLayerName } from '@/core/map-style/tile-schema';
 import type { OsmData, OsmTags } from '@/map-builder/sources/osm';
 import { assembleOsmAreas, computePolygonAreaM2, type PolygonRings } from '@/map-builder/sources/osm-areas';
 import type { TileFeature, TileFeatureKind } from '@/map-builder/tiles/encode-vector-tiles';
+import { findZoomForSize } from './zoom-levels';
 
 /** The first matching tag decides, so lava comes before the bare rock or heath that it is also tagged as. */
 const LAND_COVER_TAGS: [key: string, classByValue: Record<string, LandCoverClass>][] = [
@@ -52,8 +51,9 @@ const LAND_COVER_TAGS: [key: string, classByValue: Record<string, LandCoverClass
   ['leisure', { park: 'park', garden: 'park', golf_course: 'park', pitch: 'park' }],
 ];
 
-/** A polygon appears at the first zoom at which it covers this many square points. */
-const MIN_AREA_PT2 = { default: 2, landCover: 8, protectedAreas: 400 };
+/** A polygon appears at the first zoom at which it is as large as a square with this side. */
+const MIN_SIDES_PT: Partial<Record<TileLayerName, number>> = { landCover: 3, protectedAreas: 32 };
+const DEFAULT_MIN_SIDE_PT = 1.5;
 
 function findLandCoverClass(tags: OsmTags): LandCoverClass | null {
   for (const [key, classByValue] of LAND_COVER_TAGS) {
@@ -94,10 +94,8 @@ function createPolygonFeature(
   rings: PolygonRings,
 ): { feature: TileFeature; areaM2: number } {
   const areaM2 = computePolygonAreaM2(rings);
-  const areaAtZoomZeroPt2 = areaM2 / getMetresPerPoint({ center: toLatLon(rings[0]![0]!), zoom: 0 }) ** 2;
-  const minAreaPt2 =
-    MIN_AREA_PT2[kind.layer === 'landCover' || kind.layer === 'protectedAreas' ? kind.layer : 'default'];
-  const minZoom = Math.max(kind.minZoom, Math.ceil(Math.log2(minAreaPt2 / areaAtZoomZeroPt2) / 2));
+  const minSidePt = MIN_SIDES_PT[kind.layer] ?? DEFAULT_MIN_SIDE_PT;
+  const minZoom = Math.max(kind.minZoom, findZoomForSize(Math.sqrt(areaM2), minSidePt));
   return { feature: { ...kind, minZoom, geometry: { type: 'Polygon', coordinates: rings } }, areaM2 };
 }
 
@@ -109,7 +107,7 @@ export function createAreaFeatures(osm: OsmData): TileFeature[] {
   );
   const protectedAreas = assembleOsmAreas(osm, isProtectedArea).flatMap(({ tags: { name }, geometry }) =>
     geometry.coordinates.map((rings) =>
-      createPolygonFeature({ layer: 'protectedAreas', properties: name ? { name } : {}, minZoom: 6 }, rings),
+      createPolygonFeature({ layer: 'protectedAreas', properties: name ? { name } : {}, minZoom: 7 }, rings),
     ),
   );
   return [...surfaces, ...protectedAreas]

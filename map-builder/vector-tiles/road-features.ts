@@ -1,4 +1,5 @@
 import type { Coordinate } from '@/core/geo/lat-lon';
+import { measureLine } from '@/core/geo/measured-line';
 import {
   FORD_MIN_ZOOM,
   HIKING_ROUTE_MIN_ZOOM,
@@ -12,6 +13,7 @@ import { isTagSet } from '@/map-builder/routing/way-tags';
 import type { OsmData } from '@/map-builder/sources/osm';
 import type { TileFeature } from '@/map-builder/tiles/encode-vector-tiles';
 import { joinLines } from './join-lines';
+import { findZoomForSize } from './zoom-levels';
 import { createShieldFeatures } from './shield-features';
 
 const CLASSES_BY_HIGHWAY = new Map<string, RoadClass>([
@@ -28,6 +30,11 @@ const CLASSES_BY_HIGHWAY = new Map<string, RoadClass>([
   ['cycleway', 'footway'],
   ['steps', 'footway'],
 ]);
+
+/** Short lines of these classes would only be specks, so they wait until they are long enough on the screen. */
+const LENGTH_RANKED_CLASSES: RoadClass[] = ['track', 'path', 'ferry'];
+const MIN_LINE_LENGTH_PT = 24;
+const ALL_LINES_ZOOM = 12;
 
 interface Road extends WayPart {
   roadClass: RoadClass;
@@ -46,6 +53,19 @@ function findHikingWayIds(osm: OsmData): Set<number> {
   );
 }
 
+function chooseMinZoom(
+  properties: TileLayerProperties['roads'],
+  isNumbered: boolean,
+  coordinates: Coordinate[],
+): number {
+  const classMinZoom = ROAD_MIN_ZOOMS[properties.class];
+  if (properties.isHikingRoute) return Math.min(classMinZoom, HIKING_ROUTE_MIN_ZOOM);
+  if (properties.class === 'fRoad' && !isNumbered) return ROAD_MIN_ZOOMS.track;
+  if (!LENGTH_RANKED_CLASSES.includes(properties.class)) return classMinZoom;
+  const lengthZoom = findZoomForSize(measureLine(coordinates).distanceM, MIN_LINE_LENGTH_PT);
+  return Math.max(classMinZoom, Math.min(lengthZoom, ALL_LINES_ZOOM));
+}
+
 function createLineFeatures(roads: Road[], hikingWayIds: Set<number>): TileFeature[] {
   const lines = roads.map(({ way: { id, tags }, wayType, roadClass, roadNumber, coordinates }) => {
     const isNumberedRoad = wayType === 'road' && roadNumber !== null;
@@ -56,15 +76,12 @@ function createLineFeatures(roads: Road[], hikingWayIds: Set<number>): TileFeatu
       ...(isNumberedRoad && tags.surface && !isPaved(tags) && { isUnpaved: true }),
       ...(hikingWayIds.has(id) && wayType !== 'ferry' && { isHikingRoute: true }),
     };
-    return { properties, coordinates };
+    return { properties: { ...properties, isNumbered: roadNumber !== null }, coordinates };
   });
-  return joinLines(lines).map(({ properties, coordinates }) => ({
+  return joinLines(lines).map(({ properties: { isNumbered, ...properties }, coordinates }) => ({
     layer: 'roads',
     properties,
-    minZoom: Math.min(
-      ROAD_MIN_ZOOMS[properties.class],
-      properties.isHikingRoute ? HIKING_ROUTE_MIN_ZOOM : Infinity,
-    ),
+    minZoom: chooseMinZoom(properties, isNumbered, coordinates),
     geometry: { type: 'LineString', coordinates },
   }));
 }

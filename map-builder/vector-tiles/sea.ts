@@ -2,14 +2,18 @@ import type { Feature as SlicedFeature } from '@maplibre/vt-pbf';
 import {
   booleanOpWithPolyTree,
   ClipType,
+  EndType,
   FillRule,
+  inflatePaths,
+  JoinType,
   PolyTree64,
+  union,
   type Paths64,
   type PolyPath64,
 } from 'clipper2-ts';
 import type { MultiPolygon, Polygon } from 'geojson';
 import { getBounds, type Bounds, type Coordinate } from '@/core/geo/lat-lon';
-import { MIN_TILE_ZOOM } from '@/core/map-style/tile-schema';
+import { COASTAL_BAND_MAX_ZOOM, MIN_TILE_ZOOM } from '@/core/map-style/tile-schema';
 import {
   TILE_BUFFER,
   TILE_EXTENT,
@@ -19,6 +23,8 @@ import {
 
 /** The sea must cover the relief that a coarse elevation model spreads beyond the coast. */
 const SEA_MARGIN_DEG = 0.1;
+
+const COASTAL_BAND_WIDTHS = [0.15, 0.35, 0.62, 0.95].map((fraction) => fraction * TILE_BUFFER);
 
 type Ring = [number, number][];
 
@@ -81,6 +87,12 @@ function createSlicedPolygon(rings: Ring[]): SlicedFeature {
   return { type: 3, geometry: rings, tags: {} };
 }
 
+function subtractPaths(subject: Paths64, clip: Paths64): SlicedFeature[] {
+  const tree = new PolyTree64();
+  booleanOpWithPolyTree(ClipType.Difference, subject, clip, tree, FillRule.NonZero);
+  return collectPolygons(tree).map(createSlicedPolygon);
+}
+
 /**
  * Runs on each tile after simplification, which makes a coastline cross itself. The Boolean operation resolves
  * the crossings; left in a sea polygon, they would make the renderer's triangulation flood the land.
@@ -92,8 +104,14 @@ export function subtractLandFromSea(tile: SlicedTile): SlicedTile {
   ]);
   if (!land) return { ...tile, layers: { ...tile.layers, sea: [tileSquare] } };
 
-  const tree = new PolyTree64();
-  booleanOpWithPolyTree(ClipType.Difference, toPaths([tileSquare]), toPaths(land), tree, FillRule.NonZero);
-  const sea = collectPolygons(tree).map(createSlicedPolygon);
-  return { ...tile, layers: { ...tile.layers, land: [tileSquare], sea } };
+  const landPaths = toPaths(land);
+  const sea = subtractPaths(toPaths([tileSquare]), landPaths);
+  const bandWidths = tile.zoom <= COASTAL_BAND_MAX_ZOOM ? COASTAL_BAND_WIDTHS : [];
+  const coastalBands = bandWidths.flatMap((width) =>
+    subtractPaths(
+      inflatePaths(union(landPaths, FillRule.NonZero), width, JoinType.Round, EndType.Polygon),
+      landPaths,
+    ),
+  );
+  return { ...tile, layers: { ...tile.layers, land: [tileSquare], sea, coastalBands } };
 }

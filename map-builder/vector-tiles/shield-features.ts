@@ -20,7 +20,7 @@ const EARLIEST_ZOOMS: Partial<Record<RoadClass, number>> = {
 const CANDIDATE_SPACING_M = 400;
 /** A road gets a shield at this zoom when it is this long, and one zoom later for each halving. */
 const LONG_ROAD = { zoom: 6, lengthM: 30_000 };
-const GAP_PT = { sameNumber: 190, otherNumber: 26 };
+const GAP_PT = { sameNumber: 150, otherNumber: 26 };
 
 export type NumberedRoad = Line<{ class: RoadClass; number: string }>;
 

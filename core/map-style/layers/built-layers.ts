@@ -16,7 +16,7 @@ export function createProtectedAreaLayers(theme: MapTheme): LayerSpecification[]
       layout: { 'line-join': 'round' },
       paint: {
         'line-color': protectedArea,
-        'line-opacity': 0.18,
+        'line-opacity': interpolateByZoom({ 7: 0, 10: 0.16 }),
         'line-width': interpolateByZoom({ 6: 2, 12: 7 }),
         'line-offset': interpolateByZoom({ 6: 1, 12: 3.5 }),
       },
@@ -27,7 +27,7 @@ export function createProtectedAreaLayers(theme: MapTheme): LayerSpecification[]
       ...selectTileLayer('protectedAreas'),
       paint: {
         'line-color': protectedArea,
-        'line-opacity': 0.7,
+        'line-opacity': interpolateByZoom({ 7: 0.3, 10: 0.65 }),
         'line-width': interpolateByZoom({ 6: 0.5, 12: 1 }),
       },
     },
@@ -65,7 +65,7 @@ export function createBuiltLayers(theme: MapTheme): LayerSpecification[] {
       type: 'fill',
       ...selectTileLayer('buildings'),
       paint: {
-        'fill-color': interpolateByZoom({ 13: building.edge, 15: building.fill }),
+        'fill-color': building.fill,
         'fill-outline-color': building.edge,
       },
     },

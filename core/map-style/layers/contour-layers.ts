@@ -8,9 +8,9 @@ import type { MapTheme } from '@/core/map/map-view';
 import { createTextPaint } from './text-paint';
 
 export const CONTOUR_STROKES: { intervalM: ContourIntervalM; width: number; opacity: number }[] = [
-  { intervalM: 10, width: 0.5, opacity: 0.36 },
-  { intervalM: 20, width: 0.65, opacity: 0.55 },
-  { intervalM: 100, width: 1.15, opacity: 0.72 },
+  { intervalM: 10, width: 0.5, opacity: 0.42 },
+  { intervalM: 20, width: 0.7, opacity: 0.62 },
+  { intervalM: 100, width: 1.15, opacity: 0.8 },
 ];
 
 const INDEX_LABEL_MIN_ZOOM = 11;
@@ -32,7 +32,7 @@ export function createContourLayers(theme: MapTheme): LayerSpecification[] {
       filter: hasValue('intervalM', intervalM),
       paint: {
         'line-color': selectBySurface(contour.land, contour.ice),
-        'line-width': interpolateByZoom({ 9: width / 2, 13: width }),
+        'line-width': interpolateByZoom({ 9: width * 0.55, 13: width }),
         'line-opacity': interpolateByZoom({ [minZoom]: opacity / 2, [minZoom + 1]: opacity }),
       },
     };

@@ -64,8 +64,8 @@ export function createGroundLayers(theme: MapTheme, hasDetailedTerrain: boolean)
         'hillshade-highlight-color': relief.highlight,
         // The Base terrain fades at close zoom, where its cells would show.
         'hillshade-exaggeration': interpolateByZoom({
-          4: 0.7,
-          8: 0.5,
+          4: 0.85,
+          8: 0.52,
           11: 0.45,
           15: hasDetailedTerrain ? 0.5 : 0.25,
         }),

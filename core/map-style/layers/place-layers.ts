@@ -17,21 +17,26 @@ import { POI_TYPES, type PoiType } from '@/core/places/place';
 import { createTextPaint } from './text-paint';
 
 /** From the highest priority to the lowest, both for presses and for label collisions. */
-export const PLACE_LAYER_IDS = [
+export const MAJOR_PLACE_LAYER_IDS = [
   'place-huts',
+  'place-country-towns',
   'place-towns',
   'place-pois',
-  'place-waters',
   'place-peaks',
-  'place-landforms',
-  'place-farms',
 ] as const;
+/** These yield to fords and road shields. */
+export const MINOR_PLACE_LAYER_IDS = ['place-waters', 'place-landforms', 'place-farms'] as const;
+export const PLACE_LAYER_IDS = [...MAJOR_PLACE_LAYER_IDS, ...MINOR_PLACE_LAYER_IDS];
 
 type PlaceLayerId = (typeof PLACE_LAYER_IDS)[number];
-type PlaceStyle = Pick<SymbolLayerSpecification, 'layout' | 'paint'> & { filter: ExpressionSpecification };
+type PlaceStyle = Pick<SymbolLayerSpecification, 'layout' | 'paint' | 'minzoom' | 'maxzoom'> & {
+  filter: ExpressionSpecification;
+};
 
 /** From this zoom the streets show where a town lies, so its dot is hidden. */
 const TOWN_DOT_MAX_ZOOM = 10;
+const TOWN_TEXT_OFFSET_EM = 0.6;
+const REGIONAL_ZOOM = 6;
 
 function selectByRank(outputs: number[]): ExpressionSpecification {
   return selectByIndex(['get', 'rank'], outputs);
@@ -76,29 +81,45 @@ function createPoiStyle(theme: MapTheme, visibleTypes: PoiType[], isAlwaysLabell
   };
 }
 
+function createTownStyle(theme: MapTheme, textPlacement: SymbolLayerSpecification['layout']): PlaceStyle {
+  const { label } = MAP_PALETTES[theme];
+  return {
+    filter: hasValue('class', 'town'),
+    layout: {
+      ...textPlacement,
+      'icon-image': getSpriteId(theme, 'town'),
+      'icon-size': selectByRank([1.05, 0.85, 0.75, 0.65]),
+      'icon-padding': 0,
+      'text-font': [MAP_FONTS.semiBold],
+      'text-size': interpolateByZoom({
+        4: selectByRank([13, 10.5, 10]),
+        8: selectByRank([17, 14.5, 13, 11.5]),
+        13: selectByRank([22, 19, 17, 14]),
+      }),
+    },
+    paint: {
+      ...createTextPaint(label.town, label.halo),
+      'icon-opacity': ['step', ['zoom'], 1, TOWN_DOT_MAX_ZOOM, 0],
+    },
+  };
+}
+
 function createPlaceStyles(theme: MapTheme, visibleTypes: PoiType[]): Record<PlaceLayerId, PlaceStyle> {
   const { label } = MAP_PALETTES[theme];
   return {
     'place-huts': createPoiStyle(theme, visibleTypes, true),
     'place-pois': createPoiStyle(theme, visibleTypes, false),
+    'place-country-towns': {
+      ...createTownStyle(theme, {
+        'text-anchor': matchProperty('side', { north: 'bottom', south: 'top' }, 'right'),
+        'text-radial-offset': matchProperty('side', { west: 0.9 }, TOWN_TEXT_OFFSET_EM),
+        'text-padding': 0,
+      }),
+      maxzoom: REGIONAL_ZOOM,
+    },
     'place-towns': {
-      filter: hasValue('class', 'town'),
-      layout: {
-        ...placeTextBesideIcon(0.45),
-        'icon-image': getSpriteId(theme, 'town'),
-        'icon-size': selectByRank([1.1, 0.9, 0.75, 0.65]),
-        'icon-padding': 0,
-        'text-font': [MAP_FONTS.semiBold],
-        'text-size': interpolateByZoom({
-          4: selectByRank([13, 11, 10.5, 10]),
-          8: selectByRank([17, 14.5, 13, 11.5]),
-          13: selectByRank([22, 19, 17, 14]),
-        }),
-      },
-      paint: {
-        ...createTextPaint(label.town, label.halo),
-        'icon-opacity': ['step', ['zoom'], 1, TOWN_DOT_MAX_ZOOM, 0],
-      },
+      ...createTownStyle(theme, placeTextBesideIcon(TOWN_TEXT_OFFSET_EM)),
+      minzoom: REGIONAL_ZOOM,
     },
     'place-waters': {
       filter: hasAnyValue('class', ['water', 'sea', 'ice']),
@@ -137,7 +158,7 @@ function createPlaceStyles(theme: MapTheme, visibleTypes: PoiType[]): Record<Pla
         'text-font': [MAP_FONTS.regular],
         'text-size': interpolateByZoom({
           6: 10.5,
-          11: selectByRank([16, 14.5, 12.5, 11]),
+          11: selectByRank([15, 13.5, 12, 11]),
           15: selectByRank([18, 16, 14.5, 12.5]),
         }),
         'text-letter-spacing': selectByRank([0.16, 0.13, 0.07, 0.02]),
@@ -157,14 +178,19 @@ function createPlaceStyles(theme: MapTheme, visibleTypes: PoiType[]): Record<Pla
   };
 }
 
-/** MapLibre places the labels of upper layers first, so the layers run from the lowest priority to the highest. */
-export function createPlaceLayers(theme: MapTheme, hiddenPoiTypes: PoiType[]): SymbolLayerSpecification[] {
+/** MapLibre places the labels of upper layers first, so the result has `layerIds` in reverse order. */
+export function createPlaceLayers(
+  layerIds: readonly PlaceLayerId[],
+  theme: MapTheme,
+  hiddenPoiTypes: PoiType[],
+): SymbolLayerSpecification[] {
   const visibleTypes = POI_TYPES.filter((type) => !hiddenPoiTypes.includes(type));
   const styles = createPlaceStyles(theme, visibleTypes);
-  return [...PLACE_LAYER_IDS].reverse().map((id) => ({
+  return [...layerIds].reverse().map((id) => ({
     id,
     type: 'symbol',
     ...selectTileLayer('labels'),
+    ...styles[id],
     filter: ['all', HAS_REACHED_MIN_ZOOM, styles[id].filter],
     layout: {
       'symbol-sort-key': ['get', 'sortKey'],
@@ -173,6 +199,5 @@ export function createPlaceLayers(theme: MapTheme, hiddenPoiTypes: PoiType[]): S
       'text-line-height': 1.05,
       ...styles[id].layout,
     },
-    paint: styles[id].paint,
   }));
 }

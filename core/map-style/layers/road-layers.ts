@@ -48,6 +48,7 @@ export function createRoadLayers(theme: MapTheme): LayerSpecification[] {
           type: 'line',
           ...selectTileLayer('roads'),
           ...selectRoads(name, part),
+          ...(stroke.minZoom && { minzoom: stroke.minZoom }),
           layout: { 'line-join': 'round', 'line-cap': stroke.dashes ? 'butt' : 'round' },
           paint: {
             'line-color': stroke.color,

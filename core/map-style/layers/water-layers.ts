@@ -2,6 +2,7 @@ import type { LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { interpolateByZoom, selectByIndex } from '@/core/map-style/expressions';
 import { MAP_PALETTES } from '@/core/map-style/palettes';
 import { selectTileLayer } from '@/core/map-style/sources';
+import { COASTAL_BAND_MAX_ZOOM } from '@/core/map-style/tile-schema';
 import type { MapTheme } from '@/core/map/map-view';
 
 const WATER_BODY_LAYERS = ['water', 'sea'] as const;
@@ -38,5 +39,15 @@ export function createWaterLayers(theme: MapTheme): LayerSpecification[] {
       ...selectTileLayer(name),
       paint: { 'fill-color': water.fill },
     })),
+    {
+      id: 'coastal-bands',
+      type: 'fill',
+      ...selectTileLayer('coastalBands'),
+      paint: {
+        'fill-color': water.coastalBand,
+        'fill-opacity': interpolateByZoom({ 6: 1, [COASTAL_BAND_MAX_ZOOM + 1]: 0 }),
+        'fill-antialias': false,
+      },
+    },
   ];
 }

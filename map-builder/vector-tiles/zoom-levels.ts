@@ -6,6 +6,11 @@ import { getMetresPerPoint } from '@/core/map/camera';
 const MAX_ZOOM_LIMITS = { lower: 9, upper: 13 };
 const RESOLVED_SEGMENT_PT = 8;
 
+/** The first zoom at which `sizeM` on the ground measures at least `sizePt` on the screen. */
+export function findZoomForSize(sizeM: number, sizePt: number): number {
+  return Math.ceil(Math.log2((sizePt * getMetresPerPoint({ center: ICELAND_CENTER, zoom: 0 })) / sizeM));
+}
+
 /** The zoom at which the typical road segment is plainly resolved. Higher zooms would add bytes but no detail. */
 export function chooseMaxZoom(roadLines: Coordinate[][]): number {
   const segmentLengthsM = roadLines
@@ -13,7 +18,6 @@ export function chooseMaxZoom(roadLines: Coordinate[][]): number {
     .map((line) => measureLine(line).distanceM / (line.length - 1))
     .sort((first, second) => first - second);
   const medianM = segmentLengthsM[segmentLengthsM.length >> 1] ?? Infinity;
-  const metresPerPoint = getMetresPerPoint({ center: ICELAND_CENTER, zoom: 0 });
-  const zoom = Math.ceil(Math.log2((RESOLVED_SEGMENT_PT * metresPerPoint) / medianM));
+  const zoom = findZoomForSize(medianM, RESOLVED_SEGMENT_PT);
   return Math.min(Math.max(zoom, MAX_ZOOM_LIMITS.lower), MAX_ZOOM_LIMITS.upper);
 }
