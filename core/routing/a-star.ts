@@ -5,6 +5,9 @@ import { LANDMARK_COST_UNIT_S, NONE } from './graph-format';
 import { createPotential } from './landmark-potential';
 import type { SearchResult, Terminal } from './path-search';
 
+/** Landmark costs are rounded for storage, and the two queues' keys because integers compare faster. */
+const ROUNDING_MARGIN_S = LANDMARK_COST_UNIT_S + 2;
+
 /** The labels of one direction of the search, by node. */
 interface SearchSide {
   /** 0 for the forward search and 1 for the backward search, which travels its edges in reverse. */
@@ -73,10 +76,13 @@ export function searchWalkingPath(
   function labelNode(side: SearchSide, node: number, cost: number, parentEdge: number): void {
     side.costs[node] = cost;
     side.parentEdges[node] = parentEdge;
-    // Landmark costs are rounded, so a settled node can improve and must then be scanned again.
+    // Keys are rounded, so a settled node can improve and must then be scanned again.
     side.isSettled[node] = 0;
-    side.queue.push(node, side === forward ? cost + getPotential(node) : cost - getPotential(node));
-    const totalCost = forward.costs[node]! + backward.costs[node]!;
+    side.queue.push(
+      node,
+      Math.floor(side === forward ? cost + getPotential(node) : cost - getPotential(node)),
+    );
+    const totalCost = cost + (side === forward ? backward : forward).costs[node]!;
     if (totalCost < bestCost) {
       bestCost = totalCost;
       meetingNode = node;
@@ -108,9 +114,8 @@ export function searchWalkingPath(
       if (terminal.cost < side.costs[node]!) labelNode(side, node, terminal.cost, NONE);
     }
   }
-  const roundingMargin = LANDMARK_COST_UNIT_S;
   while (forward.queue.length > 0 && backward.queue.length > 0) {
-    if (forward.queue.peekValue()! + backward.queue.peekValue()! >= bestCost + roundingMargin) break;
+    if (forward.queue.peekValue()! + backward.queue.peekValue()! >= bestCost + ROUNDING_MARGIN_S) break;
     if (forward.queue.length <= backward.queue.length) scanNextNode(forward, backward.costs);
     else scanNextNode(backward, forward.costs);
   }

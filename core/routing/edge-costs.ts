@@ -47,9 +47,13 @@ export function getWalkingFactor({ importance, isTrail }: EdgeClass): number {
   return importance >= MAIN_ROAD_IMPORTANCE && !isTrail ? MAIN_ROAD_WALKING_FACTOR : 1;
 }
 
+function isNumberedFRoad({ wayType, isNumbered }: EdgeClass): boolean {
+  return wayType === 'fRoad' && isNumbered;
+}
+
 function getCostingSpeedKmh(edgeClass: EdgeClass, vehicle: Vehicle): number {
   const speedKmh = getSpeedKmh(edgeClass, vehicle);
-  if (edgeClass.wayType !== 'fRoad' || !edgeClass.isNumbered) return speedKmh;
+  if (!isNumberedFRoad(edgeClass)) return speedKmh;
   return Math.max(speedKmh, VEHICLE_RULES[vehicle].maxSpeedsKmh!.road * F_ROAD_COSTING_SPEED_SHARE);
 }
 
@@ -92,10 +96,13 @@ function getCostPerM(graph: Graph, edgeClass: EdgeClass, context: CostContext): 
     : travelCost + penalty;
 }
 
-function getFixedCost({ wayType, fordBankCount }: EdgeClass, { vehicle, avoidFords }: CostContext): number {
-  if (wayType === 'ferry') return FERRY_PENALTY_S;
+function getFixedCost(edgeClass: EdgeClass, { vehicle, avoidFords }: CostContext): number {
+  if (edgeClass.wayType === 'ferry') return FERRY_PENALTY_S;
+  if (!edgeClass.isFord) return 0;
+  // The costing speed of a numbered F-road stands for its whole time, fords included.
+  const bankDelayS = isNumberedFRoad(edgeClass) ? 0 : FORD_BANK_DELAY_S;
   const fordPenaltyS = avoidFords ? AVOIDED_FORD_PENALTY_S : VEHICLE_RULES[vehicle].obstaclePenaltyS;
-  return fordBankCount * (FORD_BANK_DELAY_S + fordPenaltyS / 2);
+  return edgeClass.fordBankCount * (bankDelayS + fordPenaltyS / 2);
 }
 
 export function computeEdgeCosts(graph: Graph, context: CostContext): EdgeCosts {

@@ -13,9 +13,12 @@ import {
 } from '@/map-builder/sources/osm';
 import { requireRoute } from '@/test/support/route-requests';
 import { buildGraph } from './build-graph';
+import { buildRoadNetwork } from './road-network';
 
 const ALL_WAYS = { vehicle: '4x4', allowFRoads: true, allowTracks: true } as const;
 const POSITION_TOLERANCE_M = 2;
+/** Over a shorter length, two merging ways can lie within the tolerance of each other. */
+const MIN_PASSAGE_LENGTH_M = 15;
 
 let osm: OsmData;
 let router: Router;
@@ -23,7 +26,7 @@ let router: Router;
 beforeAll(async () => {
   osm = await parseOsmFile(join(REFERENCE_DATA_DIRECTORY, 'iceland/andorra.osm.pbf'));
   const elevationModel = { sampleElevations: async (coordinates: unknown[]) => coordinates.map(() => 0) };
-  router = openRouter((await buildGraph({ osm, segments: [], elevationModel })).bytes);
+  router = openRouter(await buildGraph(await buildRoadNetwork({ osm, segments: [], elevationModel })));
 });
 
 function findWays(isIncluded: (tags: OsmTags) => unknown): OsmWay[] {
@@ -59,7 +62,7 @@ function listNodePassages(isIncluded: (tags: OsmTags) => unknown, ways: OsmWay[]
 function listWayPassages(ways: OsmWay[]): LatLon[][] {
   return ways
     .map(({ nodeIds }) => [0.2, 0.8].map((fraction) => interpolateNodes(nodeIds[0]!, nodeIds[1]!, fraction)))
-    .filter(([start, end]) => getDistanceM(start!, end!) > 10);
+    .filter(([start, end]) => getDistanceM(start!, end!) > MIN_PASSAGE_LENGTH_M);
 }
 
 function listTurnPassages({ members }: OsmRelation): LatLon[][] {
@@ -69,7 +72,7 @@ function listTurnPassages({ members }: OsmRelation): LatLon[][] {
     const nodeIds = osm.ways.get(getMemberId(role))?.nodeIds ?? [];
     return nodeIds[0] === viaId ? nodeIds[1] : nodeIds.at(-2);
   });
-  return fromId && toId && fromId !== toId ? [createPassage([fromId, viaId, toId])] : [];
+  return viaId && fromId && toId && fromId !== toId ? [createPassage([fromId, viaId, toId])] : [];
 }
 
 /** Whether the route between the ends of `passage` is the passage itself. */

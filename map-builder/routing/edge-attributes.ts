@@ -10,7 +10,7 @@ import { createInternTable } from './intern-table';
 import { computeRowOffsets } from './row-offsets';
 import { getWayAccess, isRestrictiveBarrier } from './way-access';
 import type { ClassifiedEdge } from './way-classification';
-import { groupTouchingEdges, type NodeKey } from './way-edges';
+import { groupTouchingEdges, sumLengthsM, type NodeKey } from './way-edges';
 import { getWaySpeedKmh } from './way-speeds';
 import { getDrivingDirection, getHighwayClass, isRoundabout, isTagSet } from './way-tags';
 
@@ -20,7 +20,7 @@ export interface GraphEdge extends ClassifiedEdge {
   edgeClass: EdgeClass;
 }
 
-type AttributeArrays = Pick<
+export type AttributeArrays = Pick<
   GraphArrays,
   | 'edgeClassIndexes'
   | 'edgeRoadIndexes'
@@ -53,7 +53,7 @@ function measureSeasonalRoads(edges: ClassifiedEdge[]): Map<ClassifiedEdge, numb
   );
   return new Map(
     groupTouchingEdges(seasonalEdges).flatMap((group) => {
-      const lengthM = Math.ceil(group.reduce((totalM, edge) => totalM + edge.distanceM, 0));
+      const lengthM = Math.ceil(sumLengthsM(group));
       return group.map((edge) => [edge, lengthM] as const);
     }),
   );

@@ -1,10 +1,19 @@
 import { getBounds, type Coordinate } from '@/core/geo/lat-lon';
 import type { OsmData } from '@/map-builder/sources/osm';
 import { assembleOsmAreas } from '@/map-builder/sources/osm-areas';
-import { createLineIndex } from './line-index';
+import { createLineIndex, type LineIndex } from './line-index';
 import { sampleLine, type WayEdge } from './way-edges';
 
 const SAMPLE_STEP_M = 50;
+
+/** Casts a ray eastward through an index, because an ice cap's outline has tens of thousands of points. */
+function isInsideOutline(outline: LineIndex<unknown>, [lon, lat]: Coordinate): boolean {
+  const crossings = outline.findPieces([lon, lat, 180, lat]).filter(({ from, to }) => {
+    const spansLatitude = Math.min(from[1], to[1]) <= lat && lat < Math.max(from[1], to[1]);
+    return spansLatitude && lon < from[0] + ((to[0] - from[0]) * (lat - from[1])) / (to[1] - from[1]);
+  });
+  return crossings.length % 2 === 1;
+}
 
 /** The edges of which any part lies on a glacier. */
 export function findGlacierEdges(osm: OsmData, edges: WayEdge[]): Set<WayEdge> {
@@ -15,20 +24,11 @@ export function findGlacierEdges(osm: OsmData, edges: WayEdge[]): Set<WayEdge> {
     const [west, south, east, north] = getBounds(rings.flat());
     const outline = createLineIndex(rings.map((coordinates) => ({ coordinates })));
 
-    // Ray casting against an index, because an ice cap's outline has tens of thousands of points.
-    const isInside = ([lon, lat]: Coordinate): boolean =>
-      outline
-        .findPieces([lon, lat, east, lat])
-        .filter(({ from, to }) => from[1] > lat !== to[1] > lat)
-        .filter(({ from, to }) => lon < from[0] + ((to[0] - from[0]) * (lat - from[1])) / (to[1] - from[1]))
-        .length %
-        2 ===
-      1;
-
     edges.forEach((edge, index) => {
       const bounds = edgeBounds[index]!;
       const overlaps = bounds[0] <= east && bounds[2] >= west && bounds[1] <= north && bounds[3] >= south;
-      if (overlaps && sampleLine(edge, SAMPLE_STEP_M).some(isInside)) glacierEdges.add(edge);
+      if (overlaps && sampleLine(edge, SAMPLE_STEP_M).some((point) => isInsideOutline(outline, point)))
+        glacierEdges.add(edge);
     });
   }
   return glacierEdges;

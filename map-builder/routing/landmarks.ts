@@ -1,88 +1,56 @@
-import FlatQueue from 'flatqueue';
+import { maxIndex, sum } from 'd3-array';
 import { getWalkingFactor } from '@/core/routing/edge-costs';
 import { LANDMARK_COST_UNIT_S, NONE, type GraphArrays } from '@/core/routing/graph-format';
 import { getVehicleBit } from '@/core/routing/vehicles';
-import { getHeadNode, type Topology } from './topology';
+import { growTree, type ShortestPathTree, type WeightedGraph } from './shortest-path-tree';
+import type { Topology } from './topology';
 
 const LANDMARK_COUNT = 8;
+const CANDIDATE_COUNT = 24;
+const TRIP_COUNT_PER_ROOT = 500;
 const MAX_STORED_COST = 2 ** 16 - 1;
-/** Its multiples spread evenly over any range, which makes the choice of roots repeatable. */
+/** Its multiples spread evenly over any range, which makes the choice of nodes repeatable. */
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
-
-interface WalkingGraph {
-  topology: Topology;
-  edgeCosts: Float64Array;
-}
-
-interface ShortestPathTree {
-  costs: Float64Array;
-  parentNodes: Int32Array;
-  /** The reached nodes, nearest first. */
-  nodes: number[];
-}
 
 interface Landmark {
   costsFrom: Float64Array;
   costsTo: Float64Array;
 }
 
-/** Dijkstra's algorithm. `direction` 0 gives the paths from `rootNode`, and 1 the paths to it. */
-function growTree(
-  { topology, edgeCosts }: WalkingGraph,
-  rootNode: number,
-  direction: 0 | 1,
-): ShortestPathTree {
-  const nodeCount = topology.nodeKeys.length;
-  const costs = new Float64Array(nodeCount).fill(Infinity);
-  const parentNodes = new Int32Array(nodeCount).fill(NONE);
-  const isSettled = new Uint8Array(nodeCount);
-  const nodes: number[] = [];
-  const queue = new FlatQueue<number>();
-  costs[rootNode] = 0;
-  for (let node: number | undefined = rootNode; node !== undefined; node = queue.pop()) {
-    if (isSettled[node]) continue;
-    isSettled[node] = 1;
-    nodes.push(node);
-    for (const directedEdge of topology.outgoingEdges[node]!) {
-      const neighbor = getHeadNode(topology, directedEdge);
-      const cost = costs[node]! + edgeCosts[directedEdge ^ direction]!;
-      if (cost >= costs[neighbor]!) continue;
-      costs[neighbor] = cost;
-      parentNodes[neighbor] = node;
-      queue.push(neighbor, cost);
-    }
-  }
-  return { costs, parentNodes, nodes };
+interface Trip {
+  fromNode: number;
+  toNode: number;
+  cost: number;
 }
 
-function selectRoots(nodes: number[]): number[] {
+function sampleNodes(nodes: number[], count: number): number[] {
   return Array.from(
-    { length: LANDMARK_COUNT },
+    { length: count },
     (_, index) => nodes[Math.floor((((index + 1) * GOLDEN_RATIO) % 1) * nodes.length)]!,
   );
 }
 
+function getLowerBound({ costsFrom, costsTo }: Landmark, fromNode: number, toNode: number): number {
+  return Math.max(0, costsFrom[toNode]! - costsFrom[fromNode]!, costsTo[fromNode]! - costsTo[toNode]!);
+}
+
 /** The nodes of the largest component that any of a few roots lies in. */
-function findMainlandNodes(graph: WalkingGraph): number[] {
-  return selectRoots([...graph.topology.nodeKeys.keys()])
+function findMainlandNodes(graph: WeightedGraph): number[] {
+  return sampleNodes([...graph.topology.nodeKeys.keys()], LANDMARK_COUNT)
     .map((rootNode) => growTree(graph, rootNode, 0).nodes)
     .reduce((largest, nodes) => (nodes.length > largest.length ? nodes : largest))
     .sort((first, second) => first - second);
 }
 
 /** The "avoid" heuristic (Goldberg and Werneck): the leaf behind the nodes whose lower bounds are worst so far. */
-function selectLandmarkNode(graph: WalkingGraph, rootNode: number, landmarks: Landmark[]): number {
-  const { costs, parentNodes, nodes } = growTree(graph, rootNode, 0);
+function findCandidateNode({ costs, parentNodes, nodes }: ShortestPathTree, landmarks: Landmark[]): number {
+  const rootNode = nodes[0]!;
   const subtreeErrors = new Float64Array(costs.length);
   const worstChildren = new Int32Array(costs.length).fill(NONE);
   for (const node of nodes.slice(1).reverse()) {
     let lowerBound = 0;
-    for (const { costsFrom, costsTo } of landmarks)
-      lowerBound = Math.max(
-        lowerBound,
-        costsFrom[node]! - costsFrom[rootNode]!,
-        costsTo[rootNode]! - costsTo[node]!,
-      );
+    for (const landmark of landmarks)
+      lowerBound = Math.max(lowerBound, getLowerBound(landmark, rootNode, node));
     subtreeErrors[node]! += costs[node]! - lowerBound;
 
     const parent = parentNodes[node]!;
@@ -93,6 +61,36 @@ function selectLandmarkNode(graph: WalkingGraph, rootNode: number, landmarks: La
   let leaf = rootNode;
   while (worstChildren[leaf] !== NONE) leaf = worstChildren[leaf]!;
   return leaf;
+}
+
+/** Greedy maximum coverage: each landmark is the candidate that most improves the bounds of sample trips. */
+function selectBestCandidates(candidates: Landmark[], trips: Trip[]): Landmark[] {
+  const sharesByCandidate = candidates.map((candidate) =>
+    trips.map(({ fromNode, toNode, cost }) => getLowerBound(candidate, fromNode, toNode) / cost),
+  );
+  let bestShares = trips.map(() => 0);
+  return Array.from({ length: LANDMARK_COUNT }, () => {
+    const combinedShares = sharesByCandidate.map((shares) =>
+      shares.map((share, tripIndex) => Math.max(share, bestShares[tripIndex]!)),
+    );
+    const index = maxIndex(combinedShares, (shares) => sum(shares));
+    bestShares = combinedShares[index]!;
+    return candidates[index]!;
+  });
+}
+
+function selectLandmarks(graph: WeightedGraph): Landmark[] {
+  const nodes = findMainlandNodes(graph);
+  const candidates: Landmark[] = [];
+  const trips: Trip[] = [];
+  for (const fromNode of sampleNodes(nodes, CANDIDATE_COUNT)) {
+    const tree = growTree(graph, fromNode, 0);
+    const node = findCandidateNode(tree, candidates);
+    candidates.push({ costsFrom: growTree(graph, node, 0).costs, costsTo: growTree(graph, node, 1).costs });
+    for (const toNode of sampleNodes(nodes, TRIP_COUNT_PER_ROOT))
+      if (tree.costs[toNode]! > 0) trips.push({ fromNode, toNode, cost: tree.costs[toNode]! });
+  }
+  return selectBestCandidates(candidates, trips);
 }
 
 function quantizeCosts(costsByLandmark: Float64Array[]): Uint16Array {
@@ -117,13 +115,7 @@ export function computeLandmarkCosts(
     const isWalkable = edgeClass.vehicleMask & getVehicleBit('foot') && edgeClass.wayType !== 'ferry';
     return isWalkable ? timeS * getWalkingFactor(edgeClass) : Infinity;
   });
-  const graph = { topology, edgeCosts };
-
-  const landmarks: Landmark[] = [];
-  for (const rootNode of selectRoots(findMainlandNodes(graph))) {
-    const node = selectLandmarkNode(graph, rootNode, landmarks);
-    landmarks.push({ costsFrom: growTree(graph, node, 0).costs, costsTo: growTree(graph, node, 1).costs });
-  }
+  const landmarks = selectLandmarks({ topology, edgeCosts });
   return {
     costsFromLandmarks: quantizeCosts(landmarks.map(({ costsFrom }) => costsFrom)),
     costsToLandmarks: quantizeCosts(landmarks.map(({ costsTo }) => costsTo)),

@@ -17,6 +17,10 @@ export function getEndKeys({ nodeKeys }: WayEdge): [NodeKey, NodeKey] {
   return [nodeKeys[0]!, nodeKeys.at(-1)!];
 }
 
+export function sumLengthsM(edges: WayEdge[]): number {
+  return edges.reduce((totalM, edge) => totalM + edge.distanceM, 0);
+}
+
 /** A way is also cut where the extract lacks a node. */
 export function splitAtJunctions(osm: OsmData, ways: OsmWay[]): WayEdge[] {
   const useCounts = new Map<number, number>();

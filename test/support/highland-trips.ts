@@ -22,6 +22,10 @@ export function describeHighlandTrips(getRouter: () => Router): void {
       expect(highlandRoute.durationS).toBeGreaterThan(mainRoute.durationS);
     });
 
+    test('crosses Sprengisandur with F-roads', () => {
+      expect(listRoads(requireRoute(getRouter(), waypoints, HIGHLAND_OPTIONS))).toContain('F26');
+    });
+
     test('lists fords with F-roads', () => {
       const { hazards } = requireRoute(getRouter(), waypoints, HIGHLAND_OPTIONS);
       expect(hazards.filter(({ type }) => type === 'ford').length).toBeGreaterThanOrEqual(2);

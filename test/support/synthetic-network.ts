@@ -4,6 +4,7 @@ import { openRouter } from '@/core/routing/router';
 import { buildGraph } from '@/map-builder/routing/build-graph';
 import { createInternTable } from '@/map-builder/routing/intern-table';
 import type { NetworkSources } from '@/map-builder/routing/network-sources';
+import { buildRoadNetwork } from '@/map-builder/routing/road-network';
 import type { OsmRelation, OsmTags } from '@/map-builder/sources/osm';
 import { requireRoute } from './route-requests';
 
@@ -119,7 +120,7 @@ export function createNetworkSources(fixture: NetworkFixture): NetworkSources {
 }
 
 export async function buildGraphBytes(fixture: NetworkFixture): Promise<Uint8Array> {
-  return (await buildGraph(createNetworkSources(fixture))).bytes;
+  return buildGraph(await buildRoadNetwork(createNetworkSources(fixture)));
 }
 
 export async function createRouteFinder(fixture: NetworkFixture): Promise<RouteFinder> {
