@@ -27,7 +27,7 @@ function createPhoneProject(platform) {
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace(
         '(?!(',
-        '(?!(@gorhom|@maplibre|@notifee|cheap-ruler|flatbush|flatqueue|kdbush|suncalc|d3-|p-|',
+        '(?!(@gorhom|@maplibre|@notifee|cheap-ruler|flatbush|flatqueue|kdbush|suncalc|polylabel|tinyqueue|internmap|d3-|p-|',
       ),
     ),
   };
