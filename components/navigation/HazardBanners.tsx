@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { HAZARD_ICONS } from '@/components/planner/hazard-icons';
 import { Icon } from '@/components/ui/Icon';
 import { ThemedText } from '@/components/ui/ThemedText';
-import { FLOATING_SHADOW, RADIUS, SPACING } from '@/constants/theme';
 import { getWarnedHazards } from '@/core/navigation/guidance';
 import { useGuidance } from '@/hooks/use-navigator';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/hooks/use-theme';
+import { BANNER_STYLE } from './banner-style';
 
 const IMMEDIATE_DISTANCE_M = 20;
 const APPEARANCES = {
@@ -63,15 +63,6 @@ export function HazardBanners(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    ...FLOATING_SHADOW,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-    borderRadius: RADIUS.lg,
-    borderWidth: 1.5,
-  },
+  banner: { ...BANNER_STYLE, borderWidth: 1.5 },
   text: { flex: 1 },
 });

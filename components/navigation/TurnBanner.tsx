@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemedText } from '@/components/ui/ThemedText';
-import { FLOATING_SHADOW, RADIUS, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useInstruction } from '@/hooks/use-instruction';
 import { useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/hooks/use-theme';
+import { BANNER_STYLE } from './banner-style';
 import { InstructionIcon, InstructionTarget } from './InstructionParts';
 import { ManeuverIcon } from './ManeuverIcon';
 
@@ -53,16 +54,7 @@ export function TurnBanner(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    ...FLOATING_SHADOW,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.md,
-    borderRadius: RADIUS.lg,
-  },
+  banner: { ...BANNER_STYLE, paddingBottom: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   flexible: { flex: 1 },
 });

@@ -142,7 +142,7 @@ describe('re-routing', () => {
     ]);
   });
 
-  test('does not follow a short way back along the route', () => {
+  test('does not happen after a short way back along the route', () => {
     expect(replayGuidance(STRAIGHT_TRIP, driveThrough([1500, 0], [1200, 0])).pendingReroute).toBeNull();
   });
 
@@ -166,6 +166,24 @@ describe('re-routing', () => {
         ),
       ),
     ).toEqual(expected);
+  });
+
+  test('does not happen on a ferry that sails 600 m from its mapped line', () => {
+    const sections = [{ ...STRAIGHT_TRIP.route.sections[0]!, wayType: 'ferry' as const }];
+    const trip = createTestTrip(placeEast(0, 10_000), { sections });
+    expect(replayGuidance(trip, driveThrough([3000, 600])).pendingReroute).toBeNull();
+  });
+
+  test('stays within the limit of via points when the start is far away', () => {
+    const trip = createTestTrip(placeEast(...Array.from({ length: 12 }, (_, index) => index * 1000)));
+    expect(
+      getRerouteLabels(
+        replayGuidance(
+          trip,
+          createFixes(0, 10, () => ({ eastM: -5000 })),
+        ),
+      ),
+    ).toHaveLength(11);
   });
 
   test('is cancelled when a late batch has rejoined the route', () => {

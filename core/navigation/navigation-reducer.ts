@@ -6,7 +6,7 @@ import { filterFix } from './fix-filter';
 import { getAnnouncementDistanceM, getManeuverIndex, getRemainingDistanceM } from './guidance';
 import { isJustBehindProgress, matchProgress } from './match-progress';
 import type { GuidingState, NavigationState } from './navigation-state';
-import { getRerouteStops, hasRoadStatusChanged, isRerouteDue } from './reroute-rules';
+import { getMaxOffsetM, getRerouteStops, hasRoadStatusChanged, isRerouteDue } from './reroute-rules';
 import { getRemainingStops, type Trip, type TripRequest } from './trip';
 
 export type NavigationEvent =
@@ -37,6 +37,7 @@ function matchFix(state: GuidingState, fix: Fix, elapsedS: number): GuidingState
     progressM: state.progressM,
     anchor,
     elapsedS,
+    maxOffsetM: getMaxOffsetM(state),
   });
   if (progressM === null && isJustBehindProgress(trip.line, fix, state.progressM))
     return { ...state, offRoute: null };

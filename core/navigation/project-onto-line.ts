@@ -37,8 +37,9 @@ export function projectOntoLine(
     const startM = distancesM[index]!;
     const lengthM = distancesM[index + 1]! - startM;
     const minFraction = Math.max(0, fromM - startM) / (lengthM || 1);
+    const maxFraction = Math.min(lengthM, toM - startM) / (lengthM || 1);
     const lineFraction = (pointX * endX + pointY * endY) / (endX * endX + endY * endY || 1);
-    const fraction = Math.min(1, Math.max(minFraction, lineFraction));
+    const fraction = Math.min(maxFraction, Math.max(minFraction, lineFraction));
     const offsetM = Math.hypot(pointX - endX * fraction, pointY - endY * fraction);
     if (offsetM < nearestOffsetM) nearestOffsetM = offsetM;
     if (offsetM > maxOffsetM) continue;

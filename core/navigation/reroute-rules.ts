@@ -3,13 +3,22 @@ import { getDistanceM } from '@/core/geo/measure';
 import type { Fix } from '@/core/location/fix';
 import type { Waypoint } from '@/core/planner/waypoints';
 import { getStatusRestriction, isTooRoughFor, type Restriction } from '@/core/routing/restrictions';
-import type { Vehicle } from '@/core/routing/route';
+import { MAX_VIA_POINT_COUNT, type Vehicle } from '@/core/routing/route';
 import { matchProgress, OFF_ROUTE_DISTANCE_M } from './match-progress';
 import type { GuidingState } from './navigation-state';
 import { getRemainingStops } from './trip';
 
 const OFF_ROUTE_TIMEOUT_MS = 10_000;
+const MAX_FERRY_OFFSET_M = 2000;
 const MIN_APPROACH_DISTANCE_M = 1000;
+
+/** A ferry does not keep to its mapped line. */
+export function getMaxOffsetM({ trip, progressM }: GuidingState): number {
+  const section = trip.route.sections.find(
+    ({ distanceFromStartM, distanceM }) => progressM < distanceFromStartM + distanceM,
+  );
+  return section?.wayType === 'ferry' ? MAX_FERRY_OFFSET_M : OFF_ROUTE_DISTANCE_M;
+}
 
 export function isRerouteDue({ offRoute, lastReroute }: GuidingState, fix: Fix): boolean {
   if (!offRoute || fix.timeMs - offRoute.sinceMs < OFF_ROUTE_TIMEOUT_MS) return false;
@@ -27,7 +36,8 @@ export function getRerouteStops(
 
   // The user has not joined the route. A distant start is kept unless another part of the route is much nearer.
   const startDistanceM = trip.start ? getDistanceM(trip.start, fix) : 0;
-  if (trip.start && startDistanceM > MIN_APPROACH_DISTANCE_M && startDistanceM <= 2 * offsetM)
+  const canAddStop = trip.stops.length <= MAX_VIA_POINT_COUNT;
+  if (trip.start && canAddStop && startDistanceM > MIN_APPROACH_DISTANCE_M && startDistanceM <= 2 * offsetM)
     return [trip.start, ...trip.stops];
   const maxOffsetM = offsetM + OFF_ROUTE_DISTANCE_M;
   const nearest = matchProgress(trip.line, { fix, progressM, anchor, elapsedS: 0, maxOffsetM });

@@ -90,7 +90,7 @@ export function createRoute(legLines: Coordinate[][], fields: Partial<Route> = {
 /** A trip in straight legs between `offsets`, whose waypoints are labelled A, B, C and so on. */
 export function createTestTrip(offsets: Offset[], fields: Partial<Route> = {}) {
   const [start = null, ...stops] = offsets.map((offset, index) =>
-    createWaypoint('ABCDEF'[index]!, ...offset),
+    createWaypoint('ABCDEFGHIJKL'[index]!, ...offset),
   );
   const legLines = offsets.slice(1).map((offset, index) => createLine(offsets[index]!, offset));
   return createTrip({ route: createRoute(legLines, fields), options: HIGHLAND_OPTIONS, start, stops });

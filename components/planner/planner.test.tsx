@@ -1,0 +1,96 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { zipSync } from 'fflate';
+import type { Route, RouteRequest } from '@/core/routing/route';
+import { BASE_FILES } from '@/core/packages/package-files';
+import { GRANTED_PERMISSIONS, type PhoneInputs } from '@/dev/fakes/fake-phone';
+import { FakeMapHost } from '@/test/fakes/fake-map-host';
+import { FakeRouter } from '@/test/fakes/fake-router';
+import { renderApp } from '@/test/support/render-app';
+import { createHazard, createManeuver, createWaypoint } from '@/test/support/synthetic-route';
+import { createTestAdapters } from '@/test/support/test-adapters';
+
+const PLACEHOLDER_FILE = zipSync({ entry: new Uint8Array(1) });
+const START = createWaypoint('Hvolsvöllur', 0);
+const DESTINATION = createWaypoint('Básar', 9000);
+
+async function renderPlanner(
+  getRouteFields: (request: RouteRequest) => Partial<Route> = () => ({}),
+  permissions: PhoneInputs['permissions'] = GRANTED_PERMISSIONS,
+) {
+  const router = new FakeRouter();
+  router.createResult = (route, request) => ({
+    status: 'found',
+    route: { ...route, ...getRouteFields(request) },
+  });
+  const host = new FakeMapHost();
+  host.publishPackage(
+    'base',
+    Object.fromEntries(Object.values(BASE_FILES).map((name) => [name, PLACEHOLDER_FILE])),
+  );
+  const environment = createTestAdapters({ phone: { permissions } });
+  environment.adapters.http = host.createHttpClient(environment.adapters.fileSystem, 0);
+
+  return renderApp({
+    environment,
+    async prepareServices({ packages, mapData, planner }) {
+      await packages.startDownload('base');
+      jest.spyOn(mapData.router, 'load').mockResolvedValue(router);
+      planner.routeFrom(START);
+      planner.routeTo(DESTINATION);
+      await planner.recomputeRoute();
+    },
+  });
+}
+
+async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+test('a route that stops short offers the options that would reach the destination', async () => {
+  const requiredOptions = { vehicle: '4x4', allowFRoads: true } as const;
+  await renderPlanner(({ allowFRoads }) =>
+    allowFRoads
+      ? { hazards: [createHazard('ford', 500, { name: 'Krossá' })] }
+      : { warnings: [{ type: 'waypointNotReached', waypointIndex: 1, distanceM: 21_000, requiredOptions }] },
+  );
+  expect(await screen.findByText('The route stops 21.0 km short of Básar')).toBeOnTheScreen();
+  await pressButton('Switch to 4x4 · Allow F-roads');
+  expect(await screen.findByText('Ford: Krossá')).toBeOnTheScreen();
+});
+
+test('a long-pressed point can be added as a via point', async () => {
+  const { map } = await renderPlanner();
+  act(() => map.getProps().onLongPress!({ lat: 64, lon: -19 }));
+  await pressButton('Go via here');
+  expect(await screen.findByRole('button', { name: /^Via point: / })).toBeOnTheScreen();
+});
+
+test('Share GPX opens the share sheet with the plan', async () => {
+  const { phone } = await renderPlanner();
+  await pressButton('Share GPX');
+  await screen.findByRole('button', { name: 'Share GPX', busy: false });
+  expect(phone.store.getState().sharedFile?.path).toMatch(/\.gpx$/);
+});
+
+test('the turn banner gives the roundabout exit and the road', async () => {
+  const roundabout = createManeuver('roundabout', 400, {
+    exitNumber: 3,
+    roadNumber: '249',
+    roadName: 'Þórsmerkurvegur',
+  });
+  const { phone } = await renderPlanner(() => ({ maneuvers: [roundabout, createManeuver('arrive', 9000)] }));
+  await pressButton('Navigate');
+  await act(() => phone.emitFix(START));
+  expect(screen.getByRole('banner')).toHaveTextContent(/400 m.*Roundabout, exit 3.*249.*Þórsmerkurvegur/);
+});
+
+test('the screen-lock notice leads to the permissions that keep guidance going', async () => {
+  const { phone } = await renderPlanner(undefined, {
+    ...GRANTED_PERMISSIONS,
+    backgroundLocation: 'undetermined',
+  });
+  await pressButton('Navigate');
+  await pressButton(/Guidance pauses while the screen is locked/);
+  await pressButton('Continue');
+  expect(phone.store.getState().notification?.title).toBe('Navigating');
+});
