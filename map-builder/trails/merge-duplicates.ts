@@ -1,0 +1,67 @@
+import { group, sort } from 'd3-array';
+import { foldName } from '@/core/places/fold-name';
+import { computeGapM, createLineShape, type Shape } from '@/map-builder/places/shapes';
+import { createLineIndex, type LineIndex } from '@/map-builder/routing/line-index';
+import { computeNearShare, isLoop, TRAIL_SOURCES, type TrailLine } from './trail-line';
+
+/** Allows for a GPS recording of the same path. */
+const OVERLAP_RADIUS_M = 50;
+const MIN_DUPLICATE_SHARE = 0.85;
+const MIN_NAMESAKE_SHARE = 0.5;
+/** A line that touches a namesake, and has less than this share of its length, is a side branch. */
+const MAX_BRANCH_SHARE = 0.25;
+/** Lines of one name that are farther apart are different trails. */
+const MAX_SECTION_GAP_M = 5000;
+
+interface IndexedLine {
+  line: TrailLine;
+  foldedName: string;
+  shape: Shape;
+  index: LineIndex<TrailLine>;
+}
+
+function indexLine(line: TrailLine): IndexedLine {
+  return {
+    line: { ...line },
+    foldedName: foldName(line.name),
+    shape: createLineShape(line.coordinates),
+    index: createLineIndex([line]),
+  };
+}
+
+function isDuplicate(candidate: IndexedLine, original: IndexedLine): boolean {
+  if (computeGapM(candidate.shape, original.shape) > OVERLAP_RADIUS_M) return false;
+  const coveredShare = computeNearShare(candidate.line, original.index, OVERLAP_RADIUS_M);
+  const coveringShare = computeNearShare(original.line, candidate.index, OVERLAP_RADIUS_M);
+  if (candidate.foldedName !== original.foldedName)
+    return Math.min(coveredShare, coveringShare) >= MIN_DUPLICATE_SHARE;
+  const isBranch = coveredShare > 0 && candidate.line.distanceM < original.line.distanceM * MAX_BRANCH_SHARE;
+  return isBranch || Math.max(coveredShare, coveringShare) >= MIN_NAMESAKE_SHARE;
+}
+
+function markSections(namesakes: IndexedLine[]): TrailLine[] {
+  return namesakes.map(({ line, shape }) => {
+    const hasOtherSection = namesakes.some(
+      (other) => other.line !== line && computeGapM(shape, other.shape) <= MAX_SECTION_GAP_M,
+    );
+    const isSection = hasOtherSection && line.source !== 'file' && !isLoop(line);
+    return { ...line, isPartial: line.isPartial || isSection };
+  });
+}
+
+/** Keeps one line of each set of duplicates, and marks neighbouring lines of one name as partial. */
+export function mergeDuplicates(lines: TrailLine[]): TrailLine[] {
+  const candidates = sort(
+    lines,
+    ({ source }) => TRAIL_SOURCES.indexOf(source),
+    ({ distanceM }) => -distanceM,
+  );
+  const originals: IndexedLine[] = [];
+  for (const candidate of candidates.map(indexLine)) {
+    const original = originals.find((other) => isDuplicate(candidate, other));
+    if (!original) originals.push(candidate);
+    else if (original.foldedName !== candidate.foldedName)
+      original.line.otherNames = [...new Set([...original.line.otherNames, candidate.line.name])];
+  }
+  return [...group(originals, ({ foldedName }) => foldedName).values()].flatMap(markSections);
+}

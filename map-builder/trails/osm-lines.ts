@@ -1,0 +1,77 @@
+import { group, sum } from 'd3-array';
+import { measureLine } from '@/core/geo/measured-line';
+import { foldName } from '@/core/places/fold-name';
+import { listOsmNames } from '@/map-builder/places/osm-records';
+import type { WayEdge } from '@/map-builder/routing/way-edges';
+import type { OsmData, OsmRelation, OsmTags } from '@/map-builder/sources/osm';
+import { closeLoops, connectPieces } from './connect-pieces';
+import { orderEdges } from './order-edges';
+import type { TrailLine } from './trail-line';
+import type { WalkingNetwork } from './walking-network';
+
+/** A piece with less than this share of its route's length is marked as partial. */
+const MIN_COMPLETE_SHARE = 0.9;
+const PATH_HIGHWAYS = ['path', 'footway', 'bridleway', 'steps'];
+const SIDE_ROLE_PATTERN = /^(alternat|excursion|approach|connection|link|shortcut|variant)/;
+
+function getFoldedName(tags: OsmTags): string {
+  return foldName(listOsmNames(tags)[0] ?? '');
+}
+
+function isNamedRoute({ tags }: OsmRelation): boolean {
+  const isHikingRoute = tags.route === 'hiking' || tags.route === 'foot';
+  return isHikingRoute && tags.state !== 'proposed' && getFoldedName(tags) !== '';
+}
+
+function isNamedPath({ way: { tags } }: WayEdge): boolean {
+  const isPath = PATH_HIGHWAYS.includes(tags.highway ?? '') && tags.footway !== 'sidewalk';
+  return isPath && getFoldedName(tags) !== '';
+}
+
+function createNamedLine(
+  piece: WayEdge[],
+  tags: OsmTags,
+  network: WalkingNetwork,
+): Omit<TrailLine, 'source' | 'isPartial'> {
+  const [name, ...otherNames] = listOsmNames(tags);
+  return { ...measureLine(orderEdges(piece, network.getRoadDistanceM)), name: name!, otherNames };
+}
+
+/**
+ * One line for each connected piece of each named route, and for each connected run of paths that have one name.
+ * The stages of a long route are routes themselves.
+ */
+export function listOsmLines(osm: OsmData, network: WalkingNetwork): TrailLine[] {
+  const pathEdgesByName = group(network.edges.filter(isNamedPath), ({ way }) => getFoldedName(way.tags));
+
+  function listRouteLines({ tags, members }: OsmRelation): TrailLine[] {
+    const mainMembers = members.filter(({ type, role }) => type !== 'node' && !SIDE_ROLE_PATTERN.test(role));
+    const wayMembers = mainMembers.filter(({ type, ref }) => type === 'way' && osm.ways.has(ref));
+    const memberEdges = new Set(wayMembers.flatMap(({ ref }) => network.edgesByWayId.get(ref) ?? []));
+    // A relation can stop short of paths that carry its name.
+    const edges = new Set([...memberEdges, ...(pathEdgesByName.get(getFoldedName(tags)) ?? [])]);
+    const pieces = connectPieces([...edges], network).filter((piece) =>
+      piece.some((edge) => memberEdges.has(edge)),
+    );
+    const minCompleteLengthM = sum(pieces.flat(), (edge) => edge.distanceM) * MIN_COMPLETE_SHARE;
+    return pieces.map((piece) => ({
+      ...createNamedLine(closeLoops(piece, network), tags, network),
+      source: 'route',
+      isPartial:
+        wayMembers.length < mainMembers.length || sum(piece, (edge) => edge.distanceM) < minCompleteLengthM,
+    }));
+  }
+
+  function listPathLines(edges: WayEdge[]): TrailLine[] {
+    return connectPieces(edges, network).map((piece) => ({
+      ...createNamedLine(piece, piece[0]!.way.tags, network),
+      source: 'path',
+      isPartial: false,
+    }));
+  }
+
+  return [
+    ...osm.relations.filter(isNamedRoute).flatMap(listRouteLines),
+    ...[...pathEdgesByName.values()].flatMap(listPathLines),
+  ];
+}
