@@ -65,6 +65,10 @@ test('rejects coordinates that do not match their geometry type', async () => {
   );
 });
 
+test('names the position of a syntax error', async () => {
+  await expect(readContent('{"type": NaN}')).rejects.toThrow(/Unexpected "N".*position "9"/);
+});
+
 test('rejects text that ends early', async () => {
   await expect(readContent(JSON.stringify(createCollection([POINT])).slice(0, -2))).rejects.toThrow(
     'the JSON text is incomplete',

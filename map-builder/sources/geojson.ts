@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { pipeline } from 'node:stream/promises';
+import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { JSONParser } from '@streamparser/json';
 import type { Feature, Geometry, Position } from 'geojson';
@@ -39,9 +39,9 @@ async function parseCollection(path: string): Promise<ParsedCollection> {
     if (key === 'type' || key === 'crs') collection[key] = value;
     else collection.features.push(value as unknown as Feature);
   };
-  await pipeline(createReadStream(path), createGunzip(), async (chunks) => {
-    for await (const chunk of chunks) parser.write(chunk);
-  });
+  // The pipeline destroys `chunks` with any error, so the loop throws it and the callback has nothing to do.
+  const chunks = pipeline(createReadStream(path), createGunzip(), () => {});
+  for await (const chunk of chunks) parser.write(chunk);
   if (!parser.isEnded) throw new Error('the JSON text is incomplete');
   if (collection.type !== 'FeatureCollection') throw new Error('expected a GeoJSON FeatureCollection');
   return collection;
