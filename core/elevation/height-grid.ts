@@ -20,7 +20,7 @@ export interface HeightGrid {
 }
 
 /** Inflating this many blocks takes about one frame when JavaScript is interpreted. */
-const BLOCKS_PER_YIELD = 24;
+const BLOCKS_PER_BATCH = 24;
 
 /** `x` and `y` are in cells from the block's north-west sample. */
 interface BlockPoint {
@@ -64,20 +64,23 @@ export async function openHeightGrid(fileSystem: FileSystem, path: string): Prom
   const header = decodeHeader(await fileSystem.readFile(path, { offset: 0, length: HEADER_BYTES }));
   const offsets = await readBlockOffsets(fileSystem, path, getOffsetCount(header));
 
+  async function sampleBlock(blockIndex: number, points: BlockPoint[], elevationsM: number[]): Promise<void> {
+    const offset = offsets[blockIndex]!;
+    const length = offsets[blockIndex + 1]! - offset;
+    if (length === 0) return;
+    const samples = decodeBlock(await fileSystem.readFile(path, { offset, length }));
+    for (const { coordinateIndex, x, y } of points)
+      elevationsM[coordinateIndex] = interpolateBilinear(samples, BLOCK_SAMPLE_COUNT, x, y) * HEIGHT_STEP_M;
+  }
+
   return {
     async sampleElevations(coordinates) {
       const elevationsM = coordinates.map(() => 0);
-      let decodedBlockCount = 0;
-      for (const [blockIndex, points] of groupByBlockIndex(header, coordinates)) {
-        const offset = offsets[blockIndex]!;
-        const length = offsets[blockIndex + 1]! - offset;
-        if (length === 0) continue;
-        const samples = decodeBlock(await fileSystem.readFile(path, { offset, length }));
-        for (const { coordinateIndex, x, y } of points)
-          elevationsM[coordinateIndex] =
-            interpolateBilinear(samples, BLOCK_SAMPLE_COUNT, x, y) * HEIGHT_STEP_M;
-        decodedBlockCount += 1;
-        if (decodedBlockCount % BLOCKS_PER_YIELD === 0) await yieldToEventLoop();
+      const blocks = [...groupByBlockIndex(header, coordinates)];
+      for (let start = 0; start < blocks.length; start += BLOCKS_PER_BATCH) {
+        if (start > 0) await yieldToEventLoop();
+        const batch = blocks.slice(start, start + BLOCKS_PER_BATCH);
+        await Promise.all(batch.map(([blockIndex, points]) => sampleBlock(blockIndex, points, elevationsM)));
       }
       return elevationsM;
     },

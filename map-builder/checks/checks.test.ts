@@ -4,9 +4,16 @@ import { getDistanceM } from '@/core/geo/measure';
 import { TERRAIN_TILE_SIZE } from '@/core/map-style/tile-schema';
 import type { Place } from '@/core/places/place';
 import type { Route, RouteRequest, RouteResult } from '@/core/routing/route';
+import { openRouter } from '@/core/routing/router';
+import { SAMPLE_MAP } from '@/dev/paths';
+import { buildGraph } from '@/map-builder/routing/build-graph';
+import { openNetworkSources } from '@/map-builder/routing/network-sources';
+import { buildRoadNetwork } from '@/map-builder/routing/road-network';
+import { getWayCoordinates, readOsm } from '@/map-builder/sources/osm';
 import { encodeTerrariumTile } from '@/map-builder/terrain/terrarium';
 import { encodeVectorTiles, type TileFeature } from '@/map-builder/tiles/encode-vector-tiles';
 import { writePmtiles, type ArchiveOptions, type Tile } from '@/map-builder/tiles/write-pmtiles';
+import { createStageContext } from '@/test/support/synthetic-sources';
 import { createTemporaryDirectory } from '@/test/support/temporary-directory';
 import { checkFileSizes } from './check-file-sizes';
 import { checkRingRoad } from './check-ring-road';
@@ -68,6 +75,21 @@ test.each<[string, RouteResult]>([
   expect(checkRingRoad(createRouterWithFault(result))).toEqual([
     `the Ring Road is broken between Höfn and Vík: ${reason}`,
   ]);
+});
+
+test("finds a gap in the sample's road 1 with the app's router", async () => {
+  const osm = await readOsm(SAMPLE_MAP.sourcesDirectory);
+  for (const way of osm.ways.values()) {
+    const isOnSandur = getWayCoordinates(osm, way).some(
+      ([lon, lat]) => lon > -17.5 && lon < -17 && lat < 64.1,
+    );
+    if (way.tags.highway && isOnSandur) osm.ways.delete(way.id);
+  }
+  const sources = await openNetworkSources(osm, createStageContext(SAMPLE_MAP.sourcesDirectory));
+  const bytes = await buildGraph(await buildRoadNetwork(sources));
+  expect(checkRingRoad(openRouter(bytes))).toContainEqual(
+    expect.stringContaining('broken between Höfn and Vík'),
+  );
 });
 
 test('reports an empty layer only when the sources have features for it', async () => {

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import CheapRuler from 'cheap-ruler';
-import type { Coordinate } from '@/core/geo/lat-lon';
+import { getBounds, type Coordinate } from '@/core/geo/lat-lon';
 import { CLIFF_MIN_ZOOM } from '@/core/map-style/tile-schema';
 import { DETAILED_FILES } from '@/core/packages/package-files';
 import type { StageContext, StageStatistics } from '@/map-builder/pipeline/stage';
@@ -48,10 +48,11 @@ export async function runStage(context: StageContext): Promise<StageStatistics> 
 
   const zoomRange = { minZoom: CLIFF_MIN_ZOOM, maxZoom: Math.max(CLIFF_MIN_ZOOM, contourZoom) };
   const tiles = encodeVectorTiles(lines.map(createCliffFeature), zoomRange);
-  await writePmtiles(join(outputDirectory, DETAILED_FILES.cliffTiles), tiles, {
+  const archiveOptions = {
     format: 'mvt',
-    bounds,
+    bounds: lines.length > 0 ? getBounds(lines.flat()) : bounds,
     ...zoomRange,
-  });
+  } as const;
+  await writePmtiles(join(outputDirectory, DETAILED_FILES.cliffTiles), tiles, archiveOptions);
   return { cliffLengthM: Math.round(lines.reduce((totalM, line) => totalM + measureLengthM(line), 0)) };
 }

@@ -25,7 +25,7 @@ export interface CliffJob {
 }
 
 /** Shorter walls are boulders, buildings or noise. The margin lets a tile measure a wall that leaves it. */
-const MIN_LENGTH_CELL_COUNT = 8;
+const MIN_LENGTH_CELL_COUNT = 6;
 const MARGIN_CELL_COUNT = MIN_LENGTH_CELL_COUNT + 2;
 /** In tile units. A traced wall this close to a mapped cliff is the same cliff. */
 const DUPLICATE_DISTANCE = TILE_BUFFER;

@@ -3,8 +3,8 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { BuildError, type StageContext } from './stage';
 
-/** V8 collects garbage late when it sees a large machine. A fixed limit makes a stage's memory predictable. */
-const HEAP_LIMIT_MB = 3500;
+/** By default V8 lets a large heap grow to four times its live size between collections. */
+const HEAP_FLAGS = ['--max-old-space-size=4096', '--heap-growing-percent=70'];
 
 export interface StageRequest extends Omit<StageContext, 'reportProgress'> {
   modulePath: string;
@@ -25,7 +25,7 @@ export async function runStageProcess(
 ): Promise<void> {
   signal.throwIfAborted();
   const child = fork(join(__dirname, 'stage-process.ts'), [JSON.stringify(request)], {
-    execArgv: [`--max-old-space-size=${HEAP_LIMIT_MB}`, '--require', require.resolve('tsx/cjs')],
+    execArgv: [...HEAP_FLAGS, '--require', require.resolve('tsx/cjs')],
   });
   let failure: Error | undefined;
   child.on('message', (message: StageMessage) => {

@@ -15,30 +15,7 @@ export interface StageDefinition {
 }
 
 const CONTENT_STAGES: StageDefinition[] = [
-  {
-    name: 'vector-tiles',
-    packageId: 'base',
-    sources: ['osm', 'land', 'dem', 'roadSegments'],
-    dependencies: [],
-  },
   { name: 'surfaces', packageId: 'base', sources: ['osm', 'land'], dependencies: [] },
-  {
-    name: 'trails',
-    packageId: 'base',
-    sources: ['osm', 'dem', 'municipalities', 'trails'],
-    dependencies: [],
-  },
-  {
-    name: 'places',
-    packageId: 'base',
-    sources: ['osm', 'placeNames', 'addresses', 'municipalities', 'land'],
-    dependencies: ['trails'],
-  },
-  { name: 'labels', packageId: 'base', sources: [], dependencies: ['places'] },
-  { name: 'routing', packageId: 'base', sources: ['osm', 'dem', 'roadSegments'], dependencies: [] },
-  { name: 'style-assets', packageId: 'base', sources: [], dependencies: [], assets: ['assets/fonts'] },
-  { name: 'road-segments', packageId: 'base', sources: ['roadSegments'], dependencies: [] },
-  { name: 'contours', packageId: 'base', sources: ['dem'], dependencies: ['surfaces'], usesWorkerPool: true },
   { name: 'terrain', packageId: 'base', sources: ['dem'], dependencies: [], usesWorkerPool: true },
   {
     name: 'detailed-terrain',
@@ -47,7 +24,7 @@ const CONTENT_STAGES: StageDefinition[] = [
     dependencies: [],
     usesWorkerPool: true,
   },
-  { name: 'height-grid', packageId: 'detailed', sources: ['dem'], dependencies: [], usesWorkerPool: true },
+  { name: 'contours', packageId: 'base', sources: ['dem'], dependencies: ['surfaces'], usesWorkerPool: true },
   {
     name: 'cliffs',
     packageId: 'detailed',
@@ -55,6 +32,29 @@ const CONTENT_STAGES: StageDefinition[] = [
     dependencies: ['surfaces'],
     usesWorkerPool: true,
   },
+  { name: 'height-grid', packageId: 'detailed', sources: ['dem'], dependencies: [], usesWorkerPool: true },
+  {
+    name: 'trails',
+    packageId: 'base',
+    sources: ['osm', 'dem', 'municipalities', 'placeNames', 'land', 'trails'],
+    dependencies: [],
+  },
+  {
+    name: 'vector-tiles',
+    packageId: 'base',
+    sources: ['osm', 'land', 'dem', 'roadSegments'],
+    dependencies: [],
+  },
+  {
+    name: 'places',
+    packageId: 'base',
+    sources: ['osm', 'placeNames', 'addresses', 'municipalities'],
+    dependencies: ['trails'],
+  },
+  { name: 'routing', packageId: 'base', sources: ['osm', 'dem', 'roadSegments'], dependencies: [] },
+  { name: 'labels', packageId: 'base', sources: [], dependencies: ['places'] },
+  { name: 'style-assets', packageId: 'base', sources: [], dependencies: [], assets: ['assets/fonts'] },
+  { name: 'road-segments', packageId: 'base', sources: ['roadSegments'], dependencies: [] },
 ];
 
 /** Each stage follows its dependencies. Of the stages that are ready, the earliest starts first. */

@@ -12,15 +12,33 @@ export interface ResolutionProfile {
   minCliffSlopeDeg: number;
 }
 
-/** Coarse sources are oversampled so that they overzoom smoothly. Package sizes limit the fine ones. */
+/**
+ * Coarse sources are oversampled so that they overzoom smoothly. Terrain stops at zoom 12 (8 m pixels), because
+ * an archive with zoom 13 would exceed the 2 GiB limit of a package file.
+ */
 // prettier-ignore
 const RESOLUTION_PROFILES: ResolutionProfile[] = [
-  { maxCellSizeM: 5, baseTerrainZoom: 10, detailedTerrainZoom: 13, contourZoom: 13, cliffZoom: 14, minCliffSlopeDeg: 55 },
+  { maxCellSizeM: 5, baseTerrainZoom: 10, detailedTerrainZoom: 12, contourZoom: 13, cliffZoom: 14, minCliffSlopeDeg: 55 },
   { maxCellSizeM: 15, baseTerrainZoom: 10, detailedTerrainZoom: 12, contourZoom: 13, cliffZoom: 13, minCliffSlopeDeg: 50 },
   { maxCellSizeM: 60, baseTerrainZoom: 10, detailedTerrainZoom: 11, contourZoom: 12, cliffZoom: 12, minCliffSlopeDeg: 45 },
-  { maxCellSizeM: 200, baseTerrainZoom: 9, detailedTerrainZoom: 10, contourZoom: 11, cliffZoom: 11, minCliffSlopeDeg: 40 },
+  { maxCellSizeM: 200, baseTerrainZoom: 9, detailedTerrainZoom: 10, contourZoom: 11, cliffZoom: 10, minCliffSlopeDeg: 40 },
   { maxCellSizeM: Infinity, baseTerrainZoom: 7, detailedTerrainZoom: 8, contourZoom: 9, cliffZoom: 7, minCliffSlopeDeg: 40 },
 ];
+
+/**
+ * The step to which terrain tiles round heights. Smaller pixels need finer steps to keep terraces out of the
+ * hillshade.
+ */
+const HEIGHT_STEPS_M_BY_ZOOM: Record<number, number> = {
+  6: 2,
+  7: 1,
+  8: 1,
+  9: 0.5,
+  10: 0.25,
+  11: 0.25,
+  12: 0.125,
+};
+const COUNTRY_VIEW_HEIGHT_STEP_M = 4;
 
 const EQUATOR_LENGTH_M = 40_075_017;
 
@@ -32,10 +50,6 @@ export function getTileWidthM(zoom: number, lat = ICELAND_CENTER.lat): number {
   return (EQUATOR_LENGTH_M * Math.cos((lat * Math.PI) / 180)) / 2 ** zoom;
 }
 
-/**
- * The step to which terrain tiles round heights. It halves with each zoom, which keeps terraces out of the
- * hillshade, down to 0.25 m. Zoom 13 has 0.5 m so that its archive stays under 2 GiB.
- */
 export function getHeightStepM(zoom: number): number {
-  return zoom >= 13 ? 0.5 : Math.min(4, Math.max(0.25, 2 ** (8 - zoom)));
+  return HEIGHT_STEPS_M_BY_ZOOM[zoom] ?? COUNTRY_VIEW_HEIGHT_STEP_M;
 }
