@@ -32,7 +32,7 @@ export function RecordButton(): ReactElement {
   return (
     <>
       <MapButton
-        icon={isOpen ? 'record-circle' : 'record-circle-outline'}
+        icon={isOpen ? 'map-marker-path' : 'record-circle-outline'}
         label={isOpen ? tracks.recording.showTrack : tracks.recording.record}
         isActive={isOpen}
         onPress={handlePress}
