@@ -63,6 +63,7 @@ export function ForecastChart({ steps, position }: { steps: Forecast[]; position
       >
         <View
           accessible
+          focusable
           role="img"
           aria-label={strings.chart}
           style={{ paddingTop: labelHeight, paddingBottom: labelHeight + WIND_ARROW_HEIGHT }}
