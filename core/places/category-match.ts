@@ -1,23 +1,27 @@
 import type { ParsedQuery } from './parse-query';
 import type { PlaceCategory } from './place';
 
-/** `Vík campsite` asks for a campsite at Vík, whereas `Dynjandi waterfall` describes Dynjandi itself. */
-export const FACILITY_CATEGORIES: PlaceCategory[] = [
-  'hut',
-  'shelter',
-  'campsite',
-  'pool',
+export const BUSINESS_CATEGORIES: PlaceCategory[] = [
   'fuel',
-  'lighthouse',
-  'airport',
-  'church',
-  'museum',
   'lodging',
   'food',
   'groceries',
   'health',
   'pharmacy',
   'service',
+];
+
+/** `Vík campsite` asks for a campsite at Vík, whereas `Dynjandi waterfall` describes Dynjandi itself. */
+export const FACILITY_CATEGORIES: PlaceCategory[] = [
+  'hut',
+  'shelter',
+  'campsite',
+  'pool',
+  'lighthouse',
+  'airport',
+  'church',
+  'museum',
+  ...BUSINESS_CATEGORIES,
 ];
 
 /** The sources do not say what these are, so any of them could be a waterfall or a lake. */

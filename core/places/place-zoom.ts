@@ -1,4 +1,5 @@
 import { getMetresPerPoint } from '@/core/map/camera';
+import { BUSINESS_CATEGORIES } from './category-match';
 import type { Place, PlaceCategory } from './place';
 
 const FRAME_SIZE_POINTS = 300;
@@ -11,14 +12,8 @@ const BUILDING_SCALE_CATEGORIES: PlaceCategory[] = [
   'building',
   'church',
   'museum',
-  'lodging',
-  'food',
-  'groceries',
-  'health',
-  'pharmacy',
-  'service',
-  'fuel',
   'pool',
+  ...BUSINESS_CATEGORIES,
 ];
 
 /** The zoom at which a place fits the map above its sheet. */

@@ -115,11 +115,11 @@ async function searchByCategory(search: Search, origin: LatLon): Promise<PlaceRo
   const namesakes = rankPlaces(candidates, search)
     .filter(({ matchScore }) => matchScore >= MATCH_SCORES.prefix)
     .slice(0, CATEGORY_NAMESAKES.count);
-  // A well-known name can fold to a category word, as the crater Víti does to viti (lighthouse).
+  // Several category words can also be a well-known name: Glacier Lagoon.
   const leading = namesakes.filter(
     ({ row, matchScore }) =>
-      matchScore >= MATCH_SCORES.exact &&
-      (query.foldedText.includes(' ') || row.category !== category) &&
+      query.foldedText.includes(' ') &&
+      matchScore >= MATCH_SCORES.respelled &&
       (query.categories.length > 1 || row.prominence >= CATEGORY_NAMESAKES.minLeadingProminence),
   );
   const rowsById = new Map([...leading, ...nearest, ...namesakes].map(({ row }) => [row.id, row]));

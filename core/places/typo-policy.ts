@@ -38,8 +38,10 @@ export function planTypoLookup(query: ParsedQuery, ranked: RankedPlace[]): TypoL
     .map(({ key }) => key)
     .filter((key) => getMaxEditCount(key) > 0);
   if (keys[0] === undefined) return null;
-  // Text that spells a minor name can still be a typo for a prominent one: Laugarvegur for Laugavegur.
-  const maxKeyLength = matches.length > 0 ? MAX_SHORT_KEY_LENGTH : MAX_EDITED_KEY_LENGTH;
+  // Text that spells a whole minor name can still be a typo for another: Laugarvegur for Laugavegur.
+  const isUnfinished =
+    matches.length > 0 && matches.every(({ matchScore }) => matchScore < MATCH_SCORES.declined);
+  const maxKeyLength = isUnfinished ? MAX_SHORT_KEY_LENGTH : MAX_EDITED_KEY_LENGTH;
   const editedKeys = keys.filter((key) => key.length <= maxKeyLength).slice(0, MAX_EDITED_KEY_COUNT);
   return { similarKey: keys[0], editedKeys };
 }

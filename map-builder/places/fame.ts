@@ -1,20 +1,10 @@
 import { sum } from 'd3-array';
+import { BUSINESS_CATEGORIES } from '@/core/places/category-match';
 import { foldName } from '@/core/places/fold-name';
-import type { PlaceCategory } from '@/core/places/place';
 import type { Localities } from './localities';
 import { hasOwnName, type FameSignal, type PlaceRecord } from './place-record';
 import { createPointIndex } from './point-index';
 import type { Surroundings } from './surroundings';
-
-export const BUSINESS_CATEGORIES: PlaceCategory[] = [
-  'lodging',
-  'food',
-  'groceries',
-  'health',
-  'pharmacy',
-  'service',
-  'fuel',
-];
 
 const SIGNAL_POINTS: Record<FameSignal, number> = {
   attraction: 24,

@@ -1,5 +1,5 @@
+import { BUSINESS_CATEGORIES } from '@/core/places/category-match';
 import { getPlaceType, type PlaceCategory } from '@/core/places/place';
-import { BUSINESS_CATEGORIES } from './fame';
 import type { LabelRecord } from './label-record';
 import type { IndexedPlace, PlaceRecord } from './place-record';
 

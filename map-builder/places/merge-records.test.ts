@@ -51,7 +51,7 @@ test('an attraction, a car park and an address named after a waterfall count as 
     createOfficialName(0, { category: 'waterfall', theme: 'water' }),
   ];
   expect(mergeRecords(records)).toMatchObject([
-    { category: 'waterfall', signals: ['attraction', 'parking'] },
+    { category: 'waterfall', signals: ['attraction', 'parking', 'address'] },
   ]);
 });
 

@@ -58,6 +58,7 @@ function getSightReachM(target: PlaceRecord, record: PlaceRecord): number {
 function getDwellingReachM(target: PlaceRecord, record: PlaceRecord): number {
   if (target.role === 'facility' || target.category === 'street') return ADJACENT_M;
   if (target.role === 'way') return NEVER;
+  if (target.role === 'town') return SIGHT_REACH_M;
   // A mapped farm is not the lake or the mountain that it is named after. A bare address may be a plot there.
   const isMappedFarm = record.source === 'osm' && record.category === 'farm';
   if (target.role === 'feature' && target.category !== 'place')

@@ -11,7 +11,6 @@ import { insertRows, type Row } from './insert-rows';
 /** Makes a posting's weight predict the score of a match on one word of a longer name. */
 const WORD_WEIGHT_PENALTY = Math.round(UNMATCHED_NAME_WORD_PENALTY / PROMINENCE_WEIGHT);
 
-/** Its index in the array is its place id. */
 export interface SearchablePlace {
   foldedNames: string[];
   prominence: number;
@@ -75,7 +74,7 @@ function writeScope(database: Database, scope: number, postings: Posting[], firs
   insertRows(database, 'trigrams', trigramRows);
 }
 
-/** Fills the tables `terms`, `postings` and `trigrams`. */
+/** Fills the tables `terms`, `postings` and `trigrams`. A place's index in `places` is its id. */
 export function writeTerms(database: Database, places: SearchablePlace[]): void {
   const postings = listPostings(places);
   const tiers = TIER_SIZES.map((size, scope) => [scope, postings.filter(({ rank }) => rank < size)] as const);
