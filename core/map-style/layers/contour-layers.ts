@@ -69,8 +69,8 @@ export function createCliffLayer(theme: MapTheme): LayerSpecification {
     layout: { 'line-join': 'round' },
     paint: {
       'line-pattern': getSpriteId(theme, 'cliff'),
-      'line-width': interpolateByZoom({ [CLIFF_MIN_ZOOM]: 7, 15: 14 }),
-      'line-opacity': interpolateByZoom({ [CLIFF_MIN_ZOOM]: 0.6, 13: 0.9 }),
+      'line-width': interpolateByZoom({ [CLIFF_MIN_ZOOM]: 10, 15: 16 }),
+      'line-opacity': interpolateByZoom({ [CLIFF_MIN_ZOOM]: 0.7, 13: 1 }),
     },
   };
 }
