@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 import { usePermission } from './use-location';
 import { useServices } from './use-services';
 
@@ -8,9 +7,9 @@ const HEADING_STEP_DEG = 5;
 
 /** Degrees from true north, or null while unknown. The sensor runs only while the caller is mounted. */
 export function useCompassHeading(isEnabled: boolean): number | null {
-  const { locationProvider, appState } = useServices();
+  const { locationProvider } = useServices();
   const isGranted = usePermission('foregroundLocation') === 'granted';
-  const isActive = useStore(appState) === 'active' && isGranted && isEnabled;
+  const isActive = isGranted && isEnabled;
   const [headingDeg, setHeadingDeg] = useState<number | null>(null);
 
   useEffect(() => {

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { ICELAND_BOUNDS } from '@/core/geo/lat-lon';
 import { PLACE_LAYER_IDS } from '@/core/map-style/build-map-style';
 import type { Camera, MapPress, MapViewHandle } from '@/core/map/map-view';
@@ -20,13 +21,14 @@ const TERRAIN_PITCH_DEG = 62;
 
 /** The main map: connects a renderer to the map controller. */
 export function HomeMap(): ReactElement | null {
-  const { mapController, device, packages } = useServices();
+  const { mapController, device, packages, appState } = useServices();
   const renderers = useMapRenderers();
   const strings = useStrings();
   const showToast = useToast();
   const updateSettings = useUpdateSettings();
   const isFocused = useIsFocused();
   const isNavigating = useIsNavigating();
+  const isAppActive = useStore(appState) === 'active';
   const isCovered = useIsLowPower();
   const isDetailedInstalled = useInstalledPackage('detailed') !== null;
   const isTerrain3d = useSetting('showTerrain3d') && isDetailedInstalled;
@@ -89,7 +91,7 @@ export function HomeMap(): ReactElement | null {
         onLongPress={isNavigating ? undefined : handleLongPress}
         onError={handleError}
       />
-      {isFocused && !isCovered && <PositionTracker mapRef={mapRef} />}
+      {isAppActive && isFocused && !isCovered && <PositionTracker mapRef={mapRef} />}
     </>
   );
 }
