@@ -1,7 +1,23 @@
 import type { ReactElement } from 'react';
+import { GuidePlaceholder } from '@/components/trails/GuidePlaceholder';
+import { TrailList } from '@/components/trails/TrailList';
 import { Screen } from '@/components/ui/Screen';
+import { REGION_IDS } from '@/core/trails/trail';
+import type { ScreenProps } from '@/hooks/use-app-navigation';
+import { useStrings } from '@/hooks/use-strings';
+import { useTrailGuide } from '@/hooks/use-trails';
 
-// SKELETON
-export function TrailListScreen(): ReactElement {
-  return <Screen title="TrailList" />;
+export function TrailListScreen({ route }: ScreenProps<'TrailList'>): ReactElement {
+  const region = REGION_IDS.find((regionId) => regionId === route.params.region) ?? 'all';
+  const { trails } = useStrings();
+  const query = useTrailGuide();
+  return (
+    <Screen title={trails.regions[region]} isScrollable={false}>
+      {query.data ? (
+        <TrailList trails={query.data.trails} region={region} />
+      ) : (
+        <GuidePlaceholder query={query} />
+      )}
+    </Screen>
+  );
 }

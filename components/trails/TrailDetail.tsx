@@ -1,0 +1,94 @@
+import { useMemo, type ReactElement } from 'react';
+import { SampleMapLabel } from '@/components/map/SampleMapLabel';
+import { LinePreview } from '@/components/profile/LinePreview';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { ListSection } from '@/components/ui/ListSection';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { StatGrid } from '@/components/ui/StatGrid';
+import { ThemedText } from '@/components/ui/ThemedText';
+import { PLACE_SYMBOLS } from '@/constants/place-symbols';
+import type { Trail } from '@/core/trails/trail';
+import { useShowMap } from '@/hooks/use-app-navigation';
+import { useServices } from '@/hooks/use-services';
+import { useShowLine } from '@/hooks/use-show-line';
+import { useFormatter, useStrings } from '@/hooks/use-strings';
+import { useTheme } from '@/hooks/use-theme';
+import { describeLocation, formatWalkingTime, listCourseLabels } from './trail-text';
+import { TrailTimeline } from './TrailTimeline';
+
+function TrailActions({ trail: { id, name, lengthM, geometry, trailhead } }: { trail: Trail }): ReactElement {
+  const { planner } = useServices();
+  const { common, trails } = useStrings();
+  const showLine = useShowLine();
+  const showMap = useShowMap();
+
+  function routeToTrailhead(): void {
+    planner.routeTo({ ...trailhead, label: trails.trailheadLabel(name) });
+    showMap();
+  }
+
+  return (
+    <ButtonRow>
+      <Button label={trails.routeToTrailhead} variant="outlined" onPress={routeToTrailhead} />
+      <Button
+        label={common.showOnMap}
+        onPress={() => showLine({ type: 'trail', id, name, distanceM: lengthM, segments: [geometry] })}
+      />
+    </ButtonRow>
+  );
+}
+
+export function TrailDetail({ trail }: { trail: Trail }): ReactElement {
+  const strings = useStrings();
+  const { common, trails, planner } = strings;
+  const formatter = useFormatter();
+  const { colors, tileColors } = useTheme();
+  const { name, lengthM, geometry, waypoints, fordCount } = trail;
+  const segments = useMemo(() => [geometry], [geometry]);
+  const markers = useMemo(
+    () =>
+      waypoints.map(({ type, distanceFromStartM }) => ({
+        distanceFromStartM,
+        color: type === 'ford' ? colors.danger : tileColors[PLACE_SYMBOLS[type].color],
+      })),
+    [waypoints, colors, tileColors],
+  );
+
+  return (
+    <Screen title={name} footer={<TrailActions trail={trail} />}>
+      <SampleMapLabel />
+      {trail.isPartial && <Notice tone="warning" message={trails.partial} />}
+      <LinePreview
+        name={name}
+        segments={segments}
+        distanceM={lengthM}
+        profile={trail.profile}
+        markers={markers}
+      >
+        <ThemedText variant="detail" color="textMuted">
+          {[describeLocation(trail, strings), ...listCourseLabels(trail, strings)].join(' · ')}
+        </ThemedText>
+        <StatGrid
+          stats={[
+            { label: trails.length, value: formatter.formatDistance(lengthM) },
+            { label: common.time, value: formatWalkingTime(trail, formatter) },
+            { label: common.ascent, value: formatter.formatElevation(trail.ascentM) },
+            { label: common.descent, value: formatter.formatElevation(trail.descentM) },
+          ]}
+        />
+      </LinePreview>
+      {fordCount > 0 && (
+        <Notice
+          tone="warning"
+          title={planner.hazards.fordCount(fordCount)}
+          message={planner.hazards.fordCaution}
+        />
+      )}
+      <TrailTimeline trail={trail} />
+      {fordCount === 0 && <Notice message={planner.hazards.noMappedFords} />}
+      <ListSection footer={trails.estimateNote} />
+    </Screen>
+  );
+}

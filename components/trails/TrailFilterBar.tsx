@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
+import { FilterField } from '@/components/ui/FilterField';
+import { SPACING } from '@/constants/theme';
+import { DURATION_CLASSES, TRAIL_FEATURES, type TrailFilter } from '@/core/trails/trail-list';
+import { useStrings } from '@/hooks/use-strings';
+
+interface TrailFilterBarProps {
+  filter: TrailFilter;
+  onChange(filter: TrailFilter): void;
+}
+
+function toggleValue<Value>(values: Value[], value: Value): Value[] {
+  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
+}
+
+export function TrailFilterBar({ filter, onChange }: TrailFilterBarProps): ReactElement {
+  const strings = useStrings().trails;
+  return (
+    <View style={styles.bar}>
+      <FilterField
+        label={strings.filter}
+        clearLabel={strings.clearQuery}
+        query={filter.query}
+        onChange={(query) => onChange({ ...filter, query })}
+      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
+        contentContainerStyle={styles.chips}
+      >
+        {DURATION_CLASSES.map((duration) => (
+          <Chip
+            key={duration}
+            label={strings.durations[duration]}
+            isSelected={filter.durations.includes(duration)}
+            onPress={() => onChange({ ...filter, durations: toggleValue(filter.durations, duration) })}
+          />
+        ))}
+        {TRAIL_FEATURES.map((feature) => (
+          <Chip
+            key={feature}
+            label={strings.features[feature]}
+            isSelected={filter.features.includes(feature)}
+            onPress={() => onChange({ ...filter, features: toggleValue(filter.features, feature) })}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: SPACING.xs },
+  scroller: { marginHorizontal: -SPACING.lg },
+  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+});

@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { HAZARD_ICONS } from '@/components/planner/hazard-icons';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { SectionHeading } from '@/components/ui/ListSection';
+import { ThemedText } from '@/components/ui/ThemedText';
+import { PLACE_SYMBOLS } from '@/constants/place-symbols';
+import { SPACING } from '@/constants/theme';
+import type { Trail, TrailWaypoint } from '@/core/trails/trail';
+import { useFormatter, useStrings } from '@/hooks/use-strings';
+import { useTheme } from '@/hooks/use-theme';
+
+/** A hut nearer than this is in plain sight of the trail. */
+const MIN_MENTIONED_OFFSET_M = 100;
+
+const STOP_SYMBOLS = {
+  trailhead: { icon: 'hiking', color: 'teal' },
+  hut: PLACE_SYMBOLS.hut,
+  shelter: PLACE_SYMBOLS.shelter,
+  ford: { icon: HAZARD_ICONS.ford, color: 'danger' },
+  end: { icon: 'flag-checkered', color: 'teal' },
+} as const;
+
+interface Stop extends Omit<TrailWaypoint, 'type'> {
+  type: keyof typeof STOP_SYMBOLS;
+}
+
+function StopRow({ type, name, distanceFromStartM, distanceFromTrailM }: Stop): ReactElement {
+  const { trails, search, planner } = useStrings();
+  const { formatDistance, formatQuantity } = useFormatter();
+  const ruleColor = { backgroundColor: useTheme().colors.border };
+  const typeLabels = {
+    trailhead: trails.trailhead,
+    hut: search.categories.hut,
+    shelter: search.categories.shelter,
+    ford: planner.hazards.types.ford,
+    end: trails.end,
+  };
+  const captions = [
+    name && typeLabels[type],
+    distanceFromTrailM >= MIN_MENTIONED_OFFSET_M && trails.offTrail(formatDistance(distanceFromTrailM)),
+  ].filter(Boolean);
+
+  return (
+    <View accessible role="listitem" style={styles.row}>
+      <View style={styles.rail}>
+        <View style={[styles.rule, type !== 'trailhead' && ruleColor]} />
+        <IconTile {...STOP_SYMBOLS[type]} size={type === 'ford' ? 22 : 30} />
+        <View style={[styles.rule, type !== 'end' && ruleColor]} />
+      </View>
+      <View style={styles.text}>
+        <ThemedText variant={type === 'ford' ? 'detail' : 'bodyStrong'}>
+          {name ?? typeLabels[type]}
+        </ThemedText>
+        {captions.length > 0 && (
+          <ThemedText variant="caption" color="textMuted">
+            {captions.join(' · ')}
+          </ThemedText>
+        )}
+      </View>
+      <ThemedText variant="detail" color="textMuted">
+        {formatQuantity(distanceFromStartM / 1000, 'km', 1)}
+      </ThemedText>
+    </View>
+  );
+}
+
+/** The trail's ends, huts and fords in walking order, each with its distance from the trailhead. */
+export function TrailTimeline({ trail }: { trail: Trail }): ReactElement {
+  const { trails } = useStrings();
+  const stops: Stop[] = [
+    { type: 'trailhead', name: trail.startName, distanceFromStartM: 0, distanceFromTrailM: 0 },
+    ...trail.waypoints,
+    { type: 'end', name: trail.endName, distanceFromStartM: trail.lengthM, distanceFromTrailM: 0 },
+  ];
+  return (
+    <View>
+      <SectionHeading title={trails.alongTheWay} />
+      <Card role="list" style={styles.card}>
+        {stops.map((stop, index) => (
+          <StopRow key={index} {...stop} />
+        ))}
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  rail: { width: 30, alignSelf: 'stretch', alignItems: 'center' },
+  rule: { flex: 1, width: 2, minHeight: 6 },
+  text: { flex: 1, paddingVertical: 6 },
+});
