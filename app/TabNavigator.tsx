@@ -48,7 +48,7 @@ export function TabNavigator(): ReactElement {
         ),
         tabBarInactiveTintColor: colors.textMuted,
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { fontFamily: FONTS.semiBold, fontWeight: 'normal', fontSize: 12, lineHeight: 16 },
+        tabBarLabelStyle: { fontFamily: FONTS.semiBold, fontWeight: 'normal', fontSize: 11, lineHeight: 15 },
         tabBarStyle:
           isNavigating && route.name === 'Map'
             ? { display: 'none' }

@@ -1,5 +1,6 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { RegionId } from '@/core/trails/trail';
 
 export type TabParamList = {
   Map: undefined;
@@ -27,7 +28,7 @@ export type RootParamList = {
   Disclaimer: undefined;
   TrackDetail: { trackId: string };
   PlanDetail: { planId: string };
-  TrailList: { region: string };
+  TrailList: { region: RegionId | 'all' };
   TrailDetail: { trailId: string };
   Webcam: { webcamId: string };
   StationForecast: { stationId: string };
