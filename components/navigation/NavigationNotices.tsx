@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { FLOATING_SHADOW } from '@/constants/theme';
-import { usePermission } from '@/hooks/use-location';
-import { useGuidance } from '@/hooks/use-navigator';
+import { useGuidance, useSignalStatus } from '@/hooks/use-navigator';
 import { useServices } from '@/hooks/use-services';
 import { useStrings } from '@/hooks/use-strings';
 
@@ -13,18 +12,18 @@ const REROUTE_NOTICE_DURATION_MS = 15_000;
 export function NavigationNotices(): ReactElement | null {
   const { permissions } = useServices();
   const { common, navigation: strings } = useStrings();
-  const isLocationOff = usePermission('foregroundLocation') === 'denied';
+  const signalStatus = useSignalStatus();
   const reroute = useGuidance(({ lastReroute, fix }) =>
     lastReroute && fix && fix.timeMs - lastReroute.origin.timeMs < REROUTE_NOTICE_DURATION_MS
       ? lastReroute
       : null,
   );
 
-  if (isLocationOff)
+  if (signalStatus === 'locationOff')
     return (
       <Button label={common.openSettings} onPress={permissions.openSystemSettings} style={FLOATING_SHADOW} />
     );
-  if (!reroute) return null;
+  if (!reroute || signalStatus !== 'available') return null;
   if (!reroute.isFound)
     return <Notice tone="warning" message={strings.rerouteFailed} style={FLOATING_SHADOW} />;
   return (
