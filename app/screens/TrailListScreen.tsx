@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { GuidePlaceholder } from '@/components/trails/GuidePlaceholder';
 import { TrailList } from '@/components/trails/TrailList';
 import { Screen } from '@/components/ui/Screen';
-import { REGION_IDS } from '@/core/trails/trail';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { useStrings } from '@/hooks/use-strings';
 import { useTrailGuide } from '@/hooks/use-trails';
 
 export function TrailListScreen({ route }: ScreenProps<'TrailList'>): ReactElement {
-  const region = REGION_IDS.find((regionId) => regionId === route.params.region) ?? 'all';
+  const { region } = route.params;
   const { trails } = useStrings();
   const query = useTrailGuide();
   return (

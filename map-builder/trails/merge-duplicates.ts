@@ -42,7 +42,8 @@ function isDuplicate(candidate: IndexedLine, original: IndexedLine): boolean {
 function markSections(namesakes: IndexedLine[]): TrailLine[] {
   return namesakes.map(({ line, shape }) => {
     const hasOtherSection = namesakes.some(
-      (other) => other.line !== line && computeGapM(shape, other.shape) <= MAX_SECTION_GAP_M,
+      (other) =>
+        other.line !== line && !isLoop(other.line) && computeGapM(shape, other.shape) <= MAX_SECTION_GAP_M,
     );
     const isSection = hasOtherSection && line.source !== 'file' && !isLoop(line);
     return { ...line, isPartial: line.isPartial || isSection };
