@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { toBaseSegmentId, type RoadStatusMap } from '@/core/conditions/road-status';
 import { computeRouteProfile } from '@/core/elevation/line-profile';
 import type { MapData } from '@/core/map-data';
-import { MAX_VIA_POINT_COUNT, VEHICLES, type RouteSection } from '@/core/routing/route';
+import { MAX_VIA_POINT_COUNT, VEHICLES, type Route, type RouteSection } from '@/core/routing/route';
 import { pointSchema } from './point-schema';
 import { describeRouteWarning } from './route-warnings';
 
@@ -57,6 +57,15 @@ function toQuerySections(routeSections: RouteSection[]): QuerySection[] {
   return sections;
 }
 
+/** Timed separately, because the app shows a route first and reads its heights afterwards. */
+async function measureClimb(mapData: MapData, route: Route): Promise<object> {
+  const startMs = performance.now();
+  const heightGrid = await mapData.heightGrid.load();
+  if (!heightGrid) return {};
+  const { ascentM, descentM } = await computeRouteProfile(route, heightGrid);
+  return { ascentM, descentM, profileElapsedMs: Number((performance.now() - startMs).toFixed(2)) };
+}
+
 export async function answerRouteQuery(mapData: MapData, query: unknown): Promise<object> {
   const { route: waypoints, closedSegmentIds, date, ...options } = routeQuerySchema.parse(query);
   const router = await mapData.router.load();
@@ -75,13 +84,11 @@ export async function answerRouteQuery(mapData: MapData, query: unknown): Promis
   }
 
   const { route } = result;
-  const heightGrid = await mapData.heightGrid.load();
-  const profile = heightGrid && (await computeRouteProfile(route, heightGrid));
   return {
     distanceM: Math.round(route.distanceM),
     durationS: Math.round(route.durationS),
     distanceToDestinationM: Math.round(route.distanceToDestinationM),
-    ...(profile && { ascentM: profile.ascentM, descentM: profile.descentM }),
+    ...(await measureClimb(mapData, route)),
     sections: toQuerySections(route.sections),
     hazards: route.hazards.map(({ type, name, lat, lon }) => ({ type, name, lat, lon })),
     warnings: route.warnings.map((warning) => describeRouteWarning(warning, waypoints.length)),
