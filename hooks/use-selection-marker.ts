@@ -11,7 +11,8 @@ import { useServices } from './use-services';
 import { useTheme } from './use-theme';
 
 const SEARCH_BAR_CLEARANCE = 72;
-const TYPICAL_SHEET_HEIGHT = 320;
+/** Shows the actions and the coordinates. The forecast below them is one drag away. */
+const COLLAPSED_SHEET_HEIGHT = 320;
 
 function createMarkerOverlay(point: LatLon, colors: ThemeColors): MapOverlay {
   return {
@@ -40,11 +41,14 @@ function createMarkerOverlay(point: LatLon, colors: ThemeColors): MapOverlay {
   };
 }
 
+export function useCollapsedSheetHeight(): number {
+  return Math.min(COLLAPSED_SHEET_HEIGHT, useWindowDimensions().height * 0.42);
+}
+
 /** Camera padding that centres a point in the part of the map that a place's sheet leaves visible. */
 export function useSheetPadding(): Padding {
-  const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const bottom = Math.min(TYPICAL_SHEET_HEIGHT, height / 2);
+  const bottom = useCollapsedSheetHeight();
   return { top: insets.top + SEARCH_BAR_CLEARANCE, right: 0, bottom, left: 0 };
 }
 

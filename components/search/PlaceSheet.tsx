@@ -5,7 +5,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { usePackageQuery } from '@/hooks/use-package-query';
-import { useSelectionMarker } from '@/hooks/use-selection-marker';
+import { useCollapsedSheetHeight, useSelectionMarker } from '@/hooks/use-selection-marker';
 import { useServices } from '@/hooks/use-services';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
 import { describePlace, getPlaceTitle } from './place-text';
@@ -18,6 +18,7 @@ function SelectedPlaceSheet({ placeId }: { placeId: string }): ReactElement {
   const strings = useStrings();
   const { common, search } = strings;
   const formatter = useFormatter();
+  const collapsedHeight = useCollapsedSheetHeight();
   const {
     data: place,
     isPending,
@@ -45,6 +46,7 @@ function SelectedPlaceSheet({ placeId }: { placeId: string }): ReactElement {
       title={title}
       subtitle={place && describePlace(place, strings, formatter)}
       leading={<PlaceIcon category={place?.category ?? 'place'} size={40} />}
+      collapsedHeight={collapsedHeight}
       onClose={mapController.closeSheet}
     >
       {isPending && <LoadingState />}

@@ -4,7 +4,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { formatDecimalDegrees } from '@/core/geo/format-coordinates';
 import type { LatLon } from '@/core/geo/lat-lon';
 import { usePackageQuery } from '@/hooks/use-package-query';
-import { useSelectionMarker } from '@/hooks/use-selection-marker';
+import { useCollapsedSheetHeight, useSelectionMarker } from '@/hooks/use-selection-marker';
 import { useServices } from '@/hooks/use-services';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
 import { PlaceIcon } from './PlaceIcon';
@@ -14,6 +14,7 @@ export function PointSheet({ point }: { point: LatLon }): ReactElement {
   const { mapController, mapData } = useServices();
   const { search } = useStrings();
   const formatter = useFormatter();
+  const collapsedHeight = useCollapsedSheetHeight();
   const { data: nearest } = usePackageQuery(mapData.placeIndex, {
     queryKey: ['nearestPlace', point.lat, point.lon],
     readData: (placeIndex) => placeIndex.findNearestPlace(point),
@@ -24,6 +25,7 @@ export function PointSheet({ point }: { point: LatLon }): ReactElement {
     <Sheet
       title={search.droppedPoint}
       leading={<PlaceIcon category="coordinates" size={40} />}
+      collapsedHeight={collapsedHeight}
       onClose={mapController.closeSheet}
     >
       <PointDetails point={point} label={formatDecimalDegrees(point)}>

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { BASE_FILES } from '@/core/packages/package-files';
 import { FakeMapHost } from '@/test/fakes/fake-map-host';
+import { completeBaseFiles } from '@/test/support/base-package-files';
 import { writeFixtureIndex, type PlaceFixture } from '@/test/support/place-fixtures';
 import { renderApp } from '@/test/support/render-app';
 import { createTestAdapters } from '@/test/support/test-adapters';
@@ -21,7 +22,10 @@ async function renderMap() {
   environment.adapters.http = host.createHttpClient(environment.adapters.fileSystem, 0);
 
   function publishPlaces(fixtures: PlaceFixture[]): void {
-    host.publishPackage('base', { [BASE_FILES.placeIndex]: readFileSync(writeFixtureIndex(fixtures)) });
+    host.publishPackage(
+      'base',
+      completeBaseFiles({ [BASE_FILES.placeIndex]: readFileSync(writeFixtureIndex(fixtures)) }),
+    );
   }
 
   publishPlaces([HUT, PEAK]);

@@ -15,8 +15,8 @@ const PLACE_QUERY = buildPlaceRowQuery('SELECT ? AS place_id');
 /** The file never changes, so one read lock can last for the connection. The page cache is 8 MB. */
 const CONNECTION_SETTINGS = 'PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -8000';
 
-/** Matches no name, so that it runs both search statements. */
-const WARM_UP_TEXT = 'upphitun';
+/** A first letter, and a word that matches no name and so runs the typo statement. */
+const WARM_UP_TEXTS = ['h', 'upphitun'];
 
 async function verifyFormatVersion(connection: SqlConnection): Promise<void> {
   const [row] = await connection.queryRows<{ user_version: number }>('PRAGMA user_version');
@@ -35,7 +35,7 @@ async function readPlaceRow(connection: SqlConnection, placeId: string): Promise
 
 /** Loads the schema and the upper pages of each table while the keyboard opens, and exposes a damaged file. */
 async function warmUpIndex(dependencies: SearchDependencies): Promise<void> {
-  await searchPlaceRows(dependencies, parseQuery(WARM_UP_TEXT)!, ICELAND_CENTER);
+  for (const text of WARM_UP_TEXTS) await searchPlaceRows(dependencies, parseQuery(text)!, ICELAND_CENTER);
   await dependencies.findNearestRows('named', ICELAND_CENTER, 1);
 }
 

@@ -14,6 +14,8 @@ export const MATCH_SCORES = {
 
 /** Added to a prefix in proportion to how much of the name it covers. */
 const COMPLETION_BONUS = 14;
+/** A genitive is more often the start of a compound: `snæfells` is on its way to Snæfellsjökull. */
+const GENITIVE_PENALTY = 20;
 const FURTHER_TYPO_PENALTY = 16;
 const MIN_DECLINED_LENGTH = 3;
 const MIN_TYPO_PREFIX_LENGTH = 5;
@@ -51,7 +53,7 @@ export function createQueryTerm(foldedText: string): QueryTerm {
     const spelling = spellings.find((candidate) => nameKey.startsWith(candidate));
     const spellingPenalty = spelling === key ? 0 : MATCH_SCORES.exact - MATCH_SCORES.respelled;
     if (spelling === nameKey) return MATCH_SCORES.exact - spellingPenalty;
-    if (baseForms.has(nameKey)) return MATCH_SCORES.declined;
+    if (baseForms.has(nameKey)) return MATCH_SCORES.declined - (key.endsWith('s') ? GENITIVE_PENALTY : 0);
     if (spelling)
       return MATCH_SCORES.prefix + (COMPLETION_BONUS * spelling.length) / nameKey.length - spellingPenalty;
     return Math.max(...spellings.map((candidate) => scoreTypo(candidate, nameKey)));

@@ -6,6 +6,9 @@ import { hasOwnName, type FameSignal, type PlaceRecord } from './place-record';
 import { createPointIndex } from './point-index';
 import type { Surroundings } from './surroundings';
 
+/** These are ranked by their size alone. */
+const SIZE_RANKED_CATEGORIES: PlaceRecord['category'][] = ['town', 'road', 'trail'];
+
 const SIGNAL_POINTS: Record<FameSignal, number> = {
   attraction: 24,
   viewpoint: 12,
@@ -84,7 +87,7 @@ export function createFameScorer(
 
   return (record) => {
     const { category, role } = record;
-    if (!hasOwnName(record) || category === 'town' || category === 'road') return 0;
+    if (!hasOwnName(record) || SIZE_RANKED_CATEGORIES.includes(category)) return 0;
     if (category === 'street') return scoreStreet(record);
     const signalPoints = sum(record.signals, (signal) => SIGNAL_POINTS[signal]);
     if (BUSINESS_CATEGORIES.includes(category) || category === 'building') return signalPoints;

@@ -1,4 +1,5 @@
 import type { PlaceCategory } from '@/core/places/place';
+import { isWayName } from './classify-name';
 import { hasOwnName, type PlaceRecord, type SettlementRank } from './place-record';
 
 const MAX_PROMINENCE = 100;
@@ -47,7 +48,7 @@ const CATEGORY_BASES: Partial<Record<PlaceCategory, number>> = {
 
 /** What the place's measured size alone earns. Each tenfold increase adds a fixed amount. */
 function scoreSize(
-  { category, shape, elevationM, houses, trailId, settlementRank }: PlaceRecord,
+  { name, category, shape, elevationM, houses, trailId, settlementRank }: PlaceRecord,
   townAddressCount: number,
 ): number {
   const areaMagnitude = Math.log10(shape.areaM2 / 1e6);
@@ -63,7 +64,8 @@ function scoreSize(
     case 'road':
       return 16 + 16 * lengthMagnitude;
     case 'trail':
-      return (trailId === null ? 14 : 26) + 16 * lengthMagnitude;
+      // A trail that is named after its destination must not outrank it.
+      return (trailId !== null && isWayName(name) ? 26 : 12) + 16 * lengthMagnitude;
     case 'river':
       return 26 * lengthMagnitude;
     case 'airport':
