@@ -23,9 +23,9 @@ interface Trip {
   cost: number;
 }
 
-function sampleNodes(nodes: number[], count: number): number[] {
+function sampleNodes(nodes: number[], maxCount: number): number[] {
   return Array.from(
-    { length: count },
+    { length: Math.min(maxCount, nodes.length) },
     (_, index) => nodes[Math.floor((((index + 1) * GOLDEN_RATIO) % 1) * nodes.length)]!,
   );
 }
