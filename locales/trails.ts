@@ -60,7 +60,7 @@ export const trailsStrings = defineStrings({
     title: 'Gönguleiðir',
     regionsHeading: 'Landshlutar',
     regions: {
-      all: 'Allar gönguleiðir',
+      all: 'Allar leiðir',
       highlands: 'Hálendið',
       south: 'Suðurland',
       reykjanes: 'Reykjanes',

@@ -17,7 +17,7 @@ interface SortButtonProps {
 }
 
 export function SortButton({ sortOrder, originType, onChange }: SortButtonProps): ReactElement {
-  const { trails } = useStrings();
+  const { common, trails } = useStrings();
   const [isOpen, setIsOpen] = useState(false);
 
   function selectOrder(order: SortOrder): void {
@@ -65,6 +65,7 @@ export function SortButton({ sortOrder, originType, onChange }: SortButtonProps)
           <View role="radiogroup" aria-label={trails.sortTitle}>
             {SORT_ORDERS.map(renderOption)}
           </View>
+          <Button label={common.cancel} variant="outlined" onPress={() => setIsOpen(false)} />
         </Dialog>
       )}
     </>

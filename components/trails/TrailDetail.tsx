@@ -6,16 +6,15 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { StatGrid } from '@/components/ui/StatGrid';
-import { ThemedText } from '@/components/ui/ThemedText';
 import { PLACE_SYMBOLS } from '@/constants/place-symbols';
 import type { Trail } from '@/core/trails/trail';
+import { selectMarkedWaypoints } from '@/core/trails/trail-stops';
 import { useShowMap } from '@/hooks/use-app-navigation';
 import { useServices } from '@/hooks/use-services';
 import { useShowLine } from '@/hooks/use-show-line';
-import { useFormatter, useStrings } from '@/hooks/use-strings';
+import { useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/hooks/use-theme';
-import { describeLocation, formatWalkingTime, listCourseLabels } from './trail-text';
+import { TrailStats } from './TrailStats';
 import { TrailTimeline } from './TrailTimeline';
 
 function TrailActions({ trail: { id, name, lengthM, geometry, trailhead } }: { trail: Trail }): ReactElement {
@@ -41,15 +40,13 @@ function TrailActions({ trail: { id, name, lengthM, geometry, trailhead } }: { t
 }
 
 export function TrailDetail({ trail }: { trail: Trail }): ReactElement {
-  const strings = useStrings();
-  const { common, trails, planner } = strings;
-  const formatter = useFormatter();
+  const { trails, planner } = useStrings();
   const { colors, tileColors } = useTheme();
   const { name, lengthM, geometry, waypoints, fordCount } = trail;
   const segments = useMemo(() => [geometry], [geometry]);
   const markers = useMemo(
     () =>
-      waypoints.map(({ type, distanceFromStartM }) => ({
+      selectMarkedWaypoints(waypoints).map(({ type, distanceFromStartM }) => ({
         distanceFromStartM,
         color: type === 'ford' ? colors.danger : tileColors[PLACE_SYMBOLS[type].color],
       })),
@@ -67,17 +64,7 @@ export function TrailDetail({ trail }: { trail: Trail }): ReactElement {
         profile={trail.profile}
         markers={markers}
       >
-        <ThemedText variant="detail" color="textMuted">
-          {[describeLocation(trail, strings), ...listCourseLabels(trail, strings)].join(' · ')}
-        </ThemedText>
-        <StatGrid
-          stats={[
-            { label: trails.length, value: formatter.formatDistance(lengthM) },
-            { label: common.time, value: formatWalkingTime(trail, formatter) },
-            { label: common.ascent, value: formatter.formatElevation(trail.ascentM) },
-            { label: common.descent, value: formatter.formatElevation(trail.descentM) },
-          ]}
-        />
+        <TrailStats trail={trail} />
       </LinePreview>
       {fordCount > 0 && (
         <Notice

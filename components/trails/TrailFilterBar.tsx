@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
+import { ChipScroller } from '@/components/ui/ChipScroller';
 import { FilterField } from '@/components/ui/FilterField';
 import { SPACING } from '@/constants/theme';
 import { DURATION_CLASSES, TRAIL_FEATURES, type TrailFilter } from '@/core/trails/trail-list';
@@ -25,13 +26,7 @@ export function TrailFilterBar({ filter, onChange }: TrailFilterBarProps): React
         query={filter.query}
         onChange={(query) => onChange({ ...filter, query })}
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scroller}
-        contentContainerStyle={styles.chips}
-      >
+      <ChipScroller>
         {DURATION_CLASSES.map((duration) => (
           <Chip
             key={duration}
@@ -48,13 +43,9 @@ export function TrailFilterBar({ filter, onChange }: TrailFilterBarProps): React
             onPress={() => onChange({ ...filter, features: toggleValue(filter.features, feature) })}
           />
         ))}
-      </ScrollView>
+      </ChipScroller>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  bar: { gap: SPACING.xs },
-  scroller: { marginHorizontal: -SPACING.lg },
-  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-});
+const styles = StyleSheet.create({ bar: { gap: SPACING.xs } });

@@ -7,7 +7,8 @@ import { SectionHeading } from '@/components/ui/ListSection';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { PLACE_SYMBOLS } from '@/constants/place-symbols';
 import { SPACING } from '@/constants/theme';
-import type { Trail, TrailWaypoint } from '@/core/trails/trail';
+import type { Trail } from '@/core/trails/trail';
+import { listTrailStops, type TrailStop } from '@/core/trails/trail-stops';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -22,11 +23,7 @@ const STOP_SYMBOLS = {
   end: { icon: 'flag-checkered', color: 'teal' },
 } as const;
 
-interface Stop extends Omit<TrailWaypoint, 'type'> {
-  type: keyof typeof STOP_SYMBOLS;
-}
-
-function StopRow({ type, name, distanceFromStartM, distanceFromTrailM }: Stop): ReactElement {
+function StopRow({ types, name, distanceFromStartM, distanceFromTrailM }: TrailStop): ReactElement {
   const { trails, search, planner } = useStrings();
   const { formatDistance, formatQuantity } = useFormatter();
   const ruleColor = { backgroundColor: useTheme().colors.border };
@@ -37,22 +34,22 @@ function StopRow({ type, name, distanceFromStartM, distanceFromTrailM }: Stop): 
     ford: planner.hazards.types.ford,
     end: trails.end,
   };
+  const typeLabel = types.map((type) => typeLabels[type]).join(' · ');
+  const isFord = types[0] === 'ford';
   const captions = [
-    name && typeLabels[type],
+    name && typeLabel,
     distanceFromTrailM >= MIN_MENTIONED_OFFSET_M && trails.offTrail(formatDistance(distanceFromTrailM)),
   ].filter(Boolean);
 
   return (
     <View accessible role="listitem" style={styles.row}>
       <View style={styles.rail}>
-        <View style={[styles.rule, type !== 'trailhead' && ruleColor]} />
-        <IconTile {...STOP_SYMBOLS[type]} size={type === 'ford' ? 22 : 30} />
-        <View style={[styles.rule, type !== 'end' && ruleColor]} />
+        <View style={[styles.rule, types[0] !== 'trailhead' && ruleColor]} />
+        <IconTile {...STOP_SYMBOLS[types.at(-1)!]} size={isFord ? 22 : 30} />
+        <View style={[styles.rule, types[0] !== 'end' && ruleColor]} />
       </View>
       <View style={styles.text}>
-        <ThemedText variant={type === 'ford' ? 'detail' : 'bodyStrong'}>
-          {name ?? typeLabels[type]}
-        </ThemedText>
+        <ThemedText variant={isFord ? 'detail' : 'bodyStrong'}>{name ?? typeLabel}</ThemedText>
         {captions.length > 0 && (
           <ThemedText variant="caption" color="textMuted">
             {captions.join(' · ')}
@@ -69,16 +66,11 @@ function StopRow({ type, name, distanceFromStartM, distanceFromTrailM }: Stop): 
 /** The trail's ends, huts and fords in walking order, each with its distance from the trailhead. */
 export function TrailTimeline({ trail }: { trail: Trail }): ReactElement {
   const { trails } = useStrings();
-  const stops: Stop[] = [
-    { type: 'trailhead', name: trail.startName, distanceFromStartM: 0, distanceFromTrailM: 0 },
-    ...trail.waypoints,
-    { type: 'end', name: trail.endName, distanceFromStartM: trail.lengthM, distanceFromTrailM: 0 },
-  ];
   return (
     <View>
       <SectionHeading title={trails.alongTheWay} />
       <Card role="list" style={styles.card}>
-        {stops.map((stop, index) => (
+        {listTrailStops(trail).map((stop, index) => (
           <StopRow key={index} {...stop} />
         ))}
       </Card>
