@@ -1,5 +1,7 @@
 import { stat } from 'node:fs/promises';
-import { fromFile, type GeoTIFFImage } from 'geotiff';
+import { sum } from 'd3-array';
+import { addDecoder, BaseDecoder, fromFile, type GeoTIFFImage } from 'geotiff';
+import { ZSTDDecoder } from 'zstddec';
 import { readSourcePath } from './source-files';
 
 /** A rectangle of raster cells. Rows run from north to south. */
@@ -24,6 +26,23 @@ export interface DemFile {
 }
 
 const RASTER_PIXEL_IS_POINT = 2;
+const ZSTD_COMPRESSION = 50_000;
+/** Iceland's summit is 2,110 m. A higher cell is damaged, in another unit, or an undeclared no-data value. */
+const MAX_HEIGHT_M = 5000;
+
+const zstd = new ZSTDDecoder();
+
+/** Replaces geotiff's own decoder, which streams and so loops forever on a damaged block. */
+class SizedZstdDecoder extends BaseDecoder {
+  override decodeBlock(buffer: ArrayBufferLike): ArrayBufferLike {
+    const { tileWidth, tileHeight, bitsPerSample } = this.parameters;
+    const bitsPerCell = typeof bitsPerSample === 'number' ? bitsPerSample : sum(bitsPerSample as Uint16Array);
+    const output = zstd.decode(new Uint8Array(buffer), (tileWidth * tileHeight * bitsPerCell) / 8);
+    if (output.length === 0) throw new Error('a ZSTD block is damaged');
+    return output.buffer;
+  }
+}
+addDecoder(ZSTD_COMPRESSION, () => zstd.init().then(() => SizedZstdDecoder));
 
 /** geotiff pads a short read with zeros, which would turn the missing part into sea. */
 async function assertFileComplete(image: GeoTIFFImage, fileSizeBytes: number): Promise<void> {
@@ -47,6 +66,8 @@ async function readHeights(
   for (let index = 0; index < heights.length; index++) {
     const isValid = heights[index]! > 0 && heights[index] !== noData;
     if (!isValid) heights[index] = 0;
+    if (heights[index]! > MAX_HEIGHT_M)
+      throw new Error(`expected heights up to ${MAX_HEIGHT_M} m, got ${heights[index]}`);
   }
   return heights;
 }

@@ -1,4 +1,4 @@
-import { statSync, truncateSync, copyFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, readFileSync, statSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { SAMPLE_MAP } from '@/dev/paths';
 import {
@@ -108,6 +108,21 @@ test('rejects a truncated file', async () => {
   copyFileSync(join(SAMPLE_MAP.sourcesDirectory, 'dem.tif'), path);
   truncateSync(path, statSync(path).size - 100);
   await expect(openElevationModel(sourcesDirectory)).rejects.toThrow(`${path}: the file is truncated`);
+});
+
+test('rejects a damaged block', async () => {
+  const sourcesDirectory = createTemporaryDirectory();
+  const bytes = readFileSync(join(SAMPLE_MAP.sourcesDirectory, 'dem.tif'));
+  writeFileSync(join(sourcesDirectory, 'dem.tif'), bytes.fill(0xa5, 300_000, 450_000));
+  const raster = await openDemRaster(sourcesDirectory);
+  await expect(raster.readWindow({ column: 0, row: 0, width: 1050, height: 750 }, 0)).rejects.toThrow(
+    'Cannot read source',
+  );
+});
+
+test('rejects an impossible height', async () => {
+  const sourcesDirectory = await writeFlatTiles([[WEST_TILE, 32_767]]);
+  await expect(sampleAtOffsets(sourcesDirectory, [[-500, -500]])).rejects.toThrow('up to 5000 m, got 32767');
 });
 
 test('rejects a file that is not a GeoTIFF', async () => {
