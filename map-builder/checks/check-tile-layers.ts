@@ -1,4 +1,5 @@
 import { basename } from 'node:path';
+import { group } from 'd3-array';
 import type { TileLayerName } from '@/core/map-style/tile-schema';
 import type { OsmTags } from '@/map-builder/sources/osm';
 import { decodeTerrariumTile } from '@/map-builder/terrain/terrarium';
@@ -21,13 +22,24 @@ const SOURCE_TESTS_BY_LAYER: Partial<Record<TileLayerName, (tags: OsmTags) => bo
   cliffs: (tags) => tags.natural === 'cliff',
 };
 
-async function findEmptyLayers(archivePaths: string[]): Promise<TileLayerName[]> {
-  const emptyLayers = new Set<string>([...REQUIRED_LAYERS, ...Object.keys(SOURCE_TESTS_BY_LAYER)]);
-  for (const path of archivePaths) {
-    for await (const tile of readArchiveTiles(path))
-      for (const layerName of Object.keys(decodeVectorTile(tile).layers)) emptyLayers.delete(layerName);
+type ArchiveLocator = (layerName: TileLayerName) => string;
+
+async function findEmptyLayersInArchive(path: string, layerNames: TileLayerName[]): Promise<TileLayerName[]> {
+  let emptyLayers = layerNames;
+  for await (const tile of readArchiveTiles(path)) {
+    const { layers } = decodeVectorTile(tile);
+    emptyLayers = emptyLayers.filter((layerName) => !layers[layerName]);
+    if (emptyLayers.length === 0) break;
   }
-  return [...emptyLayers] as TileLayerName[];
+  return emptyLayers;
+}
+
+async function findEmptyLayers(getArchivePath: ArchiveLocator): Promise<TileLayerName[]> {
+  const layerNames = [...REQUIRED_LAYERS, ...(Object.keys(SOURCE_TESTS_BY_LAYER) as TileLayerName[])];
+  const searches = [...group(layerNames, getArchivePath)].map(([path, names]) =>
+    findEmptyLayersInArchive(path, names),
+  );
+  return (await Promise.all(searches)).flat();
 }
 
 /**
@@ -35,10 +47,10 @@ async function findEmptyLayers(archivePaths: string[]): Promise<TileLayerName[]>
  * `readSourceTags` is slow, and is called only when a layer is empty.
  */
 export async function checkVectorLayers(
-  archivePaths: string[],
+  getArchivePath: ArchiveLocator,
   readSourceTags: () => Promise<OsmTags[]>,
 ): Promise<string[]> {
-  const emptyLayers = await findEmptyLayers(archivePaths);
+  const emptyLayers = await findEmptyLayers(getArchivePath);
   const sourceTags = emptyLayers.length > 0 ? await readSourceTags() : [];
   return emptyLayers
     .filter(

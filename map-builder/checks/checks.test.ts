@@ -94,16 +94,21 @@ test("finds a gap in the sample's road 1 with the app's router", async () => {
 
 test('reports an empty layer only when the sources have features for it', async () => {
   const path = await writeLayers(['land', 'sea', 'roads', 'labels', 'contours', 'water']);
-  const failures = await checkVectorLayers([path], async () => [
-    { natural: 'water' },
-    { natural: 'glacier' },
-  ]);
+  const failures = await checkVectorLayers(
+    () => path,
+    async () => [{ natural: 'water' }, { natural: 'glacier' }],
+  );
   expect(failures).toEqual(['the glaciers layer is empty']);
 });
 
 test('reports an empty layer that every map needs', async () => {
   const path = await writeLayers(['land', 'sea', 'roads', 'labels']);
-  expect(await checkVectorLayers([path], async () => [])).toEqual(['the contours layer is empty']);
+  expect(
+    await checkVectorLayers(
+      () => path,
+      async () => [],
+    ),
+  ).toEqual(['the contours layer is empty']);
 });
 
 test('reports terrain that is all sea', async () => {

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { openHeightGrid } from '@/core/elevation/height-grid';
 import { ICELAND_CENTER, toCoordinate } from '@/core/geo/lat-lon';
+import type { TileLayerName } from '@/core/map-style/tile-schema';
 import { BASE_FILES, DETAILED_FILES } from '@/core/packages/package-files';
 import { openPlaceIndex } from '@/core/places/place-index';
 import { openRouter } from '@/core/routing/router';
@@ -20,6 +21,13 @@ async function readDrawableTags(sourcesDirectory: string): Promise<OsmTags[]> {
   return [...taggedNodes.filter(({ tags }) => tags.ford), ...ways.values(), ...relations].map(
     ({ tags }) => tags,
   );
+}
+
+function getArchivePath(layerName: TileLayerName, directories: Record<string, string>): string {
+  if (layerName === 'labels') return join(directories.labels!, BASE_FILES.labelTiles);
+  if (layerName === 'contours') return join(directories.contours!, BASE_FILES.contourTiles);
+  if (layerName === 'cliffs') return join(directories.cliffs!, DETAILED_FILES.cliffTiles);
+  return join(directories['vector-tiles']!, BASE_FILES.vectorTiles);
 }
 
 async function checkPlaceIndex(directory: string): Promise<string[]> {
@@ -44,18 +52,15 @@ export async function runStage({
   sourcesDirectory,
   dependencyDirectories: directories,
 }: StageContext): Promise<StageStatistics> {
-  const vectorArchivePaths = [
-    join(directories['vector-tiles']!, BASE_FILES.vectorTiles),
-    join(directories.labels!, BASE_FILES.labelTiles),
-    join(directories.contours!, BASE_FILES.contourTiles),
-    join(directories.cliffs!, DETAILED_FILES.cliffTiles),
-  ];
   const routingGraph = new Uint8Array(await readFile(join(directories.routing!, BASE_FILES.routingGraph)));
   const failures = [
     ...checkFileSizes(directories),
     ...(await checkPlaceIndex(directories.places!)),
     ...checkRingRoad(openRouter(routingGraph)),
-    ...(await checkVectorLayers(vectorArchivePaths, () => readDrawableTags(sourcesDirectory))),
+    ...(await checkVectorLayers(
+      (layerName) => getArchivePath(layerName, directories),
+      () => readDrawableTags(sourcesDirectory),
+    )),
     ...(await checkTerrain(join(directories.terrain!, BASE_FILES.terrainTiles))),
     ...(await checkTerrain(join(directories['detailed-terrain']!, DETAILED_FILES.terrainTiles))),
     ...(await checkHeightGrid(directories['height-grid']!)),
