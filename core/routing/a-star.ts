@@ -20,20 +20,32 @@ interface SearchSide {
   queue: FlatQueue<number>;
 }
 
+export type WalkingSearch = (
+  edgeCosts: EdgeCosts,
+  sources: Terminal[],
+  targets: Terminal[],
+) => SearchResult | null;
+
 function getTerminalNode(graph: Graph, { directedEdge }: Terminal, direction: 0 | 1): number {
   return graph.tailNodes[directedEdge ^ 1 ^ direction]!;
 }
 
-function createSearchSide(graph: Graph, direction: 0 | 1, terminals: Terminal[]): SearchSide {
+function createSearchSide(graph: Graph, direction: 0 | 1): SearchSide {
   const nodeCount = graph.nodeVertices.length;
   return {
     direction,
-    terminals,
-    costs: new Float64Array(nodeCount).fill(Infinity),
+    terminals: [],
+    costs: new Float64Array(nodeCount),
     parentEdges: new Int32Array(nodeCount),
     isSettled: new Uint8Array(nodeCount),
     queue: new FlatQueue<number>(),
   };
+}
+
+function resetSearchSide(side: SearchSide, terminals: Terminal[]): void {
+  side.terminals = terminals;
+  side.costs.fill(Infinity);
+  side.queue.clear();
 }
 
 /** The edges from `meetingNode` back to the terminal that reached it, each in its direction of travel. */
@@ -54,21 +66,17 @@ function traceToTerminal(
   return { directedEdges, terminalIndex };
 }
 
-/** Bidirectional A* with landmarks (ALT, by Goldberg and Harrelson). `edgeCosts` must be walking costs. */
-export function searchWalkingPath(
+function searchBothSides(
   graph: Graph,
   edgeCosts: EdgeCosts,
-  sources: Terminal[],
-  targets: Terminal[],
+  forward: SearchSide,
+  backward: SearchSide,
 ): SearchResult | null {
-  if (sources.length === 0 || targets.length === 0) return null;
-  const { nodeFirstEdges, nodeEdges, tailNodes } = graph;
-  const forward = createSearchSide(graph, 0, sources);
-  const backward = createSearchSide(graph, 1, targets);
+  const { nodeFirstEdges, nodeEdges, tailNodes, walkingTimesS } = graph;
   const getPotential = createPotential(
     graph,
-    getTerminalNode(graph, sources[0]!, 0),
-    getTerminalNode(graph, targets[0]!, 1),
+    getTerminalNode(graph, forward.terminals[0]!, 0),
+    getTerminalNode(graph, backward.terminals[0]!, 1),
   );
   let bestCost = Infinity;
   let meetingNode = NONE;
@@ -100,7 +108,8 @@ export function searchWalkingPath(
       const directedEdge = nodeEdges[index]!;
       const neighbor = tailNodes[directedEdge ^ 1]!;
       const neighborCost = costs[neighbor]!;
-      if (neighborCost <= nodeCost) continue;
+      // No edge costs less than its walking time, which is quicker to read than its cost.
+      if (neighborCost <= nodeCost + walkingTimesS[directedEdge ^ direction]!) continue;
       const isDeadEnd = nodeFirstEdges[neighbor + 1]! - nodeFirstEdges[neighbor]! === 1;
       if (isDeadEnd && oppositeCosts[neighbor] === Infinity) continue;
       const cost = nodeCost + getEdgeCost(graph, edgeCosts, directedEdge ^ direction);
@@ -128,5 +137,17 @@ export function searchWalkingPath(
     sourceIndex: start.terminalIndex,
     targetIndex: end.terminalIndex,
     directedEdges: start.directedEdges.reverse().concat(end.directedEdges),
+  };
+}
+
+/** Bidirectional A* with landmarks (ALT, by Goldberg and Harrelson). The edge costs must be walking costs. */
+export function createWalkingSearch(graph: Graph): WalkingSearch {
+  const forward = createSearchSide(graph, 0);
+  const backward = createSearchSide(graph, 1);
+  return (edgeCosts, sources, targets) => {
+    if (sources.length === 0 || targets.length === 0) return null;
+    resetSearchSide(forward, sources);
+    resetSearchSide(backward, targets);
+    return searchBothSides(graph, edgeCosts, forward, backward);
   };
 }

@@ -1,4 +1,4 @@
-import { searchWalkingPath } from './a-star';
+import { createWalkingSearch } from './a-star';
 import { computeEdgeCosts, getRestrictionPenaltyPerM, type CostContext } from './edge-costs';
 import { getEdgeClass, type Graph } from './graph';
 import { createMetricCache } from './hierarchy/metric-cache';
@@ -10,7 +10,7 @@ import type { Endpoint } from './snapping';
 
 /** A re-route continues ahead unless turning around saves more than this. */
 const U_TURN_PENALTY_S = 10 * 60;
-/** No path costs this much in travel time alone, so a cheaper path has no restricted section. */
+/** A few metres of a restricted section cost more than this, so a cheaper path need not be searched for one. */
 const MIN_RESTRICTED_PATH_COST_S = 5e5;
 const MAX_RESTRICTED_LENGTH_RATIO = 1.5;
 
@@ -49,12 +49,13 @@ function measureRestrictions(
 export function createLegFinder(graph: Graph): LegFinder {
   const metricCache = createMetricCache(graph);
   const queryHierarchy = createHierarchyQuery(graph);
+  const searchWalkingPath = createWalkingSearch(graph);
 
   function findCheapestPath({ starts, ends }: LegRequest, context: CostContext): LegPath | null {
     const metric = context.vehicle === 'foot' ? null : metricCache.getMetric(context);
     const costs = metric?.costs ?? computeEdgeCosts(graph, context);
     const searchPath: PathSearch = (sources, targets) =>
-      metric ? queryHierarchy(metric, sources, targets) : searchWalkingPath(graph, costs, sources, targets);
+      metric ? queryHierarchy(metric, sources, targets) : searchWalkingPath(costs, sources, targets);
     return findLegPath(graph, { costs, searchPath }, starts, ends);
   }
 
