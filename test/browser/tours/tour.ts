@@ -1,0 +1,104 @@
+import { expect, type Page } from '@playwright/test';
+import type { Coordinate } from '@/core/geo/lat-lon';
+import type { Settings } from '@/core/settings/settings';
+import { GRANTED_PERMISSIONS, type PhoneInputs } from '@/dev/fakes/fake-phone';
+import type { MapServer } from '@/dev/servers/map-server';
+import type { MockProviderServer } from '@/dev/servers/provider-server';
+import type { AppDriver } from '@/test/browser/support/app-driver';
+
+export interface TourContext {
+  app: AppDriver;
+  page: Page;
+  mapServer: MapServer;
+  providerServer: MockProviderServer;
+}
+
+export interface ScreenState {
+  name: string;
+  /** English text that proves that the state has been reached. */
+  expectedText: string | RegExp;
+  /** Starts from the previous state of the tour, in English at 390 × 844 pt. */
+  enterState(context: TourContext): Promise<unknown>;
+}
+
+/** States that are visited in order, in one page. The first one launches the app. */
+export type Tour = ScreenState[];
+
+/** Inactive tabs and screens stay mounted, and only the accessibility tree leaves them out. */
+export const ACTIVE_SELECTOR = ':visible:not([aria-hidden="true"] *)';
+
+const SEA_OFF_REYKJAVIK = { lat: 64.17, lon: -21.97 };
+
+function getActiveText(page: Page, text: string | RegExp) {
+  return page.getByText(text).and(page.locator(ACTIVE_SELECTOR)).first();
+}
+
+export async function reachState({ enterState, expectedText }: ScreenState, context: TourContext) {
+  await enterState(context);
+  await expect(getActiveText(context.page, expectedText)).toBeVisible();
+}
+
+/** Stops the phone's clock and its fixes, so that a state stays the same while it is inspected. */
+export async function launchWithFrozenClock(
+  app: AppDriver,
+  options?: Parameters<AppDriver['launchWithMap']>[0],
+) {
+  await app.launchWithMap(options);
+  await app.page.evaluate(async () => {
+    const { movement, phone, services } = window.preview;
+    const frozenTimeMs = Date.now();
+    services.clock.getTimeMs = () => frozenTimeMs + phone.store.getState().clockOffsetMs;
+    await movement.advanceSeconds(1);
+    movement.setSignalLost(true);
+  });
+}
+
+/** Advances the frozen clock while moving from the start of `line`. */
+export async function moveAlongLine(
+  page: Page,
+  journey: { line: Coordinate[]; speedMs: number; durationS: number },
+) {
+  await page.evaluate(async ({ line, speedMs, durationS }) => {
+    const { movement } = window.preview;
+    movement.setSignalLost(false);
+    movement.followLine(line, { speedMs });
+    await movement.advanceSeconds(durationS);
+    movement.stopMoving();
+    movement.setSignalLost(true);
+  }, journey);
+}
+
+/** A covered home map still redraws on each change of theme, and open sea is the cheapest view to draw. */
+export async function showOpenSea(app: AppDriver) {
+  await app.showMapAt(SEA_OFF_REYKJAVIK, 16);
+}
+
+export async function updateSettings(page: Page, settings: Partial<Settings>) {
+  await page.evaluate((changes) => window.preview.services.settings.updateSettings(changes), settings);
+}
+
+/** Grants every other permission. The app reads them again when it returns to the foreground. */
+export async function setPermissions(app: AppDriver, permissions: Partial<PhoneInputs['permissions']>) {
+  await app.setPhoneState({
+    appState: 'background',
+    permissions: { ...GRANTED_PERMISSIONS, ...permissions },
+  });
+  await app.setPhoneState({ appState: 'active' });
+}
+
+export async function scrollToText(page: Page, text: string | RegExp) {
+  await getActiveText(page, text).evaluate((element) => {
+    let scrollView = element;
+    while (getComputedStyle(scrollView).overflowY !== 'auto') scrollView = scrollView.parentElement!;
+    const headerClearance = 80;
+    scrollView.scrollTop +=
+      element.getBoundingClientRect().top - scrollView.getBoundingClientRect().top - headerClearance;
+  });
+}
+
+export async function simulateReadFailure(page: Page, resourceName: 'placeIndex' | 'router' | 'trailGuide') {
+  await page.evaluate((name) => {
+    window.preview.services.mapData[name].load = () =>
+      Promise.reject<never>(new Error(`Simulated failure of ${name}`));
+  }, resourceName);
+}
