@@ -43,8 +43,8 @@ export const conditionsStrings = defineStrings({
     },
     shortCredits: SHORT_CREDITS,
     retrieved: (time) => `Sótt kl. ${time}.`,
-    updated: (time) => `Uppfært ${time}`,
-    offline: (time) => `Án nettengingar — gögn frá ${time}`,
+    updated: (time) => `Uppfært kl. ${time}`,
+    offline: (time) => `Án nettengingar — gögn frá kl. ${time}`,
     noData: 'Engin gögn enn — tengstu netinu einu sinni til að sækja þau',
     noDataHint: 'Sótt gögn geymast í símanum og nýtast þar sem ekkert samband er.',
     skippedRows: (count) =>

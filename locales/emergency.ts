@@ -37,7 +37,7 @@ export const emergencyStrings = defineStrings({
     offsetFromPlace: (distance: string, direction: CompassPoint) =>
       `I am ${distance} ${ENGLISH_DIRECTIONS[direction]} of it`,
     staleFix: 'This is your last known position. Tell 112 how old it is.',
-    inaccurateFix: 'This position is rough. Tell 112 its accuracy.',
+    inaccurateFix: 'This position is approximate. Tell 112 its accuracy.',
     waitingTitle: 'Finding your position',
     waitingHint: 'Give the phone a clear view of the sky. You can call 112 now.',
     recoveryTitle: 'Something went wrong',
@@ -61,6 +61,6 @@ export const emergencyStrings = defineStrings({
     waitingHint: 'Hafðu símann undir berum himni. Þú getur hringt í 112 strax.',
     recoveryTitle: 'Eitthvað fór úrskeiðis',
     recoveryHint:
-      'Þessi skjár hætti að virka. Ferlarnir þínir eru óhultir og skráning sem er í gangi heldur áfram.',
+      'Þessi skjár hætti að virka. Ferlarnir þínir eru óhultir og upptaka sem er í gangi heldur áfram.',
   },
 });

@@ -33,7 +33,7 @@ export const packagesStrings = defineStrings({
     mobileDataQuestion: 'Continue on mobile data?',
     mobileDataPause: (size: string) =>
       `${size} is left. Otherwise the download continues when you are on Wi-Fi.`,
-    offlinePause: 'The download continues by itself when you are back online.',
+    offlinePause: 'The download continues automatically when you are back online.',
     offlineCatalog: 'Connect to the internet to download or update maps.',
     updateOffer: (size: string) => `The update is ${size}. Your map keeps working while it downloads.`,
     damage: (size: string) => `Some of this map’s files are damaged. Repairing it downloads at most ${size}.`,
@@ -109,7 +109,7 @@ export const packagesStrings = defineStrings({
     names: { base: 'Grunnkort', detailed: 'Nákvæmt kort' },
     descriptions: {
       base: 'Allt Ísland, með leit, leiðsögn og gönguleiðum',
-      detailed: 'Þrívídd, klettar, skarpari skygging og hækkun í ferðaáætlunum',
+      detailed: 'Þrívídd, klettar, skarpari skygging og hæðarsnið leiða',
     },
     states: {
       notInstalled: 'Ekki uppsett',
@@ -143,7 +143,7 @@ export const packagesStrings = defineStrings({
     updateOffer: (size) => `Uppfærslan er ${size}. Kortið virkar áfram á meðan hún er sótt.`,
     damage: (size) => `Sumar skrár kortsins eru skemmdar. Viðgerðin sækir í mesta lagi ${size}.`,
     needsBase: 'Settu grunnkortið upp fyrst.',
-    spaceNeeded: (required, free) => `Það þarf ${required} en laust pláss í símanum er ${free}.`,
+    spaceNeeded: (required, free) => `Kortið þarf ${required} en laust pláss í símanum er ${free}.`,
     failures: {
       network: {
         title: 'Ekki næst samband við kortaþjóninn',
@@ -184,16 +184,16 @@ export const packagesStrings = defineStrings({
       titles: { base: 'Eyða grunnkortinu?', detailed: 'Eyða nákvæma kortinu?' },
       messages: {
         base: 'Kortið, leitin og leiðarvalið virka ekki fyrr en þú sækir það aftur.',
-        detailed: 'Þrívídd, klettar og hækkun í ferðaáætlunum hverfa með því. Grunnkortið virkar áfram.',
+        detailed: 'Þrívídd, klettar og hæðarsnið leiða hverfa með því. Grunnkortið virkar áfram.',
       },
       includesDetailed: 'Nákvæma kortið byggir á grunnkortinu og því verður líka eytt.',
-      keepsTracks: 'Ferlarnir þínir og vistaðar áætlanir haldast.',
+      keepsTracks: 'Ferlarnir þínir og vistaðar leiðir haldast.',
     },
     storage: {
       title: 'Kortageymsla',
       used: 'Kort',
       free: 'Laust pláss',
-      checking: 'Leita að uppfærslum',
+      checking: 'Leitað að uppfærslum',
       upToDate: 'Kortin þín eru í nýjustu útgáfu',
     },
     details: {

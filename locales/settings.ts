@@ -40,7 +40,7 @@ export const settingsStrings = defineStrings({
         },
         roads: {
           title: 'Check the roads',
-          text: 'Highland roads are closed for much of the year. See umferdin.is. Driving off road is illegal.',
+          text: 'Highland roads are closed for much of the year. See umferdin.is. Driving off-road is illegal.',
         },
         weather: {
           title: 'Check the weather',
@@ -148,7 +148,7 @@ export const settingsStrings = defineStrings({
       },
       privacy: 'Persónuvernd',
       locationTitle: 'Staðsetningin er þitt einkamál',
-      noTrackingTitle: 'Engin innskráning, auglýsingar eða mælingar',
+      noTrackingTitle: 'Hvorki innskráning, auglýsingar né mælingar',
       noTracking: 'Varða notar netið aðeins til að sækja kort, færð, vefmyndir og veður.',
     },
   },

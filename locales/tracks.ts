@@ -82,7 +82,7 @@ export const tracksStrings = defineStrings({
   },
   is: {
     title: 'Ferlar og leiðir',
-    emptyTitle: 'Engir ferlar enn — ýttu á Taka upp á kortinu',
+    emptyTitle: 'Engir ferlar enn — ýttu á „Taka upp“ á kortinu',
     emptyHint: 'Ferlar sem þú tekur upp og leiðir sem þú vistar geymast hér, aðeins í þessum síma.',
     openMap: 'Opna kortið',
     types: { track: 'Ferill', plan: 'Leið', trail: 'Gönguleið' },
@@ -108,9 +108,9 @@ export const tracksStrings = defineStrings({
     speedUnit: 'km/klst.',
     pointCount: 'Ferilpunktar',
     waypoints: 'Viðkomustaðir',
-    openInPlanner: 'Opna í leiðavali',
+    openInPlanner: 'Opna í leiðarvali',
     planSnapshot:
-      'Vöð og lokanir eru eins og þegar leiðin var vistuð. Opnaðu hana í leiðavali til að bera hana saman við nýjustu færð.',
+      'Vöð og lokanir eru eins og þegar leiðin var vistuð. Opnaðu hana í leiðarvali til að bera hana saman við nýjustu færð.',
     recording: {
       record: 'Taka upp',
       pause: 'Gera hlé',
@@ -127,7 +127,7 @@ export const tracksStrings = defineStrings({
         'Ekki er hægt að vista ferilinn. Losaðu pláss í símanum og hafðu Vörðu í gangi: ekkert hefur enn glatast.',
       screenOnOnly: 'Kveikt þarf að vera á skjánum',
       limitations: {
-        backgroundLocation: 'Leyfðu staðsetningu alltaf til að taka upp með slökkt á skjánum.',
+        backgroundLocation: 'Til að taka upp með slökkt á skjánum þarf staðsetning alltaf að vera leyfð.',
         notifications: 'Varða tekur ekki upp í bakgrunni nema tilkynning sýni það. Leyfðu tilkynningar.',
         backgroundTask: 'Síminn leyfði Vörðu ekki að keyra í bakgrunni.',
       },
@@ -139,7 +139,7 @@ export const tracksStrings = defineStrings({
         notifications: 'Tilkynning sýnir að upptaka er í gangi.',
       },
       continue: 'Áfram',
-      useScreenOnly: 'Aðeins með kveiktum skjá',
+      useScreenOnly: 'Aðeins með kveikt á skjá',
       saveTitle: 'Vista feril',
       savedToast: 'Ferill vistaður',
       defaultName: (date) => `Ferill ${date}`,
