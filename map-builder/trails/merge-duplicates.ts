@@ -32,11 +32,13 @@ function indexLine(line: TrailLine): IndexedLine {
 function isDuplicate(candidate: IndexedLine, original: IndexedLine): boolean {
   if (computeGapM(candidate.shape, original.shape) > OVERLAP_RADIUS_M) return false;
   const coveredShare = computeNearShare(candidate.line, original.index, OVERLAP_RADIUS_M);
-  const coveringShare = computeNearShare(original.line, candidate.index, OVERLAP_RADIUS_M);
+  // Computed only when needed, because `original` can be far longer than `candidate`.
+  const computeCoveringShare = (): number =>
+    computeNearShare(original.line, candidate.index, OVERLAP_RADIUS_M);
   if (candidate.foldedName !== original.foldedName)
-    return Math.min(coveredShare, coveringShare) >= MIN_DUPLICATE_SHARE;
+    return coveredShare >= MIN_DUPLICATE_SHARE && computeCoveringShare() >= MIN_DUPLICATE_SHARE;
   const isBranch = coveredShare > 0 && candidate.line.distanceM < original.line.distanceM * MAX_BRANCH_SHARE;
-  return isBranch || Math.max(coveredShare, coveringShare) >= MIN_NAMESAKE_SHARE;
+  return isBranch || Math.max(coveredShare, computeCoveringShare()) >= MIN_NAMESAKE_SHARE;
 }
 
 function markSections(namesakes: IndexedLine[]): TrailLine[] {
