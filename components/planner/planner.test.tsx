@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { zipSync } from 'fflate';
 import type { Route, RouteRequest } from '@/core/routing/route';
 import { BASE_FILES } from '@/core/packages/package-files';
@@ -30,7 +30,7 @@ async function renderPlanner(
   const environment = createTestAdapters({ phone: { permissions } });
   environment.adapters.http = host.createHttpClient(environment.adapters.fileSystem, 0);
 
-  return renderApp({
+  const app = await renderApp({
     environment,
     async prepareServices({ packages, mapData, planner }) {
       await packages.startDownload('base');
@@ -40,6 +40,8 @@ async function renderPlanner(
       await planner.recomputeRoute();
     },
   });
+  await waitFor(() => expect(app.map.cameraMoves.at(-1)).toHaveProperty('bounds'));
+  return app;
 }
 
 async function pressButton(name: string | RegExp) {
