@@ -1,4 +1,4 @@
-import { copyFileSync, cpSync, readFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, cpSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import CheapRuler from 'cheap-ruler';
 import { toLatLon, type Coordinate } from '@/core/geo/lat-lon';
@@ -12,14 +12,14 @@ import { createStageContext, writeGeoJsonSource } from '@/test/support/synthetic
 import { createTemporaryDirectory } from '@/test/support/temporary-directory';
 import { decodeVectorTile, readArchiveTiles } from './checks/read-tile-archive';
 import { createNodeSqlDriver } from './node-adapters/node-sql-driver';
-import type { StageModule } from './pipeline/stage';
+import { runStageProcess } from './pipeline/run-stage-process';
 import { readOsm, type OsmData, type OsmRelation } from './sources/osm';
 import { SOURCE_FILES } from './sources/source-files';
-import { TRAIL_SUMMARIES_FILE } from './trails/trail-summary';
+import { TRAIL_SUMMARIES_FILE, type TrailSummary } from './trails/trail-summary';
 
 // Geofabrik's untouched extract of Andorra has the tag variety, 64-bit ids and incomplete relations of a real
 // download. The sample supplies the sources that are not OSM.
-const OSM_STAGE_NAMES = ['surfaces', 'cliffs', 'vector-tiles', 'places', 'labels', 'routing'];
+const OSM_STAGE_NAMES = ['surfaces', 'cliffs', 'vector-tiles', 'trails', 'places', 'labels', 'routing'];
 const LAND_RING = [
   [1.3, 42.3],
   [1.9, 42.3],
@@ -95,11 +95,13 @@ beforeAll(async () => {
   const land = { type: 'Feature', geometry: { type: 'Polygon', coordinates: [LAND_RING] } };
   writeGeoJsonSource(sourcesDirectory, 'land', { type: 'FeatureCollection', features: [land] });
 
-  directories.trails = createTemporaryDirectory();
-  writeFileSync(join(directories.trails, TRAIL_SUMMARIES_FILE), '[]');
   for (const stageName of OSM_STAGE_NAMES) {
     const context = createStageContext(sourcesDirectory, directories);
-    await jest.requireActual<StageModule>(`./${stageName}/stage`).runStage(context);
+    const modulePath = join(__dirname, stageName, 'stage.ts');
+    await runStageProcess(
+      { ...context, modulePath },
+      { signal: new AbortController().signal, onProgress() {} },
+    );
     directories[stageName] = context.outputDirectory;
   }
   osm = await readOsm(sourcesDirectory);
@@ -122,6 +124,16 @@ test('the map labels every named wilderness hut', async () => {
   const labels = await readLayerProperties(join(directories.labels, BASE_FILES.labelTiles), 'labels');
   const labelledNames = labels.filter((label) => label.type === 'hut').map((label) => label.name);
   expect(listHutNames().filter((name) => !labelledNames.includes(name))).toEqual([]);
+});
+
+test('the hiking routes become trails', () => {
+  const trails: TrailSummary[] = JSON.parse(
+    readFileSync(join(directories.trails, TRAIL_SUMMARIES_FILE), 'utf8'),
+  );
+  const routeNames = osm.relations.flatMap(({ tags }) => (tags.route === 'hiking' ? (tags.name ?? []) : []));
+  expect(
+    routeNames.filter((name) => trails.some((trail) => trail.name.replaceAll('–', '-') === name)).length,
+  ).toBeGreaterThan(10);
 });
 
 test('the map draws scree, heath and bare rock', async () => {
