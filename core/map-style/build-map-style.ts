@@ -6,11 +6,12 @@ import type {
 import type { MapTheme, OverlaySlot } from '@/core/map/map-view';
 import { BASE_FILES } from '@/core/packages/package-files';
 import type { PoiType } from '@/core/places/place';
-import { createBuiltLayers, createProtectedAreaLayers } from './layers/built-layers';
+import { createBuiltLayers } from './layers/built-layers';
 import { createCliffLayer, createContourLabelLayer, createContourLayers } from './layers/contour-layers';
 import { createGroundLayers } from './layers/ground-layers';
 import { createFordLayer, createLineLabelLayers, createShieldLayer } from './layers/line-label-layers';
 import { createPlaceLayers, MAJOR_PLACE_LAYER_IDS, MINOR_PLACE_LAYER_IDS } from './layers/place-layers';
+import { createProtectedAreaBandLayer, createProtectedAreaBorderLayer } from './layers/protected-area-layers';
 import { createRoadLayers } from './layers/road-layers';
 import { createWaterLayers } from './layers/water-layers';
 import { MAP_PALETTES } from './palettes';
@@ -42,9 +43,10 @@ function createLayers({
   return [
     ...createGroundLayers(theme, detailed !== null),
     ...(showContours ? createContourLayers(theme) : []),
+    createProtectedAreaBandLayer(theme),
     ...createWaterLayers(theme),
     ...(detailed ? [createCliffLayer(theme)] : []),
-    ...createProtectedAreaLayers(theme),
+    createProtectedAreaBorderLayer(theme),
     ...createBuiltLayers(theme),
     ...createSlotLayers('slot-surface'),
     ...createRoadLayers(theme),

@@ -37,7 +37,7 @@ const CHARACTER_WIDTH_PT = 5.8;
 const MAX_LINE_CHARACTERS = 18;
 const LINE_HEIGHT_PT = 14;
 const ICON_SIZE_PT = 20;
-const GAPS_PT = { byRank: [6, 12, 20, 30], town: 5, hut: 10, poi: 2, samePoiType: 40 };
+const GAPS_PT = { byRank: [6, 12, 18, 23], town: 5, hut: 10, poi: 2, samePoiType: 40 };
 
 const WEST_COAST_LON = -21.5;
 

@@ -60,6 +60,18 @@ test('shields carry the normalized road number', async () => {
   expect(new Set(shields.map(({ properties }) => properties.number))).toEqual(new Set(['F208']));
 });
 
+test('a ford moves the first shield along the road without delaying it', async () => {
+  const ways = [createWay('Road', POINTS, { ref: 'F208' })];
+  const [dry, forded] = await Promise.all(
+    [[], [FORD_NODE]].map(async (nodes) => {
+      const shields = await createFeatures('roadShields', { ways, nodes });
+      return shields.sort((first, second) => first.minZoom - second.minZoom)[0];
+    }),
+  );
+  expect(forded.geometry).not.toEqual(dry.geometry);
+  expect(forded.minZoom).toBe(dry.minZoom);
+});
+
 test.each([
   ['node', {}, [FORD_NODE]],
   ['way', { ford: 'yes' }, []],

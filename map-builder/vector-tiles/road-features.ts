@@ -40,6 +40,11 @@ interface Road extends WayPart {
   roadClass: RoadClass;
 }
 
+interface Ford {
+  coordinates: Coordinate;
+  isOnRoad: boolean;
+}
+
 /** The router's way type takes precedence, so that the map shows as an F-road exactly what it treats as one. */
 function classifyRoad({ way, wayType }: WayPart): RoadClass {
   if (wayType !== 'road' && wayType !== 'path') return wayType;
@@ -86,10 +91,10 @@ function createLineFeatures(roads: Road[], hikingWayIds: Set<number>): TileFeatu
   }));
 }
 
-/** One marker for each crossing, whether it is mapped as a node, as a way or as both. */
-function createFordFeatures(roads: Road[], osm: OsmData): TileFeature[] {
+/** One ford for each crossing, whether it is mapped as a node, as a way or as both. */
+function findFords(roads: Road[], osm: OsmData): Ford[] {
   const fordNodeIds = new Set(osm.taggedNodes.filter(({ tags }) => isTagSet(tags.ford)).map(({ id }) => id));
-  const fords = new Map<string, { coordinates: Coordinate; isOnRoad: boolean }>();
+  const fords = new Map<string, Ford>();
   for (const { way, wayType } of roads) {
     const nodeIds = isTagSet(way.tags.ford)
       ? [way.nodeIds.find((nodeId) => fordNodeIds.has(nodeId)) ?? way.nodeIds[way.nodeIds.length >> 1]!]
@@ -102,12 +107,16 @@ function createFordFeatures(roads: Road[], osm: OsmData): TileFeature[] {
         fords.set(key, { coordinates, isOnRoad: wayType === 'road' || wayType === 'fRoad' });
     }
   }
-  return [...fords.values()].map(({ coordinates, isOnRoad }) => ({
+  return [...fords.values()];
+}
+
+function createFordFeature({ coordinates, isOnRoad }: Ford): TileFeature {
+  return {
     layer: 'fords',
     properties: { isOnRoad },
     minZoom: FORD_MIN_ZOOM,
     geometry: { type: 'Point', coordinates },
-  }));
+  };
 }
 
 /** Road lines with their number shields and fords. */
@@ -120,9 +129,11 @@ export function createRoadFeatures(osm: OsmData, wayParts: WayPart[]): TileFeatu
       ? [{ properties: { class: roadClass, number: roadNumber }, coordinates }]
       : [],
   );
+  const fords = findFords(roads, osm);
+  const roadFordCoordinates = fords.filter(({ isOnRoad }) => isOnRoad).map(({ coordinates }) => coordinates);
   return [
     ...createLineFeatures(roads, findHikingWayIds(osm)),
-    ...createShieldFeatures(numberedRoads),
-    ...createFordFeatures(roads, osm),
+    ...createShieldFeatures(numberedRoads, roadFordCoordinates),
+    ...fords.map(createFordFeature),
   ];
 }

@@ -1,6 +1,8 @@
+import CheapRuler from 'cheap-ruler';
+import type { Coordinate } from '@/core/geo/lat-lon';
 import { getCoordinateAt, measureLine } from '@/core/geo/measured-line';
 import { MAX_SHIELD_CHARACTERS } from '@/core/map-style/artwork';
-import { ROAD_MIN_ZOOMS, type RoadClass } from '@/core/map-style/tile-schema';
+import { FORD_MIN_ZOOM, ROAD_MIN_ZOOMS, type RoadClass } from '@/core/map-style/tile-schema';
 import {
   assignMinZooms,
   LAST_LABEL_ZOOM,
@@ -9,6 +11,7 @@ import {
 } from '@/map-builder/labels/assign-min-zooms';
 import type { TileFeature } from '@/map-builder/tiles/encode-vector-tiles';
 import { joinLines, type Line } from './join-lines';
+import { findZoomForSize } from './zoom-levels';
 
 const EARLIEST_ZOOMS: Partial<Record<RoadClass, number>> = {
   trunk: 5,
@@ -20,7 +23,7 @@ const EARLIEST_ZOOMS: Partial<Record<RoadClass, number>> = {
 const CANDIDATE_SPACING_M = 400;
 /** A road gets a shield at this zoom when it is this long, and one zoom later for each halving. */
 const LONG_ROAD = { zoom: 6, lengthM: 30_000 };
-const GAP_PT = { sameNumber: 150, otherNumber: 26 };
+const GAP_PT = { sameNumber: 150, otherNumber: 26, ford: 26 };
 
 export type NumberedRoad = Line<{ class: RoadClass; number: string }>;
 
@@ -56,11 +59,24 @@ function listCandidates({ properties, coordinates }: NumberedRoad): ShieldCandid
   });
 }
 
-export function createShieldFeatures(roads: NumberedRoad[]): TileFeature[] {
+/** A ford's marker would displace the shield, so the shield waits for the zoom at which the two are apart. */
+function delayNearFords(candidate: ShieldCandidate, fords: Coordinate[]): ShieldCandidate {
+  const ruler = new CheapRuler(candidate.coordinate[1], 'meters');
+  const distanceM = fords.reduce(
+    (nearestM, ford) => Math.min(nearestM, ruler.distance(candidate.coordinate, ford)),
+    Infinity,
+  );
+  const clearZoom = findZoomForSize(distanceM, GAP_PT.ford);
+  if (clearZoom <= FORD_MIN_ZOOM) return candidate;
+  return { ...candidate, earliestZoom: Math.max(candidate.earliestZoom, clearZoom) };
+}
+
+export function createShieldFeatures(roads: NumberedRoad[], fords: Coordinate[]): TileFeature[] {
   const candidates = joinLines(
     roads.filter(({ properties }) => properties.number.length <= MAX_SHIELD_CHARACTERS),
   )
     .flatMap(listCandidates)
+    .map((candidate) => delayNearFords(candidate, fords))
     .sort((first, second) => second.clearanceM - first.clearanceM);
   return [...assignMinZooms(candidates, SPACING_RULE)]
     .filter(([, minZoom]) => minZoom < LAST_LABEL_ZOOM)

@@ -6,34 +6,6 @@ import type { MapTheme } from '@/core/map/map-view';
 
 const IS_POLYGON: ExpressionSpecification = ['==', ['geometry-type'], 'Polygon'];
 
-export function createProtectedAreaLayers(theme: MapTheme): LayerSpecification[] {
-  const { protectedArea } = MAP_PALETTES[theme];
-  return [
-    {
-      id: 'protected-area-bands',
-      type: 'line',
-      ...selectTileLayer('protectedAreas'),
-      layout: { 'line-join': 'round' },
-      paint: {
-        'line-color': protectedArea,
-        'line-opacity': interpolateByZoom({ 7: 0, 10: 0.16 }),
-        'line-width': interpolateByZoom({ 6: 2, 12: 7 }),
-        'line-offset': interpolateByZoom({ 6: 1, 12: 3.5 }),
-      },
-    },
-    {
-      id: 'protected-area-edges',
-      type: 'line',
-      ...selectTileLayer('protectedAreas'),
-      paint: {
-        'line-color': protectedArea,
-        'line-opacity': interpolateByZoom({ 7: 0.3, 10: 0.65 }),
-        'line-width': interpolateByZoom({ 6: 0.5, 12: 1 }),
-      },
-    },
-  ];
-}
-
 export function createBuiltLayers(theme: MapTheme): LayerSpecification[] {
   const { structure, building, rock } = MAP_PALETTES[theme];
   return [
