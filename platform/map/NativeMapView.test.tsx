@@ -3,7 +3,8 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import { createRef } from 'react';
 import { NativeMapView } from './NativeMapView';
 
-const { nativeMethods } = jest.requireMock('@maplibre/maplibre-react-native');
+const { nativeMethods, LogManager } = jest.requireMock('@maplibre/maplibre-react-native');
+const [handleLog] = LogManager.onLog.mock.lastCall;
 const CAMERA = { center: { lat: 64, lon: -19 }, zoom: 10, bearingDeg: 0, pitchDeg: 0 };
 const VIEW_STATE = { center: [-19, 64], zoom: 10, bearing: 0, pitch: 0 };
 
@@ -68,4 +69,14 @@ test('inserts overlay layers below their slot', () => {
     id: 'route-line',
     beforeId: 'slot-route',
   });
+});
+
+test.each([
+  ['Failed to load tile 10/457/272=>10 for source base: invalid block type', 1],
+  ['Error setting property: line-width', 0],
+])('the log message "%s" reports %d errors', (message, expectedCount) => {
+  const onError = jest.fn();
+  renderMap({ onError });
+  handleLog({ level: 'error', tag: 'Mbgl', message });
+  expect(onError).toHaveBeenCalledTimes(expectedCount);
 });

@@ -6,7 +6,6 @@ import {
   type CameraRef,
   type CameraStop,
   type InitialViewState,
-  type LayerProps,
   type MapRef,
   type PressEvent,
   type ViewState,
@@ -24,7 +23,9 @@ import {
   type MapViewHandle,
   type MapViewProps,
 } from '@/core/map/map-view';
+import { toNativeLayer } from './native-layer';
 import { useCameraHandle } from './use-camera-handle';
+import { useResourceErrors } from './use-resource-errors';
 
 function toCamera({ center, zoom, bearing, pitch }: ViewState): Camera {
   return { center: toLatLon(center), zoom, bearingDeg: bearing, pitchDeg: pitch };
@@ -59,8 +60,7 @@ const OverlaySource = memo(function OverlaySource({ id, slot, data, layers }: Ma
   return (
     <GeoJSONSource id={id} data={data}>
       {layers.map((layer) => (
-        // The library's layer types come from an older release of the style specification.
-        <Layer key={layer.id} {...(layer as LayerProps)} beforeId={slot} />
+        <Layer key={layer.id} {...toNativeLayer(layer)} beforeId={slot} />
       ))}
     </GeoJSONSource>
   );
@@ -84,6 +84,7 @@ export function NativeMapView({
   // The library would serialize a style object again on every render.
   const styleJson = useMemo(() => JSON.stringify(mapStyle), [mapStyle]);
   useCameraHandle(ref, isReady, (move) => void cameraRef.current?.setStop(toCameraStop(move)));
+  useResourceErrors(props.onError);
 
   async function handlePress({ lngLat, point }: PressEvent): Promise<void> {
     if (!props.onPress || !mapRef.current) return;
@@ -105,6 +106,8 @@ export function NativeMapView({
         logo={false}
         compass={false}
         touchPitch={false}
+        // Android keeps a drag from an enclosing scroll view only when this default is passed explicitly.
+        dragPan
         onDidFinishLoadingStyle={() => setIsReady(true)}
         onDidFailLoadingMap={() => props.onError?.(new Error('MapLibre Native failed to load the map style'))}
         // Android also sets userInteraction during the app's own animations.

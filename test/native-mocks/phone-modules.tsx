@@ -75,6 +75,7 @@ jest.mock('@maplibre/maplibre-react-native', () => {
 
   return {
     nativeMethods,
+    LogManager: { onLog: jest.fn() },
     Map: createNativeComponent('native-map'),
     Camera: createNativeComponent('native-camera'),
     GeoJSONSource: createNativeComponent('native-source'),
