@@ -31,3 +31,13 @@ test('releases the native task of a failed download', async () => {
   await expect(httpClient.downloadFile(request)).rejects.toThrow('HTTP 500');
   expect(task.release).toHaveBeenCalled();
 });
+
+test('rejects an aborted download whose native task never settles', async () => {
+  File.createDownloadTask.mockReturnValue({ downloadAsync: () => new Promise(() => {}), release() {} });
+  const controller = new AbortController();
+  const download = httpClient.downloadFile({ ...request, signal: controller.signal });
+
+  controller.abort();
+
+  await expect(download).rejects.toThrow('aborted');
+});

@@ -3,6 +3,12 @@ import { fetch } from 'expo/fetch';
 import type { HttpClient } from '@/core/adapters';
 import { prepareFile } from './file-system';
 
+function rejectOnAbort(signal: AbortSignal, url: string): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new Error(`Download of ${url} was aborted`)));
+  });
+}
+
 export const httpClient: HttpClient = {
   // A cookie would let a provider link one user's requests.
   fetch: (url, options) => fetch(url, { ...options, credentials: 'omit' }),
@@ -14,7 +20,8 @@ export const httpClient: HttpClient = {
       onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
     });
     try {
-      await task.downloadAsync();
+      // Android never settles a task that is cancelled between two reads of the response body.
+      await Promise.race([task.downloadAsync(), rejectOnAbort(signal, url)]);
     } finally {
       task.release();
     }
