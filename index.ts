@@ -6,11 +6,13 @@ import { createServices } from '@/core/services';
 import { defineLocationTask } from '@/platform/location-task';
 import { NativeMapView } from '@/platform/map/NativeMapView';
 import { TerrainMapView } from '@/platform/map/TerrainMapView';
+import { watchSystemOverlays } from '@/platform/permissions';
 import { createPhoneAdapters } from '@/platform/phone-adapters';
 
 const services = createServices(createPhoneAdapters());
 const mapRenderers = { MapView: NativeMapView, TerrainMapView };
 
 defineLocationTask(services);
+watchSystemOverlays(() => void services.location.refreshPermissions());
 void preventAutoHideAsync();
 registerRootComponent(() => createElement(App, { services, mapRenderers }));

@@ -1,10 +1,17 @@
 import * as Location from 'expo-location';
-import { Linking } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import type { PermissionName, Permissions, PermissionStatus } from '@/core/adapters';
 import { getNotificationPermission, requestNotificationPermission } from './notifications';
 
-async function convertForegroundResponse({ status }: Location.PermissionResponse): Promise<PermissionStatus> {
-  return status === 'granted' && !(await Location.hasServicesEnabledAsync()) ? 'denied' : status;
+/** Approximate location counts as denied: it is off by kilometres, so recording and navigation drop every fix. */
+async function convertForegroundResponse({
+  status,
+  android,
+  ios,
+}: Location.LocationPermissionResponse): Promise<PermissionStatus> {
+  if (status !== 'granted') return status;
+  const isApproximate = android?.accuracy === 'coarse' || ios?.accuracy === 'reduced';
+  return !isApproximate && (await Location.hasServicesEnabledAsync()) ? 'granted' : 'denied';
 }
 
 const PERMISSION_CALLS: Record<
@@ -29,5 +36,16 @@ export const permissions: Permissions = {
     // On Android even a request that shows nothing pauses the activity.
     return (await getStatus()) === 'granted' ? 'granted' : showPrompt();
   },
-  openSystemSettings: () => Linking.openSettings(),
+  async openSystemSettings() {
+    // On Android the app's own settings page has no switch for the device's location services.
+    const areServicesOff = Platform.OS === 'android' && !(await Location.hasServicesEnabledAsync());
+    await (areServicesOff
+      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : Linking.openSettings());
+  },
 };
+
+/** Android's quick settings and an iOS prompt can change a permission without sending the app to the background. */
+export function watchSystemOverlays(onChange: () => void): void {
+  AppState.addEventListener(Platform.OS === 'android' ? 'focus' : 'change', onChange);
+}

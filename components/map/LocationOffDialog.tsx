@@ -6,7 +6,7 @@ import { useStrings } from '@/hooks/use-strings';
 /** The response to a press on a control that needs a denied location permission. */
 export function LocationOffDialog({ onClose }: { onClose(): void }): ReactElement {
   const { permissions } = useServices();
-  const { common } = useStrings();
+  const { common, map } = useStrings();
 
   function openSettings(): void {
     onClose();
@@ -16,7 +16,7 @@ export function LocationOffDialog({ onClose }: { onClose(): void }): ReactElemen
   return (
     <ConfirmDialog
       title={common.locationOff}
-      message={common.locationPrivacy}
+      message={`${map.preciseLocation} ${common.locationPrivacy}`}
       confirmLabel={common.openSettings}
       onConfirm={openSettings}
       onCancel={onClose}

@@ -5,12 +5,13 @@ import { useStrings } from '@/hooks/use-strings';
 
 export function LocationOffNotice(): ReactElement {
   const { permissions } = useServices();
-  const { common } = useStrings();
+  const { common, map } = useStrings();
   return (
     <Notice
       tone="warning"
       icon="crosshairs-off"
-      message={common.locationOff}
+      title={common.locationOff}
+      message={map.preciseLocation}
       action={{ label: common.openSettings, onPress: permissions.openSystemSettings }}
     />
   );

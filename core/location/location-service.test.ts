@@ -81,6 +81,16 @@ test('starts the watch when the permission is granted later', async () => {
   expect((await getSettledState()).positionWatchCount).toBe(1);
 });
 
+test('starts the watch when a refresh finds the permission granted', async () => {
+  const { phone, location, getSettledState } = await startService({ foregroundLocation: 'denied' });
+  location.subscribe({});
+  phone.store.setState({ permissions: GRANTED_PERMISSIONS });
+
+  await location.refreshPermissions();
+
+  expect((await getSettledState()).positionWatchCount).toBe(1);
+});
+
 test('does not replace the position with a late fix', async () => {
   const { location } = await startService();
   await location.receiveFixes([{ ...POINT, timeMs: 2000, altitudeM: null }]);

@@ -33,6 +33,8 @@ export interface LocationService {
   /** Never prompts: fixes start when `foregroundLocation` is granted. */
   subscribe(subscriber: LocationSubscriber): Unsubscribe;
   requestPermission(name: PermissionName): Promise<PermissionStatus>;
+  /** Reads the permissions again, and starts or stops the receiver to match. */
+  refreshPermissions(): Promise<void>;
   /** Entry point for the background task. */
   receiveFixes(rawFixes: RawFix[]): Promise<void>;
 }
@@ -115,7 +117,7 @@ export function createLocationService({
     );
   }
 
-  async function refreshPermissions(): Promise<void> {
+  async function readPermissions(): Promise<void> {
     const [foregroundLocation, backgroundLocation, notifications] = await Promise.all([
       permissions.getStatus('foregroundLocation'),
       permissions.getStatus('backgroundLocation'),
@@ -124,13 +126,19 @@ export function createLocationService({
     store.setState({ permissions: { foregroundLocation, backgroundLocation, notifications } });
   }
 
+  async function refreshPermissions(): Promise<void> {
+    await readPermissions();
+    await reconcile();
+  }
+
   return {
     store,
     receiveFixes,
+    refreshPermissions,
     async restoreState() {
-      await refreshPermissions();
+      await readPermissions();
       isRestored = true;
-      appState.subscribe(() => void refreshPermissions().then(reconcile));
+      appState.subscribe(() => void refreshPermissions());
       await reconcile();
     },
     subscribe(subscriber) {
