@@ -55,7 +55,8 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer theme={navigationTheme}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        // On iOS 26 a rightward drag anywhere would go back, which competes with scrubbing a profile.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
         screenLayout={({ children }) => <RecoveryBoundary>{children}</RecoveryBoundary>}
       >
         <Stack.Screen name="Tabs" component={HomeRoute} />

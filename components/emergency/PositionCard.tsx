@@ -21,9 +21,7 @@ function CoordinateBlock({ label, text }: { label: string; text: string }): Reac
       <ThemedText variant="heading" color="textMuted">
         {label}
       </ThemedText>
-      <ThemedText variant="display" numberOfLines={2} adjustsFontSizeToFit>
-        {text.replace(', ', ',\n')}
-      </ThemedText>
+      <ThemedText variant="display">{text.replace(', ', ',\n')}</ThemedText>
     </View>
   );
 }
