@@ -17,7 +17,7 @@ export function EmergencyButton(): ReactElement {
     <MapButton
       icon={icon}
       label={`${emergency.title} ${EMERGENCY_NUMBER}`}
-      backgroundColor="danger"
+      backgroundColor="dangerSolid"
       onPress={() => navigation.navigate('Emergency')}
     />
   );

@@ -35,7 +35,7 @@ export function CameraButton(): ReactElement {
     <MapButton
       icon={<Icon name="navigation" color="onTint" />}
       label={strings.recentre}
-      backgroundColor="tint"
+      backgroundColor="tintSolid"
       onPress={() => mapController.setFollowMode('headingUp')}
     />
   );

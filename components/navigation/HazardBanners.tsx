@@ -11,7 +11,7 @@ import { BANNER_STYLE } from './banner-style';
 
 const IMMEDIATE_DISTANCE_M = 20;
 const APPEARANCES = {
-  day: { fill: 'danger', color: 'onDanger' },
+  day: { fill: 'dangerSolid', color: 'onDanger' },
   night: { fill: 'dangerFill', color: 'danger' },
 } as const;
 

@@ -9,9 +9,9 @@ import { BANNER_STYLE } from './banner-style';
 import { InstructionIcon, InstructionTarget } from './InstructionParts';
 import { ManeuverIcon } from './ManeuverIcon';
 
-/** At night a banner in the full tint would dazzle. */
+/** The banner is large and always in view, so at night it is darker than a filled button. */
 const APPEARANCES = {
-  day: { fill: 'tint', color: 'onTint' },
+  day: { fill: 'tintSolid', color: 'onTint' },
   night: { fill: 'tintFill', color: 'text' },
   interrupted: { fill: 'warningFill', color: 'warning' },
 } as const;

@@ -11,7 +11,7 @@ export function RouteButton(): ReactElement {
     <MapButton
       icon={<Icon name="directions" color="onTint" />}
       label={strings.route}
-      backgroundColor="tint"
+      backgroundColor="tintSolid"
       onPress={planner.openPlanner}
     />
   );

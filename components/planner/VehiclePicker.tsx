@@ -29,7 +29,7 @@ export function VehiclePicker(): ReactElement {
             role="radio"
             aria-checked={isSelected}
             onPress={() => planner.updateOptions({ vehicle })}
-            style={[styles.tile, isSelected && { backgroundColor: colors.tint }]}
+            style={[styles.tile, isSelected && { backgroundColor: colors.tintSolid }]}
           >
             <Icon name={VEHICLE_ICONS[vehicle]} size={26} color={color} />
             <ThemedText variant="captionStrong" color={color}>

@@ -40,7 +40,7 @@ export function WaypointRow({ waypoint, index, waypointCount }: WaypointRowProps
           <View
             style={[
               styles.disc,
-              { borderColor: colors.tint, backgroundColor: waypoint ? colors.tint : colors.surface },
+              { borderColor: colors.tint, backgroundColor: waypoint ? colors.tintSolid : colors.surface },
             ]}
           >
             <ThemedText variant="captionStrong" color={waypoint ? 'onTint' : 'tint'} allowFontScaling={false}>

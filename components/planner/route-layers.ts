@@ -102,7 +102,7 @@ export function createRouteMarkerLayers(colors: ThemeColors): OverlayLayer[] {
     }),
     createDiscLayer('route-hazard-disc', hazardIconFilter, {
       radius: 11,
-      fill: colors.danger,
+      fill: colors.dangerSolid,
       stroke: colors.surface,
     }),
     {
@@ -118,7 +118,7 @@ export function createRouteMarkerLayers(colors: ThemeColors): OverlayLayer[] {
     },
     createDiscLayer('route-waypoint-disc', filterByKind('waypoint'), {
       radius: 12,
-      fill: colors.tint,
+      fill: colors.tintSolid,
       stroke: colors.surface,
     }),
     {

@@ -59,7 +59,7 @@ export const RecordingControls = memo(function RecordingControls({
           <View style={[styles.disc, { backgroundColor: colors.tintFill }]}>
             <IconButton {...toggle} color="tint" />
           </View>
-          <View style={[styles.disc, { backgroundColor: colors.tint }]}>
+          <View style={[styles.disc, { backgroundColor: colors.tintSolid }]}>
             <IconButton {...stop} color="onTint" />
           </View>
         </>

@@ -21,7 +21,10 @@ interface ButtonProps extends ButtonAction {
   style?: StyleProp<ViewStyle>;
 }
 
-const FILLED_CONTENT_COLORS = { tint: 'onTint', danger: 'onDanger' } as const;
+const FILLED_COLORS = {
+  tint: { background: 'tintSolid', content: 'onTint' },
+  danger: { background: 'dangerSolid', content: 'onDanger' },
+} as const;
 
 export function Button({
   label,
@@ -35,7 +38,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const contentColor = variant === 'filled' ? FILLED_CONTENT_COLORS[tone] : tone;
+  const contentColor = variant === 'filled' ? FILLED_COLORS[tone].content : tone;
   const isLarge = size === 'large';
   return (
     <Touchable
@@ -46,7 +49,7 @@ export function Button({
       style={[
         styles.button,
         isLarge && styles.large,
-        variant === 'filled' && { backgroundColor: colors[tone] },
+        variant === 'filled' && { backgroundColor: colors[FILLED_COLORS[tone].background] },
         variant === 'outlined' && { borderWidth: 1.5, borderColor: colors[tone] },
         style,
       ]}

@@ -12,7 +12,7 @@ interface IconTileProps {
 
 export function IconTile({ icon, color, size = 30 }: IconTileProps): ReactElement {
   const { colors, tileColors } = useTheme();
-  const backgroundColor = color === 'danger' ? colors.danger : tileColors[color];
+  const backgroundColor = color === 'danger' ? colors.dangerSolid : tileColors[color];
   return (
     <View style={[styles.tile, { backgroundColor, width: size, height: size, borderRadius: size / 4 }]}>
       <Icon name={icon} size={Math.round(size * 0.62)} color={color === 'danger' ? 'onDanger' : 'onTile'} />

@@ -40,7 +40,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && { backgroundColor: colors.tint }]}>
+            <View style={[styles.segment, isSelected && { backgroundColor: colors.tintSolid }]}>
               <ThemedText variant="detailStrong" color={isSelected ? 'onTint' : 'text'}>
                 {option.label}
               </ThemedText>
