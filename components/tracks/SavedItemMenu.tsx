@@ -49,7 +49,9 @@ function ActionsDialog({
         <ListRow
           title={common.shareGpx}
           leading={<IconTile icon="share-variant" color="teal" />}
-          trailing={isSharing ? <ActivityIndicator aria-label={common.loading} color={colors.tint} /> : null}
+          trailing={
+            isSharing ? <ActivityIndicator accessibilityLabel={common.loading} color={colors.tint} /> : null
+          }
           onPress={shareItem}
         />
         <ListRow

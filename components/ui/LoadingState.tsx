@@ -8,7 +8,11 @@ export function LoadingState(): ReactElement {
   const { colors } = useTheme();
   const strings = useStrings();
   return (
-    <ActivityIndicator aria-label={strings.common.loading} color={colors.tint} style={styles.indicator} />
+    <ActivityIndicator
+      accessibilityLabel={strings.common.loading}
+      color={colors.tint}
+      style={styles.indicator}
+    />
   );
 }
 

@@ -14,7 +14,8 @@ export function SwitchRow({ isOn, onChange, isDisabled = false, ...rowProps }: S
   const { colors } = useTheme();
   const control = (
     <Switch
-      aria-label={rowProps.title}
+      // Unlike View, Switch does not translate aria-label for the native view.
+      accessibilityLabel={rowProps.title}
       value={isOn}
       onValueChange={onChange}
       disabled={isDisabled}
