@@ -4,13 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '@/constants/theme';
 import { useBackButton } from '@/hooks/use-back-button';
+import { useIsScrolled } from '@/hooks/use-is-scrolled';
 import { useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/hooks/use-theme';
+import { Divider } from './Divider';
 import { IconButton } from './IconButton';
 import { ThemedText } from './ThemedText';
 
 /** The strip of map that stays visible above a fully expanded sheet; it holds the Emergency button. */
-const TOP_GAP = 72;
+const TOP_GAP = 68;
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -50,6 +52,7 @@ export function Sheet({
     () => (collapsedHeight ? [collapsedHeight, '100%'] : undefined),
     [collapsedHeight],
   );
+  const { isScrolled, onScroll } = useIsScrolled();
   useBackButton(onClose);
 
   return (
@@ -68,7 +71,11 @@ export function Sheet({
       backgroundComponent={null}
       style={[styles.sheet, { backgroundColor: colors.background }]}
     >
-      <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        stickyHeaderIndices={[0]}
+        onScroll={onScroll}
+        keyboardShouldPersistTaps="handled"
+      >
         <View style={{ backgroundColor: colors.background }}>
           <View style={styles.header}>
             {leading}
@@ -87,6 +94,7 @@ export function Sheet({
               <IconButton icon="close" label={strings.common.close} onPress={onClose} color="textMuted" />
             </View>
           </View>
+          <Divider isVisible={isScrolled} />
         </View>
         <View style={styles.content}>{children}</View>
       </BottomSheetScrollView>
