@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmergencyButton } from '@/components/emergency/EmergencyButton';
 import { FirstDownloadCard } from '@/components/packages/FirstDownloadCard';
@@ -10,15 +10,27 @@ import { ThemedText } from '@/components/ui/ThemedText';
 import { LANDSCAPE_COLORS } from '@/constants/landscape';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useCatalogRefresh } from '@/hooks/use-map-package';
+import { useSetting } from '@/hooks/use-settings';
 import { useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/hooks/use-theme';
 import { APP_NAME } from '@/locales/settings';
+
+const TAGLINE_WIDTH = 210;
 
 export function FirstLaunchScreen(): ReactElement {
   const { name, colors } = useTheme();
   const { settings } = useStrings();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  const isDisclaimerAccepted = useSetting('disclaimerAccepted');
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [contentHeight, setContentHeight] = useState(0);
   useCatalogRefresh();
+
+  // On a small screen the download's buttons start below the fold, and each notice pushes them further down.
+  useEffect(() => {
+    if (isDisclaimerAccepted) scrollViewRef.current?.scrollToEnd();
+  }, [isDisclaimerAccepted, contentHeight]);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, backgroundColor: LANDSCAPE_COLORS[name].skyTop }]}>
@@ -28,13 +40,18 @@ export function FirstLaunchScreen(): ReactElement {
         </View>
         <EmergencyButton />
       </View>
-      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scrollViewRef}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        bounces={false}
+        contentContainerStyle={styles.content}
+      >
         <Landscape>
           <View style={styles.titles}>
             <ThemedText role="heading" variant="display" style={styles.appName}>
               {APP_NAME}
             </ThemedText>
-            <ThemedText style={styles.tagline}>{settings.tagline}</ThemedText>
+            <ThemedText style={{ maxWidth: TAGLINE_WIDTH * fontScale }}>{settings.tagline}</ThemedText>
           </View>
         </Landscape>
         <View
@@ -64,7 +81,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   titles: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.xl },
   appName: { fontSize: 56, lineHeight: 64, letterSpacing: -1 },
-  tagline: { maxWidth: 210 },
   cards: {
     marginTop: -RADIUS.lg,
     padding: SPACING.lg,

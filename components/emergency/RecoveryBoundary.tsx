@@ -2,7 +2,7 @@ import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
 import { SPACING } from '@/constants/theme';
 import { useFix } from '@/hooks/use-location';
 import { useServices } from '@/hooks/use-services';
@@ -21,11 +21,11 @@ function RecoveryView({ resetErrorBoundary }: FallbackProps): ReactElement {
 
   return (
     <SafeAreaView style={[styles.view, { backgroundColor: colors.background }]}>
-      <ScrollView>
-        <EmptyState
-          icon="alert-circle-outline"
+      <ScrollView contentContainerStyle={styles.content}>
+        <Notice
+          tone="warning"
           title={emergency.recoveryTitle}
-          hint={emergency.recoveryHint}
+          message={emergency.recoveryHint}
           action={{ label: common.retry, onPress: resetErrorBoundary }}
         />
         {fix && <PositionCard fix={fix} />}
@@ -40,4 +40,7 @@ export function RecoveryBoundary({ children }: PropsWithChildren): ReactElement 
   return <ErrorBoundary FallbackComponent={RecoveryView}>{children}</ErrorBoundary>;
 }
 
-const styles = StyleSheet.create({ view: { flex: 1, padding: SPACING.lg, gap: SPACING.md } });
+const styles = StyleSheet.create({
+  view: { flex: 1, padding: SPACING.lg, gap: SPACING.md },
+  content: { gap: SPACING.lg },
+});

@@ -9,7 +9,9 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { MapButton } from '@/components/ui/MapButton';
 import { MAP_CONTROL } from '@/constants/theme';
 import { useBackButton } from '@/hooks/use-back-button';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useIsLowPower, useNavigatorState } from '@/hooks/use-navigator';
+import { useRecorderState } from '@/hooks/use-recorder';
 import { useServices } from '@/hooks/use-services';
 import { useStrings } from '@/hooks/use-strings';
 import { ArrivalCard } from './ArrivalCard';
@@ -30,6 +32,10 @@ export function NavigationView(): ReactElement {
   const insets = useSafeAreaInsets();
   const isLowPower = useIsLowPower();
   const arrivedTrip = useNavigatorState((state) => (state.status === 'arrived' ? state.trip : null));
+  const isRecording = useRecorderState((state) => state.recording !== null);
+  // Above the recording panel, a column of buttons would cover the hazard banner.
+  const isCompact = useIsShortWindow() && isRecording;
+  const groupStyle = [styles.controlGroup, isCompact && styles.compactControlGroup];
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
   const [isLockNoticeDismissed, setIsLockNoticeDismissed] = useState(false);
 
@@ -55,7 +61,7 @@ export function NavigationView(): ReactElement {
         <SampleMapLabel />
       </View>
       <View style={styles.controls}>
-        <View style={styles.column}>
+        <View style={groupStyle}>
           {!arrivedTrip && (
             <>
               <CameraButton />
@@ -63,11 +69,11 @@ export function NavigationView(): ReactElement {
             </>
           )}
         </View>
-        <View style={styles.column}>
+        <View style={groupStyle}>
           {!arrivedTrip && (
             <MapButton icon="battery-50" label={strings.lowPower} onPress={() => setLowPower(true)} />
           )}
-          <RecordButton />
+          {!isCompact && <RecordButton />}
           <EmergencyButton />
         </View>
       </View>
@@ -100,5 +106,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  column: { gap: MAP_CONTROL.gap, pointerEvents: 'box-none' },
+  controlGroup: { gap: MAP_CONTROL.gap, pointerEvents: 'box-none' },
+  compactControlGroup: { flexDirection: 'row', alignItems: 'flex-end' },
 });

@@ -12,7 +12,7 @@ export function SampleLabel(): ReactElement {
   return (
     <View style={[styles.label, { backgroundColor: colors.warningFill }]}>
       <Icon name="alert-outline" size={15} color="warning" />
-      <ThemedText variant="captionStrong" color="warning" style={styles.text}>
+      <ThemedText variant="captionStrong" color="warning" maxFontSizeMultiplier={1.3} style={styles.text}>
         {common.sampleMap}
       </ThemedText>
     </View>

@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.sm,
   },
   text: { textAlign: 'center' },
-  action: { marginTop: SPACING.md },
+  action: { minWidth: 140, marginTop: SPACING.md },
 });

@@ -2,12 +2,11 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useStrings } from '@/hooks/use-strings';
+import { SPACING } from '@/constants/theme';
+import { useIsScrolled } from '@/hooks/use-is-scrolled';
 import { useTheme } from '@/hooks/use-theme';
-import { IconButton } from './IconButton';
-import { ThemedText } from './ThemedText';
+import { Divider } from './Divider';
+import { ScreenHeader } from './ScreenHeader';
 
 interface ScreenProps extends PropsWithChildren {
   title: string;
@@ -22,35 +21,28 @@ interface ScreenProps extends PropsWithChildren {
 /** A screen with a large title, clear of the safe areas. Screens outside the tab navigator get a back button. */
 export function Screen({ title, actions, footer, isScrollable = true, children }: ScreenProps): ReactElement {
   const { colors } = useTheme();
-  const strings = useStrings();
-  const navigation = useAppNavigation();
+  const { isScrolled, onScroll } = useIsScrolled();
   const insets = useSafeAreaInsets();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isTab ? 0 : insets.bottom;
+  // Content without a footer scrolls under the home indicator, and ends clear of it.
+  const contentInset = isScrollable && !footer ? bottomInset : 0;
   const safeArea = {
     paddingTop: insets.top,
-    paddingBottom: isTab ? 0 : insets.bottom,
+    paddingBottom: bottomInset - contentInset,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
 
   return (
     <View style={[styles.fill, safeArea, { backgroundColor: colors.background }]}>
-      {!isTab && (
-        <View style={styles.toolbar}>
-          <IconButton icon="arrow-left" label={strings.common.back} onPress={navigation.goBack} />
-          <View style={styles.fill} />
-          {actions}
-        </View>
-      )}
-      <View style={[styles.titleRow, isTab && styles.tabTitleRow]}>
-        <ThemedText role="heading" variant="title" numberOfLines={2} style={styles.fill}>
-          {title}
-        </ThemedText>
-        {isTab && actions}
-      </View>
+      <ScreenHeader title={title} actions={actions} hasBackButton={!isTab} />
+      <Divider isVisible={isScrolled} />
       {isScrollable ? (
         <ScrollView
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, { paddingBottom: SPACING.xl + contentInset }]}
+          onScroll={onScroll}
+          scrollEventThrottle={16}
           keyboardShouldPersistTaps="handled"
           automaticallyAdjustKeyboardInsets
         >
@@ -66,19 +58,9 @@ export function Screen({ title, actions, footer, isScrollable = true, children }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  toolbar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
-  titleRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.sm,
-  },
-  tabTitleRow: { marginTop: SPACING.md, minHeight: MIN_TARGET_SIZE + SPACING.sm },
   content: {
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.xs,
-    paddingBottom: SPACING.xl,
     gap: SPACING.lg,
   },
   footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, gap: SPACING.sm },
