@@ -82,7 +82,7 @@ export const tracksStrings = defineStrings({
   },
   is: {
     title: 'Ferlar og leiðir',
-    emptyTitle: 'Engir ferlar enn — ýttu á „Taka upp“ á kortinu',
+    emptyTitle: 'Engir ferlar enn — ýttu á REC á kortinu',
     emptyHint: 'Ferlar sem þú tekur upp og leiðir sem þú vistar geymast hér, aðeins í þessum síma.',
     openMap: 'Opna kortið',
     types: { track: 'Ferill', plan: 'Leið', trail: 'Gönguleið' },
@@ -138,7 +138,7 @@ export const tracksStrings = defineStrings({
           'Varða notar staðsetninguna í bakgrunni svo að upptakan haldi áfram þótt slökkt sé á skjánum eða appið lokað. Veldu að leyfa það alltaf.',
         notifications: 'Tilkynning sýnir að upptaka er í gangi.',
       },
-      continue: 'Áfram',
+      continue: 'Halda áfram',
       useScreenOnly: 'Aðeins með kveikt á skjá',
       saveTitle: 'Vista feril',
       savedToast: 'Ferill vistaður',

@@ -11,6 +11,7 @@ import { useStartRecording } from '@/hooks/use-start-recording';
 import { useStrings } from '@/hooks/use-strings';
 import { useToast } from '@/hooks/use-toast';
 import { RecordingPermissionDialog } from './RecordingPermissionDialog';
+import { RecordSymbol } from './RecordSymbol';
 
 /** Starts a recording. While one is open, it fits the map to the recorded line. */
 export function RecordButton(): ReactElement {
@@ -32,7 +33,7 @@ export function RecordButton(): ReactElement {
   return (
     <>
       <MapButton
-        icon={isOpen ? 'map-marker-path' : 'record-circle-outline'}
+        icon={isOpen ? 'map-marker-path' : <RecordSymbol />}
         label={isOpen ? tracks.recording.showTrack : tracks.recording.record}
         isActive={isOpen}
         onPress={handlePress}
