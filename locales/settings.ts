@@ -67,6 +67,8 @@ export const settingsStrings = defineStrings({
       design: 'Type, icons and software',
       credits: { font: 'Typeface', icons: 'Icons', renderer: 'Map drawing' },
       otherTheme: 'Other data',
+      /** Translations of the catalog's licence terms, which are in English. */
+      licenses: {},
       themes: {
         roads: 'Roads and map features',
         trails: 'Trails',
@@ -137,6 +139,11 @@ export const settingsStrings = defineStrings({
       design: 'Letur, tákn og hugbúnaður',
       credits: { font: 'Letur', icons: 'Tákn', renderer: 'Kortateikning' },
       otherTheme: 'Önnur gögn',
+      licenses: {
+        'Public domain': 'Án höfundarréttar',
+        'Open data, attribution required': 'Opin gögn, geta skal heimildar',
+        'Copernicus data policy': 'Gagnastefna Copernicus',
+      },
       themes: {
         roads: 'Vegir og kortaupplýsingar',
         trails: 'Gönguleiðir',

@@ -14,12 +14,14 @@ export function MapCredits(): ReactElement {
   const sources = entries.flatMap((entry) => entry?.sources ?? []);
   const uniqueSources = new Map(sources.map((source) => [JSON.stringify(source), source]));
   const themeLabels: Record<string, string> = about.themes;
+  const licenseLabels: Record<string, string> = about.licenses;
 
   return (
     <ListSection title={about.mapData}>
       {sources.length === 0 && <ListRow title={about.noMapData} titleColor="textMuted" />}
       {[...uniqueSources].map(([key, { theme, attribution, license, date }]) => {
-        const terms = date ? `${license} · ${formatDataDate(date, formatter)}` : license;
+        const licenseLabel = licenseLabels[license] ?? license;
+        const terms = date ? `${licenseLabel} · ${formatDataDate(date, formatter)}` : licenseLabel;
         return (
           <ListRow
             key={key}
