@@ -35,7 +35,7 @@ export function WaypointRow({ waypoint, index, waypointCount }: WaypointRowProps
         onPress={() => navigation.navigate('WaypointSearch', { waypointIndex: index, isInsertion: false })}
         style={styles.target}
       >
-        <View style={styles.discColumn}>
+        <View aria-hidden style={styles.discColumn}>
           <View style={[styles.rule, !isFirst && rule]} />
           <View
             style={[
