@@ -1,12 +1,24 @@
 import { StatusBar } from 'expo-status-bar';
-import type { PropsWithChildren, ReactElement } from 'react';
-import { THEMES } from '@/constants/theme';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { LOW_POWER_THEME, THEMES } from '@/constants/theme';
 import { useMapTheme } from '@/hooks/use-map-theme';
+import { useIsLowPower } from '@/hooks/use-navigator';
+import { useServices } from '@/hooks/use-services';
 import { ThemeContext } from '@/hooks/use-theme';
 
 /** The whole app follows the map's theme. */
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
+  const { device } = useServices();
   const mapTheme = useMapTheme();
+  const windowTheme = useIsLowPower() ? LOW_POWER_THEME : THEMES[mapTheme];
+
+  useEffect(() => {
+    device.setWindowTheme({
+      backgroundColor: windowTheme.colors.background,
+      isDark: windowTheme.name === 'night',
+    });
+  }, [device, windowTheme]);
+
   return (
     <ThemeContext value={THEMES[mapTheme]}>
       <StatusBar style={mapTheme === 'night' ? 'light' : 'dark'} />

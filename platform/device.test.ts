@@ -1,6 +1,8 @@
 import '@/test/native-mocks/phone-modules';
+import { NavigationBar } from 'expo-navigation-bar';
 import { shareAsync } from 'expo-sharing';
-import { AppState, Linking, Vibration } from 'react-native';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { AppState, Linking, Platform, Vibration } from 'react-native';
 import { device } from './device';
 
 test('opens the dialler with a tel URL', async () => {
@@ -24,4 +26,16 @@ test('vibrates for a haptic in the background', () => {
   AppState.currentState = 'background';
   device.playHaptic('warning');
   expect(Vibration.vibrate).toHaveBeenCalled();
+});
+
+describe('a dark window theme', () => {
+  beforeAll(() => device.setWindowTheme({ backgroundColor: 'black', isDark: true }));
+
+  test('colours the root view', () => {
+    expect(setBackgroundColorAsync).toHaveBeenCalledWith('black');
+  });
+
+  test('selects light navigation buttons on Android only', () => {
+    expect(NavigationBar.setStyle.mock.calls).toEqual(Platform.OS === 'android' ? [['light']] : []);
+  });
 });

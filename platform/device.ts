@@ -2,9 +2,11 @@ import { setStringAsync } from 'expo-clipboard';
 import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
+import { NavigationBar } from 'expo-navigation-bar';
 import { shareAsync } from 'expo-sharing';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { AppState, Linking, Vibration } from 'react-native';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { AppState, Linking, Platform, Vibration } from 'react-native';
 import type { Device, HapticType } from '@/core/adapters';
 import { getFile } from './file-system';
 
@@ -14,7 +16,7 @@ const HAPTICS: Record<HapticType, () => Promise<void>> = {
   warning: () => notificationAsync(NotificationFeedbackType.Warning),
 };
 
-/** Haptics fail without a vibrator, and wake locks without an Android activity. Neither needs a response. */
+/** Haptics fail without a vibrator, and window settings without an Android activity. Neither needs a response. */
 function ignoreError(): void {}
 
 export const device: Device = {
@@ -32,6 +34,10 @@ export const device: Device = {
   acquireWakeLock(tag) {
     activateKeepAwakeAsync(tag).catch(ignoreError);
     return () => void deactivateKeepAwake(tag).catch(ignoreError);
+  },
+  setWindowTheme({ backgroundColor, isDark }) {
+    setBackgroundColorAsync(backgroundColor).catch(ignoreError);
+    if (Platform.OS === 'android') NavigationBar.setStyle(isDark ? 'light' : 'dark');
   },
   hideSplashScreen,
 };

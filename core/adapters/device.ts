@@ -43,5 +43,7 @@ export interface Device {
   playHaptic(type: HapticType): void;
   /** Keeps the screen on until the returned function is called. */
   acquireWakeLock(tag: string): Unsubscribe;
+  /** Styles what React does not draw: the root view and Android's navigation bar. */
+  setWindowTheme(theme: { backgroundColor: string; isDark: boolean }): void;
   hideSplashScreen(): void;
 }

@@ -152,6 +152,7 @@ export function createFakePhone(inputs: Partial<PhoneInputs> = {}): FakePhone {
         setState(({ wakeLockCount }) => ({ wakeLockCount: wakeLockCount + 1 }));
         return () => setState(({ wakeLockCount }) => ({ wakeLockCount: wakeLockCount - 1 }));
       },
+      setWindowTheme() {},
       hideSplashScreen() {},
     },
   };
