@@ -2,6 +2,7 @@ import { toLatLon } from '@/core/geo/lat-lon';
 import type { PlaceCategory } from '@/core/places/place';
 import { getWayCoordinates, type OsmData, type OsmTags } from '@/map-builder/sources/osm';
 import { assembleOsmAreas } from '@/map-builder/sources/osm-areas';
+import { moveAirportsToTerminals } from './airport-terminals';
 import { classifyBuildingName, removeQualifier } from './classify-name';
 import { classifyOsmTags, createTagMatcher, listFameSignals } from './classify-osm-tags';
 import { createPlaceRecord, normalizeName, type PlaceRecord, type SettlementRank } from './place-record';
@@ -117,5 +118,5 @@ export function listOsmRecords(osm: OsmData): PlaceRecord[] {
       const line = getWayCoordinates(osm, way);
       return line.length < 2 ? [] : toRecord(way.tags, createLineShape(line));
     });
-  return [...nodeRecords, ...areaRecords, ...lineRecords];
+  return moveAirportsToTerminals([...nodeRecords, ...areaRecords, ...lineRecords]);
 }

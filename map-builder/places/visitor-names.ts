@@ -15,7 +15,7 @@ const VISITOR_NAMES: Record<string, string[]> = {
   Hringvegur: ['Ring Road'],
   Hverir: ['Námaskarð Geothermal Area'],
   Jökulsárlón: ['Glacier Lagoon'],
-  Keflavíkurflugvöllur: ['Keflavík Airport', 'Keflavík International Airport'],
+  Keflavíkurflugvöllur: ['Keflavík Airport', 'Keflavík International Airport', 'Leifsstöð'],
   Kirkjubæjarklaustur: ['Klaustur'],
   'Mývatn Nature Baths': ['Jarðböðin'],
   Sólfar: ['Sun Voyager'],
