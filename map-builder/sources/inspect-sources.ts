@@ -1,5 +1,6 @@
-import { createReadStream } from 'node:fs';
+import { createReadStream, createWriteStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
+import { devNull } from 'node:os';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
 import type { SourcesManifest } from '@/core/packages/catalog';
@@ -12,11 +13,13 @@ async function assertFileIntact(path: string): Promise<void> {
   const stats = await stat(path);
   if (stats.isFile() && stats.size === 0) throw new Error('the file is empty');
   if (!path.endsWith('.gz')) return;
-  await pipeline(createReadStream(path), createGunzip({ chunkSize: 2 ** 20 }).resume()).catch(
-    (error: Error) => {
-      throw new Error(`expected a complete gzip file (${error.message})`);
-    },
-  );
+  await pipeline(
+    createReadStream(path),
+    createGunzip({ chunkSize: 2 ** 20 }),
+    createWriteStream(devNull),
+  ).catch((error: Error) => {
+    throw new Error(`expected a complete gzip file (${error.message})`);
+  });
 }
 
 /**
