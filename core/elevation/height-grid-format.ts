@@ -55,22 +55,51 @@ export function getOffsetCount(header: HeightGridHeader): number {
   return header.blockColumnCount * header.blockRowCount + 1;
 }
 
-/** Stores each Int16 sample as the difference from the previous one, which deflates better. */
+/** The two bytes of each Int16 sample, row by row. Samples are in units of HEIGHT_STEP_M. */
+export interface HeightBlock {
+  lowBytes: Uint8Array;
+  highBytes: Int8Array;
+}
+
+const PLANE_BYTES = BLOCK_SAMPLE_COUNT ** 2;
+
+/**
+ * The low bytes, then the deflated high bytes. Low bytes are nearly random: deflating them would save little,
+ * and inflating them would be most of the work for a route's profile.
+ */
 export function encodeBlock(heightsM: Float32Array): Uint8Array {
   const samples = new Int16Array(heightsM.map((heightM) => Math.round(heightM / HEIGHT_STEP_M)));
   if (samples.every((sample) => sample === 0)) return new Uint8Array(0);
-  for (let index = samples.length - 1; index > 0; index--) samples[index]! -= samples[index - 1]!;
-  return deflateSync(new Uint8Array(samples.buffer), { level: 9 });
+  const deflatedHighBytes = deflateSync(new Uint8Array(samples.map((sample) => sample >> 8)), { level: 9 });
+  const bytes = new Uint8Array(PLANE_BYTES + deflatedHighBytes.length);
+  bytes.set(samples.map((sample) => sample & 0xff));
+  bytes.set(deflatedHighBytes, PLANE_BYTES);
+  return bytes;
 }
 
-/** Returns the block's samples row by row, in units of HEIGHT_STEP_M. */
-export function decodeBlock(bytes: Uint8Array): Int16Array {
-  const samples = new Int16Array(BLOCK_SAMPLE_COUNT ** 2);
-  const { length } = inflateSync(bytes, { out: new Uint8Array(samples.buffer) });
-  if (length !== samples.byteLength)
-    throw new Error(`Invalid height grid block: expected ${samples.byteLength} bytes, got ${length}`);
-  for (let index = 1; index < samples.length; index++) samples[index]! += samples[index - 1]!;
-  return samples;
+export function decodeBlock(bytes: Uint8Array): HeightBlock {
+  const highBytes = new Int8Array(PLANE_BYTES);
+  const { length } = inflateSync(bytes.subarray(PLANE_BYTES), { out: new Uint8Array(highBytes.buffer) });
+  if (length !== PLANE_BYTES)
+    throw new Error(`Invalid height grid block: expected ${PLANE_BYTES} high bytes, got ${length}`);
+  return { lowBytes: bytes.subarray(0, PLANE_BYTES), highBytes };
+}
+
+function getSample({ lowBytes, highBytes }: HeightBlock, index: number): number {
+  return (highBytes[index]! << 8) | lowBytes[index]!;
+}
+
+/** `x` and `y` are in cells from the block's north-west sample. */
+export function getBlockElevationM(block: HeightBlock, x: number, y: number): number {
+  const northIndex = Math.floor(y) * BLOCK_SAMPLE_COUNT + Math.floor(x);
+  const southIndex = northIndex + BLOCK_SAMPLE_COUNT;
+  const corners = [
+    getSample(block, northIndex),
+    getSample(block, northIndex + 1),
+    getSample(block, southIndex),
+    getSample(block, southIndex + 1),
+  ];
+  return interpolateBilinear(corners, 2, x % 1, y % 1) * HEIGHT_STEP_M;
 }
 
 /** `values` holds rows of `width` values. `x` and `y` must be less than the last column and row index. */

@@ -7,6 +7,7 @@ import { createNodeFileSystem } from '@/map-builder/node-adapters/node-file-syst
 import { createStageContext, getLocalCoordinate, writeSyntheticDem } from '@/test/support/synthetic-sources';
 import { createTemporaryDirectory } from '@/test/support/temporary-directory';
 import { openHeightGrid } from './height-grid';
+import { BLOCK_SAMPLE_COUNT, decodeBlock, encodeBlock, getBlockElevationM } from './height-grid-format';
 
 let gridBytes: Uint8Array;
 
@@ -55,6 +56,19 @@ test('reads a block once for a line that leaves it and returns', async () => {
     getLocalCoordinate(0, 0),
   ]);
   expect(readFile).toHaveBeenCalledTimes(2);
+});
+
+test('does not read a block again for the next line', async () => {
+  const { heightGrid, fileSystem } = await openGridBytes(gridBytes);
+  await heightGrid.sampleElevations([getLocalCoordinate(0, 0)]);
+  const readFile = jest.spyOn(fileSystem, 'readFile');
+  await heightGrid.sampleElevations([getLocalCoordinate(0, 0)]);
+  expect(readFile).not.toHaveBeenCalled();
+});
+
+test.each([-0.25, -70, 63.75, 64, 2109.5])('a block keeps the height %d m', (heightM) => {
+  const block = decodeBlock(encodeBlock(new Float32Array(BLOCK_SAMPLE_COUNT ** 2).fill(heightM)));
+  expect(getBlockElevationM(block, 3.5, 31.5)).toBe(heightM);
 });
 
 test('rejects a file of another format', async () => {

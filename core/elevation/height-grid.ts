@@ -3,14 +3,13 @@ import { yieldToEventLoop } from '@/core/async/yield-to-event-loop';
 import type { Coordinate } from '@/core/geo/lat-lon';
 import {
   BLOCK_CELL_COUNT,
-  BLOCK_SAMPLE_COUNT,
   decodeBlock,
   decodeHeader,
+  getBlockElevationM,
   getOffsetCount,
   HEADER_BYTES,
-  HEIGHT_STEP_M,
-  interpolateBilinear,
   OFFSET_BYTES,
+  type HeightBlock,
   type HeightGridHeader,
 } from './height-grid-format';
 
@@ -19,8 +18,8 @@ export interface HeightGrid {
   sampleElevations(coordinates: Coordinate[]): Promise<number[]>;
 }
 
-/** Inflating this many blocks takes about one frame when JavaScript is interpreted. */
-const BLOCKS_PER_BATCH = 24;
+/** Reading this many blocks takes about one frame when JavaScript is interpreted. */
+const BLOCKS_PER_BATCH = 48;
 
 /** `x` and `y` are in cells from the block's north-west sample. */
 interface BlockPoint {
@@ -63,26 +62,36 @@ async function readBlockOffsets(
 export async function openHeightGrid(fileSystem: FileSystem, path: string): Promise<HeightGrid> {
   const header = decodeHeader(await fileSystem.readFile(path, { offset: 0, length: HEADER_BYTES }));
   const offsets = await readBlockOffsets(fileSystem, path, getOffsetCount(header));
+  // An edited route shares most of its blocks with the one before it.
+  let previousBlocks = new Map<number, HeightBlock | null>();
 
-  async function sampleBlock(blockIndex: number, points: BlockPoint[], elevationsM: number[]): Promise<void> {
+  /** Null for a block of sea. */
+  async function readBlock(blockIndex: number): Promise<HeightBlock | null> {
     const offset = offsets[blockIndex]!;
     const length = offsets[blockIndex + 1]! - offset;
-    if (length === 0) return;
-    const samples = decodeBlock(await fileSystem.readFile(path, { offset, length }));
-    for (const { coordinateIndex, x, y } of points)
-      elevationsM[coordinateIndex] = interpolateBilinear(samples, BLOCK_SAMPLE_COUNT, x, y) * HEIGHT_STEP_M;
+    return length === 0 ? null : decodeBlock(await fileSystem.readFile(path, { offset, length }));
   }
 
-  return {
-    async sampleElevations(coordinates) {
-      const elevationsM = coordinates.map(() => 0);
-      const blocks = [...groupByBlockIndex(header, coordinates)];
-      for (let start = 0; start < blocks.length; start += BLOCKS_PER_BATCH) {
-        if (start > 0) await yieldToEventLoop();
-        const batch = blocks.slice(start, start + BLOCKS_PER_BATCH);
-        await Promise.all(batch.map(([blockIndex, points]) => sampleBlock(blockIndex, points, elevationsM)));
-      }
-      return elevationsM;
-    },
-  };
+  async function sampleElevations(coordinates: Coordinate[]): Promise<number[]> {
+    const elevationsM = coordinates.map(() => 0);
+    const blocks = new Map<number, HeightBlock | null>();
+
+    async function sampleBlock([blockIndex, points]: [number, BlockPoint[]]): Promise<void> {
+      const block = previousBlocks.get(blockIndex) ?? (await readBlock(blockIndex));
+      blocks.set(blockIndex, block);
+      if (!block) return;
+      for (const { coordinateIndex, x, y } of points)
+        elevationsM[coordinateIndex] = getBlockElevationM(block, x, y);
+    }
+
+    const groups = [...groupByBlockIndex(header, coordinates)];
+    for (let start = 0; start < groups.length; start += BLOCKS_PER_BATCH) {
+      if (start > 0) await yieldToEventLoop();
+      await Promise.all(groups.slice(start, start + BLOCKS_PER_BATCH).map(sampleBlock));
+    }
+    previousBlocks = blocks;
+    return elevationsM;
+  }
+
+  return { sampleElevations };
 }
