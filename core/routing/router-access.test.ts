@@ -226,3 +226,19 @@ describe('speeds', () => {
     expect(findRoute(waypoints, { vehicle: 'foot' }).durationS / 3600).toBeCloseTo(expectedHours);
   });
 });
+
+test.each([
+  ['car', 150, 0],
+  ['car', 600, 8000],
+  ['4x4', 600, 0],
+] as const)(
+  'with tracks allowed, a %s on a long track at a height of %d m stops %d m short',
+  async (vehicle, elevationM, expected) => {
+    const findRoute = await createRouteFinder({
+      ways: [createWay('Road', '0,0 10000,0'), createWay('Track', '10000,0 18000,0', { highway: 'track' })],
+      getElevationM: () => elevationM,
+    });
+    const route = findRoute('0,0 18000,0', { vehicle, allowTracks: true });
+    expect(route.distanceToDestinationM).toBeCloseTo(expected, -2);
+  },
+);

@@ -85,7 +85,8 @@ export function buildEdgeAttributes(
     const barriers = edge.nodeKeys
       .map((key) => barrierNodes.get(key))
       .filter((barrier) => barrier !== undefined);
-    const { closedDayMasks, ...masks } = getWayAccess(tags, barriers);
+    const accessTags = edge.isHighlandTrack ? { ...tags, '4wd_only': 'yes' } : tags;
+    const { closedDayMasks, ...masks } = getWayAccess(accessTags, barriers);
     const ford = fords.get(edge);
     const isNumbered = edge.roadNumber !== null;
     return {

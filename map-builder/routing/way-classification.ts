@@ -15,6 +15,8 @@ const MAX_OPEN_HIGHLAND_LENGTH_M = 5000;
 
 export interface ClassifiedEdge extends MatchedEdge {
   wayType: WayType;
+  /** A track that leads into the Highlands. It stays a track, but needs four-wheel drive. */
+  isHighlandTrack: boolean;
 }
 
 /** A part of a way with one type and one number. */
@@ -37,7 +39,7 @@ function classifyEdge(edge: MatchedEdge): ClassifiedEdge {
   const isFRoad =
     (wayType === 'road' || wayType === 'track') &&
     (isFRoadNumber(roadNumber) || HIGHLAND_SEGMENT_IDS.has(segmentLine?.segment.segmentId ?? ''));
-  return { ...edge, roadNumber, wayType: isFRoad ? 'fRoad' : wayType };
+  return { ...edge, roadNumber, wayType: isFRoad ? 'fRoad' : wayType, isHighlandTrack: false };
 }
 
 function isUnnumberedMinorRoad({ way: { tags }, wayType, roadNumber, segmentLine }: ClassifiedEdge): boolean {
@@ -45,12 +47,15 @@ function isUnnumberedMinorRoad({ way: { tags }, wayType, roadNumber, segmentLine
   return isMinor && wayType === 'road' && !roadNumber && !segmentLine && !isPaved(tags);
 }
 
-/** Touching unnumbered minor roads that have more than 5 km above 200 m between them. */
-async function findUnnumberedHighlandEdges(
-  edges: ClassifiedEdge[],
+function isUnpavedTrack({ way, wayType }: ClassifiedEdge): boolean {
+  return wayType === 'track' && !isPaved(way.tags);
+}
+
+/** The groups of touching `candidates` that have more than 5 km above 200 m between them. */
+async function findHighlandEdges(
+  candidates: ClassifiedEdge[],
   elevationModel: ElevationModel,
 ): Promise<ClassifiedEdge[]> {
-  const candidates = edges.filter(isUnnumberedMinorRoad);
   const highLengthsM = new Map<ClassifiedEdge, number>();
   (await sampleEdgeElevations(candidates, elevationModel)).forEach((elevationsM, index) => {
     const edge = candidates[index]!;
@@ -77,7 +82,10 @@ export async function classifyNetwork({
     roadNumber: getRoadNumber(edge.way.tags),
   }));
   const edges = matchSegments(numberedEdges, segments).map(classifyEdge);
-  for (const edge of await findUnnumberedHighlandEdges(edges, elevationModel)) edge.wayType = 'fRoad';
+  for (const edge of await findHighlandEdges(edges.filter(isUnnumberedMinorRoad), elevationModel))
+    edge.wayType = 'fRoad';
+  for (const edge of await findHighlandEdges(edges.filter(isUnpavedTrack), elevationModel))
+    edge.isHighlandTrack = true;
   return edges;
 }
 
