@@ -1,30 +1,23 @@
-import type { LatLon } from '@/core/geo/lat-lon';
+import { toLatLon, type LatLon } from '@/core/geo/lat-lon';
 import { getBearingDeltaDeg } from '@/core/geo/measure';
 import { findApproachEndpoints } from './approach';
-import { getEdgeClass, getOutgoingEdges, type Graph } from './graph';
+import { getEdgeClass, getOutgoingEdges, getTailCoordinate, type Graph } from './graph';
 import { findNearbySnaps, snapToEdge, type EdgeFilter, type Endpoint, type Snap } from './snapping';
-import {
-  canTravelBackward,
-  canUseEdgeClass,
-  getNetworkBit,
-  UNRESTRICTED_NETWORK_BIT,
-  type AccessOptions,
-} from './vehicles';
+import { canTravelBackward, getNetworkBit, UNRESTRICTED_NETWORK_BIT, type AccessOptions } from './vehicles';
 
 /** A route that ends this close to a waypoint has reached it. */
 export const REACHED_RADIUS_M = 150;
 
 /** No point in Iceland is farther than this from a way. */
-const MAX_WAY_DISTANCE_M = 50_000;
+export const MAX_WAY_DISTANCE_M = 50_000;
 /** An excluded way leads to a point when it is this many times nearer than the vehicle's network. */
 export const APPROACH_DISTANCE_RATIO = 3;
-const ISOLATED_NETWORK_RADIUS_M = 500;
 const COURSE_SNAP_RADIUS_M = 35;
 const MAX_COURSE_DEVIATION_DEG = 60;
 
 const DRIVABLE_NETWORK_BIT = getNetworkBit({ vehicle: '4x4', allowFRoads: true, allowTracks: true });
 
-function toEndpoint({ edge, offsetM }: Snap): Endpoint {
+export function toEndpoint({ edge, offsetM }: Snap): Endpoint {
   return { edge, offsetM, cost: 0 };
 }
 
@@ -38,6 +31,37 @@ export function createNetworkFilter(graph: Graph, networkBit: number): EdgeFilte
 export function findReachedEndpoint(graph: Graph, point: LatLon, options: AccessOptions): Endpoint | null {
   const snap = snapToEdge(graph, point, REACHED_RADIUS_M, createNetworkFilter(graph, getNetworkBit(options)));
   return snap && toEndpoint(snap);
+}
+
+export function collectConnectedEdges(graph: Graph, firstEdge: number, isAccepted: EdgeFilter): Set<number> {
+  const edges = new Set([firstEdge]);
+  for (const edge of edges)
+    for (const node of [graph.tailNodes[2 * edge]!, graph.tailNodes[2 * edge + 1]!])
+      for (const directedEdge of getOutgoingEdges(graph, node))
+        if (isAccepted(directedEdge >> 1)) edges.add(directedEdge >> 1);
+  return edges;
+}
+
+/**
+ * A path to a sight often starts across a car park, so it is joined to no road. If such a way is within `radiusM`
+ * of `point`, this gives the network's position beside one of its ends.
+ */
+function findTrailheadSnap(
+  graph: Graph,
+  point: LatLon,
+  radiusM: number,
+  isInNetwork: EdgeFilter,
+): Snap | undefined {
+  const isIsolated: EdgeFilter = (edge) =>
+    graph.edgeNetworkMasks[edge] === 0 && getEdgeClass(graph, edge).wayType !== 'ferry';
+  const isolatedSnap = snapToEdge(graph, point, radiusM, isIsolated);
+  if (!isolatedSnap) return undefined;
+  return [...collectConnectedEdges(graph, isolatedSnap.edge, isIsolated)]
+    .flatMap((edge) => [2 * edge, 2 * edge + 1])
+    .filter((directedEdge) => getOutgoingEdges(graph, graph.tailNodes[directedEdge]!).length === 1)
+    .map((directedEdge) => toLatLon(getTailCoordinate(graph, directedEdge)))
+    .flatMap((wayEnd) => snapToEdge(graph, wayEnd, REACHED_RADIUS_M, isInNetwork) ?? [])
+    .sort((first, second) => first.distanceM - second.distanceM)[0];
 }
 
 /**
@@ -54,7 +78,8 @@ export function findDistantEndpoints(graph: Graph, point: LatLon, options: Acces
   if (!snap) return [];
 
   const approachRadiusM = snap.distanceM / APPROACH_DISTANCE_RATIO;
-  if (nearestSnap.distanceM > approachRadiusM) return [toEndpoint(snap)];
+  if (nearestSnap.distanceM > approachRadiusM)
+    return [toEndpoint(findTrailheadSnap(graph, point, approachRadiusM, isAboveGround) ?? snap)];
   const drivableSnap = snapToEdge(
     graph,
     point,
@@ -82,48 +107,6 @@ export function findEndpointOnCourse(
       canTravelBackward(getEdgeClass(graph, snap.edge), options.vehicle);
     if (isForward || isBackward)
       return { endpoint: toEndpoint(snap), directedEdge: 2 * snap.edge + Number(isBackward) };
-  }
-  return null;
-}
-
-function collectConnectedEdges(graph: Graph, firstEdge: number, isAccepted: EdgeFilter): Set<number> {
-  const edges = new Set([firstEdge]);
-  for (const edge of edges)
-    for (const node of [graph.tailNodes[2 * edge]!, graph.tailNodes[2 * edge + 1]!])
-      for (const directedEdge of getOutgoingEdges(graph, node))
-        if (isAccepted(directedEdge >> 1)) edges.add(directedEdge >> 1);
-  return edges;
-}
-
-/**
- * Endpoints for a trip that stays on usable ways cut off from the vehicle's network, such as the trails around
- * a hut that only an F-road leads to. Null unless those ways serve the waypoints better than the network does.
- */
-export function findIsolatedEndpoints(
-  graph: Graph,
-  points: LatLon[],
-  options: AccessOptions,
-): Endpoint[][] | null {
-  const isInNetwork = createNetworkFilter(graph, getNetworkBit(options));
-  const radiiM = points.map(
-    (point) =>
-      snapToEdge(graph, point, ISOLATED_NETWORK_RADIUS_M, isInNetwork)?.distanceM ??
-      ISOLATED_NETWORK_RADIUS_M,
-  );
-
-  const triedEdges = new Set<number>();
-  const isIsolated: EdgeFilter = (edge) => {
-    const edgeClass = getEdgeClass(graph, edge);
-    return edgeClass.wayType !== 'ferry' && !isInNetwork(edge) && canUseEdgeClass(edgeClass, options);
-  };
-  for (const { edge: firstEdge } of findNearbySnaps(graph, points[0]!, radiiM[0]!, isIsolated)) {
-    if (triedEdges.has(firstEdge)) continue;
-    const edges = collectConnectedEdges(graph, firstEdge, isIsolated);
-    const snaps = points.map((point, index) =>
-      snapToEdge(graph, point, radiiM[index]!, (edge) => edges.has(edge)),
-    );
-    if (snaps.every((snap) => snap !== null)) return snaps.map((snap) => [toEndpoint(snap)]);
-    edges.forEach((edge) => triedEdges.add(edge));
   }
   return null;
 }

@@ -68,7 +68,10 @@ describe('snapping', () => {
     expect(listRoads(findRoute('0,0 3000,-500'))).toEqual(['West']);
   });
 
-  test('a walk between two huts uses trails that only an excluded road leads to', async () => {
+  test.each([
+    ['another hut', '30020,5000'],
+    ['a valley 2 km beyond the trail', '30000,7000'],
+  ])('a walk from a hut to %s uses trails that only an excluded road leads to', async (_, destination) => {
     const findRoute = await createRouteFinder({
       ways: [
         ...createShortCutWays(),
@@ -76,7 +79,7 @@ describe('snapping', () => {
         createWay('Trail', '30000,0 30000,5000', { highway: 'path' }),
       ],
     });
-    expect(listRoads(findRoute('30020,0 30020,5000', { vehicle: 'foot' }))).toEqual(['Trail']);
+    expect(listRoads(findRoute(`30020,0 ${destination}`, { vehicle: 'foot' }))).toEqual(['Trail']);
   });
 });
 
@@ -118,6 +121,17 @@ describe('a point that only an excluded way leads to', () => {
       distanceM: expect.closeTo(10_000, -1),
       requiredOptions,
     });
+  });
+
+  test('a drive ends beside the start of a path that is joined to no road', async () => {
+    const findRoute = await createRouteFinder({
+      ways: [
+        createWay('Main', '0,0 3000,0 6000,0'),
+        createWay('Farm road', '3000,0 3000,800'),
+        createWay('Waterfall path', '5000,40 3100,3000', { highway: 'path' }),
+      ],
+    });
+    expect(formatGeometry(findRoute('0,0 3000,3000'))).toBe('0,0 3000,0 5000,0');
   });
 
   test('a route stops at a locked gate in the middle of a way', async () => {

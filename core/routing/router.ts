@@ -1,11 +1,7 @@
 import { describeRoute } from './description/describe-route';
-import {
-  findDistantEndpoints,
-  findEndpointOnCourse,
-  findIsolatedEndpoints,
-  findReachedEndpoint,
-} from './endpoints';
+import { findDistantEndpoints, findEndpointOnCourse, findReachedEndpoint } from './endpoints';
 import { openGraph } from './graph';
+import { findIsolatedEndpoints } from './isolated-endpoints';
 import { createLegFinder } from './leg-finder';
 import type { LegPath } from './leg-path';
 import { MAX_VIA_POINT_COUNT, type Router, type RouteRequest, type RouteResult } from './route';
