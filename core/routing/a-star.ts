@@ -1,5 +1,5 @@
 import FlatQueue from 'flatqueue';
-import { getEdgeCost, type EdgeCosts } from './edge-costs';
+import type { EdgeCosts } from './edge-costs';
 import type { Graph } from './graph';
 import { LANDMARK_COST_UNIT_S, NONE } from './graph-format';
 import { createPotential } from './landmark-potential';
@@ -72,7 +72,8 @@ function searchBothSides(
   forward: SearchSide,
   backward: SearchSide,
 ): SearchResult | null {
-  const { nodeFirstEdges, nodeEdges, tailNodes, walkingTimesS } = graph;
+  const { nodeFirstEdges, nodeEdges, tailNodes, walkingTimesS, edgeClassIndexes, edgeLengthsM } = graph;
+  const { costsPerM, walkingFactors, fixedCosts } = edgeCosts;
   const getPotential = createPotential(
     graph,
     getTerminalNode(graph, forward.terminals[0]!, 0),
@@ -108,11 +109,19 @@ function searchBothSides(
       const directedEdge = nodeEdges[index]!;
       const neighbor = tailNodes[directedEdge ^ 1]!;
       const neighborCost = costs[neighbor]!;
+      const timeS = walkingTimesS[directedEdge ^ direction]!;
       // No edge costs less than its walking time, which is quicker to read than its cost.
-      if (neighborCost <= nodeCost + walkingTimesS[directedEdge ^ direction]!) continue;
+      if (neighborCost <= nodeCost + timeS) continue;
       const isDeadEnd = nodeFirstEdges[neighbor + 1]! - nodeFirstEdges[neighbor]! === 1;
       if (isDeadEnd && oppositeCosts[neighbor] === Infinity) continue;
-      const cost = nodeCost + getEdgeCost(graph, edgeCosts, directedEdge ^ direction);
+      // This is getEdgeCost, inlined because a call is slow without a JIT.
+      const edge = directedEdge >> 1;
+      const costIndex = 2 * edgeClassIndexes[edge]! + ((directedEdge ^ direction) & 1);
+      const edgeCost =
+        edgeLengthsM[edge]! * costsPerM[costIndex]! +
+        timeS * walkingFactors[costIndex]! +
+        fixedCosts[costIndex]!;
+      const cost = nodeCost + edgeCost;
       if (cost < neighborCost) labelNode(side, neighbor, cost, directedEdge);
     }
   }

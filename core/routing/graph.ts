@@ -6,6 +6,8 @@ import { COORDINATE_SCALE, decodeGraphArrays, NONE, type GraphArrays } from './g
 export interface Graph extends GraphArrays {
   edgeClasses: EdgeClass[];
   edgeTree: Flatbush;
+  /** The lowest ranks are the vertices of dead ends. Their arcs are in no triangle, so no other arc depends on them. */
+  deadEndVertexCount: number;
   /** Decodes a string on first use; null for NONE. */
   getString(stringIndex: number): string | null;
 }
@@ -13,6 +15,13 @@ export interface Graph extends GraphArrays {
 export interface RoadLabel {
   name: string | null;
   roadNumber: string | null;
+}
+
+function countDeadEndVertices({ vertexFirstArcs }: GraphArrays): number {
+  const vertexCount = vertexFirstArcs.length - 1;
+  let vertex = 0;
+  while (vertex < vertexCount && vertexFirstArcs[vertex + 1]! - vertexFirstArcs[vertex]! <= 1) vertex++;
+  return vertex;
 }
 
 export function openGraph(bytes: Uint8Array): Graph {
@@ -23,6 +32,7 @@ export function openGraph(bytes: Uint8Array): Graph {
     ...arrays,
     edgeClasses: decodeEdgeClasses(arrays.classFields),
     edgeTree: Flatbush.from(edgeTreeBytes.buffer, edgeTreeBytes.byteOffset),
+    deadEndVertexCount: countDeadEndVertices(arrays),
     getString(stringIndex) {
       if (stringIndex === NONE) return null;
       strings[stringIndex] ??= String.fromCharCode(

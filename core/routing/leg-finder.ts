@@ -1,5 +1,11 @@
 import { createWalkingSearch } from './a-star';
-import { computeEdgeCosts, getRestrictionPenaltyPerM, type CostContext } from './edge-costs';
+import {
+  computeEdgeCosts,
+  getCostKey,
+  getRestrictionPenaltyPerM,
+  type CostContext,
+  type EdgeCosts,
+} from './edge-costs';
 import { getEdgeClass, type Graph } from './graph';
 import { createMetricCache } from './hierarchy/metric-cache';
 import { createHierarchyQuery } from './hierarchy/query';
@@ -50,10 +56,17 @@ export function createLegFinder(graph: Graph): LegFinder {
   const metricCache = createMetricCache(graph);
   const queryHierarchy = createHierarchyQuery(graph);
   const searchWalkingPath = createWalkingSearch(graph);
+  let walkingCosts: { key: string; costs: EdgeCosts } | null = null;
+
+  function getWalkingCosts(context: CostContext): EdgeCosts {
+    const key = getCostKey(context);
+    if (walkingCosts?.key !== key) walkingCosts = { key, costs: computeEdgeCosts(graph, context) };
+    return walkingCosts.costs;
+  }
 
   function findCheapestPath({ starts, ends }: LegRequest, context: CostContext): LegPath | null {
     const metric = context.vehicle === 'foot' ? null : metricCache.getMetric(context);
-    const costs = metric?.costs ?? computeEdgeCosts(graph, context);
+    const costs = metric?.costs ?? getWalkingCosts(context);
     const searchPath: PathSearch = (sources, targets) =>
       metric ? queryHierarchy(metric, sources, targets) : searchWalkingPath(costs, sources, targets);
     return findLegPath(graph, { costs, searchPath }, starts, ends);
@@ -88,7 +101,8 @@ export function createLegFinder(graph: Graph): LegFinder {
 
   return {
     prepareMetric(context) {
-      if (context.vehicle !== 'foot') metricCache.getMetric(context);
+      if (context.vehicle === 'foot') getWalkingCosts(context);
+      else metricCache.getMetric(context);
     },
     findCheapestPath,
     findPreferredPath,

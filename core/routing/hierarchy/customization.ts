@@ -62,10 +62,16 @@ function customizeArcs(graph: Graph, metric: Metric, startArc: number, endArc: n
   }
 }
 
+/** Dead ends are a quarter of all arcs. Only a query that starts or ends in one needs its weights. */
+export function customizeDeadEnd(graph: Graph, metric: Metric, vertex: number): void {
+  if (vertex < graph.deadEndVertexCount)
+    customizeArcs(graph, metric, graph.vertexFirstArcs[vertex]!, graph.vertexFirstArcs[vertex + 1]!);
+}
+
 export function customizeMetric(graph: Graph, costs: EdgeCosts): Metric {
   const { length } = graph.arcEdges;
   const metric = { costs, weights: new Float64Array(length), triangleNumbers: new Uint16Array(length) };
-  customizeArcs(graph, metric, 0, graph.arcHeads.length);
+  customizeArcs(graph, metric, graph.vertexFirstArcs[graph.deadEndVertexCount]!, graph.arcHeads.length);
   return metric;
 }
 
@@ -120,7 +126,7 @@ function markAffectedVertices(graph: Graph, previous: EdgeCosts, next: EdgeCosts
 export function updateMetric(graph: Graph, metric: Metric, costs: EdgeCosts): void {
   const isAffected = markAffectedVertices(graph, metric.costs, costs);
   metric.costs = costs;
-  let startVertex = isAffected.indexOf(1);
+  let startVertex = isAffected.indexOf(1, graph.deadEndVertexCount);
   while (startVertex >= 0) {
     // The array has one more element than there are vertices, so every range has an end.
     const endVertex = isAffected.indexOf(0, startVertex);

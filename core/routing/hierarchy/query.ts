@@ -1,7 +1,7 @@
 import type { Graph } from '@/core/routing/graph';
 import { NONE } from '@/core/routing/graph-format';
 import type { SearchResult, Terminal } from '@/core/routing/path-search';
-import type { Metric } from './customization';
+import { customizeDeadEnd, type Metric } from './customization';
 import { unpackArcs } from './unpacking';
 
 /** The labels of one direction of the search, by vertex. */
@@ -74,6 +74,7 @@ function relaxSearchSpace(graph: Graph, metric: Metric, side: SearchSide, seeds:
     const vertex = vertices[index]!;
     const vertexCost = costs[vertex]!;
     if (vertexCost === Infinity) continue;
+    customizeDeadEnd(graph, metric, vertex);
     const endArc = vertexFirstArcs[vertex + 1]!;
     for (let arc = vertexFirstArcs[vertex]!; arc < endArc; arc++) {
       const head = arcHeads[arc]!;
