@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { RoadShield } from '@/components/planner/RoadShield';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
@@ -13,7 +14,7 @@ import { getStatusAppearance, ROAD_APPEARANCES } from './roads/road-appearance';
 import { SourceLine } from './SourceLine';
 
 export function RoadSegmentSheet({ segmentId }: { segmentId: string }): ReactElement {
-  const { mapController } = useServices();
+  const { conditions, mapController } = useServices();
   const strings = useStrings().conditions.roads;
   const language = useLanguage();
   const isOutdated = useIsFeedOutdated('roadReports');
@@ -22,9 +23,12 @@ export function RoadSegmentSheet({ segmentId }: { segmentId: string }): ReactEle
   const segment = useRoadSegments().find(isOnSegment);
   const notices = useCurrentNotices().filter(isOnSegment);
   const report = reports.find(isOnSegment);
-  const { tile, textColor } = report ? getStatusAppearance(report, isOutdated) : ROAD_APPEARANCES.unknown;
+  const roadStatus = useStore(conditions.roadStatuses, (statuses) => statuses?.get(segmentId));
+  const { tile, textColor } = roadStatus
+    ? getStatusAppearance(roadStatus, isOutdated)
+    : ROAD_APPEARANCES.unknown;
   const roadNumber = segment?.roadNumbers[0];
-  const statusName = strings.groups[report?.status ?? 'unknown'];
+  const statusName = strings.groups[roadStatus?.status ?? 'unknown'];
   const note = report?.note[language] ?? (reports.length > 0 ? strings.noReport : null);
 
   return (

@@ -1,5 +1,5 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { createRoadReport, FIXTURE_TIME_MS } from '@/test/fakes/fake-conditions-client';
+import { createRoadNotice, createRoadReport, FIXTURE_TIME_MS } from '@/test/fakes/fake-conditions-client';
 import { createConditionsEnvironment } from '@/test/support/conditions-environment';
 import { AUTO_RETRY_DELAY_MS, REFRESH_LOCK_MS } from './feed';
 import { ProviderError } from './providers/provider-error';
@@ -21,11 +21,11 @@ describe('cache', () => {
     expect(restarted.roadStatuses.getState()?.get('200')?.status).toBe('closed');
   });
 
-  test('reads no other feed at start-up', async () => {
+  test('reads only the road feeds at start-up', async () => {
     const { service, adapters } = await createConditionsEnvironment();
     const getItem = jest.spyOn(adapters.keyValueStore, 'getItem');
     await service.restoreState();
-    expect(getItem.mock.calls).toEqual([['conditions.roadReports']]);
+    expect(getItem.mock.calls).toEqual([['conditions.roadReports'], ['conditions.roadNotices']]);
   });
 
   test('treats a corrupt entry as no data', async () => {
@@ -59,6 +59,22 @@ describe('cache', () => {
     client.roadReports = [createRoadReport(), createRoadReport({ segmentId: '200' })];
     await service.refresh('roads');
     expect(service.roadStatuses.getState()?.get('200')?.status).toBe('open');
+  });
+
+  test.each([
+    ['a driving ban', { isClosure: true }, 'closed'],
+    ['an expired driving ban', { isClosure: true, validToMs: FIXTURE_TIME_MS - 1 }, 'open'],
+    ['road works', { isClosure: false }, 'open'],
+  ])('gives a clear segment with a notice of %s its status after a restart', async (_, fields, expected) => {
+    const { service, client, createService } = await createConditionsEnvironment();
+    const notices = { rows: [createRoadNotice(fields)], skippedRowCount: 0, exportedAtMs: null };
+    jest.spyOn(client, 'fetchRoadNotices').mockResolvedValue(notices);
+    await service.refresh('roads');
+
+    const restarted = createService();
+    await restarted.restoreState();
+
+    expect(restarted.roadStatuses.getState()?.get('100')?.status).toBe(expected);
   });
 
   test('shows data that cannot be stored, and reports the failure', async () => {

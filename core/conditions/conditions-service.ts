@@ -26,7 +26,7 @@ export interface ConditionsService {
   /** Null until road conditions have been fetched once. */
   roadStatuses: ReadonlyStore<RoadStatusMap | null>;
   charts: WeatherCharts;
-  /** Reads only the road statuses, which routing needs. It is idempotent. */
+  /** Reads only the road feeds, which routing needs. It is idempotent. */
   restoreState(): Promise<void>;
   /** Reads a feed's cache into `store` on the first call. */
   loadFeed(name: FeedName): Promise<void>;
@@ -83,9 +83,11 @@ export function createConditionsService(
 
   return {
     store: cache.store,
-    roadStatuses: createRoadStatusStore(cache.store),
+    roadStatuses: createRoadStatusStore(cache.store, clock),
     charts,
-    restoreState: () => cache.loadFeed('roadReports'),
+    async restoreState() {
+      await Promise.all(TOPIC_FEEDS.roads.map(cache.loadFeed));
+    },
     loadFeed: cache.loadFeed,
     refresh,
     refreshStaleFeeds,

@@ -1,17 +1,25 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { ReadonlyStore } from '@/core/adapters';
+import type { Services } from '@/core/services';
 import type { FeedStates } from './feed';
-import type { RoadReport } from './road-records';
-import type { RoadStatusMap } from './road-status';
+import { selectCurrentNotices, type RoadNotice, type RoadReport } from './road-records';
+import type { RoadStatus, RoadStatusMap } from './road-status';
 
-function createStatusMap(reports: RoadReport[]): RoadStatusMap {
-  return new Map(
+/** A notice of a driving ban closes its whole segment, whatever the report on its surface says. */
+function createStatusMap(reports: RoadReport[], notices: RoadNotice[]): RoadStatusMap {
+  const statuses = new Map<string, RoadStatus>(
     reports.map(({ segmentId, status, isMountainVehiclesOnly, isUnploughed }) => [
       segmentId,
       { segmentId, status, isMountainVehiclesOnly, isUnploughed },
     ]),
   );
+  for (const { segmentId, isClosure } of notices) {
+    if (!isClosure || segmentId === null) continue;
+    const { isMountainVehiclesOnly = false, isUnploughed = false } = statuses.get(segmentId) ?? {};
+    statuses.set(segmentId, { segmentId, status: 'closed', isMountainVehiclesOnly, isUnploughed });
+  }
+  return statuses;
 }
 
 function hasSameStatuses(first: RoadStatusMap, second: RoadStatusMap): boolean {
@@ -19,12 +27,19 @@ function hasSameStatuses(first: RoadStatusMap, second: RoadStatusMap): boolean {
 }
 
 /** The statuses for routing. A refresh that changes none of them keeps the map, so no route is recomputed. */
-export function createRoadStatusStore(feeds: ReadonlyStore<FeedStates>): ReadonlyStore<RoadStatusMap | null> {
+export function createRoadStatusStore(
+  feeds: ReadonlyStore<FeedStates>,
+  clock: Services['clock'],
+): ReadonlyStore<RoadStatusMap | null> {
   const store = createStore<RoadStatusMap | null>(() => null);
-  feeds.subscribe(({ roadReports: { snapshot } }, previous) => {
-    if (!snapshot || snapshot === previous.roadReports.snapshot) return;
+  feeds.subscribe(({ roadReports, roadNotices }, previous) => {
+    const isUnchanged =
+      roadReports.snapshot === previous.roadReports.snapshot &&
+      roadNotices.snapshot === previous.roadNotices.snapshot;
+    if (!roadReports.snapshot || isUnchanged) return;
+    const notices = selectCurrentNotices(roadNotices.snapshot?.rows ?? [], clock.getTimeMs());
     const currentStatuses = store.getState();
-    const statuses = createStatusMap(snapshot.rows);
+    const statuses = createStatusMap(roadReports.snapshot.rows, notices);
     if (!currentStatuses || !hasSameStatuses(currentStatuses, statuses)) store.setState(statuses, true);
   });
   return store;
