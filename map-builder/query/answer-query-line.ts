@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { MapData } from '@/core/map-data';
+import { getElapsedMs } from './elapsed-time';
 import { answerNearestQuery, answerSearchQuery } from './place-queries';
 import { answerRouteQuery } from './route-query';
 
@@ -9,7 +10,7 @@ const QUERY_TYPES = [
   { key: 'route', resource: 'router', answerQuery: answerRouteQuery },
 ] as const;
 
-/** `elapsedMs` excludes opening the package's files, which the app does once. */
+/** `elapsedMs` excludes opening the package's files, which the app does once. A response can state its own. */
 export async function answerQueryLine(mapData: MapData, line: string): Promise<object> {
   try {
     const query = z.looseObject({}).parse(JSON.parse(line.trim()));
@@ -19,7 +20,7 @@ export async function answerQueryLine(mapData: MapData, line: string): Promise<o
     await mapData[queryType.resource].load();
     const startMs = performance.now();
     const response = await queryType.answerQuery(mapData, query);
-    return { ...response, elapsedMs: Number((performance.now() - startMs).toFixed(2)) };
+    return 'elapsedMs' in response ? response : { ...response, elapsedMs: getElapsedMs(startMs) };
   } catch (error) {
     return { error: error instanceof z.ZodError ? z.prettifyError(error) : (error as Error).message };
   }

@@ -97,3 +97,15 @@ test.each([
     error: expect.stringContaining(expected),
   });
 });
+
+test('the time of the profile is reported beside that of the route, not within it', async () => {
+  const getTimeMs = jest.spyOn(performance, 'now').mockReturnValue(0);
+  const response = await answerQuery(HIGHLAND_QUERY, {
+    async sampleElevations(coordinates) {
+      getTimeMs.mockReturnValue(300);
+      return coordinates.map(() => 0);
+    },
+  });
+  getTimeMs.mockRestore();
+  expect(response).toMatchObject({ elapsedMs: 0, profileElapsedMs: 300 });
+});

@@ -3,6 +3,7 @@ import { toBaseSegmentId, type RoadStatusMap } from '@/core/conditions/road-stat
 import { computeRouteProfile } from '@/core/elevation/line-profile';
 import type { MapData } from '@/core/map-data';
 import { MAX_VIA_POINT_COUNT, VEHICLES, type Route, type RouteSection } from '@/core/routing/route';
+import { getElapsedMs } from './elapsed-time';
 import { pointSchema } from './point-schema';
 import { describeRouteWarning } from './route-warnings';
 
@@ -59,11 +60,11 @@ function toQuerySections(routeSections: RouteSection[]): QuerySection[] {
 
 /** Timed separately, because the app shows a route first and reads its heights afterwards. */
 async function measureClimb(mapData: MapData, route: Route): Promise<object> {
-  const startMs = performance.now();
   const heightGrid = await mapData.heightGrid.load();
   if (!heightGrid) return {};
+  const startMs = performance.now();
   const { ascentM, descentM } = await computeRouteProfile(route, heightGrid);
-  return { ascentM, descentM, profileElapsedMs: Number((performance.now() - startMs).toFixed(2)) };
+  return { ascentM, descentM, profileElapsedMs: getElapsedMs(startMs) };
 }
 
 export async function answerRouteQuery(mapData: MapData, query: unknown): Promise<object> {
@@ -71,6 +72,7 @@ export async function answerRouteQuery(mapData: MapData, query: unknown): Promis
   const router = await mapData.router.load();
   if (!router) throw new Error('The Base package has no routing graph');
 
+  const startMs = performance.now();
   const result = router.findRoute({
     ...options,
     waypoints,
@@ -88,9 +90,10 @@ export async function answerRouteQuery(mapData: MapData, query: unknown): Promis
     distanceM: Math.round(route.distanceM),
     durationS: Math.round(route.durationS),
     distanceToDestinationM: Math.round(route.distanceToDestinationM),
-    ...(await measureClimb(mapData, route)),
     sections: toQuerySections(route.sections),
     hazards: route.hazards.map(({ type, name, lat, lon }) => ({ type, name, lat, lon })),
     warnings: route.warnings.map((warning) => describeRouteWarning(warning, waypoints.length)),
+    elapsedMs: getElapsedMs(startMs),
+    ...(await measureClimb(mapData, route)),
   };
 }
