@@ -8,7 +8,7 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 import { useFix, useLocationUpdates, usePermission } from '@/hooks/use-location';
 import { useMapOverlay } from '@/hooks/use-map-overlay';
 import { useMapState } from '@/hooks/use-map-state';
-import { useIsNavigating } from '@/hooks/use-navigator';
+import { useGuidance, useIsNavigating } from '@/hooks/use-navigator';
 import { useTheme } from '@/hooks/use-theme';
 import { createPositionLayers, createPositionOverlay } from './position-overlay';
 
@@ -24,7 +24,9 @@ export function PositionTracker({ mapRef }: { mapRef: RefObject<MapViewHandle | 
   const zoom = useMapState((state) => state.followZoom);
   const nowMs = useCurrentTime(10_000);
   const latestFix = useFix();
-  const fix = usePermission('foregroundLocation') === 'granted' ? latestFix : null;
+  // Guidance drops outliers and inaccurate fixes, which must not move the marker or the camera either.
+  const guidanceFix = useGuidance((state) => state.fix);
+  const fix = usePermission('foregroundLocation') === 'granted' ? (guidanceFix ?? latestFix) : null;
   // A vehicle's steel deflects the compass, so navigation uses the GPS course alone.
   const compassHeadingDeg = useCompassHeading(!isNavigating);
   const headingDeg = (fix && getReliableCourseDeg(fix)) ?? compassHeadingDeg;

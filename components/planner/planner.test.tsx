@@ -86,6 +86,23 @@ test('the turn banner gives the roundabout exit and the road', async () => {
   expect(screen.getByRole('banner')).toHaveTextContent(/400 m.*Roundabout, exit 3.*249.*Þórsmerkurvegur/);
 });
 
+test('the map follows the GPS course while the compass is 30° off', async () => {
+  const { phone, map } = await renderPlanner();
+  await pressButton('Navigate');
+  await act(() => phone.emitFix({ ...START, speedMs: 20, courseDeg: 90 }));
+  act(() => phone.store.setState({ headingDeg: 120 }));
+  expect(map.cameraMoves.at(-1)).toMatchObject({ bearingDeg: 90 });
+});
+
+test('an outlier that guidance rejects does not move the camera', async () => {
+  const { phone, map, services } = await renderPlanner();
+  await pressButton('Navigate');
+  const timeMs = services.clock.getTimeMs();
+  await act(() => phone.emitFix({ ...START, timeMs }));
+  await act(() => phone.emitFix({ ...createWaypoint('Outlier', 0, 5000), timeMs: timeMs + 1000 }));
+  expect(map.cameraMoves.at(-1)).toMatchObject({ center: { lat: START.lat, lon: START.lon } });
+});
+
 test('the screen-lock notice leads to the permissions that keep guidance going', async () => {
   const { phone } = await renderPlanner(undefined, {
     ...GRANTED_PERMISSIONS,
