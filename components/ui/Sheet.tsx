@@ -1,5 +1,5 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useMemo, type PropsWithChildren, type ReactElement, type ReactNode, type Ref } from 'react';
+import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { useMemo, useRef, type PropsWithChildren, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '@/constants/theme';
@@ -53,7 +53,13 @@ export function Sheet({
     [collapsedHeight],
   );
   const { isScrolled, onScroll } = useIsScrolled();
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   useBackButton(onClose);
+
+  /** A collapsed sheet cannot scroll, so it must show the top of its content. */
+  function resetScrollIfCollapsed(snapIndex: number): void {
+    if (snapPoints && snapIndex === 0) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }
 
   return (
     <BottomSheet
@@ -66,12 +72,14 @@ export function Sheet({
       enableDynamicSizing={!snapPoints}
       enablePanDownToClose={isDragToCloseEnabled}
       topInset={insets.top + TOP_GAP}
+      onChange={resetScrollIfCollapsed}
       onClose={onClose}
       handleComponent={SheetHandle}
       backgroundComponent={null}
       style={[styles.sheet, { backgroundColor: colors.background }]}
     >
       <BottomSheetScrollView
+        ref={scrollViewRef}
         stickyHeaderIndices={[0]}
         onScroll={onScroll}
         keyboardShouldPersistTaps="handled"
