@@ -44,6 +44,7 @@ export const navigationStrings = defineStrings({
     },
     hazardHere: { ford: 'Ford here', closed: 'This road is closed', impassable: 'This road is impassable' },
     hazardAdvice: { ford: 'Stop and check it', closed: 'Turn back', impassable: 'Turn back' },
+    snowAdvice: 'Ride on only if the snow is safe',
     signal: {
       waiting: { title: 'Waiting for GPS', text: 'Guidance starts with the first precise position.' },
       lost: { title: 'GPS lost', text: 'Guidance resumes when the signal is back.' },
@@ -120,6 +121,7 @@ export const navigationStrings = defineStrings({
       closed: 'Snúðu við',
       impassable: 'Snúðu við',
     },
+    snowAdvice: 'Haltu aðeins áfram á traustum snjó',
     signal: {
       waiting: { title: 'Beðið eftir GPS', text: 'Leiðsögn hefst þegar nákvæm staðsetning fæst.' },
       lost: { title: 'Ekkert GPS-merki', text: 'Leiðsögn heldur áfram þegar merkið næst aftur.' },

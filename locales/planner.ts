@@ -57,6 +57,7 @@ export const plannerStrings = defineStrings({
       seasonal: 'May be closed',
       noRoadData: 'No road data',
       unknown: 'Status unknown',
+      outdatedRoadData: 'Old road data',
     },
     wayTypes: { road: 'Road', fRoad: 'F-road', track: 'Track', path: 'Path', ferry: 'Ferry' },
     needsDetailedMap: 'Ascent, descent and the profile need the Detailed map.',
@@ -66,6 +67,7 @@ export const plannerStrings = defineStrings({
       types: { ford: 'Ford', closed: 'Closed', impassable: 'Impassable' },
       fordCount: (count: number) => `${count} ${count === 1 ? 'ford' : 'fords'}`,
       closureCount: (count: number) => `${count} ${count === 1 ? 'closure' : 'closures'}`,
+      impassableCount: (count: number) => `${count} impassable`,
       fromStart: (distance: string) => `${distance} from the start`,
       length: (distance: string) => `${distance} long`,
       fordCaution:
@@ -82,6 +84,9 @@ export const plannerStrings = defineStrings({
       mountainVehicles: 'Part of this route needs a large 4x4, and no way around it was found.',
       fordsTitle: 'Fords cannot be avoided',
       fords: 'No open way is free of fords, so this route has them. They are listed below.',
+      snowCoveredTitle: 'This route uses roads that are reported impassable',
+      snowCovered:
+        'They are red on the map. The cause can be snow, but also a storm, a thaw or a flood. Ride them only on frozen, snow-covered ground.',
       glacierTitle: 'This route crosses a glacier',
       glacier:
         'Crevasses can lie hidden under snow, and the map does not show them. Go only with a guide and glacier equipment.',
@@ -94,10 +99,16 @@ export const plannerStrings = defineStrings({
       notReachedTitle: (label: string, distance: string) => `The route stops ${distance} short of ${label}`,
       startNotReachedTitle: (label: string, distance: string) => `The route starts ${distance} from ${label}`,
       needsOptions: 'The rest of the way is ruled out by your vehicle or settings.',
-      noWayDriving: 'No mapped road goes closer. Driving off-road is illegal in Iceland, so walk that part.',
+      noWayDriving:
+        'No mapped road goes closer, and driving off-road is illegal in Iceland. Check the map before you walk on: water, cliffs or a glacier can be in the way.',
       noWayWalking: 'No mapped path goes closer. That part is not in the distance or the time.',
       switchVehicle: (vehicle: string) => `Switch to ${vehicle}`,
       allowFords: 'Allow fords',
+    },
+    detour: {
+      title: 'Detour',
+      longerTitle: (distance: string) => `Detour, ${distance} further`,
+      blockedRoads: (names: string) => `The usual way is closed or impassable: ${names}`,
     },
     problems: {
       waitingForFix: 'Waiting for a GPS fix. You can also choose a place instead of your position.',
@@ -173,6 +184,7 @@ export const plannerStrings = defineStrings({
       seasonal: 'Gæti verið lokað',
       noRoadData: 'Færð ekki sótt',
       unknown: 'Færð óþekkt',
+      outdatedRoadData: 'Gömul gögn um færð',
     },
     wayTypes: { road: 'Vegur', fRoad: 'F-vegur', track: 'Slóði', path: 'Stígur', ferry: 'Ferja' },
     needsDetailedMap: 'Nákvæma kortið þarf til að sýna hækkun, lækkun og hæðarsnið.',
@@ -182,6 +194,7 @@ export const plannerStrings = defineStrings({
       types: { ford: 'Vað', closed: 'Lokað', impassable: 'Ófært' },
       fordCount: (count) => `${count} ${isIcelandicSingular(count) ? 'vað' : 'vöð'}`,
       closureCount: (count) => `${count} ${isIcelandicSingular(count) ? 'lokun' : 'lokanir'}`,
+      impassableCount: (count) => `${count} ${isIcelandicSingular(count) ? 'ófær kafli' : 'ófærir kaflar'}`,
       fromStart: (distance) => `${distance} frá upphafi`,
       length: (distance) => `${distance} kafli`,
       fordCaution:
@@ -199,6 +212,9 @@ export const plannerStrings = defineStrings({
       mountainVehicles: 'Hluti leiðarinnar er aðeins fær stórum jeppum og engin hjáleið fannst.',
       fordsTitle: 'Ekki verður komist hjá vöðum',
       fords: 'Engin opin leið er án vaða. Vöðin á þessari leið eru talin upp hér fyrir neðan.',
+      snowCoveredTitle: 'Leiðin liggur um vegi sem eru skráðir ófærir',
+      snowCovered:
+        'Þeir eru rauðir á kortinu. Ástæðan getur verið snjór, en líka óveður, leysingar eða flóð. Farðu þá aðeins á frosinni og snævi þakinni jörð.',
       glacierTitle: 'Leiðin liggur yfir jökul',
       glacier:
         'Sprungur geta leynst undir snjó og kortið sýnir þær ekki. Farðu aðeins með leiðsögumanni og hafðu jöklabúnað meðferðis.',
@@ -212,10 +228,15 @@ export const plannerStrings = defineStrings({
       startNotReachedTitle: (label, distance) => `${label}: leiðin hefst í ${distance} fjarlægð`,
       needsOptions: 'Ferðamátinn eða stillingarnar útiloka það sem upp á vantar.',
       noWayDriving:
-        'Enginn vegur á kortinu liggur nær. Akstur utan vega er bannaður, svo þann spöl þarf að ganga.',
+        'Enginn vegur á kortinu liggur nær og akstur utan vega er bannaður. Skoðaðu kortið áður en þú gengur lengra: vatn, klettar eða jökull geta verið á leiðinni.',
       noWayWalking: 'Enginn stígur á kortinu liggur nær. Sá spölur er hvorki talinn með í vegalengd né tíma.',
       switchVehicle: (vehicle) => `Velja: ${vehicle}`,
       allowFords: 'Leyfa vöð',
+    },
+    detour: {
+      title: 'Hjáleið',
+      longerTitle: (distance) => `Hjáleið, ${distance} lengri`,
+      blockedRoads: (names) => `Venjulega leiðin er lokuð eða ófær: ${names}`,
     },
     problems: {
       waitingForFix: 'Beðið eftir GPS-staðsetningu. Þú getur líka valið stað á kortinu.',

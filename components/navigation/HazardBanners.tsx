@@ -4,6 +4,7 @@ import { HAZARD_ICONS } from '@/components/planner/hazard-icons';
 import { Icon } from '@/components/ui/Icon';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { getWarnedHazards } from '@/core/navigation/guidance';
+import { isClosureFor } from '@/core/routing/restrictions';
 import { useGuidance } from '@/hooks/use-navigator';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/hooks/use-theme';
@@ -28,7 +29,8 @@ function HazardBanner({ isFord }: { isFord: boolean }): ReactElement | null {
       distanceM < IMMEDIATE_DISTANCE_M
         ? strings.hazardHere[type]
         : strings.hazardAhead[type](formatDistance(distanceM));
-    return { type, name, title };
+    const isSnowCovered = type === 'impassable' && !isClosureFor(type, state.trip.options.vehicle);
+    return { type, name, title, advice: isSnowCovered ? strings.snowAdvice : strings.hazardAdvice[type] };
   });
   if (!warning) return null;
 
@@ -45,7 +47,7 @@ function HazardBanner({ isFord }: { isFord: boolean }): ReactElement | null {
           {warning.title}
         </ThemedText>
         <ThemedText variant="detailStrong" color={color} maxFontSizeMultiplier={1.3}>
-          {[warning.name, strings.hazardAdvice[warning.type]].filter(Boolean).join(' · ')}
+          {[warning.name, warning.advice].filter(Boolean).join(' · ')}
         </ThemedText>
       </View>
     </View>

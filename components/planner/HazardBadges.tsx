@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { RADIUS, SPACING } from '@/constants/theme';
+import type { HazardCounts } from '@/core/planner/route-summary';
 import { useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/hooks/use-theme';
 import { HAZARD_ICONS } from './hazard-icons';
@@ -26,18 +27,15 @@ export function RouteBadge({ icon, label, tone = 'danger' }: RouteBadgeProps): R
 }
 
 /** Renders into the caller's wrapping row. */
-export function HazardBadges({
-  fordCount,
-  closureCount,
-}: {
-  fordCount: number;
-  closureCount: number;
-}): ReactElement {
+export function HazardBadges({ fordCount, closureCount, impassableCount }: HazardCounts): ReactElement {
   const strings = useStrings().planner.hazards;
   return (
     <>
       {closureCount > 0 && (
         <RouteBadge icon={HAZARD_ICONS.closed} label={strings.closureCount(closureCount)} />
+      )}
+      {impassableCount > 0 && (
+        <RouteBadge icon={HAZARD_ICONS.impassable} label={strings.impassableCount(impassableCount)} />
       )}
       {fordCount > 0 && <RouteBadge icon={HAZARD_ICONS.ford} label={strings.fordCount(fordCount)} />}
     </>

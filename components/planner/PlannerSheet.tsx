@@ -1,6 +1,7 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { RouteWeatherNotice } from '@/components/conditions/route/RouteWeatherNotice';
 import { RouteConditions } from '@/components/conditions/RouteConditions';
 import { SampleMapLabel } from '@/components/map/SampleMapLabel';
 import { IconTile } from '@/components/ui/IconTile';
@@ -14,6 +15,7 @@ import { usePlannerState } from '@/hooks/use-planner';
 import { usePlannerCamera } from '@/hooks/use-planner-camera';
 import { useServices } from '@/hooks/use-services';
 import { useStrings } from '@/hooks/use-strings';
+import { DetourNotice } from './DetourNotice';
 import { HazardList } from './HazardList';
 import { PlanActions } from './PlanActions';
 import { PlanProblem } from './PlanProblem';
@@ -81,6 +83,8 @@ export function PlannerSheet(): ReactElement {
       {plannedRoute && (
         <>
           <RouteWarnings plannedRoute={plannedRoute} severity="major" />
+          <DetourNotice plannedRoute={plannedRoute} />
+          <RouteWeatherNotice route={plannedRoute.route} />
           <SampleMapLabel />
           <WaypointList />
         </>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { WARNING_TONES } from '@/components/conditions/route/RouteWeatherNotice';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ThemedText } from '@/components/ui/ThemedText';
@@ -15,7 +16,9 @@ import {
   isMajorWarning,
 } from '@/core/planner/route-summary';
 import type { Route } from '@/core/routing/route';
+import { useIsFeedOutdated } from '@/hooks/use-conditions';
 import { usePlannerState } from '@/hooks/use-planner';
+import { useRouteWeatherWarnings } from '@/hooks/use-route-weather-warnings';
 import { useServices } from '@/hooks/use-services';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/hooks/use-theme';
@@ -25,10 +28,16 @@ import { RoadShield } from './RoadShield';
 /** What a user must know before Navigate, even if they never expand the sheet. */
 function RouteBadges({ route }: { route: Route }): ReactElement {
   const { badges } = useStrings().planner;
+  const { levels } = useStrings().conditions.warnings;
+  const weatherLevel = useRouteWeatherWarnings(route)[0]?.level;
+  const isRoadDataOutdated = useIsFeedOutdated('roadReports') && route.segmentSpans.length > 0;
   const roadCaution = getRoadCaution(route);
   return (
     <>
       <HazardBadges {...countHazards(route.hazards)} />
+      {weatherLevel && (
+        <RouteBadge icon="weather-windy" label={levels[weatherLevel]} tone={WARNING_TONES[weatherLevel]} />
+      )}
       {route.warnings.some(({ type }) => type === 'glacier') && (
         <RouteBadge icon="snowflake-alert" label={badges.glacier} />
       )}
@@ -39,6 +48,9 @@ function RouteBadges({ route }: { route: Route }): ReactElement {
         <RouteBadge icon="ferry" label={badges.ferry} tone="warning" />
       )}
       {roadCaution && <RouteBadge icon="alert-outline" label={badges[roadCaution]} tone="warning" />}
+      {isRoadDataOutdated && (
+        <RouteBadge icon="clock-alert-outline" label={badges.outdatedRoadData} tone="warning" />
+      )}
     </>
   );
 }

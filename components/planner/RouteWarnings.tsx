@@ -66,6 +66,15 @@ function WarningNotice({
           action={conditionsAction}
         />
       );
+    case 'snowCoveredSection':
+      return (
+        <Notice
+          tone="warning"
+          icon="snowflake"
+          title={strings.snowCoveredTitle}
+          message={strings.snowCovered}
+        />
+      );
     case 'mountainVehiclesOnly':
       return (
         <Notice

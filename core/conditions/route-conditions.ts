@@ -57,6 +57,9 @@ export function getUnreportedDistanceM({
   return Math.max(0, distanceM - sumDistancesM(segmentSpans));
 }
 
+/** Several parts of a plan sample the same route. */
+const samplesByGeometry = new WeakMap<Coordinate[], RouteSample[]>();
+
 /** Both ends of the route and a point every `SAMPLE_INTERVAL_M` between them. */
 export function sampleRoute({
   geometry,
@@ -64,6 +67,9 @@ export function sampleRoute({
   durationS,
 }: Pick<Route, 'geometry' | 'distanceM' | 'durationS'>): RouteSample[] {
   if (geometry.length === 0) return [];
+  const cachedSamples = samplesByGeometry.get(geometry);
+  if (cachedSamples) return cachedSamples;
+
   const samples: RouteSample[] = [];
   let travelledM = 0;
   let nextSampleM = 0;
@@ -78,7 +84,9 @@ export function sampleRoute({
       });
     travelledM += lengthM;
   }
-  return [...samples, { coordinate: geometry.at(-1)!, elapsedMs: durationS * 1000 }];
+  samples.push({ coordinate: geometry.at(-1)!, elapsedMs: durationS * 1000 });
+  samplesByGeometry.set(geometry, samples);
+  return samples;
 }
 
 /**

@@ -4,6 +4,12 @@ import type { Hazard, Route, RouteSection, RouteSpan, RouteWarning, WayType } fr
 export type UnreachedWaypoint = Extract<RouteWarning, { type: 'waypointNotReached' }>;
 
 const MAX_SHORT_WALK_M = 500;
+const MAJOR_WARNING_TYPES: RouteWarning['type'][] = [
+  'closedSection',
+  'snowCoveredSection',
+  'mountainVehiclesOnly',
+  'glacier',
+];
 const MAIN_ROAD_COUNT = 3;
 const MIN_MAIN_ROAD_SHARE = 0.1;
 
@@ -34,9 +40,19 @@ export function getMainRoadNumbers(route: Route): string[] {
     .map(([roadNumber]) => roadNumber);
 }
 
-export function countHazards(hazards: Pick<Hazard, 'type'>[]): { fordCount: number; closureCount: number } {
-  const fordCount = hazards.filter(({ type }) => type === 'ford').length;
-  return { fordCount, closureCount: hazards.length - fordCount };
+export interface HazardCounts {
+  fordCount: number;
+  closureCount: number;
+  impassableCount: number;
+}
+
+export function countHazards(hazards: Pick<Hazard, 'type'>[]): HazardCounts {
+  const countType = (type: Hazard['type']): number => hazards.filter((hazard) => hazard.type === type).length;
+  return {
+    fordCount: countType('ford'),
+    closureCount: countType('closed'),
+    impassableCount: countType('impassable'),
+  };
 }
 
 export function getUnreachedWaypoints(route: Route): UnreachedWaypoint[] {
@@ -46,9 +62,7 @@ export function getUnreachedWaypoints(route: Route): UnreachedWaypoint[] {
 /** Warnings that decide whether the trip can be made. A short walk from a car park is not one. */
 export function isMajorWarning(warning: RouteWarning): boolean {
   if (warning.type === 'waypointNotReached') return warning.distanceM > MAX_SHORT_WALK_M;
-  return (
-    warning.type === 'closedSection' || warning.type === 'mountainVehiclesOnly' || warning.type === 'glacier'
-  );
+  return MAJOR_WARNING_TYPES.includes(warning.type);
 }
 
 export type RoadCaution = 'mountainVehiclesOnly' | 'difficult' | 'seasonal' | 'noRoadData' | 'unknown';

@@ -97,6 +97,8 @@ export type RouteWarning =
   | { type: 'carExcludesFRoads' }
   | { type: 'noRoadData' }
   | { type: 'closedSection' }
+  /** A snow vehicle uses a section that is reported impassable. */
+  | { type: 'snowCoveredSection' }
   | { type: 'mountainVehiclesOnly' }
   | { type: 'fordsUnavoidable' }
   | { type: 'glacier' }

@@ -123,6 +123,14 @@ describe('road statuses', () => {
     expect(warnings).toEqual([{ type: 'closedSection' }]);
   });
 
+  test('a snowmobile is told when it uses an impassable section', async () => {
+    const findRoute = await createRouteFinder({ ways: createSingleWays(), segments: [SHORT_CUT_SEGMENT] });
+    const roadStatuses = createStatuses(['90001'], { status: 'impassable' });
+    expect(findRoute(EASTWARD, { vehicle: 'snowmobile', roadStatuses }).warnings).toEqual([
+      { type: 'snowCoveredSection' },
+    ]);
+  });
+
   test('a car is warned of an unavoidable section for mountain vehicles', async () => {
     const findRoute = await createRouteFinder({ ways: createSingleWays(), segments: [SHORT_CUT_SEGMENT] });
     const roadStatuses = createStatuses(['90001'], { status: 'difficult', isMountainVehiclesOnly: true });

@@ -32,6 +32,8 @@ export function describeRouteWarning(warning: RouteWarning, waypointCount: numbe
       return 'Road status is unknown: there is no road data.';
     case 'closedSection':
       return 'The route includes a closed or impassable section.';
+    case 'snowCoveredSection':
+      return 'The route uses a section that is reported impassable, and assumes that it is covered by snow.';
     case 'mountainVehiclesOnly':
       return 'The route includes a section that only mountain vehicles can pass.';
     case 'fordsUnavoidable':

@@ -6,17 +6,12 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { findStrongestWind, sampleRoute } from '@/core/conditions/route-conditions';
-import { selectWarningsAt } from '@/core/conditions/warning-areas';
 import { isStrongWind } from '@/core/conditions/weather-records';
 import type { Route } from '@/core/routing/route';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import {
-  useConditionsTime,
-  useCurrentWarnings,
-  useFeedSnapshot,
-  useForecastStations,
-} from '@/hooks/use-conditions';
+import { useConditionsTime, useFeedSnapshot, useForecastStations } from '@/hooks/use-conditions';
 import { useConditionsFormatter } from '@/hooks/use-conditions-formatter';
+import { useRouteWeatherWarnings } from '@/hooks/use-route-weather-warnings';
 import { useStrings } from '@/hooks/use-strings';
 
 /** The warnings that a route passes through, and its strongest wind when leaving now. */
@@ -25,18 +20,10 @@ export function RouteWeather({ route }: { route: Route }): ReactElement {
   const { formatDay } = useConditionsFormatter();
   const navigation = useAppNavigation();
   const nowMs = useConditionsTime();
-  const allWarnings = useCurrentWarnings();
+  const warnings = useRouteWeatherWarnings(route);
   const hasWarningData = useFeedSnapshot('warnings') !== null;
   const stations = useForecastStations();
   const samples = useMemo(() => sampleRoute(route), [route]);
-  const warnings = useMemo(
-    () =>
-      selectWarningsAt(
-        samples.map(({ coordinate }) => coordinate),
-        allWarnings,
-      ),
-    [samples, allWarnings],
-  );
   const wind = useMemo(() => findStrongestWind(samples, stations, nowMs), [samples, stations, nowMs]);
 
   // Without any weather data, one no-data message is enough.

@@ -19,6 +19,7 @@ export function buildWarnings(runs: EdgeRun[], context: RoutingContext): RouteWa
   if (isDriving && roadStatuses === null) addWarning({ type: 'noRoadData' });
   for (const { edgeClass, road, restriction } of runs) {
     if (restriction && isClosureFor(restriction, vehicle)) addWarning({ type: 'closedSection' });
+    else if (restriction === 'impassable') addWarning({ type: 'snowCoveredSection' });
     if (restriction && isTooRoughFor(restriction, vehicle)) addWarning({ type: 'mountainVehiclesOnly' });
     if (avoidFords && edgeClass.isFord) addWarning({ type: 'fordsUnavoidable' });
     if (edgeClass.isOnGlacier) addWarning({ type: 'glacier' });
