@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit/array';
 import { unzipSync, type UnzipFileInfo, type Unzipped } from 'fflate';
 import type { PackageAdapters } from './package-context';
 import { PackageError } from './package-error';
@@ -49,8 +50,8 @@ async function visitEntries(
 ): Promise<void> {
   const archive = await fileSystem.readFile(archivePath);
   const names = listEntryNames(archive);
-  for (let start = 0; start < names.length; start += ENTRIES_PER_BATCH) {
-    const batch = new Set(names.slice(start, start + ENTRIES_PER_BATCH));
+  for (const batchNames of chunk(names, ENTRIES_PER_BATCH)) {
+    const batch = new Set(batchNames);
     const entries = Object.entries(unzipEntries(archive, ({ name }) => batch.has(name)));
     await settleAll(
       entries.map(([name, bytes]) => visitEntry(`${getContentPath(archivePath)}/${name}`, bytes)),

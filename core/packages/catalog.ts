@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { z } from 'zod';
 import { PACKAGE_IDS } from './package-files';
 
@@ -66,4 +67,8 @@ export function serializeChunkList(files: CatalogFile[]): string {
   return files
     .flatMap((file) => file.chunks.map((chunk) => `${file.name} ${chunk.sizeBytes} ${chunk.sha256}\n`))
     .join('');
+}
+
+export function sumSizes(items: { sizeBytes: number }[]): number {
+  return sumBy(items, (item) => item.sizeBytes);
 }

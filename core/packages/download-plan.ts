@@ -1,6 +1,7 @@
+import { sum } from 'es-toolkit/math';
 import { z } from 'zod';
-import { serializeChunkList, type CatalogEntry, type CatalogFile } from './catalog';
-import { listChunks, listFiles, manifestSchema, sumSizes, type Manifest, type StoredFile } from './manifest';
+import { serializeChunkList, sumSizes, type CatalogEntry, type CatalogFile } from './catalog';
+import { listChunks, listFiles, manifestSchema, type Manifest, type StoredFile } from './manifest';
 import { createFilePath } from './package-paths';
 
 export const downloadPlanSchema = manifestSchema.extend({
@@ -64,7 +65,7 @@ export function getPlannedBytes(plan: DownloadPlan): number {
 }
 
 export function getVerifiedBytes(plan: DownloadPlan): number {
-  return Object.values(plan.verifiedChunks).reduce((total, sizeBytes) => total + sizeBytes, 0);
+  return sum(Object.values(plan.verifiedChunks));
 }
 
 /** The bytes still to be written, plus 10 %. */

@@ -5,11 +5,11 @@ import {
   catalogSchema,
   FORMAT_VERSION,
   serializeChunkList,
+  sumSizes,
   type Catalog,
   type CatalogEntry,
 } from './catalog';
 import type { DownloadPolicy } from './download-policy';
-import { sumSizes } from './manifest';
 import type { PackageAdapters } from './package-context';
 import { isHtml, PackageError } from './package-error';
 

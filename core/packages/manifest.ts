@@ -35,7 +35,3 @@ export function listChunks({ path, chunks }: StoredFile): StoredChunk[] {
   }
   return storedChunks;
 }
-
-export function sumSizes(items: { sizeBytes: number }[]): number {
-  return items.reduce((total, item) => total + item.sizeBytes, 0);
-}

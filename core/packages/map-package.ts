@@ -1,6 +1,5 @@
-import type { CatalogEntry } from './catalog';
+import { sumSizes, type CatalogEntry } from './catalog';
 import { getPlannedBytes, getVerifiedBytes, listMissingFiles } from './download-plan';
-import { sumSizes } from './manifest';
 import type { PackageId } from './package-files';
 import type { DownloadStatus, PackageState } from './package-state';
 

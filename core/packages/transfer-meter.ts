@@ -1,3 +1,4 @@
+import { sum } from 'es-toolkit/math';
 import type { Clock } from '@/core/adapters';
 import type { TransferProgress } from './package-state';
 
@@ -30,7 +31,7 @@ export function createTransferMeter(
     const windowMs = timeMs - samples[0]!.timeMs;
     const windowBytes = totalBytes - samples[0]!.totalBytes;
     onProgress({
-      unverifiedBytes: [...receivedBytesByChunk.values()].reduce((total, bytes) => total + bytes, 0),
+      unverifiedBytes: sum([...receivedBytesByChunk.values()]),
       bytesPerSecond: windowMs >= MIN_WINDOW_MS && windowBytes > 0 ? (windowBytes * 1000) / windowMs : null,
     });
   }

@@ -1,9 +1,9 @@
 import { extractArchive } from './archive';
-import { MAX_CHUNK_BYTES } from './catalog';
+import { MAX_CHUNK_BYTES, sumSizes } from './catalog';
 import { readVerifiedChunk } from './chunk-files';
 import { downloadChunks } from './download-chunks';
 import { getRequiredFreeBytes, listNewFiles, type DownloadPlan } from './download-plan';
-import { listChunks, listFiles, sumSizes, type StoredChunk } from './manifest';
+import { listChunks, listFiles, type StoredChunk } from './manifest';
 import type { DownloadContext, PackageContext } from './package-context';
 import { PackageError, type FailureReason } from './package-error';
 import { getChunkDirectory, getContentPath, getPackageDirectory, isArchive } from './package-paths';

@@ -3,10 +3,10 @@ import type { FileSystem, HttpClient } from '@/core/adapters';
 import {
   FORMAT_VERSION,
   serializeChunkList,
+  sumSizes,
   type CatalogEntry,
   type CatalogFile,
 } from '@/core/packages/catalog';
-import { sumSizes } from '@/core/packages/manifest';
 import type { PackageId } from '@/core/packages/package-files';
 import type { MapServerFault } from '@/dev/servers/map-server-faults';
 
