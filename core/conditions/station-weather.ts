@@ -1,6 +1,6 @@
 import type { LatLon } from '@/core/geo/lat-lon';
+import { sortByDistance, type Nearby } from '@/core/geo/sort-by-distance';
 import { findForecastStep, type StationForecast } from './forecast';
-import { sortByDistance, type Nearby } from './nearest';
 import type { Observation, WeatherStation } from './weather-records';
 
 export interface StationWeather extends WeatherStation {

@@ -1,7 +1,7 @@
 import type { SqlConnection } from '@/core/adapters';
+import type { PlanePoint } from '@/core/geo/plane';
 import { COMPLETE_SCOPE, listNearbyCellScopes, TIER_SCOPES } from './index-format';
 import { buildPlaceRowQuery, type PlaceRow } from './place-row';
-import type { PlanePoint } from './plane';
 import { MATCH_SCORES, type QueryTerm } from './query-term';
 import { NEARNESS, PROMINENCE_WEIGHT } from './ranking';
 import { KEY_ALPHABET } from './search-key';

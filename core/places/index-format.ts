@@ -1,5 +1,5 @@
+import type { PlanePoint } from '@/core/geo/plane';
 import type { PlaceCategory } from './place';
-import type { PlanePoint } from './plane';
 
 /** Stored as the database's `user_version`. */
 export const INDEX_FORMAT_VERSION = 1;

@@ -2,9 +2,9 @@ import Flatbush from 'flatbush';
 import type { SqlConnection } from '@/core/adapters';
 import type { LatLon } from '@/core/geo/lat-lon';
 import { getDistanceM } from '@/core/geo/measure';
+import { getPlaneDistanceM, projectToPlane } from '@/core/geo/plane';
 import type { LayerName } from './index-format';
 import { buildPlaceRowQuery, type PlaceRow } from './place-row';
-import { getPlaneDistanceM, projectToPlane } from './plane';
 
 /** Enough that a second statement is rarely needed. */
 const INITIAL_BUCKET_COUNT = 6;

@@ -1,8 +1,8 @@
+import { getPlaneDistanceM, projectToPlane, type PlanePoint } from '@/core/geo/plane';
 import { getCategoryPenalty } from './category-match';
 import { NAME_SEPARATOR } from './index-format';
 import type { ParsedQuery } from './parse-query';
 import type { PlaceRow } from './place-row';
-import { getPlaneDistanceM, projectToPlane, type PlanePoint } from './plane';
 import { MATCH_SCORES, type QueryTerm } from './query-term';
 import { isStopWord } from './vocabulary';
 

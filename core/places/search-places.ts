@@ -1,5 +1,6 @@
 import type { SqlConnection } from '@/core/adapters';
 import { ICELAND_CENTER, type LatLon } from '@/core/geo/lat-lon';
+import { projectToPlane } from '@/core/geo/plane';
 import { findAddresses } from './addresses';
 import { selectAnchor } from './anchor';
 import { findMatchingCandidates, findTypoCandidates } from './candidates';
@@ -7,7 +8,6 @@ import { FACILITY_CATEGORIES } from './category-match';
 import type { FindNearestRows } from './nearest';
 import type { ParsedQuery } from './parse-query';
 import type { PlaceRow } from './place-row';
-import { projectToPlane } from './plane';
 import { MATCH_SCORES, type QueryTerm } from './query-term';
 import { rankPlaces, sortRankedPlaces, type RankedPlace, type RankingContext } from './ranking';
 import { planTypoLookup } from './typo-policy';

@@ -1,5 +1,5 @@
 import type { LatLon } from '@/core/geo/lat-lon';
-import { projectToPlane, type PlanePoint } from '@/core/places/plane';
+import { projectToPlane, type PlanePoint } from '@/core/geo/plane';
 import type { RegionId } from './trail';
 
 /** The view box of the drawing of Iceland's regions, centred on the country. */

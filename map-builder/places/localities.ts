@@ -1,5 +1,5 @@
 import { group, least, rollup } from 'd3-array';
-import { getPlaneDistanceM, projectToPlane, type PlanePoint } from '@/core/places/plane';
+import { getPlaneDistanceM, projectToPlane, type PlanePoint } from '@/core/geo/plane';
 import type { Municipalities } from './municipalities';
 import type { Locality, PlaceRecord, SettlementRank } from './place-record';
 import type { Address } from './read-addresses';

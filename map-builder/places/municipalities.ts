@@ -1,7 +1,7 @@
 import Flatbush from 'flatbush';
 import type { MultiPolygon, Polygon } from 'geojson';
 import { toLatLon, type Coordinate } from '@/core/geo/lat-lon';
-import { projectToPlane, type PlanePoint } from '@/core/places/plane';
+import { projectToPlane, type PlanePoint } from '@/core/geo/plane';
 import { readGeoJson } from '@/map-builder/sources/geojson';
 import { readSource } from '@/map-builder/sources/source-files';
 import { createPlaceRecord, normalizeName, type PlaceRecord } from './place-record';

@@ -1,5 +1,5 @@
 import Flatbush from 'flatbush';
-import { getPlaneDistanceM, type PlanePoint } from '@/core/places/plane';
+import { getPlaneDistanceM, type PlanePoint } from '@/core/geo/plane';
 
 export type FindWithin<Item> = (center: PlanePoint, radiusM: number) => Item[];
 

@@ -1,6 +1,6 @@
 import { least } from 'd3-array';
+import { projectToPlane } from '@/core/geo/plane';
 import { foldName } from '@/core/places/fold-name';
-import { projectToPlane } from '@/core/places/plane';
 import type { PlaceRecord } from './place-record';
 import { createPointIndex } from './point-index';
 import type { Address } from './read-addresses';

@@ -3,7 +3,7 @@ import { greatest, least, sum } from 'd3-array';
 import type { Geometry, GeometryCollection } from 'geojson';
 import polylabel from 'polylabel';
 import { getBounds, toLatLon, type Coordinate, type LatLon } from '@/core/geo/lat-lon';
-import { getPlaneDistanceM, projectToPlane, type PlanePoint } from '@/core/places/plane';
+import { getPlaneDistanceM, projectToPlane, type PlanePoint } from '@/core/geo/plane';
 import { computePolygonAreaM2, type PolygonRings } from '@/map-builder/sources/osm-areas';
 
 const MAX_LABEL_RING_VERTEX_COUNT = 400;

@@ -1,5 +1,5 @@
 import { toLatLon, type Coordinate } from '@/core/geo/lat-lon';
-import { projectToPlane, type PlanePoint } from '@/core/places/plane';
+import { projectToPlane, type PlanePoint } from '@/core/geo/plane';
 import { getWayCoordinates, type OsmData } from '@/map-builder/sources/osm';
 import { createTagMatcher } from './classify-osm-tags';
 import { createPointIndex, type FindWithin } from './point-index';

@@ -1,10 +1,10 @@
 import { groups, range, sort } from 'd3-array';
 import Flatbush from 'flatbush';
 import type { Database } from 'node-sqlite3-wasm';
+import type { PlanePoint } from '@/core/geo/plane';
 import { BUSINESS_CATEGORIES } from '@/core/places/category-match';
 import { BUCKET_SIZE, type LayerName } from '@/core/places/index-format';
 import { getPlaceType, type PlaceCategory } from '@/core/places/place';
-import type { PlanePoint } from '@/core/places/plane';
 import { insertRows } from './insert-rows';
 import { hasOwnName, type IndexedPlace } from './place-record';
 import { computeBox } from './shapes';

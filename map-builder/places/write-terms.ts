@@ -1,7 +1,7 @@
 import { groups, range, sort } from 'd3-array';
 import type { Database } from 'node-sqlite3-wasm';
+import type { PlanePoint } from '@/core/geo/plane';
 import { getCellScope, TIER_SIZES, TRIGRAM_SCOPE } from '@/core/places/index-format';
-import type { PlanePoint } from '@/core/places/plane';
 import { PROMINENCE_WEIGHT, UNMATCHED_NAME_WORD_PENALTY } from '@/core/places/ranking';
 import { toSearchKey } from '@/core/places/search-key';
 import { listTrigrams } from '@/core/places/typos';

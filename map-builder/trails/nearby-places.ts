@@ -1,8 +1,8 @@
 import { least, sort } from 'd3-array';
 import { toLatLon, type Coordinate } from '@/core/geo/lat-lon';
 import type { MeasuredLine } from '@/core/geo/measured-line';
+import { getPlaneDistanceM, projectToPlane } from '@/core/geo/plane';
 import type { PlaceCategory } from '@/core/places/place';
-import { getPlaneDistanceM, projectToPlane } from '@/core/places/plane';
 import type { PlaceRecord } from '@/map-builder/places/place-record';
 import { createPointIndex } from '@/map-builder/places/point-index';
 import { sampleLine } from '@/map-builder/routing/way-edges';

@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { NoDataState } from '@/components/conditions/NoDataState';
 import { ProviderCredit } from '@/components/conditions/ProviderCredit';
 import { SPACING } from '@/constants/theme';
-import { sortByDistance } from '@/core/conditions/nearest';
+import { sortByDistance } from '@/core/geo/sort-by-distance';
 import { useConditionsTime, useFeedRows } from '@/hooks/use-conditions';
 import { useReferencePoints } from '@/hooks/use-reference-points';
 import { useWebcamImages } from '@/hooks/use-webcam-images';

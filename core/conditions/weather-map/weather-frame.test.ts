@@ -1,9 +1,9 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import type { StationForecast } from '@/core/conditions/forecast';
-import { sortByDistance } from '@/core/conditions/nearest';
 import type { ForecastStation } from '@/core/conditions/station-weather';
 import type { WeatherVariable } from '@/core/conditions/weather-records';
 import { toLatLon, type Coordinate } from '@/core/geo/lat-lon';
+import { sortByDistance } from '@/core/geo/sort-by-distance';
 import { createStationForecast, FIXTURE_TIME_MS } from '@/test/fakes/fake-conditions-client';
 import { createInterpolationGrid, FADE_END_M } from './interpolation-grid';
 import { createWeatherFrame, listFrameTimes } from './weather-frame';

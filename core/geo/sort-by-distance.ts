@@ -1,5 +1,5 @@
 import CheapRuler from 'cheap-ruler';
-import { toCoordinate, type LatLon } from '@/core/geo/lat-lon';
+import { toCoordinate, type LatLon } from './lat-lon';
 
 export interface Nearby<Item> {
   item: Item;

@@ -1,4 +1,4 @@
-import { ICELAND_CENTER, type LatLon } from '@/core/geo/lat-lon';
+import { ICELAND_CENTER, type LatLon } from './lat-lon';
 
 const EARTH_RADIUS_M = 6_371_008.8;
 const RADIANS_PER_DEGREE = Math.PI / 180;
