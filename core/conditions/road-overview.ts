@@ -1,7 +1,7 @@
+import { METERS_PER_DEGREE } from '@/core/geo/iceland-ruler';
 import { ICELAND_BOUNDS, type Coordinate } from '@/core/geo/lat-lon';
 import { mapInSlices } from './batches';
 import { getSegmentLines, type RoadSegment } from './road-segments';
-import { METRES_PER_DEGREE } from './iceland-ruler';
 
 export interface OverviewPath {
   segmentId: string;
@@ -9,14 +9,14 @@ export interface OverviewPath {
   path: string;
 }
 
-const METRES_PER_UNIT = 500;
+const METERS_PER_UNIT = 500;
 const MIN_STEP_UNITS = 4;
 const [WEST, SOUTH, EAST, NORTH] = ICELAND_BOUNDS;
 
 function projectCoordinate(coordinate: Coordinate): { x: number; y: number } {
   return {
-    x: Math.round(((coordinate[0] - WEST) * METRES_PER_DEGREE.lon) / METRES_PER_UNIT),
-    y: Math.round(((NORTH - coordinate[1]) * METRES_PER_DEGREE.lat) / METRES_PER_UNIT),
+    x: Math.round(((coordinate[0] - WEST) * METERS_PER_DEGREE.lon) / METERS_PER_UNIT),
+    y: Math.round(((NORTH - coordinate[1]) * METERS_PER_DEGREE.lat) / METERS_PER_UNIT),
   };
 }
 

@@ -1,7 +1,7 @@
+import { getDistanceToLineM, ICELAND_RULER } from '@/core/geo/iceland-ruler';
 import { toCoordinate, type Coordinate } from '@/core/geo/lat-lon';
 import type { Route, SegmentSpan } from '@/core/routing/route';
 import { findForecastStep } from './forecast';
-import { getDistanceToLineM, ICELAND_RULER } from './iceland-ruler';
 import type { RoadNotice } from './road-records';
 import { createStationSearch } from './station-search';
 import type { ForecastStation } from './station-weather';

@@ -1,6 +1,6 @@
 import Flatbush from 'flatbush';
+import { METERS_PER_DEGREE } from '@/core/geo/iceland-ruler';
 import type { Coordinate, LatLon } from '@/core/geo/lat-lon';
-import { METRES_PER_DEGREE } from './iceland-ruler';
 
 export interface StationNeighbor {
   stationIndex: number;
@@ -15,8 +15,8 @@ export interface StationSearch {
 export function createStationSearch(stations: LatLon[]): StationSearch {
   if (stations.length === 0) return { findNearest: () => [] };
   const points = stations.map(({ lat, lon }) => ({
-    x: lon * METRES_PER_DEGREE.lon,
-    y: lat * METRES_PER_DEGREE.lat,
+    x: lon * METERS_PER_DEGREE.lon,
+    y: lat * METERS_PER_DEGREE.lat,
   }));
   const tree = new Flatbush(points.length);
   for (const { x, y } of points) tree.add(x, y);
@@ -24,8 +24,8 @@ export function createStationSearch(stations: LatLon[]): StationSearch {
 
   return {
     findNearest([lon, lat], maxCount, maxDistanceM) {
-      const x = lon * METRES_PER_DEGREE.lon;
-      const y = lat * METRES_PER_DEGREE.lat;
+      const x = lon * METERS_PER_DEGREE.lon;
+      const y = lat * METERS_PER_DEGREE.lat;
       return tree.neighbors(x, y, maxCount, maxDistanceM).map((stationIndex) => {
         const point = points[stationIndex]!;
         return { stationIndex, distanceM: Math.hypot(point.x - x, point.y - y) };

@@ -1,6 +1,6 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { getDistanceToLineM, ICELAND_RULER } from '@/core/geo/iceland-ruler';
 import { getBounds, type Coordinate } from '@/core/geo/lat-lon';
-import { getDistanceToLineM, ICELAND_RULER } from './iceland-ruler';
 import type { Warning } from './weather-records';
 
 /** The areas' outlines are coarse, and cut off stretches of coast road. */

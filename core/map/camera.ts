@@ -26,6 +26,6 @@ export function toCameraOptions({ center, zoom, bearingDeg, pitchDeg }: Partial<
   };
 }
 
-export function getMetresPerPoint({ center, zoom }: Pick<Camera, 'center' | 'zoom'>): number {
+export function getMetersPerPoint({ center, zoom }: Pick<Camera, 'center' | 'zoom'>): number {
   return (EARTH_CIRCUMFERENCE_M * Math.cos((center.lat * Math.PI) / 180)) / (TILE_SIZE * 2 ** zoom);
 }

@@ -12,7 +12,7 @@ const MAX_BACKTRACK_M = 300;
 const MAX_SINUOSITY = 3;
 const WINDOW_SPEED_MS = 35;
 /** Costs in metres of offset, which choose between the passes of a route that uses one road twice. */
-const COST_PER_METRE_OF_JUMP = 0.2;
+const JUMP_COST_PER_M = 0.2;
 const OPPOSITE_COURSE_COST = 20;
 
 export interface MatchQuery {
@@ -54,9 +54,7 @@ export function matchProgress(
   function getCost(projection: Projection): number {
     const jumpM = Math.abs(projection.progressM - (progressM + movedM));
     return (
-      projection.offsetM +
-      jumpM * COST_PER_METRE_OF_JUMP +
-      (isAgainstCourse(projection) ? OPPOSITE_COURSE_COST : 0)
+      projection.offsetM + jumpM * JUMP_COST_PER_M + (isAgainstCourse(projection) ? OPPOSITE_COURSE_COST : 0)
     );
   }
 

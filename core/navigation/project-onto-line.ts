@@ -22,7 +22,7 @@ export function projectOntoLine(
   { point, fromM, toM, maxOffsetM }: ProjectionQuery,
 ): { projections: Projection[]; nearestOffsetM: number } {
   const { coordinates, distancesM } = line;
-  const { kx: metresPerLon, ky: metresPerLat } = new CheapRuler(point.lat, 'meters');
+  const { kx: metersPerLon, ky: metersPerLat } = new CheapRuler(point.lat, 'meters');
   const firstIndex = Math.max(0, Math.min(findVertexIndex(line, fromM), coordinates.length - 2));
   const projections: Projection[] = [];
   let nearestOffsetM = Infinity;
@@ -30,10 +30,10 @@ export function projectOntoLine(
   for (let index = firstIndex; index < coordinates.length - 1 && distancesM[index]! <= toM; index++) {
     const start = coordinates[index]!;
     const end = coordinates[index + 1]!;
-    const pointX = (point.lon - start[0]) * metresPerLon;
-    const pointY = (point.lat - start[1]) * metresPerLat;
-    const endX = (end[0] - start[0]) * metresPerLon;
-    const endY = (end[1] - start[1]) * metresPerLat;
+    const pointX = (point.lon - start[0]) * metersPerLon;
+    const pointY = (point.lat - start[1]) * metersPerLat;
+    const endX = (end[0] - start[0]) * metersPerLon;
+    const endY = (end[1] - start[1]) * metersPerLat;
     const startM = distancesM[index]!;
     const lengthM = distancesM[index + 1]! - startM;
     const minFraction = Math.max(0, fromM - startM) / (lengthM || 1);

@@ -1,4 +1,4 @@
-import { getMetresPerPoint } from '@/core/map/camera';
+import { getMetersPerPoint } from '@/core/map/camera';
 import { BUSINESS_CATEGORIES } from './category-match';
 import type { Place, PlaceCategory } from './place';
 
@@ -20,6 +20,6 @@ const BUILDING_SCALE_CATEGORIES: PlaceCategory[] = [
 export function getPlaceZoom(place: Place): number {
   const maxZoom = BUILDING_SCALE_CATEGORIES.includes(place.category) ? BUILDING_ZOOM : LANDSCAPE_ZOOM;
   if (place.extentM === 0) return maxZoom;
-  const frameAtZoomZeroM = getMetresPerPoint({ center: place, zoom: 0 }) * FRAME_SIZE_POINTS;
+  const frameAtZoomZeroM = getMetersPerPoint({ center: place, zoom: 0 }) * FRAME_SIZE_POINTS;
   return Math.min(maxZoom, Math.log2(frameAtZoomZeroM / place.extentM));
 }

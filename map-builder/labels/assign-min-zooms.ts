@@ -21,8 +21,8 @@ export interface LabelCandidate {
 }
 
 export interface SpacingRule<Candidate> {
-  /** The gap that `candidate` needs between its box and that of `neighbour`; null when it may cover it. */
-  getGapPt(candidate: Candidate, neighbour: Candidate, zoom: number): number | null;
+  /** The gap that `candidate` needs between its box and that of `neighbor`; null when it may cover it. */
+  getGapPt(candidate: Candidate, neighbor: Candidate, zoom: number): number | null;
   maxGapPt: number;
 }
 
@@ -83,9 +83,9 @@ class CollisionGrid<Candidate extends LabelCandidate> {
   hasRoom(candidate: Candidate): boolean {
     const box = computeBox(candidate, this.zoom);
     return listCellKeys(box, this.rule.maxGapPt).every((key) =>
-      (this.cells.get(key) ?? []).every((neighbour) => {
-        const requiredGapPt = this.rule.getGapPt(candidate, neighbour.candidate, this.zoom);
-        return requiredGapPt === null || measureGapPt(box, neighbour.box) >= requiredGapPt;
+      (this.cells.get(key) ?? []).every((neighbor) => {
+        const requiredGapPt = this.rule.getGapPt(candidate, neighbor.candidate, this.zoom);
+        return requiredGapPt === null || measureGapPt(box, neighbor.box) >= requiredGapPt;
       }),
     );
   }

@@ -26,7 +26,7 @@ const GRAZING_COMMON_NAME = /afrétt(ur|ir)?$/i;
 /** Oceans and wide bays have room for a name at country zoom, unlike the fjords of the same size class. */
 const OPEN_SEA_NAME = /(haf|flói)$/;
 
-const HIGH_PEAK = { minElevationM: 1200, metresPerPoint: 28, maxBonus: 20 };
+const HIGH_PEAK = { minElevationM: 1200, metersPerPoint: 28, maxBonus: 20 };
 /** Fuel is scarce outside the towns, and a driver looks for it at regional zoom. */
 const FUEL_IMPORTANCE = 38;
 
@@ -48,7 +48,7 @@ export function computeImportance({
   if (category === 'fuel') return FUEL_IMPORTANCE;
   if (type === 'peak') {
     const excessM = Math.max(0, (elevationM ?? 0) - HIGH_PEAK.minElevationM);
-    return prominence + Math.min(excessM / HIGH_PEAK.metresPerPoint, HIGH_PEAK.maxBonus);
+    return prominence + Math.min(excessM / HIGH_PEAK.metersPerPoint, HIGH_PEAK.maxBonus);
   }
   if (theme === 'sea' && sizeClass === 'large' && OPEN_SEA_NAME.test(name)) return Math.max(prominence, 72);
   if (category === 'place' && HISTORIC_ROUTE_NAME.test(name)) return Math.min(prominence, 8);

@@ -95,11 +95,11 @@ export function createPlaceLabel(record: LabelRecord): PlaceLabel {
 }
 
 export const PLACE_SPACING: SpacingRule<PlaceLabel> = {
-  getGapPt(label, neighbour, zoom) {
+  getGapPt(label, neighbor, zoom) {
     if (label.isAlwaysLabelled)
-      return neighbour.isAlwaysLabelled || zoom < HUT_ZOOMS.guaranteed ? GAPS_PT.hut : null;
+      return neighbor.isAlwaysLabelled || zoom < HUT_ZOOMS.guaranteed ? GAPS_PT.hut : null;
     if (label.labelClass === 'poi')
-      return label.record.type === neighbour.record.type ? GAPS_PT.samePoiType : GAPS_PT.poi;
+      return label.record.type === neighbor.record.type ? GAPS_PT.samePoiType : GAPS_PT.poi;
     return label.labelClass === 'town' ? GAPS_PT.town : GAPS_PT.byRank[label.rank]!;
   },
   maxGapPt: GAPS_PT.samePoiType,

@@ -33,8 +33,8 @@ interface ShieldCandidate extends LabelCandidate, Pick<NumberedRoad, 'properties
 }
 
 const SPACING_RULE: SpacingRule<ShieldCandidate> = {
-  getGapPt: (shield, neighbour) =>
-    shield.properties.number === neighbour.properties.number ? GAP_PT.sameNumber : GAP_PT.otherNumber,
+  getGapPt: (shield, neighbor) =>
+    shield.properties.number === neighbor.properties.number ? GAP_PT.sameNumber : GAP_PT.otherNumber,
   maxGapPt: GAP_PT.sameNumber,
 };
 

@@ -26,10 +26,10 @@ function resampleLine(points: TilePoint[]): TilePoint[] {
 function smoothLine(points: TilePoint[], windowRadius: number): TilePoint[] {
   const averages = resampleLine(points).map((_, index, samples) => {
     const radius = Math.min(windowRadius, index, samples.length - 1 - index);
-    const neighbours = samples.slice(index - radius, index + radius + 1);
+    const neighbors = samples.slice(index - radius, index + radius + 1);
     return {
-      x: neighbours.reduce((total, [x]) => total + x, 0) / neighbours.length,
-      y: neighbours.reduce((total, [, y]) => total + y, 0) / neighbours.length,
+      x: neighbors.reduce((total, [x]) => total + x, 0) / neighbors.length,
+      y: neighbors.reduce((total, [, y]) => total + y, 0) / neighbors.length,
     };
   });
   return simplify(averages, SIMPLIFICATION_TOLERANCE).map(({ x, y }) => [Math.round(x), Math.round(y)]);

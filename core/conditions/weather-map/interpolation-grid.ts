@@ -1,7 +1,7 @@
 import type { Point } from 'geojson';
 import { mapInSlices } from '@/core/conditions/batches';
-import { METRES_PER_DEGREE } from '@/core/conditions/iceland-ruler';
 import { createStationSearch, type StationSearch } from '@/core/conditions/station-search';
+import { METERS_PER_DEGREE } from '@/core/geo/iceland-ruler';
 import { ICELAND_BOUNDS, type Coordinate, type LatLon } from '@/core/geo/lat-lon';
 
 /** A point of the weather map. Its weights depend only on the stations' positions, so all frames share them. */
@@ -28,10 +28,10 @@ export function roundToThousandths(value: number): number {
 /** A hexagonal lattice, on which blurred circles overlap more evenly than on a square one. */
 function listLatticePoints(): Coordinate[] {
   const [west, south, east, north] = ICELAND_BOUNDS;
-  const lonStep = GRID_SPACING_M / METRES_PER_DEGREE.lon;
-  const latStep = (GRID_SPACING_M * Math.sqrt(0.75)) / METRES_PER_DEGREE.lat;
-  const lonMargin = FADE_END_M / METRES_PER_DEGREE.lon;
-  const latMargin = FADE_END_M / METRES_PER_DEGREE.lat;
+  const lonStep = GRID_SPACING_M / METERS_PER_DEGREE.lon;
+  const latStep = (GRID_SPACING_M * Math.sqrt(0.75)) / METERS_PER_DEGREE.lat;
+  const lonMargin = FADE_END_M / METERS_PER_DEGREE.lon;
+  const latMargin = FADE_END_M / METERS_PER_DEGREE.lat;
 
   const points: Coordinate[] = [];
   for (let lat = south - latMargin, rowIndex = 0; lat <= north + latMargin; lat += latStep, rowIndex++) {

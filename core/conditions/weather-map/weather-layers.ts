@@ -4,7 +4,7 @@ import { ICELAND_CENTER } from '@/core/geo/lat-lon';
 import { interpolateByZoom } from '@/core/map-style/expressions';
 import { selectTileLayer, SOURCE_IDS } from '@/core/map-style/sources';
 import { MAP_FONTS, OVERLAY_SPRITES } from '@/core/map-style/style-assets';
-import { getMetresPerPoint } from '@/core/map/camera';
+import { getMetersPerPoint } from '@/core/map/camera';
 import type { MapTheme, OverlayLayer } from '@/core/map/map-view';
 import { GRID_SPACING_M } from './interpolation-grid';
 import { WEATHER_MAP_PALETTES, WEATHER_SCALES } from './weather-palette';
@@ -83,7 +83,7 @@ function interpolateByValue(variable: WeatherVariable, output: 'color' | 'opacit
 export function createFieldLayers(variable: WeatherVariable, theme: MapTheme): OverlayLayer[] {
   const { start, end } = FIELD_FADE_ZOOMS;
   const getRadius = (zoom: number): number =>
-    CIRCLE_RADIUS_M / getMetresPerPoint({ center: ICELAND_CENTER, zoom });
+    CIRCLE_RADIUS_M / getMetersPerPoint({ center: ICELAND_CENTER, zoom });
   return [
     {
       id: 'weather-field',
