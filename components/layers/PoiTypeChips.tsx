@@ -1,3 +1,4 @@
+import { xor } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
@@ -15,11 +16,7 @@ export function PoiTypeChips(): ReactElement {
   const updateSettings = useUpdateSettings();
 
   function toggleType(type: PoiType): void {
-    updateSettings({
-      hiddenPoiTypes: hiddenTypes.includes(type)
-        ? hiddenTypes.filter((hiddenType) => hiddenType !== type)
-        : [...hiddenTypes, type],
-    });
+    updateSettings({ hiddenPoiTypes: xor(hiddenTypes, [type]) });
   }
 
   return (

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import type { IconName } from '@/components/ui/Icon';
+import { SplitRow } from '@/components/ui/SplitRow';
 import type { NetworkType } from '@/core/adapters';
 import { useFreeBytes } from '@/hooks/use-map-package';
 import { useNetworkType } from '@/hooks/use-network-type';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
-import { SplitRow } from './SplitRow';
 import { StatusLine } from './StatusLine';
 
 export const NETWORK_ICONS: Record<NetworkType, IconName> = {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { SplitRow } from '@/components/ui/SplitRow';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
@@ -11,7 +12,6 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useMapPackage } from '@/hooks/use-map-package';
 import { useStrings } from '@/hooks/use-strings';
 import { formatPercent, getPackageStatus } from './package-status';
-import { SplitRow } from './SplitRow';
 import { StatusLine } from './StatusLine';
 
 function PackagePill({ packageId }: { packageId: PackageId }): ReactElement | null {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { SplitRow } from '@/components/ui/SplitRow';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { getProgressFraction, type MapPackage } from '@/core/packages/map-package';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
 import { formatPercent } from './package-status';
-import { SplitRow } from './SplitRow';
 
 export function DownloadProgress({ mapPackage }: { mapPackage: MapPackage }): ReactElement {
   const { packages } = useStrings();

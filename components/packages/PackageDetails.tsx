@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SplitRow } from '@/components/ui/SplitRow';
 import { ThemedText } from '@/components/ui/ThemedText';
 import type { CatalogEntry } from '@/core/packages/catalog';
 import type { MapPackage } from '@/core/packages/map-package';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
 import { formatDataDate } from './package-status';
-import { SplitRow } from './SplitRow';
 
 function DetailRow({ label, value }: { label: string; value: string }): ReactElement {
   return (

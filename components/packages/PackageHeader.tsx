@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconTile } from '@/components/ui/IconTile';
+import { SplitRow } from '@/components/ui/SplitRow';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { SPACING } from '@/constants/theme';
 import type { MapPackage } from '@/core/packages/map-package';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
 import { SampleLabel } from './SampleLabel';
-import { SplitRow } from './SplitRow';
 
 const PACKAGE_TILES = {
   base: { icon: 'map', color: 'teal' },

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { SplitRow } from '@/components/packages/SplitRow';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { SplitRow } from '@/components/ui/SplitRow';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';

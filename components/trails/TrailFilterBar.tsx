@@ -1,3 +1,4 @@
+import { xor } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
@@ -10,10 +11,6 @@ import { useStrings } from '@/hooks/use-strings';
 interface TrailFilterBarProps {
   filter: TrailFilter;
   onChange(filter: TrailFilter): void;
-}
-
-function toggleValue<Value>(values: Value[], value: Value): Value[] {
-  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 }
 
 export function TrailFilterBar({ filter, onChange }: TrailFilterBarProps): ReactElement {
@@ -32,7 +29,7 @@ export function TrailFilterBar({ filter, onChange }: TrailFilterBarProps): React
             key={duration}
             label={strings.durations[duration]}
             isSelected={filter.durations.includes(duration)}
-            onPress={() => onChange({ ...filter, durations: toggleValue(filter.durations, duration) })}
+            onPress={() => onChange({ ...filter, durations: xor(filter.durations, [duration]) })}
           />
         ))}
         {TRAIL_FEATURES.map((feature) => (
@@ -40,7 +37,7 @@ export function TrailFilterBar({ filter, onChange }: TrailFilterBarProps): React
             key={feature}
             label={strings.features[feature]}
             isSelected={filter.features.includes(feature)}
-            onPress={() => onChange({ ...filter, features: toggleValue(filter.features, feature) })}
+            onPress={() => onChange({ ...filter, features: xor(filter.features, [feature]) })}
           />
         ))}
       </ChipScroller>

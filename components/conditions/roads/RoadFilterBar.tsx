@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
-import { IconButton } from '@/components/ui/IconButton';
-import { TextField } from '@/components/ui/TextField';
+import { ChipScroller } from '@/components/ui/ChipScroller';
+import { FilterField } from '@/components/ui/FilterField';
 import { SPACING } from '@/constants/theme';
 import { ROAD_GROUPS, type RoadFilter, type RoadListSection } from '@/core/conditions/road-list';
 import { useStrings } from '@/hooks/use-strings';
-
-const MAX_QUERY_LENGTH = 80;
 
 interface RoadFilterBarProps {
   filter: RoadFilter;
@@ -25,33 +23,13 @@ export function RoadFilterBar({ filter, sections, onChange }: RoadFilterBarProps
 
   return (
     <View style={styles.bar}>
-      <TextField
+      <FilterField
         label={strings.filter}
-        icon="magnify"
-        value={filter.query}
-        onChangeText={(query) => onChange({ ...filter, query })}
-        maxLength={MAX_QUERY_LENGTH}
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="search"
-        trailing={
-          filter.query !== '' && (
-            <IconButton
-              icon="close-circle"
-              color="textMuted"
-              label={strings.clearFilter}
-              onPress={() => onChange({ ...filter, query: '' })}
-            />
-          )
-        }
+        clearLabel={strings.clearFilter}
+        query={filter.query}
+        onChange={(query) => onChange({ ...filter, query })}
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scroller}
-        contentContainerStyle={styles.chips}
-      >
+      <ChipScroller>
         <Chip
           label={strings.fRoads}
           icon="terrain"
@@ -66,13 +44,11 @@ export function RoadFilterBar({ filter, sections, onChange }: RoadFilterBarProps
             onPress={() => onChange({ ...filter, group: group === filter.group ? null : group })}
           />
         ))}
-      </ScrollView>
+      </ChipScroller>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { gap: SPACING.xs },
-  scroller: { marginHorizontal: -SPACING.lg },
-  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 });
