@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { RoadShield } from '@/components/planner/RoadShield';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
+import { RoadShield } from '@/components/ui/RoadShield';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCurrentNotices, useFeedRows, useIsFeedOutdated, useRoadSegments } from '@/hooks/use-conditions';
 import { useServices } from '@/hooks/use-services';

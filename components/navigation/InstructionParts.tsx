@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RoadShield } from '@/components/planner/RoadShield';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { RoadShield } from '@/components/ui/RoadShield';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { SPACING, type ColorName } from '@/constants/theme';
 import type { Instruction, Interruption } from '@/hooks/use-instruction';

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { WARNING_TONES } from '@/components/conditions/route/RouteWeatherNotice';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { RoadShield } from '@/components/ui/RoadShield';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING, type TextVariant } from '@/constants/theme';
@@ -23,7 +24,6 @@ import { useServices } from '@/hooks/use-services';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/hooks/use-theme';
 import { HazardBadges, RouteBadge } from './HazardBadges';
-import { RoadShield } from './RoadShield';
 
 /** What a user must know before Navigate, even if they never expand the sheet. */
 function RouteBadges({ route }: { route: Route }): ReactElement {

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RoadShield } from '@/components/planner/RoadShield';
 import { IconTile } from '@/components/ui/IconTile';
+import { RoadShield } from '@/components/ui/RoadShield';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';

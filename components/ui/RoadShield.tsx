@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ThemedText } from '@/components/ui/ThemedText';
 import { SPACING, type ColorName, type TextVariant } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
+import { ThemedText } from './ThemedText';
 
 interface RoadShieldProps {
   roadNumber: string;
