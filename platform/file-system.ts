@@ -1,6 +1,6 @@
-import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { STORAGE_DIRECTORY_NAME } from '@/constants/storage';
-import type { ByteRange, FileSystem } from '@/core/adapters';
+import type { FileSystem } from '@/core/adapters';
 
 export function getFile(path: string): File {
   return new File(Paths.document, STORAGE_DIRECTORY_NAME, path);
@@ -15,11 +15,6 @@ export function prepareFile(path: string): File {
   const file = getFile(path);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;
-}
-
-function readRange(handle: FileHandle, { offset, length }: ByteRange): Uint8Array {
-  handle.offset = offset;
-  return handle.readBytes(length);
 }
 
 export const fileSystem: FileSystem = {
@@ -37,7 +32,8 @@ export const fileSystem: FileSystem = {
     if (!range) return getFile(path).bytes();
     const handle = getFile(path).open(FileMode.ReadOnly);
     try {
-      return readRange(handle, range);
+      handle.offset = range.offset;
+      return handle.readBytes(range.length);
     } finally {
       handle.close();
     }
@@ -49,7 +45,6 @@ export const fileSystem: FileSystem = {
     if (!file.exists) file.create();
     const handle = file.open(FileMode.ReadWrite);
     return {
-      read: async (range) => readRange(handle, range),
       async write(offset, bytes) {
         handle.offset = offset;
         handle.writeBytes(bytes);
@@ -57,8 +52,6 @@ export const fileSystem: FileSystem = {
       close: async () => handle.close(),
     };
   },
-  moveFile: async (sourcePath, destinationPath) =>
-    getFile(sourcePath).move(prepareFile(destinationPath), { overwrite: true }),
   async deletePath(path) {
     const { exists, isDirectory } = Paths.info(fileSystem.getUri(path));
     if (exists) (isDirectory ? getDirectory(path) : getFile(path)).delete();

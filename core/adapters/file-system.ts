@@ -3,10 +3,8 @@ export interface ByteRange {
   length: number;
 }
 
-/** An open file for repeated reads and writes at an offset. */
+/** An open file for repeated writes at an offset. */
 export interface FileHandle {
-  /** Returns fewer than `range.length` bytes at the end of the file. */
-  read(range: ByteRange): Promise<Uint8Array>;
   write(offset: number, bytes: Uint8Array): Promise<void>;
   close(): Promise<void>;
 }
@@ -24,14 +22,15 @@ export interface FileSystem {
   getFileSize(path: string): Promise<number | null>;
   /** Entry names; empty when the directory does not exist. */
   listDirectory(path: string): Promise<string[]>;
-  /** The result starts at byte offset 0 of its own buffer, so typed array views of it are aligned. */
+  /**
+   * The result starts at byte offset 0 of its own buffer, so typed array views of it are aligned.
+   * It has fewer than `range.length` bytes at the end of the file.
+   */
   readFile(path: string, range?: ByteRange): Promise<Uint8Array>;
   /** Not atomic: a killed process can leave a partial file. */
   writeFile(path: string, bytes: Uint8Array): Promise<void>;
-  /** Opens for reading and writing without truncation, and creates a missing file. */
+  /** Opens for writing without truncation, and creates a missing file. */
   openFile(path: string): Promise<FileHandle>;
-  /** Atomic only when `destinationPath` does not exist; an existing destination is deleted first. */
-  moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Deletes a file or a directory tree. A missing path is not an error. */
   deletePath(path: string): Promise<void>;
   getFreeBytes(): Promise<number>;

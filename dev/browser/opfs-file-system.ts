@@ -1,9 +1,5 @@
 import type { ByteRange, FileSystem } from '@/core/adapters';
 
-type MovableFileHandle = FileSystemFileHandle & {
-  move(directory: FileSystemDirectoryHandle, name: string): Promise<void>;
-};
-
 const ROOT_DIRECTORY = 'documents';
 
 /** Each OPFS call is a slow round trip, and an install writes hundreds of glyph files to a few directories. */
@@ -28,9 +24,9 @@ async function getParent(
   return [await getDirectory(path.slice(0, separatorIndex + 1), create), path.slice(separatorIndex + 1)];
 }
 
-async function getFileHandle(path: string, create: boolean): Promise<MovableFileHandle> {
+async function getFileHandle(path: string, create: boolean): Promise<FileSystemFileHandle> {
   const [directory, name] = await getParent(path, create);
-  return (await directory.getFileHandle(name, { create })) as MovableFileHandle;
+  return directory.getFileHandle(name, { create });
 }
 
 async function readBytes(handle: FileSystemFileHandle, range?: ByteRange): Promise<Uint8Array> {
@@ -73,29 +69,15 @@ export function createOpfsFileSystem(getFreeBytes: () => number): FileSystem {
       const handle = await getFileHandle(path, true);
       let stream: Promise<FileSystemWritableFileStream> | null = null;
 
-      // OPFS commits writes when their stream is closed.
-      async function commitWrites(): Promise<void> {
-        const openStream = stream;
-        stream = null;
-        await (await openStream)?.close();
-      }
-
       return {
-        async read(range) {
-          await commitWrites();
-          return readBytes(handle, range);
-        },
         async write(position, bytes) {
           assertFreeSpace(path, bytes);
           stream ??= handle.createWritable({ keepExistingData: true });
           await (await stream).write({ type: 'write', position, data: bytes as Uint8Array<ArrayBuffer> });
         },
-        close: commitWrites,
+        // OPFS commits writes when their stream is closed.
+        close: async () => (await stream)?.close(),
       };
-    },
-    async moveFile(sourcePath, destinationPath) {
-      const handle = await getFileHandle(sourcePath, false);
-      await handle.move(...(await getParent(destinationPath, true)));
     },
     async deletePath(path) {
       await ignoreNotFound(async () => {

@@ -1,5 +1,5 @@
 import { constants, existsSync, statSync } from 'node:fs';
-import { mkdir, open, readdir, rename, rm, statfs, writeFile, type FileHandle } from 'node:fs/promises';
+import { mkdir, open, readdir, rm, statfs, writeFile, type FileHandle } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import type { ByteRange, FileSystem } from '@/core/adapters';
@@ -39,16 +39,11 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
       await createParentDirectory(path);
       const handle = await open(resolvePath(path), constants.O_RDWR | constants.O_CREAT);
       return {
-        read: (range) => readRange(handle, range),
         async write(offset, bytes) {
           await handle.write(bytes, 0, bytes.length, offset);
         },
         close: () => handle.close(),
       };
-    },
-    async moveFile(sourcePath, destinationPath) {
-      await createParentDirectory(destinationPath);
-      await rename(resolvePath(sourcePath), resolvePath(destinationPath));
     },
     deletePath: (path) => rm(resolvePath(path), { recursive: true, force: true }),
     async getFreeBytes() {

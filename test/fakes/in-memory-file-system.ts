@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import type { ByteRange, FileHandle, FileSystem } from '@/core/adapters';
 
 /** A FileSystem of limited capacity. A write that does not fit stores the bytes that do, then fails. */
@@ -6,7 +7,7 @@ export class InMemoryFileSystem implements FileSystem {
   capacityBytes = 1e9;
 
   getUsedBytes() {
-    return [...this.files.values()].reduce((total, bytes) => total + bytes.length, 0);
+    return sumBy([...this.files.values()], (bytes) => bytes.length);
   }
 
   getUri(path: string) {
@@ -42,15 +43,9 @@ export class InMemoryFileSystem implements FileSystem {
   async openFile(path: string): Promise<FileHandle> {
     this.writeBytes(path, 0, new Uint8Array());
     return {
-      read: (range) => this.readFile(path, range),
       write: async (offset, bytes) => this.writeBytes(path, offset, bytes),
       close: async () => {},
     };
-  }
-
-  async moveFile(sourcePath: string, destinationPath: string) {
-    this.files.set(destinationPath, await this.readFile(sourcePath));
-    this.files.delete(sourcePath);
   }
 
   async deletePath(path: string) {

@@ -55,10 +55,6 @@ export class File extends Entry {
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.path));
   }
-  async move(destination, { overwrite } = {}) {
-    if (destination.exists && !overwrite) throw new Error(`Destination ${destination.path} already exists`);
-    fs.renameSync(this.path, destination.path);
-  }
   open(mode) {
     const descriptor = fs.openSync(this.path, mode === FileMode.ReadOnly ? 'r' : 'r+');
     return {
