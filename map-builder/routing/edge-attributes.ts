@@ -6,6 +6,7 @@ import { isolateNodes, removeLoopsAndParallels } from './edge-cuts';
 import { findFords, isFord } from './fords';
 import { findGlacierEdges } from './glaciers';
 import { SEASONAL_SEGMENT_IDS } from './highland-sections';
+import { findHikingWayIds } from './hiking-routes';
 import { createInternTable } from './intern-table';
 import { computeRowOffsets } from './row-offsets';
 import { getWayAccess, isRestrictiveBarrier } from './way-access';
@@ -37,13 +38,6 @@ function findNodeTags(osm: OsmData, isIncluded: (tags: OsmTags) => boolean): Map
   return new Map(osm.taggedNodes.filter(({ tags }) => isIncluded(tags)).map(({ id, tags }) => [id, tags]));
 }
 
-function findTrailWayIds(osm: OsmData): Set<number> {
-  const members = osm.relations
-    .filter(({ tags }) => tags.route === 'hiking' || tags.route === 'foot')
-    .flatMap((relation) => relation.members);
-  return new Set(members.filter(({ type }) => type === 'way').map(({ ref }) => ref));
-}
-
 /** For each edge of a seasonal road, the whole road's length, over which one penalty is spread. */
 function measureSeasonalRoads(edges: ClassifiedEdge[]): Map<ClassifiedEdge, number> {
   const seasonalEdges = edges.filter(
@@ -72,7 +66,7 @@ export function buildEdgeAttributes(
   const fords = findFords(osm, cutEdges, fordNodes);
   const glacierEdges = findGlacierEdges(osm, cutEdges);
   const seasonalLengthsM = measureSeasonalRoads(cutEdges);
-  const trailWayIds = findTrailWayIds(osm);
+  const trailWayIds = findHikingWayIds(osm);
 
   const strings = createInternTable<string>();
   const segments = createInternTable<SourceRoadSegment>();

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import type { Coordinate } from '@/core/geo/lat-lon';
 import type { WayType } from '@/core/routing/route';
 import type { ElevationModel } from '@/map-builder/sources/elevation-model';
@@ -7,8 +8,7 @@ import { HIGHLAND_SEGMENT_IDS } from './highland-sections';
 import { openNetworkSources, type NetworkSources, type SourcesContext } from './network-sources';
 import { matchSegments, type MatchedEdge } from './segment-matching';
 import { groupTouchingEdges, splitAtJunctions } from './way-edges';
-import { isPaved } from './way-speeds';
-import { getHighwayClass, getRoadNumber, isFRoadNumber } from './way-tags';
+import { getHighwayClass, getRoadNumber, isFRoadNumber, isPaved } from './way-tags';
 
 const HIGHLAND_ELEVATION_M = 200;
 const MAX_OPEN_HIGHLAND_LENGTH_M = 5000;
@@ -63,10 +63,7 @@ async function findHighlandEdges(
     if (highCount > 0) highLengthsM.set(edge, (edge.distanceM * highCount) / elevationsM.length);
   });
   return groupTouchingEdges([...highLengthsM.keys()])
-    .filter(
-      (group) =>
-        group.reduce((totalM, edge) => totalM + highLengthsM.get(edge)!, 0) > MAX_OPEN_HIGHLAND_LENGTH_M,
-    )
+    .filter((group) => sum(group, (edge) => highLengthsM.get(edge)) > MAX_OPEN_HIGHLAND_LENGTH_M)
     .flat();
 }
 

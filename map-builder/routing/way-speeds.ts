@@ -1,6 +1,6 @@
 import type { WayType } from '@/core/routing/route';
 import type { OsmTags } from '@/map-builder/sources/osm';
-import { getHighwayClass, isRoundabout } from './way-tags';
+import { getHighwayClass, isPaved, isRoundabout } from './way-tags';
 
 const KM_PER_MILE = 1.609344;
 const ROUNDABOUT_SPEED_KMH = 28;
@@ -10,8 +10,6 @@ const UNNUMBERED_F_ROAD_SPEED_KMH = 20;
 const MEAN_SHARE_OF_LIMIT = 0.93;
 /** A paved road with a higher limit can be this much faster than is typical of its class. */
 const MAX_PAVED_SPEED_FACTOR = 1.25;
-
-const PAVED_SURFACE = /^(paved|asphalt|chipseal|concrete|paving_stones|sett)/;
 
 /** The highest realistic speed in km/h, by tag and value. */
 const SPEED_CAPS_KMH: Record<string, Record<string, number>> = {
@@ -42,10 +40,6 @@ const NAMED_LIMITS_KMH = new Map([
   ['living_street', 10],
   ['walk', 7],
 ]);
-
-export function isPaved(tags: OsmTags): boolean {
-  return PAVED_SURFACE.test(tags.surface ?? '');
-}
 
 /** Reads `90`, `30 mph` and `IS:urban`; null for other values. */
 function parseSpeedLimitKmh(maxspeed = ''): number | null {

@@ -35,6 +35,8 @@ const HIGHWAY_CLASSES = new Map<string | undefined, HighwayClass>([
   ),
 ]);
 
+const PAVED_SURFACE = /^(paved|asphalt|chipseal|concrete|paving_stones|sett)/;
+
 /** True for any value but `no`, as in `bridge=viaduct` and `ford=stepping_stones`. */
 export function isTagSet(value: string | undefined): boolean {
   return value !== undefined && value !== 'no';
@@ -70,4 +72,8 @@ export function isFRoadNumber(roadNumber: string | null): boolean {
 export function getRoadNumber(tags: OsmTags): string | null {
   const roadNumbers = (tags.ref ?? '').split(/[;,]/).map((ref) => ref.trim().replace(/^F[\s-]*(?=\d)/i, 'F'));
   return roadNumbers.find(isFRoadNumber) ?? (roadNumbers[0] || null);
+}
+
+export function isPaved(tags: OsmTags): boolean {
+  return PAVED_SURFACE.test(tags.surface ?? '');
 }

@@ -2,6 +2,7 @@ import { group, sum } from 'd3-array';
 import { measureLine } from '@/core/geo/measured-line';
 import { foldName } from '@/core/places/fold-name';
 import { listOsmNames } from '@/map-builder/places/osm-records';
+import { isHikingRoute } from '@/map-builder/routing/hiking-routes';
 import type { WayEdge } from '@/map-builder/routing/way-edges';
 import type { OsmData, OsmRelation, OsmTags } from '@/map-builder/sources/osm';
 import { closeLoops, connectPieces } from './connect-pieces';
@@ -19,8 +20,7 @@ function getFoldedName(tags: OsmTags): string {
 }
 
 function isNamedRoute({ tags }: OsmRelation): boolean {
-  const isHikingRoute = tags.route === 'hiking' || tags.route === 'foot';
-  return isHikingRoute && tags.state !== 'proposed' && getFoldedName(tags) !== '';
+  return isHikingRoute(tags) && tags.state !== 'proposed' && getFoldedName(tags) !== '';
 }
 
 function isNamedPath({ way: { tags } }: WayEdge): boolean {

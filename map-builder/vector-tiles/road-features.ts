@@ -7,9 +7,9 @@ import {
   type RoadClass,
   type TileLayerProperties,
 } from '@/core/map-style/tile-schema';
+import { findHikingWayIds } from '@/map-builder/routing/hiking-routes';
 import type { WayPart } from '@/map-builder/routing/way-classification';
-import { isPaved } from '@/map-builder/routing/way-speeds';
-import { isTagSet } from '@/map-builder/routing/way-tags';
+import { isPaved, isTagSet } from '@/map-builder/routing/way-tags';
 import type { OsmData } from '@/map-builder/sources/osm';
 import type { TileFeature } from '@/map-builder/tiles/encode-vector-tiles';
 import { joinLines } from './join-lines';
@@ -49,13 +49,6 @@ interface Ford {
 function classifyRoad({ way, wayType }: WayPart): RoadClass {
   if (wayType !== 'road' && wayType !== 'path') return wayType;
   return CLASSES_BY_HIGHWAY.get(way.tags.highway ?? '') ?? (wayType === 'path' ? 'path' : 'minor');
-}
-
-function findHikingWayIds(osm: OsmData): Set<number> {
-  const routes = osm.relations.filter(({ tags }) => tags.route === 'hiking' || tags.route === 'foot');
-  return new Set(
-    routes.flatMap(({ members }) => members.filter(({ type }) => type === 'way').map(({ ref }) => ref)),
-  );
 }
 
 function chooseMinZoom(
