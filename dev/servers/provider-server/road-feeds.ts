@@ -1,7 +1,8 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { HIGHLAND_SEGMENT_IDS } from '@/map-builder/routing/highland-sections';
 import type { Situation } from './configuration';
-import { getHashFraction, type LocatedSegment, type Site } from './sites';
+import { getHashFraction } from './hash-fraction';
+import type { LocatedSegment, Site } from './sites';
 import { computeWeather } from './weather-model';
 
 /** Differs from the version in the map's ids, as it does a few months after a map is built. */

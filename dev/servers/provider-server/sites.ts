@@ -1,13 +1,15 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { memoize } from 'es-toolkit/function';
 import { toLatLon, type LatLon } from '@/core/geo/lat-lon';
 import { sortByDistance } from '@/core/geo/sort-by-distance';
 import { BUILD_DIRECTORY } from '@/dev/paths';
 import { readRoadSegments } from '@/map-builder/road-segments/read-road-segments';
 import { readOsm, type OsmTags } from '@/map-builder/sources/osm';
 import { SOURCE_FILES } from '@/map-builder/sources/source-files';
+import { getHashFraction } from './hash-fraction';
 
 /** A place for a synthetic weather station or webcam. */
 export interface Site extends LatLon {
@@ -23,20 +25,7 @@ const FIRST_SITE_ID = 1001;
 const MIN_SPACINGS_M: Record<Site['type'], number> = { settlement: 2000, hut: 8000, road: 9000 };
 const CACHE_DIRECTORY = join(BUILD_DIRECTORY, 'cache/provider-sites');
 
-export function memoizeAsync<Value>(load: (key: string) => Promise<Value>): (key: string) => Promise<Value> {
-  const values = new Map<string, Promise<Value>>();
-  return (key) => {
-    if (!values.has(key)) values.set(key, load(key));
-    return values.get(key)!;
-  };
-}
-
-/** A repeatable pseudo-random number in the range [0, 1). */
-export function getHashFraction(seed: string | number): number {
-  return createHash('sha1').update(String(seed)).digest().readUInt32BE(0) / 2 ** 32;
-}
-
-export const loadSegments = memoizeAsync(async (sourcesDirectory) =>
+export const loadSegments = memoize(async (sourcesDirectory: string) =>
   (await readRoadSegments(sourcesDirectory)).map((segment) => {
     const { coordinates } = segment.lines[0]!;
     return { ...segment, ...toLatLon(coordinates[Math.floor(coordinates.length / 2)]!) };
@@ -76,7 +65,7 @@ async function selectSites(sourcesDirectory: string): Promise<Site[]> {
 }
 
 /** Parsing the national OSM extract takes seconds, so the result is also kept on disk between processes. */
-export const loadSites = memoizeAsync(async (sourcesDirectory): Promise<Site[]> => {
+export const loadSites = memoize(async (sourcesDirectory: string): Promise<Site[]> => {
   const { size, mtimeMs } = await stat(join(sourcesDirectory, SOURCE_FILES.osm));
   const cachePath = join(CACHE_DIRECTORY, `${size}-${Math.round(mtimeMs)}.json`);
   if (existsSync(cachePath)) return JSON.parse(await readFile(cachePath, 'utf8'));

@@ -1,6 +1,7 @@
+import { memoize } from 'es-toolkit/function';
 import sharp from 'sharp';
 import type { Scenario } from './configuration';
-import { getHashFraction, memoizeAsync } from './sites';
+import { getHashFraction } from './hash-fraction';
 
 const WIDTH = 640;
 const HEIGHT = 480;
@@ -93,7 +94,7 @@ function drawScene(sceneIndex: number, scenario: Scenario): string {
   </svg>`;
 }
 
-const renderJpeg = memoizeAsync((svg) => sharp(Buffer.from(svg)).jpeg().toBuffer());
+const renderJpeg = memoize((svg: string) => sharp(Buffer.from(svg)).jpeg().toBuffer());
 
 export function renderWebcamImage(fileName: string, scenario: Scenario): Promise<Buffer> {
   return renderJpeg(drawScene(Math.floor(getHashFraction(fileName) * SCENE_COUNT), scenario));
