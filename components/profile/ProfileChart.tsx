@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -27,7 +28,7 @@ export function ProfileChart({ profile, markers, onScrub }: ProfileChartProps): 
   const cursorDistanceM = cursorFraction === null ? null : cursorFraction * profile.distanceM;
 
   function moveCursor(requestedFraction: number): void {
-    const fraction = Math.max(0, Math.min(1, requestedFraction));
+    const fraction = clamp(requestedFraction, 0, 1);
     setCursor({ profile, fraction });
     onScrub?.(fraction * profile.distanceM);
   }

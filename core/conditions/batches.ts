@@ -3,12 +3,6 @@ import { yieldToEventLoop } from '@/core/async/yield-to-event-loop';
 /** Short enough that the slices of several feeds together stay within a few frames. */
 const SLICE_DURATION_MS = 5;
 
-export function splitIntoBatches<Item>(items: Item[], batchSize: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
-    items.slice(index * batchSize, (index + 1) * batchSize),
-  );
-}
-
 /** Like `Array.map`, but yields to the event loop whenever it has run for `SLICE_DURATION_MS`. */
 export async function mapInSlices<Item, Result>(
   items: Item[],

@@ -1,4 +1,6 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { maxBy } from 'es-toolkit/array';
+import { sum } from 'es-toolkit/math';
 import type { Forecast, SkyType } from './forecast';
 
 export interface ForecastDay {
@@ -21,7 +23,7 @@ function findPrevailingSky(steps: Forecast[]): SkyType | null {
   const hoursBySky = new Map<SkyType, number>();
   for (const { sky, durationH } of steps)
     if (sky) hoursBySky.set(sky, (hoursBySky.get(sky) ?? 0) + durationH);
-  return [...hoursBySky].sort((first, second) => second[1] - first[1])[0]?.[0] ?? null;
+  return maxBy([...hoursBySky], ([, durationH]) => durationH)?.[0] ?? null;
 }
 
 /** A step's precipitation falls before its time, so the step at midnight counts towards the day before. */
@@ -29,7 +31,7 @@ function sumPrecipitationMm(steps: Forecast[], dayStartMs: number): number | nul
   const amountsMm = steps
     .filter(({ timeMs }) => getDayStartMs(timeMs - millisecondsInHour) === dayStartMs)
     .flatMap(({ precipMm }) => precipMm ?? []);
-  return amountsMm.length > 0 ? amountsMm.reduce((totalMm, amountMm) => totalMm + amountMm) : null;
+  return amountsMm.length > 0 ? sum(amountsMm) : null;
 }
 
 export function summarizeForecastDays(allSteps: Forecast[]): ForecastDay[] {
@@ -44,9 +46,7 @@ export function summarizeForecastDays(allSteps: Forecast[]): ForecastDay[] {
       minTempC: tempsC.length > 0 ? Math.min(...tempsC) : null,
       maxTempC: tempsC.length > 0 ? Math.max(...tempsC) : null,
       precipMm: sumPrecipitationMm(allSteps, startMs),
-      windiestStep: steps.reduce((windiest, step) =>
-        (step.windMs ?? -1) > (windiest.windMs ?? -1) ? step : windiest,
-      ),
+      windiestStep: maxBy(steps, ({ windMs }) => windMs ?? -1)!,
     };
   });
 }

@@ -1,6 +1,6 @@
+import { chunk } from 'es-toolkit/array';
 import type { FileSystem } from '@/core/adapters';
 import { yieldToEventLoop } from '@/core/async/yield-to-event-loop';
-import { splitIntoBatches } from './batches';
 
 /** Deletion is synchronous on the phone. */
 const DELETE_BATCH_SIZE = 20;
@@ -15,7 +15,7 @@ export async function deleteUnusedImages(
   try {
     const paths = (await fileSystem.listDirectory(directory)).map((name) => `${directory}/${name}`);
     const unusedPaths = paths.filter((path) => !usedPaths.has(path));
-    for (const batch of splitIntoBatches(unusedPaths, DELETE_BATCH_SIZE)) {
+    for (const batch of chunk(unusedPaths, DELETE_BATCH_SIZE)) {
       await Promise.all(batch.map((path) => fileSystem.deletePath(path)));
       await yieldToEventLoop();
     }

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { millisecondsInHour } from 'date-fns/constants';
+import { minBy } from 'es-toolkit/array';
 import { z } from 'zod';
 import type { Adapters } from '@/core/adapters';
 import { createStoredValue } from '@/core/storage/stored-value';
@@ -44,7 +45,7 @@ function findNearestGrid(
   const candidates = grids.filter(
     (grid) => grid.variable === variable && getOffsetMs(grid) <= PREFETCH_INTERVAL_MS,
   );
-  return candidates.sort((first, second) => getOffsetMs(first) - getOffsetMs(second))[0] ?? null;
+  return minBy(candidates, getOffsetMs) ?? null;
 }
 
 export function createWeatherCharts(

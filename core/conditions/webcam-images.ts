@@ -1,5 +1,5 @@
+import { chunk } from 'es-toolkit/array';
 import type { Adapters, FileSystem } from '@/core/adapters';
-import { splitIntoBatches } from './batches';
 import type { FeedProgress, FeedResult } from './feed';
 import { deleteUnusedImages } from './image-files';
 import type { ConditionsClient } from './providers/conditions-client';
@@ -42,7 +42,7 @@ export async function downloadWebcamImages(
     storedCount += 1;
   }
 
-  for (const batch of splitIntoBatches([...webcams.entries()], CONCURRENT_REQUEST_COUNT)) {
+  for (const batch of chunk([...webcams.entries()], CONCURRENT_REQUEST_COUNT)) {
     onProgress({ doneCount: storedCount + errors.length, totalCount: webcams.length });
     const results = await Promise.allSettled(batch.map(storeImage));
     const batchErrors = results.flatMap((result) => (result.status === 'rejected' ? [result.reason] : []));

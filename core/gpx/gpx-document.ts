@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit/array';
 import { toLatLon, type Coordinate, type LatLon } from '@/core/geo/lat-lon';
 import type { TrackPoint } from '@/core/tracks/track';
 
@@ -75,8 +76,8 @@ export async function writeRouteDocument(
 ): Promise<void> {
   await writeChunk(formatHeader(name) + waypoints.map(formatWaypoint).join(''));
   await writeChunk(`<rte><name>${escapeText(name)}</name><desc>${escapeText(description)}</desc>\n`);
-  for (let startIndex = 0; startIndex < geometry.length; startIndex += ROUTE_POINTS_PER_CHUNK) {
-    const points = geometry.slice(startIndex, startIndex + ROUTE_POINTS_PER_CHUNK).map(toLatLon);
+  for (const coordinates of chunk(geometry, ROUTE_POINTS_PER_CHUNK)) {
+    const points = coordinates.map(toLatLon);
     await writeChunk(points.map((point) => `<rtept ${formatPosition(point)}/>\n`).join(''));
   }
   await writeChunk('</rte>\n</gpx>\n');

@@ -1,3 +1,4 @@
+import { minBy } from 'es-toolkit/array';
 import { toLatLon, type LatLon } from '@/core/geo/lat-lon';
 import { getBearingDeg, getBearingDeltaDeg, getDistanceM } from '@/core/geo/measure';
 import type { MeasuredLine } from '@/core/geo/measured-line';
@@ -64,8 +65,7 @@ export function matchProgress(
     toM: progressM + windowM,
     maxOffsetM,
   });
-  const costs = projections.map(getCost);
-  const bestProjection = projections[costs.indexOf(Math.min(...costs))];
+  const bestProjection = minBy(projections, getCost);
   return { progressM: bestProjection?.progressM ?? null, offsetM: nearestOffsetM };
 }
 

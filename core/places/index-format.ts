@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import type { PlanePoint } from '@/core/geo/plane';
 import type { PlaceCategory } from './place';
 
@@ -58,7 +59,7 @@ const CELL_SIZE_M = 24_000;
 const GRID_SIZE = 64;
 
 function getCellIndex(offsetM: number): number {
-  return Math.min(GRID_SIZE - 1, Math.max(0, Math.floor(offsetM / CELL_SIZE_M) + GRID_SIZE / 2));
+  return clamp(Math.floor(offsetM / CELL_SIZE_M) + GRID_SIZE / 2, 0, GRID_SIZE - 1);
 }
 
 export function getCellScope({ x, y }: PlanePoint): number {

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import type { Route, RouteOptions, Router, RouteResult, RoutingContext } from '@/core/routing/route';
 import { VEHICLE_RULES } from '@/core/routing/vehicles';
 import { getUnreachedWaypoints, getWayTypeDistancesM } from './route-summary';
@@ -30,7 +31,7 @@ export interface PlanRequest extends Pick<RoutingContext, 'roadStatuses' | 'time
 const MAX_EXTRA_GAP_M = 200;
 
 function getTotalGapM(route: Route): number {
-  return getUnreachedWaypoints(route).reduce((totalM, { distanceM }) => totalM + distanceM, 0);
+  return sumBy(getUnreachedWaypoints(route), ({ distanceM }) => distanceM);
 }
 
 /** False where the toggle gives no choice to present: a car ignores it, and a walker has no main road. */

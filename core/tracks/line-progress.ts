@@ -1,4 +1,5 @@
 import CheapRuler from 'cheap-ruler';
+import { minBy } from 'es-toolkit/array';
 import { getBounds, toCoordinate, toLatLon, type Bounds, type Coordinate } from '@/core/geo/lat-lon';
 import { getBearingDeg, getBearingDeltaDeg } from '@/core/geo/measure';
 import { measureSegments, type MeasuredLine } from '@/core/geo/measured-line';
@@ -92,7 +93,7 @@ export function advanceLineProgress(
     return offsetM + Math.min(MAX_DISCONTINUITY_PENALTY_M, jumpM * DISCONTINUITY_PENALTY_PER_M);
   }
 
-  const projection = projections.reduce((best, next) => (getCost(next) < getCost(best) ? next : best));
+  const projection = minBy(projections, getCost)!;
   const positionM = projection.distanceFromStartM;
   let isReversed = previous?.isReversed ?? isFacingStart(line, projection, fix);
   let furthestM = previous?.furthestM ?? positionM;

@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit/math';
+
 /** A stretch of time in which fixes are recorded. Each starts a new segment. */
 export interface RecordingInterval {
   startMs: number;
@@ -52,7 +54,5 @@ export function narrowInterruptions(
 }
 
 export function getTotalDurationS(intervals: RecordingInterval[], nowMs: number): number {
-  return (
-    intervals.reduce((sumMs, { startMs, endMs }) => sumMs + Math.max(0, (endMs ?? nowMs) - startMs), 0) / 1000
-  );
+  return sumBy(intervals, ({ startMs, endMs }) => Math.max(0, (endMs ?? nowMs) - startMs)) / 1000;
 }

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import type { LatLon } from '@/core/geo/lat-lon';
 import { getDistanceM } from '@/core/geo/measure';
 import { foldName } from '@/core/places/fold-name';
@@ -89,7 +90,7 @@ export function selectRegionTrails(trails: TrailListItem[], region: RegionId | '
 export function summarizeRegions(trails: TrailListItem[]): RegionSummary[] {
   return REGION_IDS.map((region) => {
     const regionTrails = selectRegionTrails(trails, region);
-    const lengthM = regionTrails.reduce((totalM, trail) => totalM + trail.lengthM, 0);
+    const lengthM = sumBy(regionTrails, (trail) => trail.lengthM);
     return { region, trailCount: regionTrails.length, lengthM };
   }).filter(({ trailCount }) => trailCount > 0);
 }

@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit/array';
 import type { SqlValue } from '@/core/adapters';
 import type { Transaction } from './user-database';
 
@@ -10,8 +11,7 @@ export async function insertRows(
   target: string,
   rows: SqlValue[][],
 ): Promise<void> {
-  for (let startIndex = 0; startIndex < rows.length; startIndex += ROWS_PER_STATEMENT) {
-    const batch = rows.slice(startIndex, startIndex + ROWS_PER_STATEMENT);
+  for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
     const placeholders = batch.map((row) => `(${row.map(() => '?').join()})`).join();
     await transaction.runStatement(`INSERT OR REPLACE INTO ${target} VALUES ${placeholders}`, batch.flat());
   }

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -36,7 +37,7 @@ export function TimeSlider({ timesMs, selectedIndex, onSelect }: TimeSliderProps
   });
 
   function selectIndex(index: number): void {
-    onSelect(Math.max(0, Math.min(lastIndex, index)));
+    onSelect(clamp(index, 0, lastIndex));
   }
 
   function handleTouch({ x }: { x: number }): void {

@@ -1,5 +1,5 @@
+import { chunk } from 'es-toolkit/array';
 import type { HttpClient } from '@/core/adapters';
-import { splitIntoBatches } from '@/core/conditions/batches';
 import type { FeedResult } from '@/core/conditions/feed';
 import type { StationForecast } from '@/core/conditions/forecast';
 import type { RoadNotice, RoadReport, Webcam } from '@/core/conditions/road-records';
@@ -42,7 +42,7 @@ export function createConditionsClient(http: HttpClient): ConditionsClient {
     const rows: StationForecast[] = [];
     let skippedRowCount = 0;
     // One request at a time: the provider blocks heavy users.
-    for (const batchIds of splitIntoBatches(sortedIds, FORECAST_BATCH_SIZE)) {
+    for (const batchIds of chunk(sortedIds, FORECAST_BATCH_SIZE)) {
       const url = `${FORECAST_URL}&ids=${batchIds.join(';')}&params=T;F;D;W;R;N`;
       const batch = await parseForecasts(await requestText(http, { url, accept: '*/*' }));
       rows.push(...batch.rows);

@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit/array';
 import { z } from 'zod';
 import type { FeedResult } from '@/core/conditions/feed';
 import { createLocalizedText } from '@/core/conditions/localized-text';
@@ -8,7 +9,7 @@ import {
   type Webcam,
 } from '@/core/conditions/road-records';
 import { toBaseSegmentId } from '@/core/conditions/road-status';
-import { FIELDS, findLatestTime, parseJsonRows, removeDuplicates } from './parse-rows';
+import { FIELDS, findLatestTime, parseJsonRows } from './parse-rows';
 import { DRIVING_BAN_CODE, MOUNTAIN_VEHICLES_CODE, parseRoadStatus, UNPLOUGHED_CODE } from './road-codes';
 
 const { optionalText } = FIELDS;
@@ -82,7 +83,7 @@ export async function parseRoadReports(text: string): Promise<FeedResult<RoadRep
     reports.filter((report) => report.status === status),
   );
   return {
-    rows: removeDuplicates(reportsBySeverity, ({ segmentId }) => segmentId),
+    rows: uniqBy(reportsBySeverity, ({ segmentId }) => segmentId),
     skippedRowCount,
     exportedAtMs: findLatestTime(rows.map((row) => row.DagsKeyrtUt)),
   };
@@ -102,7 +103,7 @@ export async function parseRoadNotices(text: string): Promise<FeedResult<RoadNot
     validToMs: row.GildirTil,
   }));
   return {
-    rows: removeDuplicates(notices, ({ id }) => id),
+    rows: uniqBy(notices, ({ id }) => id),
     skippedRowCount,
     exportedAtMs: findLatestTime(rows.map((row) => row.DagsKeyrtUt)),
   };
@@ -120,7 +121,7 @@ export async function parseWebcams(text: string): Promise<FeedResult<Webcam>> {
     lon: row.Lengd,
   }));
   return {
-    rows: removeDuplicates(webcams, ({ id }) => id).sort((first, second) => (first.id < second.id ? -1 : 1)),
+    rows: uniqBy(webcams, ({ id }) => id).sort((first, second) => (first.id < second.id ? -1 : 1)),
     skippedRowCount,
     exportedAtMs: null,
   };

@@ -49,10 +49,3 @@ export async function parseJsonRows<Row>(text: string, rowSchema: ZodType<Row>):
     throw new ProviderError('invalid', `None of the response's ${values.length} rows is valid`);
   return { rows, skippedRowCount: values.length - rows.length };
 }
-
-/** Keeps the first row for each key. */
-export function removeDuplicates<Row>(rows: Row[], getKey: (row: Row) => string): Row[] {
-  const rowsByKey = new Map<string, Row>();
-  for (const row of rows) if (!rowsByKey.has(getKey(row))) rowsByKey.set(getKey(row), row);
-  return [...rowsByKey.values()];
-}

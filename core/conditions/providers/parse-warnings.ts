@@ -1,9 +1,10 @@
+import { uniqBy } from 'es-toolkit/array';
 import { z } from 'zod';
 import type { FeedResult } from '@/core/conditions/feed';
 import { createLocalizedText } from '@/core/conditions/localized-text';
 import { WARNING_LEVELS, type Warning, type WarningLevel } from '@/core/conditions/weather-records';
 import type { Coordinate } from '@/core/geo/lat-lon';
-import { FIELDS, parseJsonRows, removeDuplicates } from './parse-rows';
+import { FIELDS, parseJsonRows } from './parse-rows';
 
 const { optionalText } = FIELDS;
 
@@ -69,5 +70,5 @@ function toWarning(row: z.infer<typeof warningRowSchema>): Warning {
 export async function parseWarnings(text: string): Promise<FeedResult<Warning>> {
   const { rows, skippedRowCount } = await parseJsonRows(text.trim() || '[]', warningRowSchema);
   const warnings = rows.filter(({ msgtype }) => msgtype !== 'Cancel').map(toWarning);
-  return { rows: removeDuplicates(warnings, ({ id }) => id), skippedRowCount, exportedAtMs: null };
+  return { rows: uniqBy(warnings, ({ id }) => id), skippedRowCount, exportedAtMs: null };
 }

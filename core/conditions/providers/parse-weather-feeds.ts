@@ -1,7 +1,8 @@
+import { uniqBy } from 'es-toolkit/array';
 import { z } from 'zod';
 import type { FeedResult } from '@/core/conditions/feed';
 import type { Observation, WeatherStation } from '@/core/conditions/weather-records';
-import { FIELDS, findLatestTime, parseJsonRows, removeDuplicates } from './parse-rows';
+import { FIELDS, findLatestTime, parseJsonRows } from './parse-rows';
 
 /** A reading outside the physically possible range is a sensor fault, and becomes null. */
 function createReadingSchema(minValue: number, maxValue: number): z.ZodType<number | null> {
@@ -45,7 +46,7 @@ const observationSchema = z
 
 export async function parseStations(text: string): Promise<FeedResult<WeatherStation>> {
   const { rows, skippedRowCount } = await parseJsonRows(text, stationSchema);
-  return { rows: removeDuplicates(rows, ({ id }) => id), skippedRowCount, exportedAtMs: null };
+  return { rows: uniqBy(rows, ({ id }) => id), skippedRowCount, exportedAtMs: null };
 }
 
 export async function parseObservations(text: string): Promise<FeedResult<Observation>> {

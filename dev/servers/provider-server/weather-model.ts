@@ -1,4 +1,5 @@
 import { millisecondsInHour } from 'date-fns/constants';
+import { clamp } from 'es-toolkit/math';
 import { ICELAND_CENTER, type LatLon } from '@/core/geo/lat-lon';
 import { normalizeBearing } from '@/core/geo/measure';
 import type { Scenario, Situation } from './configuration';
@@ -76,6 +77,6 @@ export function computeWeather(
     windMs: Math.max(0, climate.calmWindMs + climate.frontWindMs * front + 3 * inland + 2 * ripple),
     windDirDeg: normalizeBearing(climate.windDirDeg + 55 * Math.sin(phase) + 20 * ripple),
     precipMmPerH: climate.frontPrecipMmPerH * Math.max(0, (front - 0.55) / 0.45) ** 2 * (0.7 + 0.5 * ripple),
-    cloudPct: Math.min(100, Math.max(0, 10 + 130 * front + 25 * ripple)),
+    cloudPct: clamp(10 + 130 * front + 25 * ripple, 0, 100),
   };
 }
