@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { mapInSlices } from '@/core/conditions/batches';
+import { mapInSlices } from '@/core/async/map-in-slices';
 import { createRoadOverlay, createWebcamOverlay } from '@/core/conditions/conditions-overlays';
 import { getSegmentLines } from '@/core/conditions/road-segments';
 import type { HomeOverlay } from '@/core/map/map-controller';

@@ -1,6 +1,6 @@
+import { mapInSlices } from '@/core/async/map-in-slices';
 import { METERS_PER_DEGREE } from '@/core/geo/iceland-ruler';
 import { ICELAND_BOUNDS, type Coordinate } from '@/core/geo/lat-lon';
-import { mapInSlices } from './batches';
 import { getSegmentLines, type RoadSegment } from './road-segments';
 
 export interface OverviewPath {

@@ -1,9 +1,9 @@
 import { chunk } from 'es-toolkit/array';
 import { unzipSync, type UnzipFileInfo, type Unzipped } from 'fflate';
+import { settleAll, throwIfAborted, yieldToUi } from '@/core/async/scheduling';
 import type { PackageAdapters } from './package-context';
 import { PackageError } from './package-error';
 import { getContentPath } from './package-paths';
-import { settleAll, throwIfAborted, yieldToUi } from './scheduling';
 
 type ArchiveAdapters = Pick<PackageAdapters, 'fileSystem' | 'appState'>;
 

@@ -1,6 +1,6 @@
+import { yieldToUi } from '@/core/async/scheduling';
 import type { StoredChunk } from './manifest';
 import type { PackageContext } from './package-context';
-import { yieldToUi } from './scheduling';
 
 /** Writes block the JavaScript thread on a phone, so each one is kept within a frame. */
 const WRITE_SLICE_BYTES = 1_000_000;

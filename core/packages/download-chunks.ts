@@ -1,10 +1,10 @@
 import { Mutex } from 'async-mutex';
+import { settleAll, throwIfAborted } from '@/core/async/scheduling';
 import { copyVerifiedChunk } from './chunk-files';
 import { listChunks, listFiles, type StoredChunk } from './manifest';
 import type { DownloadContext } from './package-context';
 import { getChunkDirectory } from './package-paths';
 import { createMismatchError, requestChunk, retryWithBackoff } from './request-chunk';
-import { settleAll, throwIfAborted } from './scheduling';
 import { createTransferMeter } from './transfer-meter';
 
 /** Writes each chunk into its file and records it as verified. No write is pending when this settles. */

@@ -1,10 +1,10 @@
 import { Mutex } from 'async-mutex';
+import { sleep, throwIfAborted } from '@/core/async/scheduling';
 import type { CatalogEntry } from './catalog';
 import { planDownload } from './download-plan';
 import { canResumeAutomatically, getNetworkPauseReason } from './network-rules';
 import type { PackageContext } from './package-context';
 import { isRunning, type PauseReason } from './package-state';
-import { sleep, throwIfAborted } from './scheduling';
 import { deleteUnreferencedFiles, getFailureReason, writePackageFiles } from './write-package-files';
 
 /** Runs the side effects of one package's state machine. */

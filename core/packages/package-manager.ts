@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { ReadonlyStore } from '@/core/adapters';
+import { settleAll } from '@/core/async/scheduling';
 import { DEFAULT_DOWNLOAD_POLICY, type DownloadPolicy } from './download-policy';
 import { fetchCatalog } from './fetch-catalog';
 import { toInstalledPackage, type InstalledPackages } from './installed-package';
@@ -11,7 +12,6 @@ import { createPackageInstaller, type PackageInstaller } from './package-install
 import type { PackageState } from './package-state';
 import { createPackageStore, type PackageStore } from './package-store';
 import { createPackageVerifier, type PackageVerifier } from './package-verifier';
-import { settleAll } from './scheduling';
 
 export type CatalogStatus =
   { type: 'idle' | 'loading' | 'loaded' } | { type: 'failed'; reason: FailureReason };

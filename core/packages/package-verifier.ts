@@ -1,9 +1,9 @@
+import { yieldToUi } from '@/core/async/scheduling';
 import { isExtractionIntact } from './archive';
 import { readVerifiedChunk } from './chunk-files';
 import { listChunks, listFiles, type StoredFile } from './manifest';
 import type { PackageContext } from './package-context';
 import { getContentPath, isArchive } from './package-paths';
-import { yieldToUi } from './scheduling';
 
 const SIZE_CHECK_INTERVAL_MS = 5000;
 /** Hashing gigabytes costs battery, and a renderer error can recur for reasons other than damage. */

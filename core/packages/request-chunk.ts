@@ -1,9 +1,9 @@
 import { strFromU8 } from 'fflate';
+import { sleep, throwIfAborted } from '@/core/async/scheduling';
 import { getChunkPath } from './catalog';
 import type { StoredChunk } from './manifest';
 import type { DownloadContext } from './package-context';
 import { isHtml, PackageError } from './package-error';
-import { sleep, throwIfAborted } from './scheduling';
 
 const HTML_PROBE_BYTES = 512;
 

@@ -1,3 +1,4 @@
+import { throwIfAborted, yieldToUi } from '@/core/async/scheduling';
 import { extractArchive } from './archive';
 import { MAX_CHUNK_BYTES, sumSizes } from './catalog';
 import { readVerifiedChunk } from './chunk-files';
@@ -7,7 +8,6 @@ import { listChunks, listFiles, type StoredChunk } from './manifest';
 import type { DownloadContext, PackageContext } from './package-context';
 import { PackageError, type FailureReason } from './package-error';
 import { getChunkDirectory, getContentPath, getPackageDirectory, isArchive } from './package-paths';
-import { throwIfAborted, yieldToUi } from './scheduling';
 
 /** Deletes whatever belongs to neither the installed version nor the current download. */
 export async function deleteUnreferencedFiles({

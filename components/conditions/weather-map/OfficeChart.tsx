@@ -6,6 +6,7 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
+import { sleep } from '@/core/async/scheduling';
 import type { WeatherVariable } from '@/core/conditions/weather-records';
 import { useConditionsFormatter } from '@/hooks/use-conditions-formatter';
 import { useNetworkType } from '@/hooks/use-network-type';
@@ -37,7 +38,7 @@ export function OfficeChart({
     queryKey: ['officeChart', variable, timeMs, useNetworkType()],
     placeholderData: keepPreviousData,
     async queryFn({ signal }) {
-      await new Promise((resolve) => setTimeout(resolve, DEBOUNCE_MS));
+      await sleep(DEBOUNCE_MS, signal);
       return signal.aborted ? null : charts.loadChart(variable, timeMs);
     },
   });

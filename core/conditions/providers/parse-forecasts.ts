@@ -1,5 +1,5 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { mapInSlices } from '@/core/conditions/batches';
+import { mapInSlices } from '@/core/async/map-in-slices';
 import { SKY_TYPES, type SkyType, type StationForecast } from '@/core/conditions/forecast';
 import { parseProviderTime, type ParsedRows } from './parse-rows';
 import { ProviderError } from './provider-error';

@@ -1,5 +1,5 @@
 import { z, type ZodType } from 'zod';
-import { mapInSlices } from '@/core/conditions/batches';
+import { mapInSlices } from '@/core/async/map-in-slices';
 import { ProviderError } from './provider-error';
 
 export interface ParsedRows<Row> {

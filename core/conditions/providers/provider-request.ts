@@ -1,5 +1,5 @@
 import type { HttpClient, HttpResponse } from '@/core/adapters';
-import { mapInSlices } from '@/core/conditions/batches';
+import { mapInSlices } from '@/core/async/map-in-slices';
 import { ProviderError } from './provider-error';
 
 export const REQUEST_TIMEOUT_MS = 15_000;

@@ -1,5 +1,5 @@
 import type { Point } from 'geojson';
-import { mapInSlices } from '@/core/conditions/batches';
+import { mapInSlices } from '@/core/async/map-in-slices';
 import { createStationSearch, type StationSearch } from '@/core/conditions/station-search';
 import { METERS_PER_DEGREE } from '@/core/geo/iceland-ruler';
 import { ICELAND_BOUNDS, type Coordinate, type LatLon } from '@/core/geo/lat-lon';

@@ -1,4 +1,4 @@
-import { yieldToEventLoop } from '@/core/async/yield-to-event-loop';
+import { yieldToEventLoop } from './yield-to-event-loop';
 
 /** Short enough that the slices of several feeds together stay within a few frames. */
 const SLICE_DURATION_MS = 5;

@@ -1,5 +1,5 @@
 import type { Adapters } from '@/core/adapters';
-import { yieldToEventLoop } from '@/core/async/yield-to-event-loop';
+import { yieldToEventLoop } from './yield-to-event-loop';
 
 /** Hermes has no `AbortSignal.throwIfAborted`. */
 export function throwIfAborted(signal: AbortSignal): void {
