@@ -1,4 +1,5 @@
 import { group, least, rollup } from 'd3-array';
+import { clamp } from 'es-toolkit/math';
 import { getPlaneDistanceM, projectToPlane, type PlanePoint } from '@/core/geo/plane';
 import type { Municipalities } from './municipalities';
 import type { Locality, PlaceRecord, SettlementRank } from './place-record';
@@ -57,7 +58,7 @@ function measureTowns(records: PlaceRecord[], addresses: Address[], { findName }
   return catchments.map((town) => {
     const addressCount = addressCounts.get(town) ?? 0;
     const { min, max } = TOWN_RADII_M[town.record.settlementRank!];
-    const radiusM = Math.min(max, Math.max(min, RADIUS_PER_ROOT_ADDRESS_M * Math.sqrt(addressCount)));
+    const radiusM = clamp(RADIUS_PER_ROOT_ADDRESS_M * Math.sqrt(addressCount), min, max);
     return { ...town, addressCount, radiusM };
   });
 }

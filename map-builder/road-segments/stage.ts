@@ -7,7 +7,7 @@ import { measureLine } from '@/core/geo/measured-line';
 import { BASE_FILES } from '@/core/packages/package-files';
 import { simplifyLine } from '@/core/tracks/simplify-line';
 import type { StageContext, StageStatistics } from '@/map-builder/pipeline/stage';
-import { HIGHLAND_SEGMENT_IDS } from '@/map-builder/routing/highland-sections';
+import { isFRoadSegment } from '@/map-builder/routing/highland-sections';
 import { readRoadSegments, type SourceRoadSegment, type SourceSegmentLine } from './read-road-segments';
 
 const SIMPLIFY_TOLERANCE_M = 15;
@@ -20,14 +20,13 @@ function listRoadNumbers(lines: SourceSegmentLine[]): string[] {
   return [...lengthsM].sort((first, second) => second[1] - first[1]).map(([roadNumber]) => roadNumber);
 }
 
-function createRoadSegment({ segmentId, name, lines }: SourceRoadSegment): RoadSegment {
-  const roadNumbers = listRoadNumbers(lines);
+function createRoadSegment(segment: SourceRoadSegment): RoadSegment {
+  const { segmentId, name, lines } = segment;
   return {
     segmentId,
     name,
-    roadNumbers,
-    isFRoad:
-      HIGHLAND_SEGMENT_IDS.has(segmentId) || roadNumbers.some((roadNumber) => roadNumber.startsWith('F')),
+    roadNumbers: listRoadNumbers(lines),
+    isFRoad: isFRoadSegment(segment),
     encodedLines: lines.map(({ coordinates }) =>
       encodePolyline(simplifyLine(coordinates.map(toLatLon), SIMPLIFY_TOLERANCE_M).map(toCoordinate)),
     ),

@@ -1,3 +1,5 @@
+import type { SourceRoadSegment } from '@/map-builder/road-segments/read-road-segments';
+
 /** Base ids of Vegagerðin's segments. A road's number is no test: 26, 35, 208, 578 and 734 have lowland parts. */
 const HIGHLAND_SEGMENT_IDS_BY_ROAD = {
   26: ['81305'],
@@ -36,6 +38,10 @@ export const HIGHLAND_SEGMENT_IDS: ReadonlySet<string> = new Set(
 export const SEASONAL_SEGMENT_IDS: ReadonlySet<string> = new Set(
   Object.values(SEASONAL_SEGMENT_IDS_BY_ROAD).flat(),
 );
+
+export function isFRoadSegment({ segmentId, lines }: SourceRoadSegment): boolean {
+  return HIGHLAND_SEGMENT_IDS.has(segmentId) || lines.some(({ roadNumber }) => roadNumber?.startsWith('F'));
+}
 
 /** A renumbered section would silently open a highland road to cars, so its absence fails the build. */
 export function assertListedSegmentsExist(segments: { segmentId: string }[]): void {

@@ -1,8 +1,8 @@
-import { maxIndex, sum } from 'd3-array';
+import { greatest, maxIndex, sort, sum } from 'd3-array';
 import { getWalkingFactor } from '@/core/routing/edge-costs';
 import { LANDMARK_COST_UNIT_S, NONE, type GraphArrays } from '@/core/routing/graph-format';
 import { getVehicleBit } from '@/core/routing/vehicles';
-import { growTree, type ShortestPathTree, type WeightedGraph } from './shortest-path-tree';
+import { buildShortestPathTree, type ShortestPathTree, type WeightedGraph } from './shortest-path-tree';
 import type { Topology } from './topology';
 
 const LANDMARK_COUNT = 8;
@@ -36,10 +36,9 @@ function getLowerBound({ costsFrom, costsTo }: Landmark, fromNode: number, toNod
 
 /** The nodes of the largest component that any of a few roots lies in. */
 function findMainlandNodes(graph: WeightedGraph): number[] {
-  return sampleNodes([...graph.topology.nodeKeys.keys()], LANDMARK_COUNT)
-    .map((rootNode) => growTree(graph, rootNode, 0).nodes)
-    .reduce((largest, nodes) => (nodes.length > largest.length ? nodes : largest))
-    .sort((first, second) => first - second);
+  const rootNodes = sampleNodes([...graph.topology.nodeKeys.keys()], LANDMARK_COUNT);
+  const components = rootNodes.map((rootNode) => buildShortestPathTree(graph, rootNode, 0).nodes);
+  return sort(greatest(components, (nodes) => nodes.length)!);
 }
 
 /** The "avoid" heuristic (Goldberg and Werneck): the leaf behind the nodes whose lower bounds are worst so far. */
@@ -84,9 +83,12 @@ function selectLandmarks(graph: WeightedGraph): Landmark[] {
   const candidates: Landmark[] = [];
   const trips: Trip[] = [];
   for (const fromNode of sampleNodes(nodes, CANDIDATE_COUNT)) {
-    const tree = growTree(graph, fromNode, 0);
+    const tree = buildShortestPathTree(graph, fromNode, 0);
     const node = findCandidateNode(tree, candidates);
-    candidates.push({ costsFrom: growTree(graph, node, 0).costs, costsTo: growTree(graph, node, 1).costs });
+    candidates.push({
+      costsFrom: buildShortestPathTree(graph, node, 0).costs,
+      costsTo: buildShortestPathTree(graph, node, 1).costs,
+    });
     for (const toNode of sampleNodes(nodes, TRIP_COUNT_PER_ROOT))
       if (tree.costs[toNode]! > 0) trips.push({ fromNode, toNode, cost: tree.costs[toNode]! });
   }

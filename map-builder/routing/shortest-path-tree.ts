@@ -16,7 +16,7 @@ export interface ShortestPathTree {
 }
 
 /** Dijkstra's algorithm. `direction` 0 gives the paths from `rootNode`, and 1 the paths to it. */
-export function growTree(
+export function buildShortestPathTree(
   { topology, edgeCosts }: WeightedGraph,
   rootNode: number,
   direction: 0 | 1,

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import type { Coordinate } from '@/core/geo/lat-lon';
 import { findVertexIndex, getCoordinateAt, measureLine, type MeasuredLine } from '@/core/geo/measured-line';
 import type { OsmData, OsmWay } from '@/map-builder/sources/osm';
@@ -18,7 +19,7 @@ export function getEndKeys({ nodeKeys }: WayEdge): [NodeKey, NodeKey] {
 }
 
 export function sumLengthsM(edges: WayEdge[]): number {
-  return edges.reduce((totalM, edge) => totalM + edge.distanceM, 0);
+  return sum(edges, (edge) => edge.distanceM);
 }
 
 /** A way is also cut where the extract lacks a node. */

@@ -1,4 +1,5 @@
 import { gzipSync } from 'node:zlib';
+import { chunk } from 'es-toolkit/array';
 import type { Entry } from 'pmtiles';
 
 export const HEADER_BYTES = 127;
@@ -37,9 +38,9 @@ function splitIntoLeaves(entries: Entry[], leafEntryCount: number): Directories 
   const rootEntries: Entry[] = [];
   const leaves: Buffer[] = [];
   let offset = 0;
-  for (let start = 0; start < entries.length; start += leafEntryCount) {
-    const leaf = serializeDirectory(entries.slice(start, start + leafEntryCount));
-    rootEntries.push({ tileId: entries[start]!.tileId, offset, length: leaf.length, runLength: 0 });
+  for (const leafEntries of chunk(entries, leafEntryCount)) {
+    const leaf = serializeDirectory(leafEntries);
+    rootEntries.push({ tileId: leafEntries[0]!.tileId, offset, length: leaf.length, runLength: 0 });
     leaves.push(leaf);
     offset += leaf.length;
   }

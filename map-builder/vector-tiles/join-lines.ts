@@ -1,3 +1,4 @@
+import { groups } from 'd3-array';
 import type { Coordinate } from '@/core/geo/lat-lon';
 import { joinNodeChains } from '@/map-builder/sources/join-node-chains';
 
@@ -8,13 +9,9 @@ export interface Line<Properties> {
 
 /** Joins lines with equal properties end to end, so that dashes run evenly and names have room. */
 export function joinLines<Properties>(lines: Line<Properties>[]): Line<Properties>[] {
-  const groups = new Map<string, { properties: Properties; chains: Coordinate[][] }>();
-  for (const { properties, coordinates } of lines) {
-    const key = JSON.stringify(properties);
-    if (!groups.has(key)) groups.set(key, { properties, chains: [] });
-    groups.get(key)!.chains.push(coordinates);
-  }
-  return [...groups.values()].flatMap(({ properties, chains }) =>
-    joinNodeChains(chains, String).map((coordinates) => ({ properties, coordinates })),
-  );
+  return groups(lines, ({ properties }) => JSON.stringify(properties)).flatMap(([, parts]) => {
+    const { properties } = parts[0]!;
+    const chains = parts.map(({ coordinates }) => coordinates);
+    return joinNodeChains(chains, String).map((coordinates) => ({ properties, coordinates }));
+  });
 }

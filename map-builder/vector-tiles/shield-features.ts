@@ -1,4 +1,5 @@
 import CheapRuler from 'cheap-ruler';
+import { min } from 'd3-array';
 import type { Coordinate } from '@/core/geo/lat-lon';
 import { getCoordinateAt, measureLine } from '@/core/geo/measured-line';
 import { MAX_SHIELD_CHARACTERS } from '@/core/map-style/artwork';
@@ -62,10 +63,7 @@ function listCandidates({ properties, coordinates }: NumberedRoad): ShieldCandid
 /** A ford's marker would displace the shield, so the shield waits for the zoom at which the two are apart. */
 function delayNearFords(candidate: ShieldCandidate, fords: Coordinate[]): ShieldCandidate {
   const ruler = new CheapRuler(candidate.coordinate[1], 'meters');
-  const distanceM = fords.reduce(
-    (nearestM, ford) => Math.min(nearestM, ruler.distance(candidate.coordinate, ford)),
-    Infinity,
-  );
+  const distanceM = min(fords, (ford) => ruler.distance(candidate.coordinate, ford)) ?? Infinity;
   const clearZoom = findZoomForSize(distanceM, GAP_PT.ford);
   if (clearZoom <= FORD_MIN_ZOOM) return candidate;
   return { ...candidate, earliestZoom: Math.max(candidate.earliestZoom, clearZoom) };

@@ -1,4 +1,5 @@
 import type { Feature as SlicedFeature } from '@maplibre/vt-pbf';
+import { mean } from 'd3-array';
 import simplify from 'simplify-js';
 import type { SlicedTile } from '@/map-builder/tiles/encode-vector-tiles';
 
@@ -28,8 +29,8 @@ function smoothLine(points: TilePoint[], windowRadius: number): TilePoint[] {
     const radius = Math.min(windowRadius, index, samples.length - 1 - index);
     const neighbors = samples.slice(index - radius, index + radius + 1);
     return {
-      x: neighbors.reduce((total, [x]) => total + x, 0) / neighbors.length,
-      y: neighbors.reduce((total, [, y]) => total + y, 0) / neighbors.length,
+      x: mean(neighbors, ([x]) => x)!,
+      y: mean(neighbors, ([, y]) => y)!,
     };
   });
   return simplify(averages, SIMPLIFICATION_TOLERANCE).map(({ x, y }) => [Math.round(x), Math.round(y)]);

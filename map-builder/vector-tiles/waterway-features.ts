@@ -1,4 +1,5 @@
 import CheapRuler from 'cheap-ruler';
+import { sum } from 'd3-array';
 import { getBounds, type Bounds } from '@/core/geo/lat-lon';
 import { getWayCoordinates, type OsmData } from '@/map-builder/sources/osm';
 import type { TileFeature } from '@/map-builder/tiles/encode-vector-tiles';
@@ -47,7 +48,7 @@ function groupIntoRivers(waterways: Waterway[]): Waterway[][] {
 
 function createRiverFeatures(parts: Waterway[]): TileFeature[] {
   const ruler = new CheapRuler(parts[0]!.coordinates[0]![1], 'kilometers');
-  const lengthKm = parts.reduce((total, { coordinates }) => total + ruler.lineDistance(coordinates), 0);
+  const lengthKm = sum(parts, ({ coordinates }) => ruler.lineDistance(coordinates));
   const lengthSize = SIZE_CLASSES.findLastIndex(({ minLengthKm }) => lengthKm >= minLengthKm);
   return parts.flatMap(({ properties: { tagSize, name }, coordinates }): TileFeature[] => {
     const size = tagSize === 0 ? 0 : Math.max(tagSize, lengthSize);

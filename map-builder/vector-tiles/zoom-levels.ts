@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import { ICELAND_CENTER, type Coordinate } from '@/core/geo/lat-lon';
 import { measureLine } from '@/core/geo/measured-line';
 import { getMetersPerPoint } from '@/core/map/camera';
@@ -19,5 +20,5 @@ export function chooseMaxZoom(roadLines: Coordinate[][]): number {
     .sort((first, second) => first - second);
   const medianM = segmentLengthsM[segmentLengthsM.length >> 1] ?? Infinity;
   const zoom = findZoomForSize(medianM, RESOLVED_SEGMENT_PT);
-  return Math.min(Math.max(zoom, MAX_ZOOM_LIMITS.lower), MAX_ZOOM_LIMITS.upper);
+  return clamp(zoom, MAX_ZOOM_LIMITS.lower, MAX_ZOOM_LIMITS.upper);
 }

@@ -1,5 +1,5 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import { HIGHLAND_SEGMENT_IDS } from '@/map-builder/routing/highland-sections';
+import { isFRoadSegment } from '@/map-builder/routing/highland-sections';
 import type { Situation } from './configuration';
 import { getHashFraction } from './hash-fraction';
 import type { LocatedSegment, Site } from './sites';
@@ -86,17 +86,13 @@ function getExportTimeMs({ nowMs, roadExportAgeH }: Situation): number {
   return nowMs - roadExportAgeH * millisecondsInHour;
 }
 
-function isHighlandSegment({ segmentId, lines }: LocatedSegment): boolean {
-  return HIGHLAND_SEGMENT_IDS.has(segmentId) || lines.some(({ roadNumber }) => roadNumber?.startsWith('F'));
-}
-
 function selectCondition(segment: LocatedSegment, situation: Situation): keyof typeof CONDITIONS {
   const isSummer = situation.scenario === 'summer';
   const chance = getHashFraction(segment.segmentId);
   const isMinorRoad = segment.lines.every(({ roadNumber }) => (roadNumber?.length ?? 0) > 2);
 
   if (situation.closedSegmentIds.includes(segment.segmentId)) return 'closed';
-  if (isHighlandSegment(segment)) return isSummer ? 'mountain' : 'outOfSeason';
+  if (isFRoadSegment(segment)) return isSummer ? 'mountain' : 'outOfSeason';
   if (isMinorRoad && chance < 0.2) return 'notServiced';
   if (isSummer) return chance > 0.95 ? 'gravel' : 'clear';
 
@@ -128,7 +124,7 @@ export function createConditionRows(segments: LocatedSegment[], situation: Situa
       AsthungiAudkenni: null,
       AsthungiLysing: null,
       AsthungiLysingEn: null,
-      Snjomokstursregla: isHighlandSegment(segment) ? 'EKKI_MOKAD' : '7X',
+      Snjomokstursregla: isFRoadSegment(segment) ? 'EKKI_MOKAD' : '7X',
       DagsKeyrtUt: formatTime(exportTimeMs),
     };
   });

@@ -1,3 +1,4 @@
+import { least } from 'd3-array';
 import type { Coordinate } from '@/core/geo/lat-lon';
 import type { Link } from '@/map-builder/routing/link-graph';
 import { findMinVertexCut } from './min-vertex-cut';
@@ -75,7 +76,7 @@ function findSeparator(neighbors: Set<number>[], coordinates: Coordinate[], cell
     const sorted = [...cell.keys()].sort((first, second) => positions[first]! - positions[second]!);
     return findMinVertexCut(cellNeighbors, sorted.slice(0, terminalCount), sorted.slice(-terminalCount));
   });
-  const smallestCut = cuts.reduce((smallest, cut) => (cut.length < smallest.length ? cut : smallest));
+  const smallestCut = least(cuts, (cut) => cut.length)!;
   return new Set(smallestCut.map((index) => cell[index]!));
 }
 
