@@ -13,6 +13,7 @@ import { FONTS } from '@/constants/theme';
 import type { Services } from '@/core/services';
 import { MapRenderersContext, type MapRenderers } from '@/hooks/use-map-renderers';
 import { ServicesContext } from '@/hooks/use-services';
+import { LanguageProvider } from './LanguageProvider';
 import { RootNavigator } from './RootNavigator';
 import { ThemeProvider } from './ThemeProvider';
 
@@ -65,13 +66,15 @@ export function App({ services, mapRenderers }: AppProps): ReactElement | null {
         <ServicesContext value={services}>
           <MapRenderersContext value={mapRenderers}>
             <QueryClientProvider client={queryClient}>
-              <ThemeProvider>
-                <ToastProvider>
-                  <RecoveryBoundary>
-                    <RootNavigator />
-                  </RecoveryBoundary>
-                </ToastProvider>
-              </ThemeProvider>
+              <LanguageProvider>
+                <ThemeProvider>
+                  <ToastProvider>
+                    <RecoveryBoundary>
+                      <RootNavigator />
+                    </RecoveryBoundary>
+                  </ToastProvider>
+                </ThemeProvider>
+              </LanguageProvider>
             </QueryClientProvider>
           </MapRenderersContext>
         </ServicesContext>

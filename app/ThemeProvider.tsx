@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { LOW_POWER_THEME, THEMES } from '@/constants/theme';
 import { useMapTheme } from '@/hooks/use-map-theme';
 import { useIsLowPower } from '@/hooks/use-navigator';
@@ -9,7 +9,8 @@ import { ThemeContext } from '@/hooks/use-theme';
 /** The whole app follows the map's theme. */
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   const { device } = useServices();
-  const mapTheme = useMapTheme();
+  // A change renders every mounted screen. Deferring it lets React do that in slices.
+  const mapTheme = useDeferredValue(useMapTheme());
   const windowTheme = useIsLowPower() ? LOW_POWER_THEME : THEMES[mapTheme];
 
   useEffect(() => {

@@ -9,6 +9,7 @@ import {
 } from '@/core/navigation/navigation-state';
 import { useCurrentTime } from './use-current-time';
 import { usePermission } from './use-location';
+import { useStoreWhileVisible } from './use-screen-visibility';
 import { useServices } from './use-services';
 
 const SIGNAL_CHECK_INTERVAL_MS = 3000;
@@ -19,7 +20,10 @@ export function useNavigatorState<Value>(selectValue: (state: NavigationState) =
 
 /** Null outside guidance. Results are compared shallowly: select the displayed values, not the fix. */
 export function useGuidance<Value>(selectValue: (state: GuidingState) => Value): Value | null {
-  return useNavigatorState(useShallow((state) => (state.status === 'guiding' ? selectValue(state) : null)));
+  return useStoreWhileVisible(
+    useServices().navigator.store,
+    useShallow((state) => (state.status === 'guiding' ? selectValue(state) : null)),
+  );
 }
 
 export function useIsNavigating(): boolean {

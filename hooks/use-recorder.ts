@@ -1,4 +1,3 @@
-import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import type { RecorderState } from '@/core/tracks/recorder';
 import { getRecordingSegments, type Recording } from '@/core/tracks/recording';
@@ -6,6 +5,7 @@ import { isSignalLost } from '@/core/tracks/recording-warnings';
 import { suggestTrackName } from '@/core/tracks/track-name';
 import { useCurrentTime } from './use-current-time';
 import { usePackageQuery } from './use-package-query';
+import { useStoreWhileVisible } from './use-screen-visibility';
 import { useServices } from './use-services';
 import { useFormatter, useStrings } from './use-strings';
 
@@ -13,15 +13,12 @@ export function useRecorderState<Value>(selectValue: (state: RecorderState) => V
   return useStore(useServices().recorder.store, selectValue);
 }
 
-/** The open track. Fixes cause no render while the screen is off. */
-export function useVisibleRecording(): Recording | null {
-  const { recorder, appState } = useServices();
-  const isActive = useStore(appState) === 'active';
-  const subscribe = useCallback(
-    (onChange: () => void) => (isActive ? recorder.store.subscribe(onChange) : () => {}),
-    [recorder, isActive],
+/** Null while no track is open. Fixes cause no render while the caller's screen is hidden. */
+export function useVisibleRecording<Value>(selectValue: (recording: Recording) => Value): Value | null {
+  return useStoreWhileVisible(
+    useServices().recorder.store,
+    ({ recording }) => recording && selectValue(recording),
   );
-  return useSyncExternalStore(subscribe, () => recorder.store.getState().recording);
 }
 
 /** The key of the message about what currently keeps the track from being recorded or stored. */

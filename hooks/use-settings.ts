@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import type { Language, Settings } from '@/core/settings/settings';
 import { useServices } from './use-services';
@@ -6,7 +7,14 @@ export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] 
   return useStore(useServices().settings.store, (settings) => settings[key]);
 }
 
-export function useLanguage(): Language {
+export function useLanguageSetting(): Language {
   const { settings } = useServices();
   return useStore(settings.store, settings.getLanguage);
+}
+
+export const LanguageContext = createContext<Language>('en');
+
+/** The language that the screens are shown in. It follows the setting by one render. */
+export function useLanguage(): Language {
+  return use(LanguageContext);
 }

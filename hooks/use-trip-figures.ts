@@ -8,8 +8,6 @@ interface TripFigures {
   arrivalTime: string;
   remainingTime: string;
   remainingDistance: string;
-  /** From 0 to 1, in steps of 1 %. */
-  progressFraction: number;
 }
 
 const KMH_PER_MS = 3.6;
@@ -26,7 +24,6 @@ export function useTripFigures(): TripFigures | null {
       arrivalTime: formatTime(Math.max(nowMs, state.fix?.timeMs ?? 0) + durationS * 1000),
       remainingTime: formatDuration(durationS),
       remainingDistance: formatDistance(getRemainingDistanceM(state)),
-      progressFraction: Math.round((100 * state.progressM) / (state.trip.route.distanceM || 1)) / 100,
     };
   });
 }

@@ -8,11 +8,24 @@ import { useFix, useLocationUpdates, usePermission } from '@/hooks/use-location'
 import { useServices } from '@/hooks/use-services';
 import { useStrings } from '@/hooks/use-strings';
 
-export function EmergencyScreen(): ReactElement {
-  const { location } = useServices();
+function PositionSection(): ReactElement {
   const { emergency } = useStrings();
   const permission = usePermission('foregroundLocation');
   const fix = useFix();
+  return (
+    <>
+      {permission === 'denied' && <LocationOffNotice />}
+      {fix && <PositionReport fix={fix} />}
+      {!fix && permission !== 'denied' && (
+        <EmptyState icon="satellite-variant" title={emergency.waitingTitle} hint={emergency.waitingHint} />
+      )}
+    </>
+  );
+}
+
+export function EmergencyScreen(): ReactElement {
+  const { location } = useServices();
+  const { emergency } = useStrings();
   useLocationUpdates();
 
   useEffect(() => {
@@ -21,11 +34,7 @@ export function EmergencyScreen(): ReactElement {
 
   return (
     <Screen title={emergency.title} footer={<CallButton />}>
-      {permission === 'denied' && <LocationOffNotice />}
-      {fix && <PositionReport fix={fix} />}
-      {!fix && permission !== 'denied' && (
-        <EmptyState icon="satellite-variant" title={emergency.waitingTitle} hint={emergency.waitingHint} />
-      )}
+      <PositionSection />
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { ICELAND_BOUNDS } from '@/core/geo/lat-lon';
 import { PLACE_LAYER_IDS } from '@/core/map-style/build-map-style';
 import type { Camera, MapPress, MapViewHandle } from '@/core/map/map-view';
@@ -9,6 +8,7 @@ import { useMapRenderers } from '@/hooks/use-map-renderers';
 import { useMapState } from '@/hooks/use-map-state';
 import { useMapStyle } from '@/hooks/use-map-style';
 import { useIsLowPower, useIsNavigating } from '@/hooks/use-navigator';
+import { useIsScreenVisible } from '@/hooks/use-screen-visibility';
 import { useServices } from '@/hooks/use-services';
 import { useSetting } from '@/hooks/use-settings';
 import { useStrings } from '@/hooks/use-strings';
@@ -21,14 +21,14 @@ const TERRAIN_PITCH_DEG = 62;
 
 /** The main map: connects a renderer to the map controller. */
 export function HomeMap(): ReactElement | null {
-  const { mapController, device, packages, appState } = useServices();
+  const { mapController, device, packages } = useServices();
   const renderers = useMapRenderers();
   const strings = useStrings();
   const showToast = useToast();
   const updateSettings = useUpdateSettings();
   const isFocused = useIsFocused();
   const isNavigating = useIsNavigating();
-  const isAppActive = useStore(appState) === 'active';
+  const isVisible = useIsScreenVisible();
   const isCovered = useIsLowPower();
   const isDetailedInstalled = useInstalledPackage('detailed') !== null;
   const isTerrain3d = useSetting('showTerrain3d') && isDetailedInstalled;
@@ -91,7 +91,7 @@ export function HomeMap(): ReactElement | null {
         onLongPress={isNavigating ? undefined : handleLongPress}
         onError={handleError}
       />
-      {isAppActive && isFocused && !isCovered && <PositionTracker mapRef={mapRef} />}
+      {isVisible && !isCovered && <PositionTracker mapRef={mapRef} />}
     </>
   );
 }

@@ -5,7 +5,6 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { EmergencyButton } from '@/components/emergency/EmergencyButton';
 import { Button } from '@/components/ui/Button';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { LOW_POWER_THEME, MAP_CONTROL, SPACING } from '@/constants/theme';
 import { useInstruction } from '@/hooks/use-instruction';
@@ -16,6 +15,7 @@ import { useSpeedText, useTripFigures } from '@/hooks/use-trip-figures';
 import { HazardBanners } from './HazardBanners';
 import { InstructionIcon, InstructionTarget } from './InstructionParts';
 import { NavigationNotices } from './NavigationNotices';
+import { TripProgress } from './TripProgress';
 
 /** Sizes follow the window, not the text size setting, because they are already as large as fits. */
 const WINDOW_SHARES = { iconHeight: 0.16, distanceWidth: 0.22, figureWidth: 0.095 };
@@ -84,7 +84,7 @@ function LargeFigures(): ReactElement | null {
           </View>
         ))}
       </View>
-      <ProgressBar label={strings.progress} fraction={figures.progressFraction} />
+      <TripProgress />
     </>
   );
 }

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { HazardBadges } from '@/components/planner/HazardBadges';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { getRemainingHazards } from '@/core/navigation/guidance';
@@ -13,6 +12,7 @@ import { useGuidance } from '@/hooks/use-navigator';
 import { useServices } from '@/hooks/use-services';
 import { useStrings } from '@/hooks/use-strings';
 import { useTripFigures } from '@/hooks/use-trip-figures';
+import { TripProgress } from './TripProgress';
 
 function NextViaPoint(): ReactElement | null {
   const services = useServices();
@@ -36,20 +36,27 @@ function RemainingHazards(): ReactElement | null {
   return counts && <HazardBadges {...counts} />;
 }
 
-export function TripPanel(): ReactElement | null {
-  const services = useServices();
+function TripFigures(): ReactElement | null {
   const strings = useStrings().navigation;
   const figures = useTripFigures();
   if (!figures) return null;
   return (
+    <View accessible style={styles.flexible}>
+      <ThemedText variant="figure">{strings.arrivalAt(figures.arrivalTime)}</ThemedText>
+      <ThemedText variant="bodyStrong" color="textMuted" maxFontSizeMultiplier={1.3}>
+        {`${figures.remainingDistance} · ${figures.remainingTime}`}
+      </ThemedText>
+    </View>
+  );
+}
+
+export function TripPanel(): ReactElement {
+  const services = useServices();
+  const strings = useStrings().navigation;
+  return (
     <Card isFloating style={styles.panel}>
       <View style={styles.row}>
-        <View accessible style={styles.flexible}>
-          <ThemedText variant="figure">{strings.arrivalAt(figures.arrivalTime)}</ThemedText>
-          <ThemedText variant="bodyStrong" color="textMuted" maxFontSizeMultiplier={1.3}>
-            {`${figures.remainingDistance} · ${figures.remainingTime}`}
-          </ThemedText>
-        </View>
+        <TripFigures />
         <Button
           label={strings.end}
           variant="outlined"
@@ -59,7 +66,7 @@ export function TripPanel(): ReactElement | null {
       </View>
       <View style={styles.progressRow}>
         <View style={styles.progressBar}>
-          <ProgressBar label={strings.progress} fraction={figures.progressFraction} />
+          <TripProgress />
         </View>
         <RemainingHazards />
       </View>

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useLanguage } from '@/hooks/use-settings';
+import { useLanguageSetting } from '@/hooks/use-settings';
 import { useStrings } from '@/hooks/use-strings';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
 import { LANGUAGE_OPTIONS } from '@/locales/settings';
 
 export function LanguagePicker(): ReactElement {
   const { settings } = useStrings();
-  const currentLanguage = useLanguage();
+  const currentLanguage = useLanguageSetting();
   const updateSettings = useUpdateSettings();
   return (
     <SegmentedControl

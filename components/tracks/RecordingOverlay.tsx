@@ -4,7 +4,7 @@ import type { MapOverlay } from '@/core/map/map-view';
 import { createLineLayers } from '@/core/tracks/line-overlay';
 import { createLiveLineSelector, type LiveLine } from '@/core/tracks/live-line';
 import { useMapOverlay } from '@/hooks/use-map-overlay';
-import { useRecorderState, useRecordingFault } from '@/hooks/use-recorder';
+import { useRecorderState, useRecordingFault, useVisibleRecording } from '@/hooks/use-recorder';
 import { useServices } from '@/hooks/use-services';
 import { useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/hooks/use-theme';
@@ -21,7 +21,7 @@ function LiveLinePart({
 }): null {
   const themeName = useTheme().name;
   const id = `recording-${partName}`;
-  const data = useRecorderState(({ recording }) => recording && selectLiveLine(recording)[partName]);
+  const data = useVisibleRecording((recording) => selectLiveLine(recording)[partName]);
   const layers = useMemo(() => createLineLayers(id, themeName, 'recording'), [id, themeName]);
   useMapOverlay(
     useMemo((): MapOverlay | null => data && { id, slot: 'slot-track', data, layers }, [id, data, layers]),

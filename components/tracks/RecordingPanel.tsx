@@ -9,6 +9,7 @@ import { getRecordingTotals } from '@/core/tracks/recording';
 import { formatStopwatch } from '@/core/tracks/stopwatch';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useVisibleRecording, useRecorderState } from '@/hooks/use-recorder';
+import { useIsScreenVisible } from '@/hooks/use-screen-visibility';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
 import { RecordingControls } from './RecordingControls';
 import { RecordingNotices } from './RecordingNotices';
@@ -22,8 +23,8 @@ const STATUS_SYMBOLS = {
 function OpenRecordingPanel({ isCompact }: { isCompact: boolean }): ReactElement | null {
   const { common, tracks } = useStrings();
   const { formatQuantity, formatElevation } = useFormatter();
-  const recording = useVisibleRecording();
-  const nowMs = useCurrentTime(1000);
+  const recording = useVisibleRecording((openTrack) => openTrack);
+  const nowMs = useCurrentTime(useIsScreenVisible() ? 1000 : 60_000);
   if (!recording) return null;
 
   const { distanceM, durationS, gainM, pointCount } = getRecordingTotals(recording, nowMs);

@@ -2,19 +2,40 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { IconTile } from '@/components/ui/IconTile';
 import { ThemedText } from '@/components/ui/ThemedText';
+import type { SelectedLine } from '@/core/tracks/line-selection';
+import { useStoreWhileVisible } from '@/hooks/use-screen-visibility';
 import { useServices } from '@/hooks/use-services';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
 import { useToast } from '@/hooks/use-toast';
 import { LINE_ICONS } from './line-icons';
 import { LineCard } from './LineCard';
 
+function LineCaption({ line }: { line: SelectedLine }): ReactElement {
+  const { tracks } = useStrings();
+  const { formatDistance } = useFormatter();
+  const progressText = useStoreWhileVisible(
+    useServices().lineSelection.store,
+    ({ progress }) =>
+      progress &&
+      tracks.selection[progress.isReversed ? 'toStart' : 'toEnd'](formatDistance(progress.remainingM)),
+  );
+  return progressText ? (
+    <ThemedText variant="detailStrong" color="tint">
+      {progressText}
+    </ThemedText>
+  ) : (
+    <ThemedText variant="detail" color="textMuted">
+      {tracks.types[line.type]} · {formatDistance(line.distanceM)}
+    </ThemedText>
+  );
+}
+
 /** Names the line that is shown on the map, and says how far remains while the user is on it. */
 export function SelectedLineCard(): ReactElement | null {
   const { lineSelection } = useServices();
   const { common, tracks } = useStrings();
-  const { formatDistance } = useFormatter();
   const showToast = useToast();
-  const { line, progress } = useStore(lineSelection.store);
+  const line = useStore(lineSelection.store, (state) => state.line);
   if (!line) return null;
 
   return (
@@ -31,15 +52,7 @@ export function SelectedLineCard(): ReactElement | null {
       <ThemedText variant="detailStrong" numberOfLines={1}>
         {line.name}
       </ThemedText>
-      {progress ? (
-        <ThemedText variant="detailStrong" color="tint">
-          {tracks.selection[progress.isReversed ? 'toStart' : 'toEnd'](formatDistance(progress.remainingM))}
-        </ThemedText>
-      ) : (
-        <ThemedText variant="detail" color="textMuted">
-          {tracks.types[line.type]} · {formatDistance(line.distanceM)}
-        </ThemedText>
-      )}
+      <LineCaption line={line} />
     </LineCard>
   );
 }
