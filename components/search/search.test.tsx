@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BASE_FILES } from '@/core/packages/package-files';
 import { FakeMapHost } from '@/test/fakes/fake-map-host';
-import { completeBaseFiles } from '@/test/support/base-package-files';
 import { writeFixtureIndex, type PlaceFixture } from '@/test/support/place-fixtures';
+import { completeBaseFiles } from '@/test/support/placeholder-map';
+import { pressButton } from '@/test/support/press-button';
 import { renderApp } from '@/test/support/render-app';
 import { createTestAdapters } from '@/test/support/test-adapters';
 
@@ -35,10 +36,6 @@ async function renderMap() {
     prepareServices: ({ packages }) => packages.startDownload('base'),
   });
   return { ...app, publishPlaces };
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function enterQuery(query: string): Promise<void> {

@@ -1,39 +1,20 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { zipSync } from 'fflate';
-import { BASE_FILES } from '@/core/packages/package-files';
 import { savePlan } from '@/core/plans/plan-repository';
 import { USER_DATABASE_FILE_NAME } from '@/core/user-database/user-database';
-import { DEFAULT_PHONE_INPUTS, GRANTED_PERMISSIONS, type PhoneInputs } from '@/dev/fakes/fake-phone';
-import { FakeMapHost } from '@/test/fakes/fake-map-host';
-import { installPackages } from '@/test/support/install-packages';
+import { DEFAULT_PHONE_INPUTS, GRANTED_PERMISSIONS } from '@/dev/fakes/fake-phone';
+import { createEnvironmentWithMap } from '@/test/support/placeholder-map';
 import { PLAN_DRAFT } from '@/test/support/plan-fixture';
+import { pressButton } from '@/test/support/press-button';
 import { renderApp } from '@/test/support/render-app';
-import { createTestAdapters } from '@/test/support/test-adapters';
 
 const POSITION = { lat: 63.99, lon: -19.06 };
 
-/** A phone with a Base map whose files are placeholders, which the fake map view never reads. */
-async function createEnvironment(phone: Partial<PhoneInputs> = { permissions: GRANTED_PERMISSIONS }) {
-  const environment = createTestAdapters({ phone });
-  const host = new FakeMapHost();
-  const placeholder = zipSync({ 'sprite.json': new Uint8Array(1) });
-  host.publishPackage(
-    'base',
-    Object.fromEntries(Object.values(BASE_FILES).map((name) => [name, placeholder])),
-  );
-  const http = host.createHttpClient(environment.adapters.fileSystem, 0);
-  await installPackages({ ...environment.adapters, http }, ['base']);
-  return environment;
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function renderRecording() {
-  const app = await renderApp({ environment: await createEnvironment() });
+  const app = await renderApp({
+    environment: await createEnvironmentWithMap({ permissions: GRANTED_PERMISSIONS }),
+  });
   await pressButton('Record');
   await screen.findByText('Waiting for GPS');
   await act(() => app.phone.emitFix(POSITION));
@@ -43,7 +24,7 @@ async function renderRecording() {
 async function renderPlanDetail() {
   const profile = { distanceM: PLAN_DRAFT.distanceM, elevationsM: [40, 120, 250], ascentM: 210, descentM: 0 };
   const app = await renderApp({
-    environment: await createEnvironment(),
+    environment: await createEnvironmentWithMap({ permissions: GRANTED_PERMISSIONS }),
     prepareServices: async (services) => void (await savePlan(services, { ...PLAN_DRAFT, profile })),
   });
   await userEvent.press(await screen.findByLabelText('Tracks'));
@@ -52,7 +33,7 @@ async function renderPlanDetail() {
 }
 
 test('explains background location before any system prompt', async () => {
-  const { phone } = await renderApp({ environment: await createEnvironment({}) });
+  const { phone } = await renderApp({ environment: await createEnvironmentWithMap({}) });
 
   await pressButton('Record');
 
@@ -62,7 +43,7 @@ test('explains background location before any system prompt', async () => {
 
 test('does not record when location is refused', async () => {
   const { services } = await renderApp({
-    environment: await createEnvironment({ promptResponse: 'denied' }),
+    environment: await createEnvironmentWithMap({ promptResponse: 'denied' }),
   });
 
   await pressButton('Record');
@@ -74,7 +55,7 @@ test('does not record when location is refused', async () => {
 
 test('says why it does not record in the background without notifications', async () => {
   const permissions = { ...GRANTED_PERMISSIONS, notifications: 'denied' } as const;
-  await renderApp({ environment: await createEnvironment({ permissions }) });
+  await renderApp({ environment: await createEnvironmentWithMap({ permissions }) });
 
   await pressButton('Record');
 
@@ -113,7 +94,7 @@ test('keeps the typed name when a discard is cancelled', async () => {
 });
 
 test('says that an unreadable database has been kept', async () => {
-  const environment = await createEnvironment();
+  const environment = await createEnvironmentWithMap({ permissions: GRANTED_PERMISSIONS });
   writeFileSync(join(environment.rootDirectory, USER_DATABASE_FILE_NAME), 'not a database '.repeat(500));
   await renderApp({ environment });
 
