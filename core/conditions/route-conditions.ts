@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { getDistanceToLineM, ICELAND_RULER } from '@/core/geo/iceland-ruler';
 import { toCoordinate, type Coordinate } from '@/core/geo/lat-lon';
 import type { Route, SegmentSpan } from '@/core/routing/route';
@@ -38,7 +39,7 @@ function getStatusType({ status, isMountainVehiclesOnly }: SegmentSpan): StatusT
 }
 
 function sumDistancesM(spans: SegmentSpan[]): number {
-  return spans.reduce((totalM, { distanceM }) => totalM + distanceM, 0);
+  return sumBy(spans, ({ distanceM }) => distanceM);
 }
 
 /** Closed and impassable sections are left out: they are the route's hazards. */

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import type { LatLon } from '@/core/geo/lat-lon';
 import {
   APPROACH_DISTANCE_RATIO,
@@ -61,7 +62,7 @@ function findRemoteWalkEndpoints(
   const snapPoints = (radiusM: number, isAccepted: EdgeFilter): (Snap | null)[] =>
     points.map((point) => snapToEdge(graph, point, radiusM, isAccepted));
   const sumGapsM = (snaps: (Snap | null)[]): number =>
-    snaps.reduce((totalM, snap) => totalM + (snap?.distanceM ?? MAX_WAY_DISTANCE_M), 0);
+    sumBy(snaps, (snap) => snap?.distanceM ?? MAX_WAY_DISTANCE_M);
 
   const nearbySnap = snapPoints(ISOLATED_NETWORK_RADIUS_M, isIsolated).find(Boolean);
   if (!nearbySnap) return null;

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { computeEdgeCosts, getCostKey, type CostContext, type EdgeCosts } from '@/core/routing/edge-costs';
 import type { Graph } from '@/core/routing/graph';
 import { customizeMetric, findChangedClasses, updateMetric, type Metric } from './customization';
@@ -11,9 +12,9 @@ export interface MetricCache {
 }
 
 function countChangedEdges({ classFirstEdges }: Graph, previous: EdgeCosts, next: EdgeCosts): number {
-  return findChangedClasses(previous, next).reduce(
-    (edgeCount, index) => edgeCount + classFirstEdges[index + 1]! - classFirstEdges[index]!,
-    0,
+  return sumBy(
+    findChangedClasses(previous, next),
+    (index) => classFirstEdges[index + 1]! - classFirstEdges[index]!,
   );
 }
 
