@@ -18,7 +18,7 @@ const DAY_COLORS = {
   stoneShade: '#45585B',
 };
 
-export type LandscapeColors = typeof DAY_COLORS;
+type LandscapeColors = typeof DAY_COLORS;
 
 export const LANDSCAPE_COLORS: Record<'day' | 'night', LandscapeColors> = {
   day: DAY_COLORS,

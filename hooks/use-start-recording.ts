@@ -5,7 +5,7 @@ import { useServices } from './use-services';
 import { useStrings } from './use-strings';
 import { useToast } from './use-toast';
 
-export type StartPrompt =
+type StartPrompt =
   | { type: 'explanation'; permissionNames: PermissionName[] }
   | { type: 'locationOff' }
   | { type: 'databaseError'; error: DatabaseOpenError };

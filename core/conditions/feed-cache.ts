@@ -15,7 +15,7 @@ import {
 } from './feed';
 import { ProviderError } from './providers/provider-error';
 
-export type FeedFetchers = {
+type FeedFetchers = {
   [Name in FeedName]: (onProgress: (progress: FeedProgress) => void) => Promise<FeedResult<FeedRows[Name]>>;
 };
 

@@ -3,7 +3,7 @@ import { METERS_PER_DEGREE } from '@/core/geo/iceland-ruler';
 import { ICELAND_BOUNDS, type Coordinate } from '@/core/geo/lat-lon';
 import { getSegmentLines, type RoadSegment } from './road-segments';
 
-export interface OverviewPath {
+interface OverviewPath {
   segmentId: string;
   /** SVG path data within `OVERVIEW_SIZE`. */
   path: string;

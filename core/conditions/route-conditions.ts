@@ -10,19 +10,19 @@ import type { ForecastStation } from './station-weather';
 const STATUS_TYPES = ['mountainVehiclesOnly', 'difficult', 'unknown', 'open'] as const;
 type StatusType = (typeof STATUS_TYPES)[number];
 
-export interface RouteStatusSummary {
+interface RouteStatusSummary {
   type: StatusType;
   distanceM: number;
   spans: SegmentSpan[];
 }
 
-export interface RouteSample {
+interface RouteSample {
   coordinate: Coordinate;
   /** The estimated travel time from the start. */
   elapsedMs: number;
 }
 
-export interface RouteWind {
+interface RouteWind {
   station: ForecastStation;
   windMs: number;
   windDirDeg: number | null;

@@ -2,7 +2,7 @@ import { chunk } from 'es-toolkit/array';
 import { toLatLon, type Coordinate, type LatLon } from '@/core/geo/lat-lon';
 import type { TrackPoint } from '@/core/tracks/track';
 
-export type GpxTrackPoint = Pick<TrackPoint, 'lat' | 'lon' | 'elevationM' | 'timeMs' | 'segmentIndex'>;
+type GpxTrackPoint = Pick<TrackPoint, 'lat' | 'lon' | 'elevationM' | 'timeMs' | 'segmentIndex'>;
 
 export interface GpxWaypoint extends LatLon {
   name: string;

@@ -16,7 +16,7 @@ const WINDOW_SPEED_MS = 35;
 const JUMP_COST_PER_M = 0.2;
 const OPPOSITE_COURSE_COST = 20;
 
-export interface MatchQuery {
+interface MatchQuery {
   fix: Fix;
   progressM: number;
   /** The position at which `progressM` was matched. Null searches the whole route, earliest pass first. */
@@ -26,7 +26,7 @@ export interface MatchQuery {
   maxOffsetM?: number;
 }
 
-export interface ProgressMatch {
+interface ProgressMatch {
   /** Null when the fix is off the route. */
   progressM: number | null;
   offsetM: number;

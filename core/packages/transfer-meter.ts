@@ -6,7 +6,7 @@ const REPORT_INTERVAL_MS = 250;
 const MIN_WINDOW_MS = 1000;
 const MAX_WINDOW_MS = 10_000;
 
-export interface TransferMeter {
+interface TransferMeter {
   /** `receivedBytes` is the chunk's total so far; it falls when the chunk restarts. */
   recordProgress(chunkId: string, receivedBytes: number): void;
   /** Stops counting a chunk that has been verified or discarded. */

@@ -8,7 +8,7 @@ const ADDRESS_QUERY = `
     lat / ${UNITS_PER_DEGREE}.0 AS lat, lon / ${UNITS_PER_DEGREE}.0 AS lon
   FROM json_each(?) AS streets CROSS JOIN addresses ON place_id = streets.value AND house_number = ?`;
 
-export interface AddressMatch {
+interface AddressMatch {
   row: PlaceRow;
   /** An index into the `streets` that were searched. */
   streetIndex: number;

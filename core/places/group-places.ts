@@ -2,7 +2,7 @@ import type { Place, PlaceType } from './place';
 
 const MIN_PREVIEW_COUNT = 3;
 
-export interface PlaceGroup {
+interface PlaceGroup {
   type: PlaceType;
   places: Place[];
   /** How many of `places` to show until the group is expanded. */

@@ -7,7 +7,7 @@ export function getMaxEditCount(key: string): number {
   return key.length < 13 ? 2 : 3;
 }
 
-export interface SingleEdits {
+interface SingleEdits {
   /** The keys that one deletion or transposition gives. */
   keys: string[];
   /** Any letter between a head and its tail gives one substitution or insertion. */
@@ -34,7 +34,7 @@ export function listTrigrams(key: string): string[] {
   return Array.from({ length: key.length - 1 }, (_, index) => markedKey.slice(index, index + 3));
 }
 
-export interface EditDistances {
+interface EditDistances {
   toWhole: number;
   /** The distance to the closest prefix of the target. */
   toPrefix: number;

@@ -22,7 +22,7 @@ export interface RouteAlternatives {
 
 export type RouteNotFound = Extract<RouteResult, { status: 'notFound' }>;
 
-export interface PlanRequest extends Pick<RoutingContext, 'roadStatuses' | 'timeMs'> {
+interface PlanRequest extends Pick<RoutingContext, 'roadStatuses' | 'timeMs'> {
   waypoints: Waypoint[];
   options: RouteOptions;
 }

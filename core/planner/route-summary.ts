@@ -65,7 +65,7 @@ export function isMajorWarning(warning: RouteWarning): boolean {
   return MAJOR_WARNING_TYPES.includes(warning.type);
 }
 
-export type RoadCaution = 'mountainVehiclesOnly' | 'difficult' | 'seasonal' | 'noRoadData' | 'unknown';
+type RoadCaution = 'mountainVehiclesOnly' | 'difficult' | 'seasonal' | 'noRoadData' | 'unknown';
 
 /** The most serious doubt about the route's roads, short of a closure. */
 export function getRoadCaution({ warnings, segmentSpans }: Route): RoadCaution | null {

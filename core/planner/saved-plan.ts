@@ -5,7 +5,7 @@ import { countHazards } from './route-summary';
 /** The fields of a RoutePlan that the planner needs to compute it again. */
 export type SavedPlan = Pick<RoutePlan, keyof RouteOptions | 'name' | 'waypoints' | 'distanceM' | 'hazards'>;
 
-export type PlanChange = 'none' | 'newClosure' | 'newFord' | 'distance';
+type PlanChange = 'none' | 'newClosure' | 'newFord' | 'distance';
 
 const DISTANCE_TOLERANCE_M = 200;
 

@@ -20,11 +20,7 @@ interface SearchSide {
   queue: FlatQueue<number>;
 }
 
-export type WalkingSearch = (
-  edgeCosts: EdgeCosts,
-  sources: Terminal[],
-  targets: Terminal[],
-) => SearchResult | null;
+type WalkingSearch = (edgeCosts: EdgeCosts, sources: Terminal[], targets: Terminal[]) => SearchResult | null;
 
 function getTerminalNode(graph: Graph, { directedEdge }: Terminal, direction: 0 | 1): number {
   return graph.tailNodes[directedEdge ^ 1 ^ direction]!;

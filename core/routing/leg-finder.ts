@@ -27,7 +27,7 @@ export interface LegRequest {
   courseEdge?: number;
 }
 
-export interface LegFinder {
+interface LegFinder {
   prepareMetric(context: RoutingContext): void;
   findCheapestPath(request: LegRequest, context: CostContext): LegPath | null;
   /** The cheapest path, or a slightly costlier one that a driver would prefer. */

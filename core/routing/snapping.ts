@@ -9,7 +9,7 @@ const METERS_PER_UNIT = METERS_PER_DEGREE / COORDINATE_SCALE;
 /** A point this close to an end of its edge is at the junction. */
 const JUNCTION_RADIUS_M = 0.3;
 
-export interface EdgePosition {
+interface EdgePosition {
   edge: number;
   /** From the edge's first point. */
   offsetM: number;

@@ -1,7 +1,7 @@
 import type { EdgeClass } from './edge-class';
 import { VEHICLES, type RouteOptions, type Vehicle, type WayType } from './route';
 
-export interface VehicleRules {
+interface VehicleRules {
   /** The OSM access keys that apply, from the most general to the most specific. */
   accessKeys: string[];
   /** False also excludes ways for four-wheel drive only, and avoids sections for mountain vehicles only. */

@@ -2,7 +2,7 @@ const HORIZONTAL_SPEED_M_PER_S = 4000 / 3600;
 const ASCENT_SPEED_M_PER_S = 300 / 3600;
 const DESCENT_SPEED_M_PER_S = 500 / 3600;
 
-export interface WalkingEffort {
+interface WalkingEffort {
   distanceM: number;
   ascentM: number;
   descentM: number;

@@ -4,7 +4,7 @@ import { OVERLAY_SPRITES } from '@/core/map-style/style-assets';
 import type { MapOverlay, MapTheme, OverlayLayer } from '@/core/map/map-view';
 
 /** Distinct from each other, from the teal route and from the purple of F-roads. */
-export const LINE_PALETTES = {
+const LINE_PALETTES = {
   day: { recording: '#EE2C98', selection: '#4345DB', casing: '#FFFFFF' },
   night: { recording: '#DB649F', selection: '#858BE8', casing: '#101314' },
 } satisfies Record<MapTheme, object>;

@@ -22,7 +22,7 @@ export interface TrailFilter {
   features: TrailFeature[];
 }
 
-export interface RegionSummary {
+interface RegionSummary {
   region: RegionId;
   trailCount: number;
   lengthM: number;

@@ -18,7 +18,7 @@ export interface ContourJob {
   maxZoom: number;
 }
 
-export interface Contour {
+interface Contour {
   properties: TileLayerProperties['contours'];
   lines: TilePoint[][];
 }
@@ -53,7 +53,7 @@ function getLevelOfDetail(zoom: number, maxZoom: number): { finestIntervalM: num
   return { finestIntervalM: Math.min(...INTERVALS_M), tolerance: Math.max(MAX_ZOOM_TOLERANCE, minTolerance) };
 }
 
-export async function traceContours({ sourcesDirectory, tile, maxZoom }: ContourJob): Promise<Contour[]> {
+async function traceContours({ sourcesDirectory, tile, maxZoom }: ContourJob): Promise<Contour[]> {
   const grid = await sampleTileGrid(sourcesDirectory, tile, {
     marginCellCount: MARGIN_CELL_COUNT,
     filter: 'smooth',

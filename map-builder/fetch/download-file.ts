@@ -16,7 +16,7 @@ export interface DownloadOptions {
 }
 
 /** Kept beside a download, so that a later run can resume or skip it. */
-export interface DownloadRecord {
+interface DownloadRecord {
   /** The `If-Range` value. Without one, a partial file cannot be resumed safely. */
   validator: string | null;
   lastModified: string | null;

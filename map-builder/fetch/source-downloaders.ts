@@ -9,7 +9,7 @@ import { downloadFile, type DownloadOptions } from './download-file';
 import { extractMunicipalities } from './extract-municipalities';
 import type { SourceUrls } from './source-urls';
 
-export interface DownloadedSource {
+interface DownloadedSource {
   /** The finished files, relative to the staging directory. They keep these paths in the sources directory. */
   relativePaths: string[];
   lastModified: string | null;

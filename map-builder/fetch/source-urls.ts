@@ -1,5 +1,5 @@
 export const DEM_RESOLUTIONS_M = [2, 10, 20, 50] as const;
-export type DemResolutionM = (typeof DEM_RESOLUTIONS_M)[number];
+type DemResolutionM = (typeof DEM_RESOLUTIONS_M)[number];
 
 /** Several URLs are the tiles of one raster, or WFS layers that are merged into one file. */
 export type SourceUrls = Record<

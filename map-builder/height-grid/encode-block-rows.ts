@@ -7,7 +7,7 @@ import {
 import type { WorkerTask } from '@/map-builder/pipeline/worker-pool';
 import { resampleDem } from '@/map-builder/terrain/resample-dem';
 
-export interface BlockRowsJob {
+interface BlockRowsJob {
   sourcesDirectory: string;
   header: HeightGridHeader;
   spacingM: number;

@@ -4,7 +4,7 @@ import type { LabelRecord } from '@/map-builder/places/label-record';
 import type { LabelCandidate, SpacingRule } from './assign-min-zooms';
 import { classifyLabel, computeImportance } from './label-importance';
 
-export interface PlaceLabel extends LabelCandidate {
+interface PlaceLabel extends LabelCandidate {
   record: LabelRecord;
   labelClass: LabelClass;
   rank: number;

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { Database } from 'node-sqlite3-wasm';
 import type { SqlConnection, SqlDriver, SqlValue } from '@/core/adapters';
 
-export function createNodeSqlConnection(database: Database): SqlConnection {
+function createNodeSqlConnection(database: Database): SqlConnection {
   return {
     executeScript: async (sql) => database.exec(sql),
     async runStatement(sql, parameters) {

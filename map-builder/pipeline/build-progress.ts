@@ -1,7 +1,7 @@
 const STATUS_INTERVAL_MS = 10_000;
 
 /** Prints whole lines, because `npm run dev` shares its terminal with the build. */
-export interface BuildProgress {
+interface BuildProgress {
   startStage(stageName: string): void;
   updateStage(stageName: string, percent: number): void;
   /** A stage that finishes without having started came from the cache. */

@@ -24,7 +24,7 @@ const PACKAGE_FILE_NAMES: Record<PackageId, string[]> = {
 const DATA_DATE_THEMES: Record<PackageId, string> = { base: 'roads', detailed: 'elevation' };
 const SHA_256_PATTERN = /[0-9a-f]{64}/g;
 
-export interface PackageContent {
+interface PackageContent {
   id: PackageId;
   filePaths: string[];
   statistics: StageStatistics;

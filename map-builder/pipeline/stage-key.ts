@@ -15,7 +15,7 @@ export function computeSha256(data: Uint8Array | string): string {
 }
 
 /** Identifies the content of a file or directory, wherever it is. */
-export async function fingerprintPath(path: string): Promise<string> {
+async function fingerprintPath(path: string): Promise<string> {
   const stats = statSync(path, { throwIfNoEntry: false });
   if (!stats) return 'missing';
   if (stats.size > MAX_HASHED_FILE_BYTES) return `${stats.size} bytes at ${stats.mtimeMs}`;

@@ -11,7 +11,7 @@ import { insertRows, type Row } from './insert-rows';
 /** Makes a posting's weight predict the score of a match on one word of a longer name. */
 const WORD_WEIGHT_PENALTY = Math.round(UNMATCHED_NAME_WORD_PENALTY / PROMINENCE_WEIGHT);
 
-export interface SearchablePlace {
+interface SearchablePlace {
   foldedNames: string[];
   prominence: number;
   position: PlanePoint;

@@ -6,7 +6,7 @@ import { isTagSet } from './way-tags';
 /** A ford way can end just short of its river's centre line. */
 const RIVER_RADIUS_M = 10;
 
-export interface Ford {
+interface Ford {
   riverName: string | null;
   /** How many of the edge's ends meet no other ford edge. */
   bankCount: number;

@@ -1,7 +1,7 @@
 import { NONE } from '@/core/routing/graph-format';
 
 /** Numbers distinct values in order of first use. */
-export interface InternTable<Value> {
+interface InternTable<Value> {
   values: Value[];
   /** NONE for a missing value. */
   getIndex(value: Value | null | undefined): number;

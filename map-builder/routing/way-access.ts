@@ -13,7 +13,7 @@ const OPEN_BARRIER =
 const RULE_SEPARATOR = /;(?![^(]*\))/;
 const RULE_PATTERN = /^\s*(\w+)\s*@\s*\(?([^()]*)\)?\s*$/;
 
-export interface WayAccess {
+interface WayAccess {
   vehicleMask: number;
   destinationOnlyMask: number;
   unreadableRestrictionMask: number;

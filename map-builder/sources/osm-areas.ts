@@ -7,7 +7,7 @@ import type { OsmData, OsmRelation, OsmTags } from './osm';
 /** An outer ring followed by its holes. */
 export type PolygonRings = Coordinate[][];
 
-export interface OsmArea {
+interface OsmArea {
   elementType: 'way' | 'relation';
   id: number;
   tags: OsmTags;

@@ -9,7 +9,7 @@ export interface Edge {
   end: TilePoint;
 }
 
-export interface EdgeIndex {
+interface EdgeIndex {
   /** The edges whose bounding boxes touch the box between two opposite corners. */
   findEdges(corner: TilePoint, oppositeCorner: TilePoint): Edge[];
 }

@@ -3,9 +3,9 @@ import { createEdgeIndex, type Edge } from './edge-index';
 import { interpolatePoint, type TilePoint } from '@/map-builder/terrain/tile-grid';
 
 /** `water` is the sea, a lake or a wide river. */
-export type Surface = 'ground' | 'ice' | 'water';
+type Surface = 'ground' | 'ice' | 'water';
 
-export interface SurfaceMask {
+interface SurfaceMask {
   getSurface(point: TilePoint): Surface;
   /** Cuts `line` wherever it crosses a shore or the edge of a glacier. */
   splitLine(line: TilePoint[]): { surface: Surface; points: TilePoint[] }[];

@@ -1,7 +1,7 @@
 import { ICELAND_CENTER } from '@/core/geo/lat-lon';
 
 /** What the builder makes of a DEM, by the DEM's cell size. */
-export interface ResolutionProfile {
+interface ResolutionProfile {
   maxCellSizeM: number;
   baseTerrainZoom: number;
   detailedTerrainZoom: number;

@@ -21,7 +21,7 @@ export interface SubtreeJob {
   filter: SampleGrid['filter'];
 }
 
-export interface Subtree {
+interface Subtree {
   tiles: Tile[];
   /** Null when the root tile is all sea. */
   rootHeights: Float32Array | null;

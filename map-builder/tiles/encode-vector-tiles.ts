@@ -34,12 +34,12 @@ export interface SlicedTile extends TileAddress {
   layers: Partial<Record<TileLayerName, SlicedFeature[]>>;
 }
 
-export interface SliceOptions extends ZoomRange {
+interface SliceOptions extends ZoomRange {
   /** Restricts the output to this tile and its descendants. */
   rootTile?: TileAddress;
 }
 
-export function getGeometryBounds(geometry: TileGeometry): Bounds {
+function getGeometryBounds(geometry: TileGeometry): Bounds {
   switch (geometry.type) {
     case 'Point':
       return getBounds([geometry.coordinates as Coordinate]);

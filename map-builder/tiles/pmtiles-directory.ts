@@ -8,7 +8,7 @@ export const HEADER_BYTES = 127;
 const MAX_ROOT_BYTES = 16_384 - HEADER_BYTES;
 const MIN_LEAF_ENTRY_COUNT = 4096;
 
-export interface Directories {
+interface Directories {
   root: Buffer;
   leaves: Buffer;
 }

@@ -20,7 +20,7 @@ import { findWaypoints, listFordSites, listHutSites, type WaypointSites } from '
 
 const SIMPLIFICATION_TOLERANCE_M = 1;
 
-export interface TrailSources {
+interface TrailSources {
   osm: OsmData;
   placeNames: PlaceRecord[];
   fileLines: TrailLine[];

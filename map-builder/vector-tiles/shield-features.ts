@@ -26,7 +26,7 @@ const CANDIDATE_SPACING_M = 400;
 const LONG_ROAD = { zoom: 6, lengthM: 30_000 };
 const GAP_PT = { sameNumber: 150, otherNumber: 26, ford: 26 };
 
-export type NumberedRoad = Line<{ class: RoadClass; number: string }>;
+type NumberedRoad = Line<{ class: RoadClass; number: string }>;
 
 interface ShieldCandidate extends LabelCandidate, Pick<NumberedRoad, 'properties'> {
   /** Distance to the nearer end of the road, where a shield would be ambiguous. */

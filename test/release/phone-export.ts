@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { BUILD_DIRECTORY } from '@/dev/paths';
 
-export const PHONE_EXPORT_DIRECTORY = join(BUILD_DIRECTORY, 'phone-export');
+const PHONE_EXPORT_DIRECTORY = join(BUILD_DIRECTORY, 'phone-export');
 
 export function getExportArguments(platform: string) {
   // Bytecode is skipped because Hermes ships no compiler for Linux on Arm.

@@ -15,7 +15,7 @@ export const ALL_ROUTE_OPTIONS: RouteOptions[] = VEHICLES.flatMap((vehicle) =>
 );
 
 /** A leg between the middles of two different edges. */
-export interface EdgePair {
+interface EdgePair {
   startEdge: number;
   endEdge: number;
 }

@@ -14,7 +14,7 @@ export function offsetOrigin(eastM: number, northM: number): Coordinate {
   return ruler.offset(ORIGIN, eastM * SPHERE_SCALE, northM * SPHERE_SCALE);
 }
 
-export type FixFields = Partial<RawFix> & { eastM?: number; northM?: number };
+type FixFields = Partial<RawFix> & { eastM?: number; northM?: number };
 
 /** A good fix, `elapsedS` after `START_TIME_MS` and at an offset from a point near Landmannalaugar. */
 export function createFixAt(elapsedS: number, { eastM = 0, northM = 0, ...fields }: FixFields = {}): RawFix {

@@ -36,7 +36,7 @@ export interface NetworkFixture {
   getElevationM?(point: Point): number;
 }
 
-export type RouteFinder = (waypoints: string, options?: Partial<RouteRequest>) => Route;
+type RouteFinder = (waypoints: string, options?: Partial<RouteRequest>) => Route;
 
 const ORIGIN: LatLon = { lat: 64, lon: -19 };
 const METERS_PER_LAT_DEGREE = 111_195;

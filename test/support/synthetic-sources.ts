@@ -11,7 +11,7 @@ import { createTemporaryDirectory } from './temporary-directory';
 export const NO_DATA = -3.4028234663852886e38;
 export const GEOTIFF_TILE_SIZE = 256;
 
-export interface GeoTiffLayout {
+interface GeoTiffLayout {
   epsgCode: number;
   cellSizeM: number;
   westM: number;
@@ -21,7 +21,7 @@ export interface GeoTiffLayout {
 }
 
 /** Arguments are metres east and north of 65° N, 19° W, the origin of the Icelandic projections. */
-export type HeightFunction = (eastM: number, northM: number) => number;
+type HeightFunction = (eastM: number, northM: number) => number;
 
 const ORIGIN_M = 500_000;
 const ISN93 = createProjection(3057);

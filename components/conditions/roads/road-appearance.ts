@@ -4,7 +4,7 @@ import type { RoadGroup } from '@/core/conditions/road-list';
 import type { RoadNotice } from '@/core/conditions/road-records';
 import type { RoadStatus } from '@/core/conditions/road-status';
 
-export interface RoadAppearance {
+interface RoadAppearance {
   tile: { icon: IconName; color: TileColorName | 'danger' };
   textColor: ColorName;
 }

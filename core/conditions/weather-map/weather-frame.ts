@@ -6,7 +6,7 @@ import { toCoordinate } from '@/core/geo/lat-lon';
 import { interpolateValue, roundToThousandths, type GridNode } from './interpolation-grid';
 
 /** What the weather map draws for one variable at one time. */
-export interface WeatherFrame {
+interface WeatherFrame {
   field: FeatureCollection<Point, { value: number; coverage: number }>;
   stationValues: FeatureCollection<
     Point,

@@ -1,7 +1,7 @@
 import type { WeatherVariable } from '@/core/conditions/weather-records';
 import type { MapTheme } from '@/core/map/map-view';
 
-export interface ColorStop {
+interface ColorStop {
   value: number;
   color: string;
   opacity: number;

@@ -7,7 +7,7 @@ import { CLIFF_MIN_ZOOM, CONTOUR_MIN_ZOOMS, type ContourIntervalM } from '@/core
 import type { MapTheme } from '@/core/map/map-view';
 import { createTextPaint } from './text-paint';
 
-export const CONTOUR_STROKES: { intervalM: ContourIntervalM; width: number; opacity: number }[] = [
+const CONTOUR_STROKES: { intervalM: ContourIntervalM; width: number; opacity: number }[] = [
   { intervalM: 10, width: 0.5, opacity: 0.42 },
   { intervalM: 20, width: 0.7, opacity: 0.62 },
   { intervalM: 100, width: 1.15, opacity: 0.8 },

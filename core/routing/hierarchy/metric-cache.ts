@@ -6,7 +6,7 @@ import { customizeMetric, findChangedClasses, updateMetric, type Metric } from '
 /** F-roads on and off, each with a variant for an unavoidable closure or a re-route. */
 const CAPACITY = 4;
 
-export interface MetricCache {
+interface MetricCache {
   /** The result is valid until the next call, which may reuse its arrays. */
   getMetric(context: CostContext): Metric;
 }

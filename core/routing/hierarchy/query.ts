@@ -19,11 +19,7 @@ interface Seed {
   terminalIndex: number;
 }
 
-export type HierarchyQuery = (
-  metric: Metric,
-  sources: Terminal[],
-  targets: Terminal[],
-) => SearchResult | null;
+type HierarchyQuery = (metric: Metric, sources: Terminal[], targets: Terminal[]) => SearchResult | null;
 
 function findSplitLinks({ splitLinkEdges }: Graph, directedEdge: number): number[] {
   const links: number[] = [];

@@ -13,7 +13,7 @@ export interface MockProviderServer extends LocalServer {
   configure(changes: Partial<ProviderConfiguration>): void;
 }
 
-export interface MockProviderServerOptions {
+interface MockProviderServerOptions {
   sourcesDirectory: string;
   port?: number;
   /** Added to the real time, to match the fake phone's clock. */

@@ -5,7 +5,7 @@ import type { Settings } from '@/core/settings/settings';
 import type {} from '@/dev/browser/preview';
 import { GRANTED_PERMISSIONS, type PhoneInputs, type PhoneState } from '@/dev/fakes/fake-phone';
 
-export interface LaunchOptions {
+interface LaunchOptions {
   phone?: Partial<PhoneInputs>;
   settings?: Partial<Settings>;
 }

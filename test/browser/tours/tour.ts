@@ -6,7 +6,7 @@ import type { MapServer } from '@/dev/servers/map-server';
 import type { MockProviderServer } from '@/dev/servers/provider-server';
 import type { AppDriver } from '@/test/browser/support/app-driver';
 
-export interface TourContext {
+interface TourContext {
   app: AppDriver;
   page: Page;
   mapServer: MapServer;
