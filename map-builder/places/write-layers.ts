@@ -1,4 +1,5 @@
-import { groups, range, sort } from 'd3-array';
+import { groups, sort } from 'd3-array';
+import { chunk } from 'es-toolkit/array';
 import Flatbush from 'flatbush';
 import type { Database } from 'node-sqlite3-wasm';
 import type { PlanePoint } from '@/core/geo/plane';
@@ -53,20 +54,14 @@ function listLayerNames(place: IndexedPlace): LayerName[] {
   return layerNames;
 }
 
-function splitIntoRuns<Item>(items: Item[], runLength: number): Item[][] {
-  return range(0, items.length, runLength).map((startIndex) =>
-    items.slice(startIndex, startIndex + runLength),
-  );
-}
-
 /** Sort-Tile-Recursive packing. */
 function packBuckets(points: LayerPoint[]): LayerPoint[][] {
   const sliceLength = BUCKET_SIZE * Math.ceil(Math.sqrt(points.length / BUCKET_SIZE));
-  return splitIntoRuns(
+  return chunk(
     sort(points, ({ x }) => x),
     sliceLength,
   ).flatMap((slice) =>
-    splitIntoRuns(
+    chunk(
       sort(slice, ({ y }) => y),
       BUCKET_SIZE,
     ),
