@@ -13,7 +13,7 @@ export const commonStrings = defineStrings({
     copied: 'Copied',
     loading: 'Loading',
     name: 'Name',
-    nameRequired: 'Type a name.',
+    nameRequired: 'Enter a name.',
     shareGpx: 'Share GPX',
     showOnMap: 'Show on map',
     actionFailed: 'That did not work. Try again.',
@@ -65,7 +65,7 @@ export const commonStrings = defineStrings({
     age: {
       now: 'rétt í þessu',
       minutes: (count) => `fyrir ${count} ${isIcelandicSingular(count) ? 'mínútu' : 'mínútum'}`,
-      hours: (count) => `fyrir ${count} ${isIcelandicSingular(count) ? 'klukkustund' : 'klukkustundum'}`,
+      hours: (count) => `fyrir ${count} klst.`,
       days: (count) => `fyrir ${count} ${isIcelandicSingular(count) ? 'degi' : 'dögum'}`,
     },
   },

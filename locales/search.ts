@@ -15,7 +15,7 @@ export const searchStrings = defineStrings({
     noResultsHint: 'Try just the first letters of the name, a road number such as F208, or one of these.',
     outsideMapHint:
       'These coordinates are outside Iceland. Check the digits: latitude comes first, as in 64.146, -21.942.',
-    failedTitle: 'The place index could not be read',
+    failedTitle: 'The search did not work',
     failedHint: 'Try again. If it keeps failing, check the map in Settings, under Map storage.',
     showMore: (count: number) => `Show ${count} more`,
     distanceOrigins: {
@@ -105,12 +105,12 @@ export const searchStrings = defineStrings({
     noResultsHint: 'Prófaðu fyrstu stafina í nafninu, vegnúmer eins og F208 eða einn af þessum flokkum.',
     outsideMapHint:
       'Þessi hnit eru utan Íslands. Athugaðu tölurnar: breiddin kemur á undan, t.d. 64.146, -21.942.',
-    failedTitle: 'Ekki tókst að lesa staðaskrána',
+    failedTitle: 'Leitin mistókst',
     failedHint: 'Reyndu aftur. Ef það dugar ekki skaltu athuga kortið í stillingum.',
     showMore: (count) => `Sýna ${count} í viðbót`,
     distanceOrigins: {
-      position: 'Fjarlægðir eru í beinni loftlínu frá þér.',
-      mapCenter: 'Fjarlægðir eru í beinni loftlínu frá miðju kortsins.',
+      position: 'Fjarlægðir eru í loftlínu frá þér.',
+      mapCenter: 'Fjarlægðir eru í loftlínu frá miðju kortsins.',
     },
     droppedPoint: 'Valinn punktur',
     copyCoordinates: 'Afrita hnit',
