@@ -4,7 +4,8 @@ import type { PlaceRow } from './place-row';
 import { MATCH_SCORES, type QueryTerm } from './query-term';
 import type { Anchor } from './ranking';
 
-const MIN_ANCHOR_PROMINENCE = 28;
+const MIN_ANCHOR_PROMINENCE = 26;
+const MAX_PEER_PROMINENCE_GAP = 10;
 
 /** Kinds of place that something else can be said to be in. */
 const AREA_CATEGORIES: PlaceCategory[] = [
@@ -18,14 +19,21 @@ const AREA_CATEGORIES: PlaceCategory[] = [
 ];
 
 function findNamedPlace(word: QueryTerm, rows: PlaceRow[]): Anchor | undefined {
-  const [row] = rows
+  const namesakes = rows
     .filter(
       ({ prominence, foldedNames }) =>
         prominence >= MIN_ANCHOR_PROMINENCE &&
         foldedNames.split(NAME_SEPARATOR).some((name) => word.scoreMatch(name) >= MATCH_SCORES.declined),
     )
     .sort((first, second) => second.prominence - first.prominence);
-  return row && { word, row };
+  const [row] = namesakes;
+  return (
+    row && {
+      word,
+      row,
+      peers: namesakes.filter(({ prominence }) => prominence >= row.prominence - MAX_PEER_PROMINENCE_GAP),
+    }
+  );
 }
 
 /** Decides which of several words says where to look: the last, unless the query starts with a town. */

@@ -32,9 +32,16 @@ const UNSPECIFIC_CATEGORIES: PlaceCategory[] = [
   'district',
   'protectedArea',
 ];
-const BUILT_CATEGORIES: PlaceCategory[] = ['town', 'street', 'farm', 'building', ...FACILITY_CATEGORIES];
+/** Farms are not among these, because a beach or a waterfall often goes by its farm's name. */
+const BUILT_CATEGORIES: PlaceCategory[] = ['town', 'street', 'building', ...FACILITY_CATEGORIES];
 
-const SUMMIT_CATEGORIES: PlaceCategory[] = ['peak', 'volcano', 'mountain'];
+/** The other categories that a category word can describe: Perlan is a museum, and Grímsey an island. */
+const ACCEPTED_CATEGORIES: Partial<Record<PlaceCategory, PlaceCategory[]>> = {
+  peak: ['volcano', 'mountain'],
+  volcano: ['peak', 'mountain'],
+  museum: ['attraction'],
+  island: ['town'],
+};
 
 const PENALTIES = { unspecific: 8, otherLandform: 16, built: 45, wrongKind: 70 };
 
@@ -45,7 +52,7 @@ export function getCategoryPenalty(
   foldedName: string,
 ): number {
   if (categories.length === 0 || categories.includes(category)) return 0;
-  if (SUMMIT_CATEGORIES.includes(category) && SUMMIT_CATEGORIES.includes(categories[0]!)) return 0;
+  if (ACCEPTED_CATEGORIES[categories[0]!]?.includes(category)) return 0;
   // A road number implies its category without a word.
   if (categoryWords.length === 0) return PENALTIES.wrongKind;
   if (categoryWords.every((word) => foldedName.includes(word))) return PENALTIES.unspecific;

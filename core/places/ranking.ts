@@ -4,6 +4,7 @@ import { NAME_SEPARATOR } from './index-format';
 import type { ParsedQuery } from './parse-query';
 import type { PlaceRow } from './place-row';
 import { MATCH_SCORES, type QueryTerm } from './query-term';
+import { isTranslatedCompound } from './translated-compound';
 import { isStopWord } from './vocabulary';
 
 export const PROMINENCE_WEIGHT = 0.8;
@@ -24,6 +25,8 @@ const ANCHOR_DISTANCE_PENALTY = 70;
 export interface Anchor {
   word: QueryTerm;
   row: PlaceRow;
+  /** `row` and its namesakes of similar prominence, any of which the word can mean. */
+  peers: PlaceRow[];
 }
 
 export interface RankingContext {
@@ -43,8 +46,11 @@ export interface RankedPlace {
 /** Scores `word` as a description of where the place is. */
 function scoreLocation(word: QueryTerm, row: PlaceRow, anchor?: Anchor): number {
   const scores = (row.localityWords?.split(' ') ?? []).map(word.scoreMatch);
-  if (anchor?.word === word && anchor.row.id !== row.id) {
-    const distanceM = getPlaneDistanceM(projectToPlane(anchor.row), projectToPlane(row));
+  if (anchor?.word === word && !anchor.peers.some(({ id }) => id === row.id)) {
+    const position = projectToPlane(row);
+    const distanceM = Math.min(
+      ...anchor.peers.map((peer) => getPlaneDistanceM(projectToPlane(peer), position)),
+    );
     const relativeDistance = distanceM / (ANCHOR_RADIUS_M + anchor.row.extentM / 2);
     if (relativeDistance < 1)
       scores.push(MATCH_SCORES.exact - ANCHOR_DISTANCE_PENALTY * Math.sqrt(relativeDistance));
@@ -84,6 +90,7 @@ function scoreWords(foldedName: string, row: PlaceRow, { query, anchor }: Rankin
 
 function scoreName(foldedName: string, row: PlaceRow, context: RankingContext): number {
   const { query } = context;
+  if (isTranslatedCompound(query, row.category, foldedName)) return MATCH_SCORES.exact;
   const categoryPenalty = getCategoryPenalty(query, row.category, foldedName);
   const phraseScores = query.phrases.map((phrase, phraseIndex) => {
     const score = phrase.scoreMatch(foldedName);

@@ -6,19 +6,19 @@ import { selectAnchor } from './anchor';
 import { findMatchingCandidates, findTypoCandidates } from './candidates';
 import { FACILITY_CATEGORIES } from './category-match';
 import type { FindNearestRows } from './nearest';
-import type { ParsedQuery } from './parse-query';
+import { parseQuery, type ParsedQuery } from './parse-query';
 import type { PlaceRow } from './place-row';
 import { MATCH_SCORES, type QueryTerm } from './query-term';
 import { rankPlaces, sortRankedPlaces, type RankedPlace, type RankingContext } from './ranking';
-import { planTypoLookup } from './typo-policy';
+import { planTypoLookup, promoteCorrections } from './typo-policy';
 import { PREPOSITIONS } from './vocabulary';
 
 const MAX_RESULT_COUNT = 20;
 /** Results this far behind the best one are noise. */
 const MAX_SCORE_GAP = 85;
 const ADDRESS_BONUS = { sameLetter: 30, otherLetter: 24 };
-const NEARBY = { count: 5, radiusM: 8000, maxBonus: 20 };
-const CATEGORY_NAMESAKES = { count: 5, minLeadingProminence: 50 };
+const NEARBY = { count: 5, radiusM: 8000, maxBonus: 20, maxOriginCount: 3 };
+const CATEGORY_NAMESAKES = { count: 5, minLeadingProminence: 30 };
 
 export interface SearchDependencies {
   connection: SqlConnection;
@@ -50,7 +50,7 @@ async function addMatchesNearAnchor(search: Search, ranked: RankedPlace[]): Prom
   return rankPlaces([...rows, ...nearbyRows], { ...search, anchor });
 }
 
-/** `Akureyri airport`: adds the places of that category around the best match, whatever their names. */
+/** `Akureyri airport`: adds the places of that category around the best match or a namesake, whatever their names. */
 async function addNearbyCategory(
   { query, findNearestRows }: Search,
   ranked: RankedPlace[],
@@ -64,15 +64,19 @@ async function addNearbyCategory(
     (candidate) => isLocative || FACILITY_CATEGORIES.includes(candidate),
   );
   if (!category) return ranked;
-  const radiusM = NEARBY.radiusM + best.row.extentM / 2;
-  const nearby = (await findNearestRows(category, best.row, NEARBY.count))
-    .filter(({ distanceM }) => distanceM <= radiusM)
-    .map(({ row, distanceM }) => ({
-      ...best,
-      row,
-      score: best.score + NEARBY.maxBonus * (1 - distanceM / radiusM),
-    }));
-  return sortRankedPlaces([...nearby, ...ranked]);
+  const origins = ranked.filter(({ row }) => row.name === best.row.name).slice(0, NEARBY.maxOriginCount);
+  for (const origin of origins) {
+    const radiusM = NEARBY.radiusM + origin.row.extentM / 2;
+    const nearby = (await findNearestRows(category, origin.row, NEARBY.count))
+      .filter(({ distanceM }) => distanceM <= radiusM)
+      .map(({ row, distanceM }) => ({
+        ...origin,
+        row,
+        score: origin.score + NEARBY.maxBonus * (1 - distanceM / radiusM),
+      }));
+    if (nearby.length > 0) return sortRankedPlaces([...nearby, ...ranked]);
+  }
+  return ranked;
 }
 
 async function addAddresses({ connection, query }: Search, ranked: RankedPlace[]): Promise<RankedPlace[]> {
@@ -89,7 +93,7 @@ async function addAddresses({ connection, query }: Search, ranked: RankedPlace[]
   return sortRankedPlaces([...addresses, ...ranked]);
 }
 
-async function searchByName(search: Search): Promise<PlaceRow[]> {
+async function findRankedMatches(search: Search): Promise<RankedPlace[]> {
   const rows = await findMatchingCandidates(
     search.connection,
     listLookupTerms(search.query),
@@ -98,7 +102,24 @@ async function searchByName(search: Search): Promise<PlaceRow[]> {
   let ranked = rankPlaces(rows, search);
   for (const refineResults of [addTypoMatches, addMatchesNearAnchor, addNearbyCategory, addAddresses])
     ranked = await refineResults(search, ranked);
-  return ranked
+  return ranked;
+}
+
+/** `Víti Askja`: when a category word leads nowhere, it may be a name. */
+async function addCategoryWordNames(search: Search, ranked: RankedPlace[]): Promise<RankedPlace[]> {
+  const { categories, literalText } = search.query;
+  const [best] = ranked;
+  const isAnswered =
+    best && (best.matchScore >= MATCH_SCORES.prefix || categories.includes(best.row.category));
+  if (categories.length === 0 || isAnswered) return ranked;
+  const query = parseQuery(literalText, { prefersNames: true });
+  if (!query || query.categories.length === categories.length) return ranked;
+  return sortRankedPlaces([...ranked, ...(await findRankedMatches({ ...search, query }))]);
+}
+
+async function searchByName(search: Search): Promise<PlaceRow[]> {
+  const ranked = await addCategoryWordNames(search, await findRankedMatches(search));
+  return promoteCorrections(search.query, ranked)
     .filter(({ score }) => score >= ranked[0]!.score - MAX_SCORE_GAP)
     .slice(0, MAX_RESULT_COUNT)
     .map(({ row }) => row);

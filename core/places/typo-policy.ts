@@ -12,6 +12,7 @@ const MAX_EDITED_KEY_COUNT = 2;
 const MAX_EDITED_KEY_LENGTH = 20;
 /** One typo can spoil most trigrams of a key this short. */
 const MAX_SHORT_KEY_LENGTH = 7;
+const PROMOTED_CORRECTIONS = { count: 2, minProminence: 45, maxDisplacedProminence: 30 };
 
 function isWordFound(word: QueryTerm, ranked: RankedPlace[]): boolean {
   return ranked.some(({ row }) =>
@@ -44,4 +45,18 @@ export function planTypoLookup(query: ParsedQuery, ranked: RankedPlace[]): TypoL
   const maxKeyLength = isUnfinished ? MAX_SHORT_KEY_LENGTH : MAX_EDITED_KEY_LENGTH;
   const editedKeys = keys.filter((key) => key.length <= maxKeyLength).slice(0, MAX_EDITED_KEY_COUNT);
   return { similarKey: keys[0], editedKeys };
+}
+
+/** Moves well-known names that are one typo away ahead of minor matches, except for the best one. */
+export function promoteCorrections(query: ParsedQuery, ranked: RankedPlace[]): RankedPlace[] {
+  const { count, minProminence, maxDisplacedProminence } = PROMOTED_CORRECTIONS;
+  const minorIndex = ranked.findIndex(
+    ({ row }, index) => index > 0 && row.prominence <= maxDisplacedProminence,
+  );
+  if (minorIndex < 0 || query.houseNumber || ranked[0]!.row.prominence > maxDisplacedProminence)
+    return ranked;
+  const corrections = ranked
+    .filter(({ row, matchScore }) => matchScore === MATCH_SCORES.typo && row.prominence >= minProminence)
+    .slice(0, count);
+  return [...new Set([...ranked.slice(0, minorIndex), ...corrections, ...ranked])];
 }

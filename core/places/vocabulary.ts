@@ -14,7 +14,7 @@ const CATEGORY_WORDS: Partial<Record<PlaceCategory, { en: string; is: string }>>
   },
   waterfall: { en: 'waterfall, waterfalls, falls', is: 'foss, fossar' },
   hotSpring: {
-    en: 'hot spring, hot springs, hot pot, geyser, geysers, geothermal, geothermal area',
+    en: 'hot spring, hot springs, hot pot, geysers, geothermal, geothermal area',
     is: 'hver, jarðhiti, heit laug, náttúrulaug, náttúrulaugar',
   },
   pool: {
@@ -44,7 +44,7 @@ const CATEGORY_WORDS: Partial<Record<PlaceCategory, { en: string; is: string }>>
   island: { en: 'island, islands', is: '' },
   bay: { en: 'fjord, bay', is: '' },
   valley: { en: 'valley', is: '' },
-  protectedArea: { en: 'national park, nature reserve', is: 'þjóðgarður, friðland' },
+  protectedArea: { en: 'nature reserve', is: 'þjóðgarður, friðland' },
   town: { en: 'town, towns, village, city, downtown, city centre, city center', is: 'þéttbýli, þorp' },
   street: { en: 'street', is: '' },
   road: { en: 'road, route, highway', is: '' },
@@ -75,7 +75,16 @@ const STOP_WORDS = new Set([
   ...'canyon gorge cliff cliffs peninsula area lava field fields rock rocks farm'.split(' '),
 ]);
 
+/** English words that visitors add to a name. Unlike stop words, they are searched for when they stand alone. */
+const DESCRIPTIVE_WORDS = new Set(
+  `parking car national park entrance trailhead tour tours visitor visitors center centre terminal station mall harbour harbor
+  bridge tunnel pond geyser caldera fissure arch basalt columns formations turf house houses puffin puffins seal seals
+  north south east west side`.split(/\s+/),
+);
+
 const MAX_PHRASE_WORD_COUNT = 3;
+/** No Icelandic name starts with this many letters of an English category word. */
+const MIN_UNFINISHED_WORD_LENGTH = 6;
 
 interface CategoryPhrase {
   category: PlaceCategory;
@@ -96,8 +105,24 @@ for (const [category, phrasesByLanguage] of Object.entries(CATEGORY_WORDS)) {
   }
 }
 
+const ENGLISH_CATEGORY_WORDS = Object.values(CATEGORY_WORDS)
+  .flatMap(({ en }) => en.split(', '))
+  .filter((phrase) => !phrase.includes(' '));
+
+/** Completes an English category word that is still being typed: `vik campsi` to `vik campsite`. */
+export function completeCategoryWord(foldedText: string): string {
+  const lastWord = foldedText.slice(foldedText.lastIndexOf(' ') + 1);
+  if (lastWord.length < MIN_UNFINISHED_WORD_LENGTH || isDescriptiveWord(lastWord)) return foldedText;
+  const word = ENGLISH_CATEGORY_WORDS.find((candidate) => candidate.startsWith(lastWord)) ?? lastWord;
+  return foldedText + word.slice(lastWord.length);
+}
+
 export function isStopWord(foldedWord: string): boolean {
   return STOP_WORDS.has(foldedWord);
+}
+
+export function isDescriptiveWord(foldedWord: string): boolean {
+  return DESCRIPTIVE_WORDS.has(foldedWord);
 }
 
 /** True for a category phrase with its own accents: `viti` is a lighthouse, and `víti` a name. */

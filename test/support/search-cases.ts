@@ -62,7 +62,7 @@ export function describeSearchCases(getPlaceIndex: () => PlaceIndex): void {
     test('Laugarvegur finds that street, and also Laugavegur', async () => {
       const places = await searchPlaces('Laugarvegur');
       expect(places[0]).toMatchObject({ name: 'Laugarvegur', locality: 'Siglufjörður' });
-      expect(places.slice(1, 4)).toContainEqual(
+      expect(places.slice(1, 3)).toContainEqual(
         expect.objectContaining({ name: 'Laugavegur', locality: 'Reykjavík' }),
       );
     });
