@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useCallback, useEffect, useEffectEvent } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toCoordinate, type Coordinate } from '@/core/geo/lat-lon';
 import { getViewBounds } from '@/core/tracks/line-overlay';
@@ -18,10 +18,17 @@ export function usePlannerCamera(sheetHeight: number): (lines: Coordinate[][]) =
     shouldFitCamera && !isComputing && result.status === 'found' ? result : null,
   );
 
-  function fitLines(lines: Coordinate[][]): void {
-    const padding = { ...CLEARANCE, top: CLEARANCE.top + insets.top, bottom: CLEARANCE.bottom + sheetHeight };
-    mapController.moveCamera({ bounds: getViewBounds(lines), padding });
-  }
+  const fitLines = useCallback(
+    (lines: Coordinate[][]) => {
+      const padding = {
+        ...CLEARANCE,
+        top: CLEARANCE.top + insets.top,
+        bottom: CLEARANCE.bottom + sheetHeight,
+      };
+      mapController.moveCamera({ bounds: getViewBounds(lines), padding });
+    },
+    [mapController, insets.top, sheetHeight],
+  );
 
   const fitResult = useEffectEvent(() => {
     if (!resultToFit) return;

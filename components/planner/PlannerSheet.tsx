@@ -1,8 +1,7 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
-import { useRef, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RouteWeatherNotice } from '@/components/conditions/route/RouteWeatherNotice';
-import { RouteConditions } from '@/components/conditions/RouteConditions';
 import { SampleMapLabel } from '@/components/map/SampleMapLabel';
 import { IconTile } from '@/components/ui/IconTile';
 import { Sheet } from '@/components/ui/Sheet';
@@ -16,11 +15,9 @@ import { usePlannerCamera } from '@/hooks/use-planner-camera';
 import { useServices } from '@/hooks/use-services';
 import { useStrings } from '@/hooks/use-strings';
 import { DetourNotice } from './DetourNotice';
-import { HazardList } from './HazardList';
-import { PlanActions } from './PlanActions';
 import { PlanProblem } from './PlanProblem';
+import { RouteDetails } from './RouteDetails';
 import { RouteOptionsSection } from './RouteOptionsSection';
-import { RouteStats } from './RouteStats';
 import { RouteSummary } from './RouteSummary';
 import { RouteWarnings } from './RouteWarnings';
 import { VEHICLE_ICONS } from './vehicle-icons';
@@ -49,6 +46,9 @@ export function PlannerSheet(): ReactElement {
   );
   const fitLines = usePlannerCamera(collapsedHeight);
   const title = savedPlanName ?? (plannedRoute ? getDefaultPlanName(plannedRoute.waypoints) : strings.title);
+  // The summary and the line on the map appear first, and React renders the details in slices.
+  const deferredRoute = useDeferredValue(plannedRoute, null);
+  const deferredTitle = useDeferredValue(title);
   const optionLabels = [
     strings.vehicles[options.vehicle],
     options.allowFRoads && options.vehicle !== 'car' && strings.activeOptions.allowFRoads,
@@ -56,10 +56,13 @@ export function PlannerSheet(): ReactElement {
     options.avoidFords && strings.toggles.avoidFords,
   ];
 
-  function showHazard(route: Route, hazard: Hazard): void {
-    sheetRef.current?.collapse();
-    fitLines([getSpanGeometry(route, hazard)]);
-  }
+  const showHazard = useCallback(
+    (route: Route, hazard: Hazard) => {
+      sheetRef.current?.collapse();
+      fitLines([getSpanGeometry(route, hazard)]);
+    },
+    [fitLines],
+  );
 
   return (
     <Sheet
@@ -90,17 +93,8 @@ export function PlannerSheet(): ReactElement {
         </>
       )}
       <RouteOptionsSection />
-      {plannedRoute && (
-        <>
-          <RouteWarnings plannedRoute={plannedRoute} severity="minor" />
-          <RouteStats plannedRoute={plannedRoute} />
-          <PlanActions plannedRoute={plannedRoute} planName={title} />
-          <HazardList
-            hazards={plannedRoute.route.hazards}
-            onPress={(hazard) => showHazard(plannedRoute.route, hazard)}
-          />
-          <RouteConditions route={plannedRoute.route} />
-        </>
+      {plannedRoute && deferredRoute && (
+        <RouteDetails plannedRoute={deferredRoute} planName={deferredTitle} onShowHazard={showHazard} />
       )}
     </Sheet>
   );

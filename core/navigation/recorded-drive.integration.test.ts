@@ -19,7 +19,7 @@ async function navigateRecording(fixes: RawFix[]) {
   const { mapData, close } = await openBuiltPackages(NATIONAL_MAP.hostDirectory);
   const router = await mapData.router.load().finally(close);
   const waypoints = [fixes[0]!, fixes.at(-1)!].map(({ lat, lon }) => ({ lat, lon, label: '' }));
-  const plan = planRoute(router!, {
+  const plan = await planRoute(router!, {
     waypoints,
     options: INITIAL_PLANNER_STATE.options,
     roadStatuses: null,

@@ -10,11 +10,11 @@ export interface Detour {
 }
 
 /** Compares a route with the one that its inputs give without road statuses. Null when it avoids nothing. */
-export function findDetour(
+export async function findDetour(
   router: Router,
   { route, waypoints, options }: PlannedRoute,
   { roadStatuses, timeMs }: Pick<RoutingContext, 'roadStatuses' | 'timeMs'>,
-): Detour | null {
+): Promise<Detour | null> {
   const blockedIds = new Set<string>();
   roadStatuses?.forEach((roadStatus, segmentId) => {
     const restriction = getStatusRestriction(roadStatus);
@@ -24,7 +24,7 @@ export function findDetour(
   for (const { segmentId } of route.segmentSpans) blockedIds.delete(segmentId);
   if (blockedIds.size === 0) return null;
 
-  const usualResult = router.findRoute({ ...options, waypoints, roadStatuses: null, timeMs });
+  const usualResult = await router.findRouteInSlices({ ...options, waypoints, roadStatuses: null, timeMs });
   if (usualResult.status !== 'found') return null;
   const { segmentSpans, distanceM } = usualResult.route;
   const avoidedSpans = segmentSpans.filter(({ segmentId }) => blockedIds.has(segmentId));

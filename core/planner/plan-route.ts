@@ -39,11 +39,11 @@ export function hasHighlandAlternative({ vehicle }: RouteOptions): boolean {
   return VEHICLE_RULES[vehicle].canUseFRoads && vehicle !== 'foot';
 }
 
-export function planRoute(
+export async function planRoute(
   router: Router,
   { options, ...request }: PlanRequest,
-): RouteAlternatives | RouteNotFound {
-  const result = router.findRoute({ ...request, ...options });
+): Promise<RouteAlternatives | RouteNotFound> {
+  const result = await router.findRouteInSlices({ ...request, ...options });
   if (result.status === 'notFound') return result;
 
   const { waypoints } = request;
@@ -54,7 +54,7 @@ export function planRoute(
     return { ...alternatives, fRoadOutcome: 'noShorterWay' };
 
   const mainRoadOptions = { ...options, allowFRoads: false };
-  const mainRoadResult = router.findRoute({ ...request, ...mainRoadOptions });
+  const mainRoadResult = await router.findRouteInSlices({ ...request, ...mainRoadOptions });
   if (
     mainRoadResult.status === 'notFound' ||
     getTotalGapM(mainRoadResult.route) > getTotalGapM(result.route) + MAX_EXTRA_GAP_M

@@ -74,7 +74,11 @@ export function createPlanner(dependencies: Dependencies): Planner {
     }
     const waypoints = resolveWaypoints(inputs, position).filter((waypoint) => waypoint !== null);
     const router = await mapData.router.load();
-    return router ? planRoute(router, { waypoints, options, ...getConditions() }) : { status: 'failed' };
+    if (!router) return { status: 'failed' };
+    const result = await planRoute(router, { waypoints, options, ...getConditions() });
+    // The result is rendered in a task of its own.
+    await yieldToEventLoop();
+    return result;
   }
 
   /** Customizes the metrics that the next edit is likely to need, while the user reads or searches. */

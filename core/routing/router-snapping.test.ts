@@ -1,6 +1,6 @@
 import { measureLine } from '@/core/geo/measured-line';
 import type { OsmTags } from '@/map-builder/sources/osm';
-import { DEFAULT_CONTEXT, listRoads } from '@/test/support/route-requests';
+import { DEFAULT_CONTEXT, HIGHLAND_OPTIONS, listRoads } from '@/test/support/route-requests';
 import {
   buildGraphBytes,
   createRouteFinder,
@@ -150,6 +150,19 @@ describe('via points', () => {
       distanceM: expect.closeTo(findRoute(waypoints).distanceM),
     }));
     expect(findRoute('0,0 1000,4000 12000,0').legs).toMatchObject(expectedLegs);
+  });
+
+  test('a search in slices finds the same route while another search runs', async () => {
+    const router = openRouter(await buildGraphBytes({ ways: createShortCutWays({ ref: 'F26' }, 60_000) }));
+    const carRequest = { ...DEFAULT_CONTEXT, waypoints: parseWaypoints('0,0 12000,0 300,0') };
+    const requests = [carRequest, { ...carRequest, ...HIGHLAND_OPTIONS }];
+    const expected = requests.map(router.findRoute);
+    let nowMs = 0;
+    const slowClock = jest.spyOn(performance, 'now').mockImplementation(() => (nowMs += 100));
+    const results = await Promise.all(requests.map(router.findRouteInSlices));
+    slowClock.mockRestore();
+    expect(expected[0]).not.toEqual(expected[1]);
+    expect(results).toEqual(expected);
   });
 
   test('the distance is the length of the geometry', async () => {

@@ -1,3 +1,4 @@
+import { runSteps, runStepsInSlices, type Steps } from '@/core/async/run-steps';
 import { describeRoute } from './description/describe-route';
 import { findDistantEndpoints, findEndpointOnCourse, findReachedEndpoint } from './endpoints';
 import { openGraph } from './graph';
@@ -24,11 +25,11 @@ export function openRouter(graphBytes: Uint8Array): Router {
   const legFinder = createLegFinder(graph);
 
   /** Each leg starts where the previous one ended. */
-  function connectEndpoints(
+  function* connectEndpoints(
     request: RouteRequest,
     endpoints: Endpoint[][],
     courseEdge?: number,
-  ): RouteResult {
+  ): Steps<RouteResult> {
     const paths: LegPath[] = [];
     for (let waypointIndex = 1; waypointIndex < endpoints.length; waypointIndex++) {
       const previousPath = paths[paths.length - 1];
@@ -36,19 +37,22 @@ export function openRouter(graphBytes: Uint8Array): Router {
       const path = legFinder.findPreferredPath({ ...origin, ends: endpoints[waypointIndex]! }, request);
       if (!path) return { status: 'notFound', reason: 'unreachable', waypointIndex };
       paths.push(path);
+      yield;
     }
     return { status: 'found', route: describeRoute(graph, paths, request, courseEdge) };
   }
 
-  function findRoute(request: RouteRequest): RouteResult {
+  function* searchRoute(request: RouteRequest): Steps<RouteResult> {
     assertValidWaypoints(request);
-    const { waypoints, startCourseDeg, vehicle } = request;
+    legFinder.prepareMetric(request);
+    yield;
 
+    const { waypoints, startCourseDeg, vehicle } = request;
     const reachedEndpoints = waypoints.map((waypoint) => findReachedEndpoint(graph, waypoint, request));
     const isolatedEndpoints = reachedEndpoints.includes(null)
       ? findIsolatedEndpoints(graph, waypoints, request)
       : null;
-    const isolatedResult = isolatedEndpoints && connectEndpoints(request, isolatedEndpoints);
+    const isolatedResult = isolatedEndpoints && (yield* connectEndpoints(request, isolatedEndpoints));
     if (isolatedResult?.status === 'found') return isolatedResult;
 
     const endpoints = reachedEndpoints.map((endpoint, index) =>
@@ -62,8 +66,12 @@ export function openRouter(graphBytes: Uint8Array): Router {
         ? null
         : findEndpointOnCourse(graph, waypoints[0]!, startCourseDeg, request);
     if (start) endpoints[0] = [start.endpoint];
-    return connectEndpoints(request, endpoints, start?.directedEdge);
+    return yield* connectEndpoints(request, endpoints, start?.directedEdge);
   }
 
-  return { prepareMetric: legFinder.prepareMetric, findRoute };
+  return {
+    prepareMetric: legFinder.prepareMetric,
+    findRoute: (request) => runSteps(searchRoute(request)),
+    findRouteInSlices: (request) => runStepsInSlices(searchRoute(request)),
+  };
 }

@@ -14,6 +14,10 @@ export class FakeRouter implements Router {
     this.preparedContexts.push(context);
   }
 
+  async findRouteInSlices(request: RouteRequest) {
+    return this.findRoute(request);
+  }
+
   findRoute(request: RouteRequest) {
     this.requests.push(request);
     const coordinates = request.waypoints.map(toCoordinate);
