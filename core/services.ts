@@ -1,9 +1,11 @@
 import type { Adapters } from './adapters';
 import { createConditionsService, type ConditionsService } from './conditions/conditions-service';
+import { createGpsClock, type GpsClock } from './location/gps-clock';
 import { createLocationService, type LocationService } from './location/location-service';
 import { createMapData, type MapData } from './map-data';
 import { createMapController, type MapController } from './map/map-controller';
 import { createNavigator, type Navigator } from './navigation/navigator';
+import { holdWakeLockDuringDownloads } from './packages/download-wake-lock';
 import { createPackageManager, type PackageManager } from './packages/package-manager';
 import { createPlanner, type Planner } from './planner/planner';
 import { createSettingsService, type SettingsService } from './settings/settings';
@@ -15,6 +17,8 @@ import { createUserDatabase, type UserDatabase } from './user-database/user-data
 export interface Services extends Adapters {
   settings: SettingsService;
   location: LocationService;
+  /** Also replaces the adapters' `clock`, so that fixes and the current time are comparable. */
+  gpsClock: GpsClock;
   packages: PackageManager;
   mapData: MapData;
   mapController: MapController;
@@ -30,11 +34,16 @@ export interface Services extends Adapters {
 
 export function createServices(adapters: Adapters): Services {
   const packages = createPackageManager(adapters);
+  holdWakeLockDuringDownloads(packages, adapters.device);
+  const location = createLocationService(adapters);
+  const gpsClock = createGpsClock(adapters.clock, location);
   const shared = {
     ...adapters,
+    clock: gpsClock,
+    gpsClock,
+    location,
     packages,
     settings: createSettingsService(adapters),
-    location: createLocationService(adapters),
     mapData: createMapData(adapters, packages),
     mapController: createMapController(adapters),
     userDatabase: createUserDatabase(adapters),
@@ -50,7 +59,7 @@ export function createServices(adapters: Adapters): Services {
     const phases = [
       [shared.settings, packages, shared.mapController],
       [recorder, conditions, planner, navigator, lineSelection],
-      [shared.location],
+      [location],
     ];
     for (const phase of phases) await Promise.allSettled(phase.map((service) => service.restoreState()));
   }

@@ -98,6 +98,18 @@ test('does not replace the position with a late fix', async () => {
   expect(location.store.getState().fix.timeMs).toBe(2000);
 });
 
+test('keeps updating the position after the clock is set back', async () => {
+  const { phone, location, getSettledState } = await startService();
+  location.subscribe({});
+  await getSettledState();
+  await phone.emitFix(POINT);
+
+  phone.store.setState({ clockOffsetMs: -3_600_000 });
+  await phone.emitFix({ lat: 65, lon: -18 });
+
+  expect(location.store.getState().fix).toMatchObject({ lat: 65, lon: -18 });
+});
+
 test('stops a task that outlived its process and has no subscriber', async () => {
   const phone = createFakePhone({ permissions: GRANTED_PERMISSIONS });
   await phone.adapters.locationProvider.startBackgroundUpdates(NAVIGATION.notification);

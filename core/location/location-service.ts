@@ -9,7 +9,7 @@ import type {
   ReadonlyStore,
   Unsubscribe,
 } from '@/core/adapters';
-import { normalizeFix, type Fix } from './fix';
+import { isFixStale, normalizeFix, type Fix } from './fix';
 
 export interface LocationState {
   /** The newest fix, however old or inaccurate. */
@@ -94,6 +94,18 @@ export function createLocationService({
     store.setState({ isBackgroundActive: notification !== null });
   }
 
+  function startForegroundWatch(): Promise<Unsubscribe> {
+    // Only a watch's first fix can be a cached one.
+    let isLive = false;
+    return locationProvider.watchPosition((rawFix) => {
+      const currentFix = store.getState().fix;
+      const wasClockSetBack = isLive && currentFix !== null && isFixStale(rawFix, currentFix.timeMs);
+      if (wasClockSetBack) store.setState({ fix: normalizeFix(rawFix) });
+      isLive = true;
+      void receiveFixes([rawFix]);
+    });
+  }
+
   async function reconcileForegroundWatch(): Promise<void> {
     const isRequired =
       subscribers.size > 0 &&
@@ -103,7 +115,7 @@ export function createLocationService({
       stopWatching?.();
       stopWatching = null;
     } else if (!stopWatching) {
-      stopWatching = await locationProvider.watchPosition((fix) => void receiveFixes([fix]));
+      stopWatching = await startForegroundWatch();
       const lastKnownFix = await locationProvider.getLastKnownFix();
       if (lastKnownFix) publishFix(normalizeFix(lastKnownFix));
     }

@@ -29,13 +29,13 @@ export interface Recorder {
 }
 
 type Dependencies = SubscriptionDependencies &
-  Pick<Services, 'userDatabase' | 'clock' | 'crypto' | 'appState'>;
+  Pick<Services, 'userDatabase' | 'clock' | 'gpsClock' | 'crypto' | 'appState'>;
 
 /** Each retry writes the whole backlog, so it does not run on every fix. */
 const RETRY_INTERVAL_MS = 5000;
 
 export function createRecorder(dependencies: Dependencies): Recorder {
-  const { userDatabase, clock, crypto, appState, location, device } = dependencies;
+  const { userDatabase, clock, gpsClock, crypto, appState, location, device } = dependencies;
   const store = createStore<RecorderState>(() => ({ recording: null, hasWriteFailed: false }));
   const subscription = createRecordingSubscription(dependencies, receiveFixes);
   const mutex = new Mutex();
@@ -121,6 +121,7 @@ export function createRecorder(dependencies: Dependencies): Recorder {
   }
 
   store.subscribe(({ recording }) => subscription.setStatus(recording?.status ?? null));
+  gpsClock.subscribeToCorrections((timeMs) => dispatchEvent({ type: 'clockCorrected', timeMs }));
   appState.subscribe((state) => {
     if (state === 'active' && !location.store.getState().isBackgroundActive)
       dispatchEvent({ type: 'interruptionEnded', timeMs: clock.getTimeMs() });

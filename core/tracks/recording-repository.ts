@@ -41,7 +41,8 @@ export async function writeRecording(transaction: Transaction, recording: Record
   const json: RecordingJson = { intervals, checkpoint: journal.checkpoint };
   const [row] = await transaction.queryRows<{ trackKey: number }>(
     `INSERT INTO tracks (id, state, started_at_ms, recording_json) VALUES (?, ?, ?, ?)
-     ON CONFLICT (id) DO UPDATE SET state = excluded.state, recording_json = excluded.recording_json
+     ON CONFLICT (id) DO UPDATE SET state = excluded.state, started_at_ms = excluded.started_at_ms,
+       recording_json = excluded.recording_json
      RETURNING track_key AS trackKey`,
     [id, status, intervals[0]!.startMs, JSON.stringify(json)],
   );

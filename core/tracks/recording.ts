@@ -41,11 +41,15 @@ export type RecordingEvent =
   | { type: 'paused' | 'resumed' | 'stopped'; timeMs: number }
   /** The app runs again after a time in which it could not receive fixes. */
   | { type: 'interruptionEnded'; timeMs: number }
+  /** The clock has jumped to `timeMs`, the time of a live fix. */
+  | { type: 'clockCorrected'; timeMs: number }
   | { type: 'written'; fixCount: number; pointCount: number };
 
 /** A fix can arrive this many fixes late, which is 15 minutes at one a second. */
 const REORDER_WINDOW_FIX_COUNT = 900;
 const MAX_JOURNAL_FIX_COUNT = REORDER_WINDOW_FIX_COUNT + 300;
+/** A wrong clock is corrected within this many fixes, so an interval that holds more has a correct start. */
+const MAX_FIX_COUNT_BEFORE_CORRECTION = 30;
 
 export function createRecording(id: string, startMs: number): Recording {
   return {
@@ -122,6 +126,21 @@ function skipInterruption(recording: Recording, startMs: number): Recording {
   return { ...recording, intervals: openInterval(intervals, { startMs, followsInterruption: true }) };
 }
 
+/** Restarts the running interval at its first fix, if its start was read from the uncorrected clock. */
+function correctIntervalStart(recording: Recording, fixTimeMs: number): Recording {
+  const { status, intervals, journal } = recording;
+  const running = intervals.at(-1)!;
+  const fixes = journal.fixes.filter(({ timeMs }) => timeMs >= running.startMs);
+  if (status === 'paused' || fixes.length > MAX_FIX_COUNT_BEFORE_CORRECTION) return recording;
+  const earlierIntervals = intervals
+    .slice(0, -1)
+    .filter(({ startMs }) => startMs <= getNewestFixTimeMs(journal));
+  return {
+    ...recording,
+    intervals: openInterval(earlierIntervals, { ...running, startMs: fixes[0]?.timeMs ?? fixTimeMs }),
+  };
+}
+
 /** Returns `recording` itself when the event changes nothing. */
 export function reduceRecording(recording: Recording, event: RecordingEvent): Recording {
   switch (event.type) {
@@ -135,6 +154,8 @@ export function reduceRecording(recording: Recording, event: RecordingEvent): Re
       return finalizePoints(pauseRecording(recording, event.timeMs), 0);
     case 'interruptionEnded':
       return skipInterruption(recording, event.timeMs);
+    case 'clockCorrected':
+      return correctIntervalStart(recording, event.timeMs);
     case 'written':
       return {
         ...recording,

@@ -1,4 +1,5 @@
 import type { Adapters, RawFix, SqlConnection } from '@/core/adapters';
+import { createGpsClock } from '@/core/location/gps-clock';
 import { createLocationService } from '@/core/location/location-service';
 import { createSettingsService } from '@/core/settings/settings';
 import { createLineSelection } from '@/core/tracks/line-selection';
@@ -15,6 +16,8 @@ interface LaunchOptions {
   /** The storage of an earlier launch, to simulate a restart. */
   storage?: Storage;
   timeMs?: number;
+  /** How far the device's clock is ahead of the fixes' times. */
+  clockErrorMs?: number;
   phone?: Partial<PhoneInputs>;
 }
 
@@ -22,15 +25,19 @@ interface LaunchOptions {
 export async function launchRecorder({
   storage = createTestAdapters().adapters,
   timeMs = START_TIME_MS,
+  clockErrorMs = 0,
   phone: inputs,
 }: LaunchOptions = {}) {
   const phone = createFakePhone({ permissions: GRANTED_PERMISSIONS, ...inputs });
   const { sql, fileSystem, keyValueStore } = storage;
-  const adapters = { ...phone.adapters, sql, fileSystem, keyValueStore, clock: { getTimeMs: () => timeMs } };
+  const location = createLocationService(phone.adapters);
+  const gpsClock = createGpsClock({ getTimeMs: () => timeMs + clockErrorMs }, location);
+  const adapters = { ...phone.adapters, sql, fileSystem, keyValueStore, clock: gpsClock };
   const shared = {
     ...adapters,
     settings: createSettingsService(adapters),
-    location: createLocationService(adapters),
+    location,
+    gpsClock,
     userDatabase: createUserDatabase(adapters),
   };
   const recorder = createRecorder(shared);
