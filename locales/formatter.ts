@@ -1,9 +1,8 @@
-import { utc } from '@date-fns/utc';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { is } from 'date-fns/locale/is';
 import type { Language } from '@/core/settings/settings';
+import { formatUtc } from '@/core/time/format-utc';
 import { commonStrings } from './common';
 
 export const MISSING_VALUE = '—';
@@ -52,7 +51,7 @@ export function createFormatter(language: Language): Formatter {
   }
 
   function formatDatePattern(timeMs: number, pattern: string): string {
-    return format(timeMs, pattern, { locale, in: utc });
+    return formatUtc(timeMs, pattern, locale);
   }
 
   return {

@@ -1,6 +1,5 @@
-import { utc } from '@date-fns/utc';
 import { millisecondsInHour } from 'date-fns/constants';
-import { format } from 'date-fns/format';
+import { formatUtc } from '@/core/time/format-utc';
 import type { WeatherVariable } from '@/core/conditions/weather-records';
 
 const BASE_URL = 'https://eldri.vedur.is/photos';
@@ -60,7 +59,7 @@ export function listChartUrls(variable: WeatherVariable, validTimeMs: number, no
     return [latestRunH, latestRunH - runIntervalH].flatMap((runH) => {
       const stepH = Math.round(validTimeMs / millisecondsInHour) - runH;
       if (stepH < 1 || !hasStep(stepH)) return [];
-      const runName = format(runH * millisecondsInHour, 'yyMMdd_HHmm', { in: utc });
+      const runName = formatUtc(runH * millisecondsInHour, 'yyMMdd_HHmm');
       return `${BASE_URL}/${name}/${runName}_${formatStep(stepH)}`;
     });
   });
