@@ -13,6 +13,8 @@ const TIME_CONSTANT_S = 6;
 const CLIMB_THRESHOLD_M = 10;
 /** The first altitudes of a segment only establish its base height. */
 const WARM_UP_SAMPLE_COUNT = 3;
+/** Above that of a car on a mountain road. It bounds the effect of one wrong altitude. */
+const MAX_VERTICAL_SPEED_MS = 4;
 
 export const INITIAL_ELEVATION_FILTER: ElevationFilter = {
   smoothedM: 0,
@@ -33,9 +35,11 @@ export function smoothElevation(
   if (elevationM === null) return filter;
   const sampleCount = filter.sampleCount + 1;
   const weight = Math.max(1 / sampleCount, getSmoothingWeight(elapsedS, TIME_CONSTANT_S));
-  const smoothedM = filter.smoothedM + (elevationM - filter.smoothedM) * weight;
+  const changeM = (elevationM - filter.smoothedM) * weight;
   const isWarmingUp =
     sampleCount === 1 || (sampleCount <= WARM_UP_SAMPLE_COUNT && elapsedS < TIME_CONSTANT_S);
+  const maxChangeM = isWarmingUp ? Infinity : MAX_VERTICAL_SPEED_MS * elapsedS;
+  const smoothedM = filter.smoothedM + Math.max(-maxChangeM, Math.min(maxChangeM, changeM));
   if (!isWarmingUp) return { smoothedM, sampleCount, climb: filter.climb };
   const { ascentM, descentM } = filter.climb;
   return { smoothedM, sampleCount, climb: { ...startClimb(smoothedM), ascentM, descentM } };

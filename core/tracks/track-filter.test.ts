@@ -80,6 +80,12 @@ describe('gain', () => {
     expect(getTotals(fixes).gainM).toBe(0);
   });
 
+  test.each([200, -200])('is not added by one altitude that is wrong by %i m', (errorM) => {
+    const spike = createWalk(60, 60, { altitudeM: 600 + errorM });
+
+    expect(getTotals([...createWalk(0, 59), ...spike, ...createWalk(61, 120)]).gainM).toBe(0);
+  });
+
   test.each([600, 5400])('is 500 ± 10 m after a noisy climb of 500 m in %i s', (durationS) => {
     const noiseM = createNoise({ seed: 7, count: durationS + 1, deviationM: 2.3, correlation: 0.5 });
     const fixes = createFixes(0, durationS, (elapsedS) => ({
