@@ -3,6 +3,7 @@ import { ICELAND_CENTER } from '@/core/geo/lat-lon';
 import { findAddresses, parsePlaceId } from './addresses';
 import { createCoordinatesPlace } from './coordinates-place';
 import { INDEX_FORMAT_VERSION } from './index-format';
+import { findLandmark } from './landmark';
 import { createNearestFinder } from './nearest';
 import { isInMapRegion, parseCoordinates } from './parse-coordinates';
 import { parseQuery } from './parse-query';
@@ -67,6 +68,7 @@ export async function openPlaceIndex(connection: SqlConnection): Promise<PlaceIn
       const [nearest] = await findNearestRows(isProminentOnly ? 'prominent' : 'named', point, 1);
       return nearest ? { place: toPlace(nearest.row), distanceM: nearest.distanceM } : null;
     },
+    findLandmark: (point) => findLandmark(findNearestRows, point),
     close: () => connection.close(),
   };
 }

@@ -94,5 +94,7 @@ export interface PlaceIndex {
   getPlace(placeId: string): Promise<Place | null>;
   /** With `isProminentOnly`, considers only places that a rescuer or another traveller would know. */
   findNearestPlace(point: LatLon, options?: { isProminentOnly?: boolean }): Promise<NearestPlace | null>;
+  /** The best-known place within 3 km. */
+  findLandmark(point: LatLon): Promise<Place | null>;
   close(): Promise<void>;
 }

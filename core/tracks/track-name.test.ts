@@ -9,9 +9,8 @@ const PLACES = [
   { name: 'Hrafntinnusker', ...toLatLon(offsetOrigin(0, -9000)) },
 ] as Place[];
 
-async function findNearestPlace(point: LatLon) {
-  const candidates = PLACES.map((place) => ({ place, distanceM: getDistanceM(place, point) }));
-  return candidates.sort((first, second) => first.distanceM - second.distanceM)[0]!;
+async function findLandmark(point: LatLon) {
+  return PLACES.find((place) => getDistanceM(place, point) < 3000) ?? null;
 }
 
 test.each([
@@ -22,5 +21,5 @@ test.each([
 ])('names %s', async (_description, northingsM, expected) => {
   const line = northingsM.map((northM) => offsetOrigin(0, northM));
 
-  expect(await suggestTrackName({ findNearestPlace }, [line])).toBe(expected);
+  expect(await suggestTrackName({ findLandmark }, [line])).toBe(expected);
 });
