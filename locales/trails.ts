@@ -47,6 +47,8 @@ export const trailsStrings = defineStrings({
     notFoundTitle: 'This trail is not in the installed map',
     notFoundHint: 'A map update may have renamed it.',
     partial: 'The map has a gap in this trail. The line and the figures cover this section only.',
+    unreliableHeights:
+      'The elevation data is too coarse for the cliffs along this trail. Do not rely on its ascent, descent, time or profile.',
     routeToTrailhead: 'Route to trailhead',
     trailheadLabel: (name: string) => `Trailhead: ${name}`,
     alongTheWay: 'Along the way',
@@ -108,6 +110,8 @@ export const trailsStrings = defineStrings({
     notFoundTitle: 'Þessi gönguleið er ekki á uppsetta kortinu',
     notFoundHint: 'Heiti hennar gæti hafa breyst þegar kortið var uppfært.',
     partial: 'Eyða er í þessari leið á kortinu. Línan og tölurnar eiga aðeins við um þennan hluta.',
+    unreliableHeights:
+      'Hæðargögnin eru of gróf fyrir klettana meðfram þessari leið. Ekki treysta á hækkun, lækkun, göngutíma eða hæðarsnið.',
     routeToTrailhead: 'Leið að upphafsstað',
     trailheadLabel: (name) => `Upphafsstaður: ${name}`,
     alongTheWay: 'Á leiðinni',

@@ -7,6 +7,7 @@ import { ListSection } from '@/components/ui/ListSection';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { PLACE_SYMBOLS } from '@/constants/place-symbols';
+import { hasImplausibleSlopes } from '@/core/elevation/elevation-profile';
 import type { Trail } from '@/core/trails/trail';
 import { selectMarkedWaypoints } from '@/core/trails/trail-stops';
 import { useShowMap } from '@/hooks/use-app-navigation';
@@ -57,6 +58,7 @@ export function TrailDetail({ trail }: { trail: Trail }): ReactElement {
     <Screen title={name} footer={<TrailActions trail={trail} />}>
       <SampleMapLabel />
       {trail.isPartial && <Notice tone="warning" message={trails.partial} />}
+      {hasImplausibleSlopes(trail.profile) && <Notice tone="warning" message={trails.unreliableHeights} />}
       <LinePreview
         name={name}
         segments={segments}

@@ -8,7 +8,12 @@ import { renderApp } from '@/test/support/render-app';
 import { createTestAdapters } from '@/test/support/test-adapters';
 import { createTrail, writeFixtureGuide } from '@/test/support/trail-fixtures';
 
-const TRAILS = [createTrail('Þórsmörk'), createTrail('Kjalvegur', { isPartial: true })];
+const CLIFF_PROFILE = { distanceM: 100, elevationsM: [300, 0, 300], ascentM: 300, descentM: 300 };
+const TRAILS = [
+  createTrail('Látrabjarg', { profile: CLIFF_PROFILE }),
+  createTrail('Þórsmörk'),
+  createTrail('Kjalvegur', { isPartial: true }),
+];
 const PLACEHOLDER_FILE = zipSync({ 'sprite.json': new Uint8Array(1) });
 const UNUSED_FILES = Object.fromEntries(Object.values(BASE_FILES).map((name) => [name, PLACEHOLDER_FILE]));
 
@@ -45,6 +50,12 @@ test('a section says that it is not the whole trail', async () => {
   await openHighlands();
   await userEvent.press(await screen.findByText('Kjalvegur'));
   expect(await screen.findByText(/cover this section only/)).toBeOnTheScreen();
+});
+
+test('a trail along a cliff says that its heights are unreliable', async () => {
+  await openHighlands();
+  await userEvent.press(await screen.findByText('Látrabjarg'));
+  expect(await screen.findByText(STRINGS.en.trails.unreliableHeights)).toBeOnTheScreen();
 });
 
 test('a map without trails says so', async () => {

@@ -1,4 +1,3 @@
-import type { Coordinate } from '@/core/geo/lat-lon';
 import { getCoordinateAt, measureLine, type MeasuredLine } from '@/core/geo/measured-line';
 import type { Route } from '@/core/routing/route';
 import { computeClimb } from './climb';
@@ -14,21 +13,10 @@ function getSampleDistancesM({ distanceM }: MeasuredLine): number[] {
 }
 
 /** From heights at equal intervals. Ascent and descent use all of them; the profile keeps at most 301. */
-export function createElevationProfile(distanceM: number, elevationsM: number[]): ElevationProfile {
+function createElevationProfile(distanceM: number, elevationsM: number[]): ElevationProfile {
   const stepM = distanceM / Math.max(1, elevationsM.length - 1);
   const samples = elevationsM.map((elevationM, index) => ({ distanceFromStartM: index * stepM, elevationM }));
   return { distanceM, elevationsM: resampleElevations(samples, distanceM), ...computeClimb(elevationsM) };
-}
-
-export function computeLineProfile(
-  coordinates: Coordinate[],
-  getElevationM: (coordinate: Coordinate) => number,
-): ElevationProfile {
-  const line = measureLine(coordinates);
-  const elevationsM = getSampleDistancesM(line).map((distanceM) =>
-    getElevationM(getCoordinateAt(line, distanceM)),
-  );
-  return createElevationProfile(line.distanceM, elevationsM);
 }
 
 /** Bridges, tunnels and ferries run straight between their ends, whatever the terrain above or below. */
