@@ -104,7 +104,7 @@ export const trailsStrings = defineStrings({
     },
     sortOrigins: { position: 'Frá staðsetningu þinni', mapCenter: 'Frá miðju kortsins' },
     distanceAway: (distance) => `í ${distance} fjarlægð`,
-    oneWay: 'Aðra leið',
+    oneWay: 'Aðra\u00A0leið',
     section: 'Hluti leiðar',
     length: 'Lengd',
     notFoundTitle: 'Þessi gönguleið er ekki á uppsetta kortinu',
@@ -112,7 +112,7 @@ export const trailsStrings = defineStrings({
     partial: 'Eyða er í þessari leið á kortinu. Línan og tölurnar eiga aðeins við um þennan hluta.',
     unreliableHeights:
       'Hæðargögnin eru of gróf fyrir klettana meðfram þessari leið. Ekki treysta á hækkun, lækkun, göngutíma eða hæðarsnið.',
-    routeToTrailhead: 'Leið að upphafsstað',
+    routeToTrailhead: 'Leið að upphafi',
     trailheadLabel: (name) => `Upphafsstaður: ${name}`,
     alongTheWay: 'Á leiðinni',
     trailhead: 'Upphafsstaður',

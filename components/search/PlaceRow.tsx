@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
 import type { LatLon } from '@/core/geo/lat-lon';
 import { getDistanceM } from '@/core/geo/measure';
@@ -6,6 +7,9 @@ import type { Place } from '@/core/places/place';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
 import { describePlace, getPlaceTitle } from './place-text';
 import { PlaceIcon } from './PlaceIcon';
+
+/** Below this window width, at the default text size, a distance column makes long names break mid-word. */
+const MIN_DISTANCE_COLUMN_WIDTH = 360;
 
 interface PlaceRowProps {
   place: Place;
@@ -16,12 +20,16 @@ interface PlaceRowProps {
 export function PlaceRow({ place, origin, onSelect }: PlaceRowProps): ReactElement {
   const strings = useStrings();
   const formatter = useFormatter();
+  const { width, fontScale } = useWindowDimensions();
+  const hasDistanceColumn = width / fontScale >= MIN_DISTANCE_COLUMN_WIDTH;
+  const description = describePlace(place, strings, formatter);
+  const distance = formatter.formatDistance(getDistanceM(origin, place));
   return (
     <ListRow
       leading={<PlaceIcon category={place.category} />}
       title={getPlaceTitle(place, strings)}
-      subtitle={describePlace(place, strings, formatter)}
-      value={formatter.formatDistance(getDistanceM(origin, place))}
+      subtitle={hasDistanceColumn ? description : `${description} · ${distance}`}
+      value={hasDistanceColumn ? distance : null}
       trailing={null}
       onPress={() => onSelect(place)}
     />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { RADIUS } from '@/constants/theme';
 import { getThumbnailStart, THUMBNAIL_EXTENT } from '@/core/tracks/line-thumbnail';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useTheme } from '@/hooks/use-theme';
 
 const MARGIN = 22;
@@ -14,9 +15,11 @@ interface LineThumbnailProps {
   size?: number;
 }
 
-/** A small drawing of a line, with a ring at its start. */
-export function LineThumbnail({ path, size = 68 }: LineThumbnailProps): ReactElement {
+/** A small drawing of a line, with a ring at its start. Large text needs its space for the name. */
+export function LineThumbnail({ path, size = 68 }: LineThumbnailProps): ReactElement | null {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  if (isLargeText) return null;
   const start = getThumbnailStart(path);
   return (
     <View aria-hidden style={{ backgroundColor: colors.tintFill, borderRadius: RADIUS.sm }}>

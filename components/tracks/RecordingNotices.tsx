@@ -52,8 +52,14 @@ export function RecordingNotices({
     >
       <Icon name="cellphone-lock" size={20} color="warning" />
       <View style={styles.text}>
-        <ThemedText variant="detailStrong">{strings.screenOnOnly}</ThemedText>
-        {!isCompact && <ThemedText variant="caption">{strings.limitations[limitation]}</ThemedText>}
+        <ThemedText variant="detailStrong" maxFontSizeMultiplier={1.3}>
+          {strings.screenOnOnly}
+        </ThemedText>
+        {!isCompact && (
+          <ThemedText variant="caption" maxFontSizeMultiplier={1.3}>
+            {strings.limitations[limitation]}
+          </ThemedText>
+        )}
       </View>
       <Icon name="chevron-right" size={20} color="warning" />
     </Touchable>

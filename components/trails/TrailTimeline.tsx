@@ -9,6 +9,7 @@ import { PLACE_SYMBOLS } from '@/constants/place-symbols';
 import { SPACING } from '@/constants/theme';
 import type { Trail } from '@/core/trails/trail';
 import { listTrailStops, type TrailStop } from '@/core/trails/trail-stops';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -26,6 +27,7 @@ const STOP_SYMBOLS = {
 function StopRow({ types, name, distanceFromStartM, distanceFromTrailM }: TrailStop): ReactElement {
   const { trails, search, planner } = useStrings();
   const { formatDistance, formatQuantity } = useFormatter();
+  const isLargeText = useIsLargeText();
   const ruleColor = { backgroundColor: useTheme().colors.border };
   const typeLabels = {
     trailhead: trails.trailhead,
@@ -36,7 +38,9 @@ function StopRow({ types, name, distanceFromStartM, distanceFromTrailM }: TrailS
   };
   const typeLabel = types.map((type) => typeLabels[type]).join(' · ');
   const isFord = types[0] === 'ford';
+  const distance = formatQuantity(distanceFromStartM / 1000, 'km', 1);
   const captions = [
+    isLargeText && distance,
     name && typeLabel,
     distanceFromTrailM >= MIN_MENTIONED_OFFSET_M && trails.offTrail(formatDistance(distanceFromTrailM)),
   ].filter(Boolean);
@@ -56,9 +60,11 @@ function StopRow({ types, name, distanceFromStartM, distanceFromTrailM }: TrailS
           </ThemedText>
         )}
       </View>
-      <ThemedText variant="detail" color="textMuted">
-        {formatQuantity(distanceFromStartM / 1000, 'km', 1)}
-      </ThemedText>
+      {!isLargeText && (
+        <ThemedText variant="detail" color="textMuted">
+          {distance}
+        </ThemedText>
+      )}
     </View>
   );
 }

@@ -21,6 +21,7 @@ interface ButtonProps extends ButtonAction {
   style?: StyleProp<ViewStyle>;
 }
 
+const OUTLINE_WIDTH = 1.5;
 const FILLED_COLORS = {
   tint: { background: 'tintSolid', content: 'onTint' },
   danger: { background: 'dangerSolid', content: 'onDanger' },
@@ -50,7 +51,7 @@ export function Button({
         styles.button,
         isLarge && styles.large,
         variant === 'filled' && { backgroundColor: colors[FILLED_COLORS[tone].background] },
-        variant === 'outlined' && { borderWidth: 1.5, borderColor: colors[tone] },
+        variant === 'outlined' && [styles.outlined, { borderColor: colors[tone] }],
         style,
       ]}
     >
@@ -74,6 +75,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
   },
+  outlined: { borderWidth: OUTLINE_WIDTH, paddingVertical: SPACING.sm - OUTLINE_WIDTH },
   large: { minHeight: 64 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING, type ColorName } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { Icon } from './Icon';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
@@ -27,6 +28,12 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactElement {
   const hasChevron = onPress !== undefined && trailing === undefined;
+  const isLargeText = useIsLargeText();
+  const valueText = value ? (
+    <ThemedText variant="detail" color="textMuted" style={!isLargeText && styles.value}>
+      {value}
+    </ThemedText>
+  ) : null;
   const content = (
     <>
       {leading}
@@ -37,12 +44,9 @@ export function ListRow({
             {subtitle}
           </ThemedText>
         ) : null}
+        {isLargeText && valueText}
       </View>
-      {value ? (
-        <ThemedText variant="detail" color="textMuted" style={styles.value}>
-          {value}
-        </ThemedText>
-      ) : null}
+      {!isLargeText && valueText}
       {hasChevron ? <Icon name="chevron-right" size={20} color="textMuted" /> : trailing}
     </>
   );

@@ -88,11 +88,11 @@ export function Sheet({
           <View style={styles.header}>
             {leading}
             <View style={styles.titles}>
-              <ThemedText role="heading" variant="subtitle" numberOfLines={2}>
+              <ThemedText role="heading" variant="subtitle" numberOfLines={2} maxFontSizeMultiplier={1.4}>
                 {title}
               </ThemedText>
               {subtitle ? (
-                <ThemedText variant="detail" color="textMuted">
+                <ThemedText variant="detail" color="textMuted" maxFontSizeMultiplier={1.4}>
                   {subtitle}
                 </ThemedText>
               ) : null}

@@ -46,10 +46,10 @@ export const WebcamTile = memo(function WebcamTile({
       <View style={[styles.image, { backgroundColor: colors.fill }]}>
         <StoredImage path={image?.imagePath ?? null} resizeMode="cover" />
       </View>
-      <ThemedText variant="detailStrong" numberOfLines={2}>
+      <ThemedText variant="detailStrong" numberOfLines={2} maxFontSizeMultiplier={1.4}>
         {webcam.name}
       </ThemedText>
-      <ThemedText variant="caption" color="textMuted">
+      <ThemedText variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
         {describeTime()} · {formatDistance(distanceM)}
       </ThemedText>
     </Touchable>
