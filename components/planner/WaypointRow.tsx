@@ -30,25 +30,25 @@ export function WaypointRow({ waypoint, index, waypointCount }: WaypointRowProps
 
   return (
     <View style={styles.row}>
+      <View aria-hidden style={styles.discColumn}>
+        <View style={[styles.rule, !isFirst && rule]} />
+        <View
+          style={[
+            styles.disc,
+            { borderColor: colors.tint, backgroundColor: waypoint ? colors.tintSolid : colors.surface },
+          ]}
+        >
+          <ThemedText variant="captionStrong" color={waypoint ? 'onTint' : 'tint'} allowFontScaling={false}>
+            {index + 1}
+          </ThemedText>
+        </View>
+        <View style={[styles.rule, role !== 'destination' && rule]} />
+      </View>
       <Touchable
         aria-label={waypoint ? `${strings.roles[role]}: ${label}` : label}
         onPress={() => navigation.navigate('WaypointSearch', { waypointIndex: index, isInsertion: false })}
         style={styles.target}
       >
-        <View aria-hidden style={styles.discColumn}>
-          <View style={[styles.rule, !isFirst && rule]} />
-          <View
-            style={[
-              styles.disc,
-              { borderColor: colors.tint, backgroundColor: waypoint ? colors.tintSolid : colors.surface },
-            ]}
-          >
-            <ThemedText variant="captionStrong" color={waypoint ? 'onTint' : 'tint'} allowFontScaling={false}>
-              {index + 1}
-            </ThemedText>
-          </View>
-          <View style={[styles.rule, role !== 'destination' && rule]} />
-        </View>
         <ThemedText
           variant="bodyStrong"
           color={waypoint ? 'text' : 'tint'}
@@ -87,10 +87,9 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingLeft: SPACING.lg,
+    paddingLeft: SPACING.lg + DISC_SIZE + SPACING.md,
   },
-  discColumn: { alignSelf: 'stretch', alignItems: 'center' },
+  discColumn: { position: 'absolute', top: 0, bottom: 0, left: SPACING.lg, alignItems: 'center' },
   rule: { flex: 1, width: 2 },
   disc: {
     width: DISC_SIZE,

@@ -1,19 +1,5 @@
-import { Color } from '@maplibre/maplibre-gl-style-spec';
+import { computeContrast, computeLuminance, MIN_TEXT_CONTRAST } from '@/test/support/color-contrast';
 import { MAP_PALETTES } from './palettes';
-
-const MIN_TEXT_CONTRAST = 4.5;
-
-function computeLuminance(color: string) {
-  const [red, green, blue] = Color.parse(color).rgb.map((value) =>
-    value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4,
-  );
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-}
-
-function computeContrast(colors: string[]) {
-  const luminances = colors.map((color) => computeLuminance(color) + 0.05);
-  return Math.max(...luminances) / Math.min(...luminances);
-}
 
 test('the night map has no bright area', () => {
   const { heightTints, landCover, water, ice, building, structure, sky } = MAP_PALETTES.night;

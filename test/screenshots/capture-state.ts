@@ -6,6 +6,8 @@ import { listVariants, type Variant } from './variants';
 
 /** Covers the safe-area transition, a sheet's new snap point and the planner's debounced camera fit. */
 const RESIZE_DELAY_MS = 500;
+/** A map that is drawing, a busy button or a spinner. */
+const BUSY_SELECTOR = `:is([aria-busy="true"], [role="progressbar"]:not([aria-valuenow]))${ACTIVE_SELECTOR}`;
 
 async function emulateDevice(page: Page, session: CDPSession, { viewport, insets }: Variant['device']) {
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
@@ -13,11 +15,22 @@ async function emulateDevice(page: Page, session: CDPSession, { viewport, insets
   await page.waitForTimeout(RESIZE_DELAY_MS);
 }
 
+/** The app renders a new language at low priority, so this waits until the text has changed. */
+async function applySettings(page: Page, settings: Omit<Variant, 'device'>) {
+  const previous = await page.evaluate(() => ({
+    language: window.preview.services.settings.getLanguage(),
+    text: document.body.textContent,
+  }));
+  await updateSettings(page, settings);
+  if (settings.language !== previous.language)
+    await page.waitForFunction((text) => document.body.textContent !== text, previous.text);
+}
+
 async function waitUntilRendered(page: Page) {
   await page.evaluate(
     () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
   );
-  await expect(page.locator(`[aria-busy="true"]${ACTIVE_SELECTOR}`)).toHaveCount(0, { timeout: 120_000 });
+  await expect(page.locator(BUSY_SELECTOR)).toHaveCount(0, { timeout: 120_000 });
 }
 
 /** Writes the current state in every variant into `outputDirectory`, and a contact sheet beside that directory. */
@@ -31,7 +44,7 @@ export async function captureState(page: Page, session: CDPSession, outputDirect
       `${device.viewport.width}-${settings.nightMode}-${settings.language}.png`,
     );
     if (device !== screenshots.at(-1)?.device) await emulateDevice(page, session, device);
-    await updateSettings(page, settings);
+    await applySettings(page, settings);
     await waitUntilRendered(page);
     await page.screenshot({ path });
     screenshots.push({ ...variant, path });

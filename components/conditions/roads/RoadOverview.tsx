@@ -53,7 +53,7 @@ export function RoadOverview({ isOutdated }: { isOutdated: boolean }): ReactElem
 
   if (!overviewPaths && !isPending) return null;
   return (
-    <Touchable aria-label={strings.conditions.roads.showOverview} onPress={showOverlay}>
+    <Touchable accessibilityHint={strings.conditions.roads.showOverview} onPress={showOverlay}>
       <Card style={styles.card}>
         <Svg
           aria-hidden

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Topic } from '@/core/conditions/feed';
-import { launchWithFrozenClock, scrollToText, showOpenSea, type Tour } from './tour';
+import { launchWithFrozenClock, scrollToText, showOpenSea, updateSettings, type Tour } from './tour';
 
 async function refreshTopic(page: Page, topic: Topic) {
   await page.evaluate((name) => window.preview.services.conditions.refresh(name), topic);
@@ -11,7 +11,10 @@ export const ROADS_TOUR: Tour = [
     name: 'no-data',
     expectedText: 'No data yet',
     async enterState({ app }) {
-      await launchWithFrozenClock(app, { phone: { networkType: 'none' } });
+      // Nothing is fetched until the disclaimer has been accepted.
+      await launchWithFrozenClock(app, { settings: { disclaimerAccepted: false } });
+      await app.setPhoneState({ networkType: 'none' });
+      await updateSettings(app.page, { disclaimerAccepted: true });
       await showOpenSea(app);
       await app.openTab('Conditions');
     },

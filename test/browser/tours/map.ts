@@ -52,8 +52,8 @@ export const MAP_TOUR: Tour = [
   {
     name: 'terrain-3d',
     expectedText: 'Search Iceland',
-    async enterState({ page }) {
-      await page.keyboard.press('Escape');
+    async enterState({ app, page }) {
+      await app.pressButton('Cancel');
       await page.evaluate(() =>
         window.preview.services.packages.startDownload('detailed', { allowMobileData: true }),
       );

@@ -43,9 +43,10 @@ export const SETTINGS_TOUR: Tour = [
   {
     name: 'storage-failed',
     expectedText: 'This network wants you to sign in',
-    async enterState({ app, mapServer }) {
+    async enterState({ app, page, mapServer }) {
       mapServer.setFault('captivePortal');
       await app.pressButton('Download');
+      await scrollToText(page, 'Download failed');
     },
   },
   {

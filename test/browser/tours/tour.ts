@@ -36,6 +36,9 @@ function getActiveText(page: Page, text: string | RegExp) {
 export async function reachState({ enterState, expectedText }: ScreenState, context: TourContext) {
   await enterState(context);
   await expect(getActiveText(context.page, expectedText)).toBeVisible();
+  // A sheet mounts below the viewport, and moves up once it has been measured.
+  for (const closeButton of await context.page.getByRole('button', { name: 'Close', exact: true }).all())
+    await expect(closeButton).toBeInViewport();
 }
 
 /** Stops the phone's clock and its fixes, so that a state stays the same while it is inspected. */

@@ -2,7 +2,7 @@ import type { Coordinate } from '@/core/geo/lat-lon';
 import { LANDMANNALAUGAR } from '@/test/browser/support/planner-driver';
 import { launchWithFrozenClock, moveAlongLine, scrollToText, setPermissions, type Tour } from './tour';
 
-const WALK: Coordinate[] = [
+const TRACK_LINE: Coordinate[] = [
   [LANDMANNALAUGAR.lon, LANDMANNALAUGAR.lat],
   [-19.066, 63.9893],
   [-19.0672, 63.9872],
@@ -35,7 +35,10 @@ export const TRACKS_TOUR: Tour = [
     async enterState({ app, page }) {
       await app.pressButton('Continue');
       await page.getByRole('button', { name: 'Stop', exact: true }).waitFor();
-      await moveAlongLine(page, { line: WALK, speedMs: 3, durationS: 300 });
+      // In the background, the map does not redraw for each fix.
+      await app.setPhoneState({ appState: 'background' });
+      await moveAlongLine(page, { line: TRACK_LINE, speedMs: 8, durationS: 130 });
+      await app.setPhoneState({ appState: 'active' });
     },
   },
   {
