@@ -62,27 +62,31 @@ export interface HeightBlock {
 }
 
 const PLANE_BYTES = BLOCK_SAMPLE_COUNT ** 2;
+/** BFINAL, in the first byte of a deflate block (RFC 1951). */
+const FINAL_BLOCK_BIT = 1;
 
 /**
- * The low bytes, then the deflated high bytes. Low bytes are nearly random: deflating them would save little,
- * and inflating them would be most of the work for a route's profile.
+ * One deflate stream of the low bytes, then the high bytes. Low bytes are nearly random, so they get level 0:
+ * Huffman codes would save little, and decoding them would be most of the work for a route's profile.
  */
 export function encodeBlock(heightsM: Float32Array): Uint8Array {
   const samples = new Int16Array(heightsM.map((heightM) => Math.round(heightM / HEIGHT_STEP_M)));
   if (samples.every((sample) => sample === 0)) return new Uint8Array(0);
-  const deflatedHighBytes = deflateSync(new Uint8Array(samples.map((sample) => sample >> 8)), { level: 9 });
-  const bytes = new Uint8Array(PLANE_BYTES + deflatedHighBytes.length);
-  bytes.set(samples.map((sample) => sample & 0xff));
-  bytes.set(deflatedHighBytes, PLANE_BYTES);
+  const lowStream = deflateSync(new Uint8Array(samples.map((sample) => sample & 0xff)), { level: 0 });
+  const highStream = deflateSync(new Uint8Array(samples.map((sample) => sample >> 8)), { level: 9 });
+  const bytes = new Uint8Array(lowStream.length + highStream.length);
+  bytes.set(lowStream);
+  bytes.set(highStream, lowStream.length);
+  bytes[0]! &= ~FINAL_BLOCK_BIT;
   return bytes;
 }
 
 export function decodeBlock(bytes: Uint8Array): HeightBlock {
-  const highBytes = new Int8Array(PLANE_BYTES);
-  const { length } = inflateSync(bytes.subarray(PLANE_BYTES), { out: new Uint8Array(highBytes.buffer) });
-  if (length !== PLANE_BYTES)
-    throw new Error(`Invalid height grid block: expected ${PLANE_BYTES} high bytes, got ${length}`);
-  return { lowBytes: bytes.subarray(0, PLANE_BYTES), highBytes };
+  const planes = new Uint8Array(2 * PLANE_BYTES);
+  const { length } = inflateSync(bytes, { out: planes });
+  if (length !== planes.length)
+    throw new Error(`Invalid height grid block: expected ${planes.length} bytes, got ${length}`);
+  return { lowBytes: planes.subarray(0, PLANE_BYTES), highBytes: new Int8Array(planes.buffer, PLANE_BYTES) };
 }
 
 function getSample({ lowBytes, highBytes }: HeightBlock, index: number): number {

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { inflateRawSync } from 'node:zlib';
 import fc from 'fast-check';
 import { DETAILED_FILES } from '@/core/packages/package-files';
 import { runStage } from '@/map-builder/height-grid/stage';
@@ -69,6 +70,11 @@ test('does not read a block again for the next line', async () => {
 test.each([-0.25, -70, 63.75, 64, 2109.5])('a block keeps the height %d m', (heightM) => {
   const block = decodeBlock(encodeBlock(new Float32Array(BLOCK_SAMPLE_COUNT ** 2).fill(heightM)));
   expect(getBlockElevationM(block, 3.5, 31.5)).toBe(heightM);
+});
+
+test('a block is one standard deflate stream of its Int16 samples', () => {
+  const bytes = encodeBlock(new Float32Array(BLOCK_SAMPLE_COUNT ** 2).map((_, index) => index));
+  expect(inflateRawSync(bytes)).toHaveLength(2 * BLOCK_SAMPLE_COUNT ** 2);
 });
 
 test('rejects a file of another format', async () => {
