@@ -14,16 +14,21 @@ export function getFreshFix({ location, clock }: Pick<Services, 'location' | 'cl
   return isFixStale(fix, clock.getTimeMs()) ? null : fix;
 }
 
+async function findNearbyName(placeIndex: MapData['placeIndex'], point: LatLon): Promise<string | null> {
+  const index = await placeIndex.load();
+  for (const isProminentOnly of [true, false]) {
+    const nearest = await index?.findNearestPlace(point, { isProminentOnly });
+    if (nearest && nearest.distanceM <= MAX_LABEL_DISTANCE_M) return nearest.place.name;
+  }
+  return null;
+}
+
 /** Names the position after a nearby place, because "My position" means nothing in a saved or shared plan. */
 export async function createPositionWaypoint(
   { placeIndex }: Pick<MapData, 'placeIndex'>,
   { lat, lon }: LatLon,
 ): Promise<Waypoint> {
-  const nearest = await placeIndex
-    .load()
-    .then((index) => index?.findNearestPlace({ lat, lon }, { isProminentOnly: true }))
-    // Routing does not depend on the place index.
-    .catch(() => null);
-  const isNearby = nearest && nearest.distanceM <= MAX_LABEL_DISTANCE_M;
-  return { lat, lon, label: isNearby ? nearest.place.name : formatDecimalDegrees({ lat, lon }) };
+  // Routing does not depend on the place index.
+  const name = await findNearbyName(placeIndex, { lat, lon }).catch(() => null);
+  return { lat, lon, label: name ?? formatDecimalDegrees({ lat, lon }) };
 }
