@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { getReliableCourseDeg, isFixStale } from '@/core/location/fix';
 import { NO_PADDING } from '@/core/map/camera';
 import type { MapViewHandle } from '@/core/map/map-view';
+import { getRouteBearingDeg } from '@/core/navigation/guidance';
 import { useCompassHeading } from '@/hooks/use-compass-heading';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useFix, useLocationUpdates, usePermission } from '@/hooks/use-location';
@@ -43,7 +44,9 @@ export function PositionTracker({ mapRef }: { mapRef: RefObject<MapViewHandle | 
 
   const lat = fix?.lat;
   const lon = fix?.lon;
-  const bearingDeg = followMode === 'headingUp' ? (headingDeg ?? undefined) : 0;
+  // A vehicle that stands still has no course.
+  const routeBearingDeg = useGuidance(getRouteBearingDeg);
+  const bearingDeg = followMode === 'headingUp' ? (headingDeg ?? routeBearingDeg ?? undefined) : 0;
   // Navigation places the position below the centre, to show more of the road ahead.
   const topPadding = isNavigating ? Math.round(height / 5) : 0;
   useEffect(() => {

@@ -94,6 +94,13 @@ test('the map follows the GPS course while the compass is 30° off', async () =>
   expect(map.cameraMoves.at(-1)).toMatchObject({ bearingDeg: 90 });
 });
 
+test('the map faces along the route while the vehicle stands still', async () => {
+  const { phone, map } = await renderPlanner();
+  await pressButton('Navigate');
+  await act(() => phone.emitFix({ ...START, speedMs: 0 }));
+  expect(map.cameraMoves.at(-1)).toMatchObject({ bearingDeg: 90 });
+});
+
 test('an outlier that guidance rejects does not move the camera', async () => {
   const { phone, map, services } = await renderPlanner();
   await pressButton('Navigate');

@@ -1,3 +1,6 @@
+import { toLatLon } from '@/core/geo/lat-lon';
+import { getBearingDeg } from '@/core/geo/measure';
+import { getCoordinateAt } from '@/core/geo/measured-line';
 import type { Hazard, Maneuver, ManeuverType, Route } from '@/core/routing/route';
 import { GPS_TIMEOUT_MS } from './fix-filter';
 import type { GuidingState } from './navigation-state';
@@ -8,6 +11,7 @@ const HAZARD_CLEARANCE_M = 30;
 /** These instructions are still needed while the driver is inside the maneuver. */
 const MANEUVER_LENGTHS_M: Partial<Record<ManeuverType, number>> = { roundabout: 60, uTurn: 20 };
 const MAX_FOLLOWING_MANEUVER_GAP_M = 200;
+const ROUTE_BEARING_DISTANCE_M = 20;
 const ANNOUNCEMENT = { leadTimeS: 10, minDistanceM: 40 };
 const FOLLOW_ZOOM = {
   nearest: 15.5,
@@ -86,4 +90,14 @@ export function getFollowZoom(state: GuidingState): number {
   if (getUpcomingManeuver(state).distanceM <= maneuverDistanceM) return nearest;
   const zoom = Math.max(furthest, nearest - (state.fix?.speedMs ?? 0) / speedPerLevelMs);
   return Math.round(zoom / step) * step;
+}
+
+/** The route's direction at the user's progress, in whole degrees. Null off the route. */
+export function getRouteBearingDeg({ trip, progressM, offRoute }: GuidingState): number | null {
+  if (offRoute) return null;
+  // Looking back keeps the map from turning early for a driver who waits at a junction.
+  const startM = Math.max(0, progressM - ROUTE_BEARING_DISTANCE_M);
+  const start = toLatLon(getCoordinateAt(trip.line, startM));
+  const end = toLatLon(getCoordinateAt(trip.line, startM + ROUTE_BEARING_DISTANCE_M));
+  return Math.round(getBearingDeg(start, end));
 }
