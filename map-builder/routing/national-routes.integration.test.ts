@@ -210,3 +210,13 @@ describe('on foot', () => {
     expect(route.distanceM).toBeLessThan(56_000);
   });
 });
+
+test.each([
+  ['Askja', 65.03, -16.747],
+  ['Kerlingarfjöll', 64.624, -19.258],
+  ['Laki', 64.07, -18.236],
+  ['Nýidalur', 64.735, -18.073],
+])('allowing tracks does not lead a car into the Highlands towards %s', (_, lat, lon) => {
+  const route = requireRoute(router, [TOWNS.Reykjavík, { lat, lon }], { allowTracks: true });
+  expect(route.distanceToDestinationM).toBeGreaterThan(20_000);
+});

@@ -117,4 +117,5 @@ test('a saved plan is checked again against a new closure when it is opened', as
   await app.pressButton('Open in planner');
 
   await expect(page.getByText(/^Checked again: the route has changed/)).toBeVisible();
+  await expect(page.getByText(/^The usual way is closed or impassable: /)).toBeVisible();
 });
