@@ -1,15 +1,13 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { zipSync } from 'fflate';
 import type { Route, RouteRequest } from '@/core/routing/route';
-import { BASE_FILES } from '@/core/packages/package-files';
 import { GRANTED_PERMISSIONS, type PhoneInputs } from '@/dev/fakes/fake-phone';
 import { FakeMapHost } from '@/test/fakes/fake-map-host';
 import { FakeRouter } from '@/test/fakes/fake-router';
+import { completeBaseFiles } from '@/test/support/placeholder-map';
 import { renderApp } from '@/test/support/render-app';
 import { createHazard, createManeuver, createWaypoint } from '@/test/support/synthetic-route';
 import { createTestAdapters } from '@/test/support/test-adapters';
 
-const PLACEHOLDER_FILE = zipSync({ entry: new Uint8Array(1) });
 const START = createWaypoint('Hvolsvöllur', 0);
 const DESTINATION = createWaypoint('Básar', 9000);
 
@@ -23,10 +21,7 @@ async function renderPlanner(
     route: { ...route, ...getRouteFields(request) },
   });
   const host = new FakeMapHost();
-  host.publishPackage(
-    'base',
-    Object.fromEntries(Object.values(BASE_FILES).map((name) => [name, PLACEHOLDER_FILE])),
-  );
+  host.publishPackage('base', completeBaseFiles());
   const environment = createTestAdapters({ phone: { permissions } });
   environment.adapters.http = host.createHttpClient(environment.adapters.fileSystem, 0);
 
