@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { zipSync } from 'fflate';
 import { BASE_FILES } from '@/core/packages/package-files';
 import { STRINGS } from '@/locales';
 import { FakeMapHost } from '@/test/fakes/fake-map-host';
+import { completeBaseFiles } from '@/test/support/placeholder-map';
 import { renderApp } from '@/test/support/render-app';
 import { createTestAdapters } from '@/test/support/test-adapters';
 import { createTrail, writeFixtureGuide } from '@/test/support/trail-fixtures';
@@ -14,15 +14,13 @@ const TRAILS = [
   createTrail('Þórsmörk'),
   createTrail('Kjalvegur', { isPartial: true }),
 ];
-const PLACEHOLDER_FILE = zipSync({ 'sprite.json': new Uint8Array(1) });
-const UNUSED_FILES = Object.fromEntries(Object.values(BASE_FILES).map((name) => [name, PLACEHOLDER_FILE]));
 
 /** Without `guideBytes`, the Base map is not installed. */
 async function renderTrailsTab(guideBytes?: Uint8Array) {
   const host = new FakeMapHost();
   const environment = createTestAdapters();
   environment.adapters.http = host.createHttpClient(environment.adapters.fileSystem, 0);
-  if (guideBytes) host.publishPackage('base', { ...UNUSED_FILES, [BASE_FILES.trails]: guideBytes });
+  if (guideBytes) host.publishPackage('base', completeBaseFiles({ [BASE_FILES.trails]: guideBytes }));
   await renderApp({
     environment,
     settings: { disclaimerAccepted: true, hasInstalledMap: true },
