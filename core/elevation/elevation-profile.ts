@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit/math';
+
 /** Heights above sea level at equal intervals along a line; the first and last are at its ends. */
 export interface ElevationProfile {
   distanceM: number;
@@ -38,7 +40,7 @@ export function interpolateGaps(elevationsM: (number | null)[]): number[] {
 
 /** Averages samples into the equal steps of a profile, rounded to decimetres. */
 export function resampleElevations(samples: ElevationSample[], distanceM: number): number[] {
-  const stepCount = Math.max(1, Math.min(MAX_STEP_COUNT, Math.ceil(distanceM / MIN_STEP_M)));
+  const stepCount = clamp(Math.ceil(distanceM / MIN_STEP_M), 1, MAX_STEP_COUNT);
   const buckets = Array.from({ length: stepCount + 1 }, () => ({ sumM: 0, count: 0 }));
   for (const { distanceFromStartM, elevationM } of samples) {
     const fraction = distanceM > 0 ? Math.min(1, distanceFromStartM / distanceM) : 0;
@@ -55,7 +57,7 @@ export function getProfileElevationM(
   { distanceM, elevationsM }: ElevationProfile,
   distanceFromStartM: number,
 ): number {
-  const fraction = distanceM > 0 ? Math.max(0, Math.min(1, distanceFromStartM / distanceM)) : 0;
+  const fraction = distanceM > 0 ? clamp(distanceFromStartM / distanceM, 0, 1) : 0;
   return elevationsM[Math.round(fraction * (elevationsM.length - 1))]!;
 }
 

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import { getCoordinateAt, measureLine, type MeasuredLine } from '@/core/geo/measured-line';
 import type { Route } from '@/core/routing/route';
 import { computeClimb } from './climb';
@@ -8,7 +9,7 @@ const SAMPLE_STEP_M = 25;
 const MAX_STEP_COUNT = 3000;
 
 function getSampleDistancesM({ distanceM }: MeasuredLine): number[] {
-  const stepCount = Math.max(1, Math.min(MAX_STEP_COUNT, Math.ceil(distanceM / SAMPLE_STEP_M)));
+  const stepCount = clamp(Math.ceil(distanceM / SAMPLE_STEP_M), 1, MAX_STEP_COUNT);
   return Array.from({ length: stepCount + 1 }, (_, index) => (distanceM * index) / stepCount);
 }
 

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import { advanceClimb, startClimb, type Climb } from '@/core/elevation/climb';
 
 /** Turns noisy GPS altitudes into gain and loss: an exponential moving average, then hysteresis. */
@@ -39,7 +40,7 @@ export function smoothElevation(
   const isWarmingUp =
     sampleCount === 1 || (sampleCount <= WARM_UP_SAMPLE_COUNT && elapsedS < TIME_CONSTANT_S);
   const maxChangeM = isWarmingUp ? Infinity : MAX_VERTICAL_SPEED_MS * elapsedS;
-  const smoothedM = filter.smoothedM + Math.max(-maxChangeM, Math.min(maxChangeM, changeM));
+  const smoothedM = filter.smoothedM + clamp(changeM, -maxChangeM, maxChangeM);
   if (!isWarmingUp) return { smoothedM, sampleCount, climb: filter.climb };
   const { ascentM, descentM } = filter.climb;
   return { smoothedM, sampleCount, climb: { ...startClimb(smoothedM), ascentM, descentM } };

@@ -1,3 +1,4 @@
+import { maxBy } from 'es-toolkit/array';
 import { toLatLon, type Coordinate, type LatLon } from '@/core/geo/lat-lon';
 import { getDistanceM } from '@/core/geo/measure';
 import type { PlaceIndex } from '@/core/places/place';
@@ -9,10 +10,8 @@ function findDestination(coordinates: Coordinate[]): LatLon {
   const start = toLatLon(coordinates[0]!);
   const end = toLatLon(coordinates.at(-1)!);
   const stride = Math.ceil(coordinates.length / FARTHEST_POINT_SAMPLE_COUNT);
-  const farthest = coordinates
-    .filter((_, index) => index % stride === 0)
-    .map(toLatLon)
-    .reduce((best, point) => (getDistanceM(start, point) > getDistanceM(start, best) ? point : best));
+  const samples = coordinates.filter((_, index) => index % stride === 0).map(toLatLon);
+  const farthest = maxBy(samples, (point) => getDistanceM(start, point))!;
   return getDistanceM(start, end) < getDistanceM(start, farthest) / 3 ? farthest : end;
 }
 
