@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { answerQueryLine } from './query/answer-query-line';
 import { openBuiltPackages } from './query/open-built-packages';
 
-async function runCommand(): Promise<void> {
+async function answerQueries(): Promise<void> {
   const { values } = parseArgs({ options: { package: { type: 'string' } } });
   if (!values.package) throw new Error('Usage: npm run -s map:query -- --package DIR');
   const packages = await openBuiltPackages(values.package);
@@ -16,7 +16,7 @@ async function runCommand(): Promise<void> {
   }
 }
 
-runCommand().catch((error: Error) => {
+answerQueries().catch((error: Error) => {
   console.error(error.message);
   process.exitCode = 1;
 });

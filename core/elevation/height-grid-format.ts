@@ -1,4 +1,5 @@
 import { deflateSync, inflateSync } from 'fflate';
+import { interpolateBilinear } from './interpolate-bilinear';
 
 /**
  * A height grid file holds a header, the offsets of its blocks, and the blocks; all little-endian.
@@ -104,15 +105,4 @@ export function getBlockElevationM(block: HeightBlock, x: number, y: number): nu
     getSample(block, southIndex + 1),
   ];
   return interpolateBilinear(corners, 2, x % 1, y % 1) * HEIGHT_STEP_M;
-}
-
-/** `values` holds rows of `width` values. `x` and `y` must be less than the last column and row index. */
-export function interpolateBilinear(values: ArrayLike<number>, width: number, x: number, y: number): number {
-  const column = Math.floor(x);
-  const row = Math.floor(y);
-  const index = row * width + column;
-  const top = values[index]! + (values[index + 1]! - values[index]!) * (x - column);
-  const bottom =
-    values[index + width]! + (values[index + width + 1]! - values[index + width]!) * (x - column);
-  return top + (bottom - top) * (y - row);
 }

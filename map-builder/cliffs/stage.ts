@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import CheapRuler from 'cheap-ruler';
+import { sum } from 'd3-array';
 import { getBounds, type Coordinate } from '@/core/geo/lat-lon';
 import { CLIFF_MIN_ZOOM } from '@/core/map-style/tile-schema';
 import { DETAILED_FILES } from '@/core/packages/package-files';
@@ -54,5 +55,5 @@ export async function runStage(context: StageContext): Promise<StageStatistics> 
     ...zoomRange,
   } as const;
   await writePmtiles(join(outputDirectory, DETAILED_FILES.cliffTiles), tiles, archiveOptions);
-  return { cliffLengthM: Math.round(lines.reduce((totalM, line) => totalM + measureLengthM(line), 0)) };
+  return { cliffLengthM: Math.round(sum(lines, measureLengthM)) };
 }

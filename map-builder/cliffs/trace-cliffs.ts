@@ -1,3 +1,4 @@
+import { pairs, sum } from 'd3-array';
 import simplify from 'simplify-js';
 import type { Coordinate } from '@/core/geo/lat-lon';
 import { createEdgeIndex, type Edge } from '@/map-builder/surfaces/edge-index';
@@ -66,7 +67,7 @@ function measureDistance(start: TilePoint, end: TilePoint): number {
 }
 
 function measureLength(line: TilePoint[]): number {
-  return line.slice(1).reduce((length, end, index) => length + measureDistance(line[index]!, end), 0);
+  return sum(pairs(line, measureDistance));
 }
 
 function measureDistanceToEdge(point: TilePoint, { start, end }: Edge): number {

@@ -33,13 +33,13 @@ const OVERVIEW_TOLERANCE = 5;
 const MAX_ZOOM_TOLERANCE = 1.5;
 const MIN_TOLERANCE_M = 1.25;
 
-/** A ring with fewer vertices encloses only a few samples, and reads as a speck. */
+/** A ring with fewer vertices encloses only a few samples, and is too small to read. */
 const MIN_RING_POINT_COUNT = 13;
 
 /** Without it, rounding errors would draw a maze on a plain that lies exactly at a contour's height. */
 const PLATEAU_OFFSET_M = 0.01;
 
-function isSpeck(line: TilePoint[]): boolean {
+function isTinyRing(line: TilePoint[]): boolean {
   const isRing = line[0]!.x === line.at(-1)!.x && line[0]!.y === line.at(-1)!.y;
   return isRing && line.length < MIN_RING_POINT_COUNT;
 }
@@ -66,7 +66,7 @@ async function traceContours({ sourcesDirectory, tile, maxZoom }: ContourJob): P
   return traceIsolines(grid, finestIntervalM).flatMap(({ level: elevationM, lines }) => {
     const intervalM = INTERVALS_M.find((candidateM) => elevationM % candidateM === 0)!;
     const parts = lines
-      .filter((line) => !isSpeck(line))
+      .filter((line) => !isTinyRing(line))
       .flatMap((line) => mask.splitLine(simplify(line, tolerance, true)));
     return ['ground', 'ice']
       .map((surface) => ({

@@ -8,6 +8,7 @@ import {
   getChunkPath,
   MAX_CHUNK_BYTES,
   serializeChunkList,
+  sumSizes,
   type CatalogEntry,
   type CatalogFile,
   type Chunk,
@@ -28,10 +29,6 @@ interface PackageContent {
   id: PackageId;
   filePaths: string[];
   statistics: StageStatistics;
-}
-
-function sumSizes(items: { sizeBytes: number }[]): number {
-  return items.reduce((total, item) => total + item.sizeBytes, 0);
 }
 
 export async function writeFileAtomically(path: string, data: Uint8Array | string): Promise<void> {

@@ -1,4 +1,4 @@
-import { interpolateBilinear } from '@/core/elevation/height-grid-format';
+import { interpolateBilinear } from '@/core/elevation/interpolate-bilinear';
 import type { Coordinate } from '@/core/geo/lat-lon';
 import { DEM_BLOCK_SIZE, openDemRaster, type DemRaster } from './dem-raster';
 

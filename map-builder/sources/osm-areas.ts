@@ -1,5 +1,6 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import CheapRuler from 'cheap-ruler';
+import { sum } from 'd3-array';
 import { getBounds, type Coordinate } from '@/core/geo/lat-lon';
 import { joinNodeChains } from './join-node-chains';
 import type { OsmData, OsmRelation, OsmTags } from './osm';
@@ -65,7 +66,7 @@ export function assembleOsmAreas(osm: OsmData, isIncluded: (tags: OsmTags) => bo
 
   function addArea(element: Pick<OsmArea, 'elementType' | 'id' | 'tags'>, polygons: PolygonRings[]): void {
     if (polygons.length === 0) return;
-    const areaM2 = polygons.reduce((total, rings) => total + computePolygonAreaM2(rings), 0);
+    const areaM2 = sum(polygons, computePolygonAreaM2);
     areas.push({ ...element, geometry: { type: 'MultiPolygon', coordinates: polygons }, areaM2 });
   }
 

@@ -1,5 +1,5 @@
 import mlcontour from 'maplibre-contour';
-import { interpolateBilinear } from '@/core/elevation/height-grid-format';
+import { interpolateBilinear } from '@/core/elevation/interpolate-bilinear';
 import type { Coordinate } from '@/core/geo/lat-lon';
 import { resampleDem, type SampleGrid } from '@/map-builder/terrain/resample-dem';
 import { getTileWidthM } from '@/map-builder/terrain/resolution-profile';

@@ -31,7 +31,7 @@ const CLASSES_BY_HIGHWAY = new Map<string, RoadClass>([
   ['steps', 'footway'],
 ]);
 
-/** Short lines of these classes would only be specks, so they wait until they are long enough on the screen. */
+/** Short lines of these classes are unreadable at low zooms, so they are omitted until they are long enough on the screen. */
 const LENGTH_RANKED_CLASSES: RoadClass[] = ['track', 'path', 'ferry'];
 const MIN_LINE_LENGTH_PT = 24;
 const ALL_LINES_ZOOM = 12;
