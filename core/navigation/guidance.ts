@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { toLatLon } from '@/core/geo/lat-lon';
 import { getBearingDeg } from '@/core/geo/measure';
 import { getCoordinateAt } from '@/core/geo/measured-line';
@@ -78,10 +79,10 @@ export function getRemainingDistanceM({ trip, progressM }: GuidingState): number
 
 /** Sums by section, so that a slow F-road ahead counts at its own speed. */
 export function getRemainingDurationS({ trip, progressM }: GuidingState): number {
-  return trip.route.sections.reduce((totalS, { distanceFromStartM, distanceM, durationS }) => {
+  return sumBy(trip.route.sections, ({ distanceFromStartM, distanceM, durationS }) => {
     const remainingM = distanceFromStartM + distanceM - progressM;
-    return remainingM > 0 ? totalS + durationS * Math.min(1, remainingM / distanceM) : totalS;
-  }, 0);
+    return remainingM > 0 ? durationS * Math.min(1, remainingM / distanceM) : 0;
+  });
 }
 
 /** Zooms out with speed, and in for a maneuver. */
