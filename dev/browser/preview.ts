@@ -41,6 +41,12 @@ export function createPreview(): Preview {
 
   const services = createServices({
     ...phone.adapters,
+    device: {
+      ...phone.adapters.device,
+      setWindowTheme({ backgroundColor }) {
+        document.body.style.backgroundColor = backgroundColor;
+      },
+    },
     mapHostUrl,
     fileSystem,
     http: createFetchHttpClient({ fileSystem, networkType: phone.adapters.networkType, providerServerUrl }),

@@ -1,7 +1,8 @@
 import { CONTRAST_RULES, findViolations, WCAG_RULES } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { TOURS } from './tours';
-import { reachState, updateSettings } from './tours/tour';
+import { switchTheme } from './tours/appearance';
+import { reachState } from './tours/tour';
 
 // axe reads no canvas pixels, and drawing the map in software would take most of the time.
 test.beforeEach(async ({ page }) => {
@@ -21,8 +22,8 @@ for (const [tourName, states] of Object.entries(TOURS)) {
       await test.step(state.name, async () => {
         await reachState(state, { app, page, mapServer, providerServer });
         const violations = await findViolations(page, WCAG_RULES);
-        // Only contrast depends on the theme. Alternating it costs one map redraw for each state.
-        await updateSettings(page, { nightMode: index % 2 === 0 ? 'night' : 'day' });
+        // Only contrast depends on the theme. Alternating it needs only one switch for each state.
+        await switchTheme(page, index % 2 === 0 ? 'night' : 'day');
         violations.push(...(await findViolations(page, CONTRAST_RULES)));
 
         expect.soft(violations, state.name).toEqual([]);

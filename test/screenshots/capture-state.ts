@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { expect, type CDPSession, type Page } from '@playwright/test';
-import { ACTIVE_SELECTOR, updateSettings } from '@/test/browser/tours/tour';
+import { switchLanguage, switchTheme } from '@/test/browser/tours/appearance';
+import { ACTIVE_SELECTOR } from '@/test/browser/tours/tour';
 import { writeContactSheet, type Screenshot } from './contact-sheet';
 import { listVariants, type Variant } from './variants';
 
@@ -15,17 +16,6 @@ async function emulateDevice(page: Page, session: CDPSession, { viewport, insets
   await page.waitForTimeout(RESIZE_DELAY_MS);
 }
 
-/** The app renders a new language at low priority, so this waits until the text has changed. */
-async function applySettings(page: Page, settings: Omit<Variant, 'device'>) {
-  const previous = await page.evaluate(() => ({
-    language: window.preview.services.settings.getLanguage(),
-    text: document.body.textContent,
-  }));
-  await updateSettings(page, settings);
-  if (settings.language !== previous.language)
-    await page.waitForFunction((text) => document.body.textContent !== text, previous.text);
-}
-
 async function waitUntilRendered(page: Page) {
   await page.evaluate(
     () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
@@ -35,16 +25,14 @@ async function waitUntilRendered(page: Page) {
 
 /** Writes the current state in every variant into `outputDirectory`, and a contact sheet beside that directory. */
 export async function captureState(page: Page, session: CDPSession, outputDirectory: string) {
-  const { nightMode } = await page.evaluate(() => window.preview.services.settings.store.getState());
+  const settings = await page.evaluate(() => window.preview.services.settings.store.getState());
   const screenshots: Screenshot[] = [];
-  for (const variant of listVariants(nightMode === 'night' ? 'night' : 'day')) {
-    const { device, ...settings } = variant;
-    const path = join(
-      outputDirectory,
-      `${device.viewport.width}-${settings.nightMode}-${settings.language}.png`,
-    );
+  for (const variant of listVariants(settings.nightMode === 'night' ? 'night' : 'day')) {
+    const { device, nightMode, language } = variant;
+    const path = join(outputDirectory, `${device.viewport.width}-${nightMode}-${language}.png`);
     if (device !== screenshots.at(-1)?.device) await emulateDevice(page, session, device);
-    await applySettings(page, settings);
+    await switchTheme(page, nightMode);
+    await switchLanguage(page, language);
     await waitUntilRendered(page);
     await page.screenshot({ path });
     screenshots.push({ ...variant, path });

@@ -34,6 +34,22 @@ export const NAVIGATION_TOUR: Tour = [
     },
   },
   {
+    name: 'off-route',
+    expectedText: 'Off route',
+    async enterState({ app, page }) {
+      const { lat, lon } = (await app.getPhoneState()).position!;
+      // A re-route would follow after 10 s.
+      await moveAlongLine(page, {
+        line: [
+          [lon, lat],
+          [lon, lat - 0.01],
+        ],
+        speedMs: SPEED_MS,
+        durationS: 9,
+      });
+    },
+  },
+  {
     name: 'ford-while-recording',
     expectedText: /^Ford in/,
     async enterState({ app, page }) {

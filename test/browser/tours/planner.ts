@@ -1,6 +1,8 @@
 import { AKUREYRI, HELLA, LANDMANNALAUGAR, openPlannedRoute } from '@/test/browser/support/planner-driver';
 import { launchWithFrozenClock, scrollToText, setPermissions, simulateReadFailure, type Tour } from './tour';
 
+const KOLBEINSEY = { label: 'Kolbeinsey', lat: 67.149, lon: -18.684 };
+
 export const PLANNER_TOUR: Tour = [
   {
     name: 'empty',
@@ -72,6 +74,14 @@ export const PLANNER_TOUR: Tour = [
     async enterState({ app, page }) {
       await app.pressButton('Details');
       await page.evaluate(() => window.preview.services.planner.updateOptions({ vehicle: 'car' }));
+    },
+  },
+  {
+    name: 'no-route',
+    expectedText: /^No route/,
+    async enterState({ app, page }) {
+      await app.pressButton('Close');
+      await page.evaluate((destination) => window.preview.services.planner.routeTo(destination), KOLBEINSEY);
     },
   },
   {
