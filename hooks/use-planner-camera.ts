@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useEffectEvent } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toCoordinate, type Coordinate } from '@/core/geo/lat-lon';
 import { getViewBounds } from '@/core/tracks/line-overlay';
@@ -14,6 +15,7 @@ const FIT_DEBOUNCE_MS = 120;
 export function usePlannerCamera(sheetHeight: number): (lines: Coordinate[][]) => void {
   const { mapController, planner } = useServices();
   const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
   const resultToFit = usePlannerState(({ result, shouldFitCamera, isComputing }) =>
     shouldFitCamera && !isComputing && result.status === 'found' ? result : null,
   );
@@ -39,7 +41,7 @@ export function usePlannerCamera(sheetHeight: number): (lines: Coordinate[][]) =
   useEffect(() => {
     const timer = setTimeout(fitResult, FIT_DEBOUNCE_MS);
     return () => clearTimeout(timer);
-  }, [resultToFit, sheetHeight]);
+  }, [resultToFit, sheetHeight, windowHeight]);
 
   // Returning from another sheet keeps the view that the user had.
   useEffect(() => planner.clearCameraFit, [planner]);

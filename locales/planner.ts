@@ -214,7 +214,7 @@ export const plannerStrings = defineStrings({
       fords: 'Engin opin leið er án vaða. Vöðin á þessari leið eru talin upp hér fyrir neðan.',
       snowCoveredTitle: 'Leiðin liggur um vegi sem eru skráðir ófærir',
       snowCovered:
-        'Þeir eru rauðir á kortinu. Ástæðan getur verið snjór, en líka óveður, leysingar eða flóð. Farðu þá aðeins á frosinni og snævi þakinni jörð.',
+        'Þeir eru rauðir á kortinu. Ástæðan getur verið snjór, en líka óveður, leysingar eða flóð. Aktu þar aðeins á frosinni og snævi þakinni jörð.',
       glacierTitle: 'Leiðin liggur yfir jökul',
       glacier:
         'Sprungur geta leynst undir snjó og kortið sýnir þær ekki. Farðu aðeins með leiðsögumanni og hafðu jöklabúnað meðferðis.',
@@ -224,7 +224,7 @@ export const plannerStrings = defineStrings({
       unreadableRestriction:
         'Á veginum er takmörkun sem appið getur ekki lesið. Athugaðu hvort hann er opinn og fylgdu merkingum.',
       openConditions: 'Færð á vegum',
-      notReachedTitle: (label, distance) => `${label}: ${distance} vantar upp á`,
+      notReachedTitle: (label, distance) => `${label}: leiðin endar í ${distance} fjarlægð`,
       startNotReachedTitle: (label, distance) => `${label}: leiðin hefst í ${distance} fjarlægð`,
       needsOptions: 'Ferðamátinn eða stillingarnar útiloka það sem upp á vantar.',
       noWayDriving:

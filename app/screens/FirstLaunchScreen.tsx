@@ -9,6 +9,7 @@ import { LanguagePicker } from '@/components/settings/LanguagePicker';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { LANDSCAPE_COLORS } from '@/constants/landscape';
 import { RADIUS, SPACING } from '@/constants/theme';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useCatalogRefresh } from '@/hooks/use-map-package';
 import { useSetting } from '@/hooks/use-settings';
 import { useStrings } from '@/hooks/use-strings';
@@ -23,14 +24,15 @@ export function FirstLaunchScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
   const isDisclaimerAccepted = useSetting('disclaimerAccepted');
+  const isShortWindow = useIsShortWindow();
   const scrollViewRef = useRef<ScrollView>(null);
   const [contentHeight, setContentHeight] = useState(0);
   useCatalogRefresh();
 
   // On a small screen the download's buttons start below the fold, and each notice pushes them further down.
   useEffect(() => {
-    if (isDisclaimerAccepted) scrollViewRef.current?.scrollToEnd();
-  }, [isDisclaimerAccepted, contentHeight]);
+    if (isShortWindow && isDisclaimerAccepted) scrollViewRef.current?.scrollToEnd();
+  }, [isShortWindow, isDisclaimerAccepted, contentHeight]);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, backgroundColor: LANDSCAPE_COLORS[name].skyTop }]}>
