@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { canReceiveFixes } from '@/core/location/location-permission';
 import { usePermission } from './use-location';
 import { useServices } from './use-services';
 
@@ -8,7 +9,7 @@ const HEADING_STEP_DEG = 5;
 /** Degrees from true north, or null while unknown. The sensor runs only while the caller is mounted. */
 export function useCompassHeading(isEnabled: boolean): number | null {
   const { locationProvider } = useServices();
-  const isGranted = usePermission('foregroundLocation') === 'granted';
+  const isGranted = canReceiveFixes(usePermission('foregroundLocation'));
   const isActive = isGranted && isEnabled;
   const [headingDeg, setHeadingDeg] = useState<number | null>(null);
 

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import type { PermissionName, PermissionStatus } from '@/core/adapters';
 import type { Fix } from '@/core/location/fix';
 import { useServices } from './use-services';
+import { useStrings } from './use-strings';
 
 /** Keeps the GPS receiver on while the calling screen is focused. */
 export function useLocationUpdates(): void {
@@ -18,4 +19,10 @@ export function useFix(): Fix | null {
 
 export function usePermission(name: PermissionName): PermissionStatus {
   return useStore(useServices().location.store, (state) => state.permissions[name]);
+}
+
+/** Names the system setting that the user must turn on. */
+export function useLocationOffText(): string {
+  const { common, map } = useStrings();
+  return usePermission('foregroundLocation') === 'approximate' ? map.preciseLocationOff : common.locationOff;
 }

@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { isPreciseLocationRefused } from '@/core/location/location-permission';
 import { getSignalStatus, type SignalStatus } from '@/core/navigation/guidance';
 import {
   selectIsLowPower,
@@ -37,7 +38,7 @@ export function useIsLowPower(): boolean {
 
 export function useSignalStatus(): SignalStatus | 'locationOff' {
   const nowMs = useCurrentTime(SIGNAL_CHECK_INTERVAL_MS);
-  const isDenied = usePermission('foregroundLocation') === 'denied';
+  const isDenied = isPreciseLocationRefused(usePermission('foregroundLocation'));
   const signalStatus = useGuidance((state) => getSignalStatus(state, nowMs));
   return isDenied ? 'locationOff' : (signalStatus ?? 'waiting');
 }

@@ -12,10 +12,10 @@ test('reports location as denied while location services are off', async () => {
 });
 
 test.each([{ android: { accuracy: 'coarse' } }, { ios: { accuracy: 'reduced' } }])(
-  'reports approximate location %j as denied',
+  'reports approximate location %j as such',
   async (details) => {
     Location.getForegroundPermissionsAsync.mockResolvedValueOnce({ status: 'granted', ...details });
-    expect(await permissions.getStatus('foregroundLocation')).toBe('denied');
+    expect(await permissions.getStatus('foregroundLocation')).toBe('approximate');
   },
 );
 

@@ -3,15 +3,14 @@ import { AppState, Linking, Platform } from 'react-native';
 import type { PermissionName, Permissions, PermissionStatus } from '@/core/adapters';
 import { getNotificationPermission, requestNotificationPermission } from './notifications';
 
-/** Approximate location counts as denied: it is off by kilometres, so recording and navigation drop every fix. */
 async function convertForegroundResponse({
   status,
   android,
   ios,
 }: Location.LocationPermissionResponse): Promise<PermissionStatus> {
   if (status !== 'granted') return status;
-  const isApproximate = android?.accuracy === 'coarse' || ios?.accuracy === 'reduced';
-  return !isApproximate && (await Location.hasServicesEnabledAsync()) ? 'granted' : 'denied';
+  if (!(await Location.hasServicesEnabledAsync())) return 'denied';
+  return android?.accuracy === 'coarse' || ios?.accuracy === 'reduced' ? 'approximate' : 'granted';
 }
 
 const PERMISSION_CALLS: Record<

@@ -1,10 +1,12 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { GRANTED_PERMISSIONS } from '@/dev/fakes/fake-phone';
 import { renderApp } from '@/test/support/render-app';
+import { createTestAdapters } from '@/test/support/test-adapters';
 
 const POINT = { lat: 63.99333, lon: -19.061 };
 
-async function openEmergency() {
-  const app = await renderApp({ settings: { hasInstalledMap: true } });
+async function openEmergency(environment = createTestAdapters()) {
+  const app = await renderApp({ environment, settings: { hasInstalledMap: true } });
   await userEvent.press(await screen.findByRole('button', { name: 'Emergency 112' }));
   return app;
 }
@@ -25,6 +27,16 @@ test('shows an inaccurate fix with its accuracy', async () => {
   const { phone } = await openEmergency();
   await act(() => phone.emitFix({ ...POINT, accuracyM: 800 }));
   expect(screen.getByLabelText('Accuracy: ±800 m')).toBeOnTheScreen();
+});
+
+test('shows the fix of an approximate-only permission, and how to make it precise', async () => {
+  const permissions = { ...GRANTED_PERMISSIONS, foregroundLocation: 'approximate' } as const;
+  const { phone } = await openEmergency(createTestAdapters({ phone: { permissions } }));
+
+  await act(() => phone.emitFix({ ...POINT, accuracyM: 2000 }));
+
+  expect(screen.getByText(/63\.99333/)).toBeOnTheScreen();
+  expect(screen.getByText('Precise location off — enable in settings')).toBeOnTheScreen();
 });
 
 test('copies both coordinate formats', async () => {

@@ -4,6 +4,7 @@ import { PositionReport } from '@/components/emergency/PositionReport';
 import { LocationOffNotice } from '@/components/map/LocationOffNotice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { isPreciseLocationRefused } from '@/core/location/location-permission';
 import { useFix, useLocationUpdates, usePermission } from '@/hooks/use-location';
 import { useServices } from '@/hooks/use-services';
 import { useStrings } from '@/hooks/use-strings';
@@ -14,7 +15,7 @@ function PositionSection(): ReactElement {
   const fix = useFix();
   return (
     <>
-      {permission === 'denied' && <LocationOffNotice />}
+      {isPreciseLocationRefused(permission) && <LocationOffNotice />}
       {fix && <PositionReport fix={fix} />}
       {!fix && permission !== 'denied' && (
         <EmptyState icon="satellite-variant" title={emergency.waitingTitle} hint={emergency.waitingHint} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { LocationOffNotice } from '@/components/map/LocationOffNotice';
 import { Notice } from '@/components/ui/Notice';
+import { isPreciseLocationRefused } from '@/core/location/location-permission';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { usePermission } from '@/hooks/use-location';
 import { usePlannerState } from '@/hooks/use-planner';
@@ -14,7 +15,7 @@ export function PlanProblem(): ReactElement | null {
   const navigation = useAppNavigation();
   const result = usePlannerState((state) => state.result);
   const waypoints = usePlannerState((state) => state.waypoints);
-  const isLocationOff = usePermission('foregroundLocation') === 'denied';
+  const isLocationOff = isPreciseLocationRefused(usePermission('foregroundLocation'));
 
   switch (result.status) {
     case 'noPosition':

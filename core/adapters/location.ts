@@ -32,7 +32,8 @@ export interface LocationProvider {
 }
 
 export type PermissionName = 'foregroundLocation' | 'backgroundLocation' | 'notifications';
-export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
+/** Only `foregroundLocation` can be `approximate`: fixes arrive, but are off by kilometres. */
+export type PermissionStatus = 'granted' | 'approximate' | 'denied' | 'undetermined';
 
 /** `foregroundLocation` is also denied while the device's location services are off. */
 export interface Permissions {

@@ -10,6 +10,7 @@ import type {
   Unsubscribe,
 } from '@/core/adapters';
 import { isFixStale, normalizeFix, type Fix } from './fix';
+import { canReceiveFixes } from './location-permission';
 
 export interface LocationState {
   /** The newest fix, however old or inaccurate. */
@@ -110,7 +111,7 @@ export function createLocationService({
     const isRequired =
       subscribers.size > 0 &&
       appState.getState() === 'active' &&
-      store.getState().permissions.foregroundLocation === 'granted';
+      canReceiveFixes(store.getState().permissions.foregroundLocation);
     if (!isRequired) {
       stopWatching?.();
       stopWatching = null;

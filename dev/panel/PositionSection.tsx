@@ -5,6 +5,7 @@ import type { LatLon } from '@/core/geo/lat-lon';
 import { DEFAULT_PHONE_INPUTS } from '@/dev/fakes/fake-phone';
 import { PanelSection, Select, type PanelProps } from './controls';
 
+const PERMISSION_STATUSES: PermissionStatus[] = ['undetermined', 'granted', 'denied'];
 const PERMISSION_NAMES: PermissionName[] = ['foregroundLocation', 'backgroundLocation', 'notifications'];
 const PRESETS = {
   Reykjavík: DEFAULT_PHONE_INPUTS.position,
@@ -52,7 +53,9 @@ export function PositionSection({ preview }: PanelProps): ReactElement {
         <Select
           key={name}
           label={name}
-          options={['undetermined', 'granted', 'denied']}
+          options={
+            name === 'foregroundLocation' ? [...PERMISSION_STATUSES, 'approximate'] : PERMISSION_STATUSES
+          }
           value={permissions[name]}
           onChange={(status) => setPermission(name, status)}
         />
