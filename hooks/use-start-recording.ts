@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { PermissionName } from '@/core/adapters';
+import { isPreciseLocationRefused } from '@/core/location/location-permission';
 import { DatabaseOpenError } from '@/core/user-database/user-database';
 import { useServices } from './use-services';
 import { useStrings } from './use-strings';
@@ -23,7 +24,7 @@ interface StartRecordingFlow {
 const PERMISSION_NAMES: PermissionName[] = ['foregroundLocation', 'notifications', 'backgroundLocation'];
 
 export function useStartRecording(): StartRecordingFlow {
-  const { location, recorder, device } = useServices();
+  const { location, recorder, mapController, device } = useServices();
   const { common } = useStrings();
   const showToast = useToast();
   const [prompt, setPrompt] = useState<StartPrompt | null>(null);
@@ -35,6 +36,7 @@ export function useStartRecording(): StartRecordingFlow {
       if (location.store.getState().permissions[name] !== 'granted') await location.requestPermission(name);
     }
     await recorder.startRecording();
+    mapController.startFollowing();
     device.playHaptic('success');
   }
 
@@ -51,7 +53,8 @@ export function useStartRecording(): StartRecordingFlow {
     const { permissions } = location.store.getState();
     const permissionNames = PERMISSION_NAMES.filter((name) => permissions[name] !== 'granted');
     const willPrompt =
-      permissions.foregroundLocation !== 'denied' && Object.values(permissions).includes('undetermined');
+      !isPreciseLocationRefused(permissions.foregroundLocation) &&
+      Object.values(permissions).includes('undetermined');
     if (willPrompt) setPrompt({ type: 'explanation', permissionNames });
     else startWithPermissions([]);
   }

@@ -71,7 +71,9 @@ export const tracksStrings = defineStrings({
     selection: {
       hide: 'Remove from the map',
       toEnd: (distance: string) => `${distance} to the end`,
-      toStart: (distance: string) => `${distance} back to the start`,
+      toStart: (distance: string) => `${distance} to the start`,
+      atEnd: 'You are at the end',
+      atStart: 'You are at the start',
     },
     profile: {
       title: 'Elevation profile',
@@ -153,6 +155,8 @@ export const tracksStrings = defineStrings({
       hide: 'Taka af kortinu',
       toEnd: (distance) => `${distance} á leiðarenda`,
       toStart: (distance) => `${distance} að upphafsstað`,
+      atEnd: 'Þú ert á leiðarenda',
+      atStart: 'Þú ert á upphafsstað',
     },
     profile: {
       title: 'Hæðarsnið',

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import type { IconName } from '@/components/ui/Icon';
 import { MapButton } from '@/components/ui/MapButton';
-import { DEFAULT_FOLLOW_ZOOM, type FollowMode } from '@/core/map/map-controller';
+import { canReceiveFixes } from '@/core/location/location-permission';
+import type { FollowMode } from '@/core/map/map-controller';
 import { usePermission } from '@/hooks/use-location';
 import { useMapState } from '@/hooks/use-map-state';
 import { useServices } from '@/hooks/use-services';
@@ -21,19 +22,18 @@ export function LocateButton(): ReactElement {
   const { map } = useStrings();
   const showToast = useToast();
   const followMode = useMapState((state) => state.followMode);
-  const isDenied = usePermission('foregroundLocation') === 'denied';
+  const permission = usePermission('foregroundLocation');
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   function startFollowing(): void {
-    mapController.setFollowZoom(
-      Math.max(DEFAULT_FOLLOW_ZOOM, mapController.store.getState().camera?.zoom ?? 0),
-    );
-    mapController.setFollowMode('follow');
+    mapController.startFollowing();
     if (!location.store.getState().fix) showToast(map.waitingForFix);
   }
 
   async function advanceFollowMode(): Promise<void> {
-    if ((await location.requestPermission('foregroundLocation')) !== 'granted') setIsDialogOpen(true);
+    const isAllowed =
+      canReceiveFixes(permission) || canReceiveFixes(await location.requestPermission('foregroundLocation'));
+    if (!isAllowed) setIsDialogOpen(true);
     else if (followMode === 'off') startFollowing();
     else if (followMode === 'follow') mapController.setFollowMode('headingUp');
     else mapController.moveCamera({ bearingDeg: 0 });
@@ -42,7 +42,7 @@ export function LocateButton(): ReactElement {
   return (
     <>
       <MapButton
-        icon={isDenied ? 'crosshairs-off' : ICONS[followMode]}
+        icon={permission === 'denied' ? 'crosshairs-off' : ICONS[followMode]}
         label={map.locate[followMode]}
         isActive={followMode !== 'off'}
         onPress={advanceFollowMode}

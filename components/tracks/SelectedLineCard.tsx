@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { IconTile } from '@/components/ui/IconTile';
 import { ThemedText } from '@/components/ui/ThemedText';
+import type { LineProgress } from '@/core/tracks/line-progress';
 import type { SelectedLine } from '@/core/tracks/line-selection';
 import { useStoreWhileVisible } from '@/hooks/use-screen-visibility';
 import { useServices } from '@/hooks/use-services';
@@ -10,14 +11,20 @@ import { useToast } from '@/hooks/use-toast';
 import { LINE_ICONS } from './line-icons';
 import { LineCard } from './LineCard';
 
+const ARRIVAL_DISTANCE_M = 25;
+
 function LineCaption({ line }: { line: SelectedLine }): ReactElement {
   const { tracks } = useStrings();
   const { formatDistance } = useFormatter();
+
+  function describeProgress({ isReversed, remainingM }: LineProgress): string {
+    if (remainingM <= ARRIVAL_DISTANCE_M) return tracks.selection[isReversed ? 'atStart' : 'atEnd'];
+    return tracks.selection[isReversed ? 'toStart' : 'toEnd'](formatDistance(remainingM));
+  }
+
   const progressText = useStoreWhileVisible(
     useServices().lineSelection.store,
-    ({ progress }) =>
-      progress &&
-      tracks.selection[progress.isReversed ? 'toStart' : 'toEnd'](formatDistance(progress.remainingM)),
+    ({ progress }) => progress && describeProgress(progress),
   );
   return progressText ? (
     <ThemedText variant="detailStrong" color="tint">

@@ -53,6 +53,22 @@ test('does not record when location is refused', async () => {
   expect(services.recorder.store.getState().recording).toBeNull();
 });
 
+test('does not record with approximate location only', async () => {
+  const permissions = { ...GRANTED_PERMISSIONS, foregroundLocation: 'approximate' } as const;
+  const { services } = await renderApp({ environment: await createEnvironmentWithMap({ permissions }) });
+
+  await pressButton('Record');
+
+  expect(await screen.findByText('Precise location off — enable in settings')).toBeOnTheScreen();
+  expect(services.recorder.store.getState().recording).toBeNull();
+});
+
+test('follows the position once recording starts', async () => {
+  const { services } = await renderRecording();
+
+  expect(services.mapController.store.getState().followMode).toBe('follow');
+});
+
 test('says why it does not record in the background without notifications', async () => {
   const permissions = { ...GRANTED_PERMISSIONS, notifications: 'denied' } as const;
   await renderApp({ environment: await createEnvironmentWithMap({ permissions }) });

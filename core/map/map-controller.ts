@@ -44,13 +44,15 @@ export interface MapController {
   /** A gesture on the map turns it off. */
   setFollowMode(followMode: FollowMode): void;
   setFollowZoom(followZoom: number): void;
+  /** Follows the position north-up, zoomed in to at least `DEFAULT_FOLLOW_ZOOM`. */
+  startFollowing(): void;
   openSheet(sheet: MapSheet): void;
   closeSheet(): void;
   setOverlay(overlay: HomeOverlay): void;
   removeOverlay(overlayId: string): void;
 }
 
-export const DEFAULT_FOLLOW_ZOOM = 13;
+const DEFAULT_FOLLOW_ZOOM = 13;
 
 const cameraSchema = z.object({
   center: z.object({ lat: z.number().min(-90).max(90), lon: z.number() }),
@@ -87,6 +89,10 @@ export function createMapController({ keyValueStore }: Pick<Adapters, 'keyValueS
     },
     setFollowMode: (followMode) => store.setState({ followMode }),
     setFollowZoom: (followZoom) => store.setState({ followZoom }),
+    startFollowing() {
+      const followZoom = Math.max(DEFAULT_FOLLOW_ZOOM, store.getState().camera?.zoom ?? 0);
+      store.setState({ followMode: 'follow', followZoom });
+    },
     openSheet: (sheet) => store.setState({ sheet }),
     closeSheet: () => store.setState({ sheet: null }),
     setOverlay(overlay) {
