@@ -7,7 +7,11 @@ export const BUSINESS_CATEGORIES: PlaceCategory[] = [
   'food',
   'groceries',
   'health',
+  'hospital',
   'pharmacy',
+  'police',
+  'toilets',
+  'ferry',
   'service',
 ];
 
@@ -35,11 +39,11 @@ const UNSPECIFIC_CATEGORIES: PlaceCategory[] = [
 /** Farms are not among these, because a beach or a waterfall often goes by its farm's name. */
 const BUILT_CATEGORIES: PlaceCategory[] = ['town', 'street', 'building', ...FACILITY_CATEGORIES];
 
-/** The other categories that a category word can describe: Perlan is a museum, and Grímsey an island. */
+/** The other categories that a category word can describe: the village of Grímsey is an island. */
 const ACCEPTED_CATEGORIES: Partial<Record<PlaceCategory, PlaceCategory[]>> = {
   peak: ['volcano', 'mountain'],
   volcano: ['peak', 'mountain'],
-  museum: ['attraction'],
+  health: ['hospital'],
   island: ['town'],
 };
 
@@ -53,6 +57,8 @@ export function getCategoryPenalty(
 ): number {
   if (categories.length === 0 || categories.includes(category)) return 0;
   if (ACCEPTED_CATEGORIES[categories[0]!]?.includes(category)) return 0;
+  // Some museums are mapped as attractions. A longer name would say so itself.
+  if (categories[0] === 'museum' && category === 'attraction' && !foldedName.includes(' ')) return 0;
   // A road number implies its category without a word.
   if (categoryWords.length === 0) return PENALTIES.wrongKind;
   if (categoryWords.every((word) => foldedName.includes(word))) return PENALTIES.unspecific;

@@ -23,6 +23,8 @@ const FIXTURES: PlaceFixture[] = [
   { name: 'Langidalur', category: 'valley', prominence: 48, ...SOUTH },
   { name: 'Skagfjörðsskáli', category: 'hut', ...SOUTH },
   { name: 'Hamrar', category: 'campsite', ...SOUTH },
+  { name: 'Landspítali', category: 'hospital', ...SOUTH },
+  { name: 'Læknastofan', category: 'health', ...NORTH },
   { name: 'Grímsey', category: 'town', prominence: 60, ...NORTH },
   { name: 'Grímsey', prominence: 26, ...WEST },
   { name: 'Laugarvegur', category: 'street', prominence: 22, ...NORTH },
@@ -55,6 +57,14 @@ test.each([
   ['a name with the country in Icelandic', 'Laugavegur, Ísland', 'Laugavegur, Suðurland'],
 ])('finds a place by %s', async (_kind, query, expected) => {
   expect((await searchLabels(query))[0]).toBe(expected);
+});
+
+test('a search for a hospital leaves out surgeries', async () => {
+  expect(await searchLabels('hospital')).toEqual(['Landspítali, Suðurland']);
+});
+
+test('a search for a doctor includes hospitals', async () => {
+  expect(await searchLabels('doctor')).toContain('Landspítali, Suðurland');
 });
 
 test('a well-known correction comes before the minor namesakes of the best match', async () => {

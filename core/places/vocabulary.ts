@@ -61,7 +61,11 @@ const CATEGORY_WORDS: Partial<Record<PlaceCategory, { en: string; is: string }>>
     is: 'veitingar, veitingastaður, kaffihús, matur',
   },
   groceries: { en: 'groceries, grocery, grocery store, supermarket', is: 'matvöruverslun, matvörubúð' },
-  health: { en: 'hospital, doctor, clinic', is: 'sjúkrahús, heilsugæsla, læknir' },
+  health: { en: 'doctor, clinic, health centre, health center', is: 'heilsugæsla, læknir' },
+  hospital: { en: 'hospital, hospitals, emergency room', is: 'sjúkrahús, spítali, bráðamóttaka' },
+  police: { en: 'police, police station', is: 'lögregla, lögreglan, lögreglustöð' },
+  toilets: { en: 'toilet, toilets, wc, restroom, restrooms, bathroom', is: 'salerni, klósett, snyrting' },
+  ferry: { en: 'ferry, ferries, ferry terminal', is: 'ferja, ferjuhöfn' },
   pharmacy: { en: 'pharmacy', is: 'apótek' },
 };
 
@@ -78,7 +82,7 @@ const STOP_WORDS = new Set([
 /** English words that visitors add to a name. Unlike stop words, they are searched for when they stand alone. */
 const DESCRIPTIVE_WORDS = new Set(
   `parking car national park entrance trailhead tour tours visitor visitors center centre terminal station mall harbour harbor
-  bridge tunnel pond geyser caldera fissure arch basalt columns formations turf house houses puffin puffins seal seals
+  bridge tunnel hot pond geyser caldera fissure arch basalt columns formations turf house houses puffin puffins seal seals
   north south east west side`.split(/\s+/),
 );
 

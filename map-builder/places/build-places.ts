@@ -1,8 +1,10 @@
-import { sort } from 'd3-array';
+import { rollup, sort } from 'd3-array';
+import { BUSINESS_CATEGORIES } from '@/core/places/category-match';
 import { foldName } from '@/core/places/fold-name';
 import { readOsm } from '@/map-builder/sources/osm';
 import { listAddressRecords } from './address-records';
 import { createFameScorer } from './fame';
+import { inferWaterfalls } from './infer-waterfalls';
 import { createLocalities, type Localities } from './localities';
 import { mergeRecords } from './merge-records';
 import { readMunicipalities } from './municipalities';
@@ -64,18 +66,28 @@ function computeExtentM({ shape, sizeClass }: PlaceRecord): number {
 
 /** Merges and ranks the records. They are sorted by name, so that one search reads neighbouring database pages. */
 export function buildPlaces({ records, surroundings, localities }: PlaceSources): IndexedPlace[] {
-  const mergedRecords = removeRedundantPlaces(mergeRecords(records), localities);
+  const mergedRecords = removeRedundantPlaces(
+    inferWaterfalls(mergeRecords(records), surroundings),
+    localities,
+  );
   const scoreFame = createFameScorer(mergedRecords, surroundings, localities);
+  const businessCountsByTown = rollup(
+    mergedRecords.filter(({ category }) => BUSINESS_CATEGORIES.includes(category)),
+    (businesses) => businesses.length,
+    ({ shape }) => localities.findTownSize(shape.position),
+  );
   const places = mergedRecords.map((record) => {
     const town = record.category === 'town' ? localities.findTownSize(record.shape.position) : null;
+    const extentM = Math.round(town?.radiusM ?? computeExtentM(record));
     return {
       record,
       locality: localities.findLocality(record),
       prominence: computeProminence(record, {
-        famePoints: scoreFame(record),
+        famePoints: scoreFame(record, extentM),
         townAddressCount: town?.addressCount ?? 0,
+        townBusinessCount: (town && businessCountsByTown.get(town)) ?? 0,
       }),
-      extentM: Math.round(town?.radiusM ?? computeExtentM(record)),
+      extentM,
     };
   });
   addVisitorNames(places);

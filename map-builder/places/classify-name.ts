@@ -7,7 +7,7 @@ type Theme = NonNullable<PlaceRecord['theme']>;
 const ENDINGS_BY_THEME: Partial<Record<Theme, [ending: RegExp, category: PlaceCategory][]>> = {
   water: [
     [/foss(ar|inn|arnir)?$/, 'waterfall'],
-    [/hver(ir|inn|irnir|ar)?$/, 'hotSpring'],
+    [/(hver(ir|inn|irnir|ar)?|.(?<!sund)laug(ar)?|geysir)$/, 'hotSpring'],
     [/(vatn|vatnið|tjörn|tjörnin|tjarnir|lón|lónið)$/, 'lake'],
     [/((?<!gj|bl)á|fljót|kvísl|lækur)$/, 'river'],
   ],

@@ -1,14 +1,11 @@
 import { greatest, max } from 'd3-array';
 import type { PlaceCategory } from '@/core/places/place';
-import { GENERIC_CATEGORIES, isLinear } from './merge-rules';
+import { GENERIC_CATEGORIES, isCraterLake, isLinear, isPond } from './merge-rules';
 import type { PlaceRecord } from './place-record';
 import { joinShapes, type Shape } from './shapes';
 
-/** A body of water this small that is mapped as an attraction is a bath or a crater rather than a lake. */
-const MAX_POND_AREA_M2 = 200_000;
-
-function describesPlace({ role }: PlaceRecord): boolean {
-  return role !== 'evidence' && role !== 'approach';
+function describesPlace({ role, category }: PlaceRecord): boolean {
+  return role !== 'evidence' && role !== 'approach' && category !== 'service';
 }
 
 /** A specific category beats a generic one. Among generic ones, the later in the list says more. */
@@ -20,8 +17,11 @@ function getSpecificity({ category }: PlaceRecord): number {
 function selectCategory(records: PlaceRecord[]): PlaceCategory {
   const founder = records[0]!;
   const isAttraction = records.some(({ category }) => category === 'attraction');
-  if (isAttraction && founder.category === 'lake' && founder.shape.areaM2 < MAX_POND_AREA_M2)
-    return 'attraction';
+  if (isCraterLake(records)) return 'volcano';
+  // A name in -laug is taken for a hot spring only while no source says that it is a built pool.
+  const isPool = records.some(({ category }) => category === 'pool');
+  if (isPool && founder.source === 'placeNames' && founder.category === 'hotSpring') return 'pool';
+  if (isAttraction && isPond(founder)) return 'attraction';
   const isMinorLandName = founder.theme === 'land' && founder.sizeClass === 'small' && !isAttraction;
   const candidates = records.filter((record) => {
     if (record === founder) return true;

@@ -30,6 +30,8 @@ const AMENITIES = { radiusM: 600, points: 4.5, maxPoints: 16 };
 const FOOTPATH = { radiusM: 150, points: 8 };
 /** Amenities in a town, or beside a hayfield or a farm, are probably there for something else. */
 const SURROUNDINGS_FACTORS = { town: 0.4, minorName: 0.3 };
+/** Visitors go to the edge of a mountain, a plateau or a beach. What is that far off counts for less. */
+const WIDE_SURROUNDINGS = { maxRadiusM: 7500, factor: 0.5 };
 const STREET_AMENITIES = { radiusM: 30, points: 5, maxPoints: 35 };
 const MIN_STEM_LENGTH = 5;
 
@@ -47,9 +49,9 @@ function toMentionPattern(name: string): string {
 /** Returns a function that scores the evidence that people visit a place. About 70 points is a national sight. */
 export function createFameScorer(
   records: PlaceRecord[],
-  { findAmenities, findFootpathVertices }: Surroundings,
-  localities: Localities,
-): (record: PlaceRecord) => number {
+  { findAmenities, findFootpathVertices }: Pick<Surroundings, 'findAmenities' | 'findFootpathVertices'>,
+  localities: Pick<Localities, 'isInTown'>,
+): (record: PlaceRecord, extentM: number) => number {
   const findMappedNames = createPointIndex(
     records
       .filter(
@@ -78,14 +80,26 @@ export function createFameScorer(
     return scoreCount(frontage.size, STREET_AMENITIES);
   }
 
-  function scoreSurroundings({ shape: { position } }: PlaceRecord): number {
-    const points =
-      scoreCount(findAmenities(position, AMENITIES.radiusM).length, AMENITIES) +
-      (findFootpathVertices(position, FOOTPATH.radiusM).length > 0 ? FOOTPATH.points : 0);
-    return points > 0 && localities.isInTown(position) ? points * SURROUNDINGS_FACTORS.town : points;
+  function scoreVicinity({ shape: { position } }: PlaceRecord, minRadiusM: number): number {
+    const amenities = findAmenities(position, Math.max(AMENITIES.radiusM, minRadiusM));
+    const footpathVertices = findFootpathVertices(position, Math.max(FOOTPATH.radiusM, minRadiusM));
+    return scoreCount(amenities.length, AMENITIES) + (footpathVertices.length > 0 ? FOOTPATH.points : 0);
   }
 
-  return (record) => {
+  function scoreSurroundings(record: PlaceRecord, extentM: number): number {
+    const isLandform =
+      record.category === 'beach' || (record.theme === 'land' && record.category !== 'district');
+    const radiusM = isLandform ? Math.min(extentM / 2, WIDE_SURROUNDINGS.maxRadiusM) : 0;
+    const points = Math.max(
+      scoreVicinity(record, 0),
+      radiusM > 0 ? scoreVicinity(record, radiusM) * WIDE_SURROUNDINGS.factor : 0,
+    );
+    return points > 0 && localities.isInTown(record.shape.position)
+      ? points * SURROUNDINGS_FACTORS.town
+      : points;
+  }
+
+  return (record, extentM) => {
     const { category, role } = record;
     if (!hasOwnName(record) || SIZE_RANKED_CATEGORIES.includes(category)) return 0;
     if (category === 'street') return scoreStreet(record);
@@ -96,6 +110,8 @@ export function createFameScorer(
     const mentionFactor = role === 'facility' || category === 'farm' ? 0.5 : 1;
     const namePoints = signalPoints + scoreMentions(record) * mentionFactor;
     const isMinorName = namePoints === 0 && (category === 'place' || category === 'farm');
-    return namePoints + scoreSurroundings(record) * (isMinorName ? SURROUNDINGS_FACTORS.minorName : 1);
+    return (
+      namePoints + scoreSurroundings(record, extentM) * (isMinorName ? SURROUNDINGS_FACTORS.minorName : 1)
+    );
   };
 }

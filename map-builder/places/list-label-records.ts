@@ -18,6 +18,7 @@ export function listLabelRecords(places: IndexedPlace[]): LabelRecord[] {
     const { name, category, elevationM, sizeClass, shape } = record;
     if (
       LINE_CATEGORIES.includes(category) ||
+      (name === '' && getPlaceType(category) === 'place') ||
       record.source === 'municipalities' ||
       record.role === 'evidence'
     )

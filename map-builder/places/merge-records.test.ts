@@ -76,6 +76,43 @@ test('two buildings of one hut are one place', () => {
   expect(listMergedCategories(records)).toEqual(['hut']);
 });
 
+test('a post office that has only the name of its town is that town', () => {
+  const records = [
+    createRecord(0.5, { category: 'service', role: 'facility', otherNames: ['Pósturinn'] }),
+    createRecord(0, { category: 'town', role: 'town' }),
+  ];
+  expect(mergeRecords(records)).toMatchObject([{ category: 'town', otherNames: ['Varða'] }]);
+});
+
+test('a crater and the pond in it are one place', () => {
+  const records = [
+    createRecord(0, { category: 'lake', theme: 'water' }),
+    createRecord(0.1, { category: 'volcano', theme: 'land' }),
+  ];
+  expect(listMergedCategories(records)).toEqual(['volcano']);
+});
+
+test('a distant track that is named after a summit is no place of its own', () => {
+  const records = [
+    createRecord(0, { category: 'peak' }),
+    createRecord(6, { category: 'road', role: 'approach' }),
+  ];
+  expect(listMergedCategories(records)).toEqual(['peak']);
+});
+
+test('a name that sounds like a hot spring is a pool when it is mapped as one', () => {
+  const records = [
+    createOfficialName(0, { category: 'hotSpring', theme: 'water' }),
+    createRecord(0.05, { category: 'pool', role: 'facility' }),
+  ];
+  expect(listMergedCategories(records)).toEqual(['pool']);
+});
+
+test('an island of unknown kind and its ferry terminal are two places', () => {
+  const records = [createOfficialName(0), createRecord(0.2, { category: 'ferry', role: 'facility' })];
+  expect(listMergedCategories(records)).toEqual(['ferry', 'place']);
+});
+
 test('minor namesakes on neighbouring farms stay apart', () => {
   expect(mergeRecords([createOfficialName(0), createOfficialName(1)])).toHaveLength(2);
 });

@@ -27,6 +27,7 @@ function sortForMerging(records: PlaceRecord[]): PlaceRecord[] {
   return sort(
     records,
     ({ role }) => MERGE_ROLES.indexOf(role),
+    ({ category }) => Number(category === 'service'),
     ({ source }) => SOURCE_ORDER.indexOf(source),
     ({ sizeClass }) => SIZE_CLASS_ORDER.indexOf(sizeClass),
     ({ category }) => Number(GENERIC_CATEGORIES.includes(category)),

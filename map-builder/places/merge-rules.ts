@@ -3,10 +3,13 @@ import type { PlaceRecord } from './place-record';
 
 const NEVER = -1;
 const ADJACENT_M = 300;
+const MAX_POND_AREA_M2 = 200_000;
 
 /** How far apart two sources can put one feature. IS 50V's point for a long feature can be at its end. */
 const FEATURE_REACHES_M = { small: 1500, medium: 6000, large: 20_000 };
 const SIGHT_REACH_M = 3000;
+/** A track to a summit or a hut can carry its name from far away. */
+const MAPPED_DESTINATION_REACH_M = 8000;
 
 /** The largest gap between two parts of one way or river. */
 const PART_GAPS_M: Partial<Record<PlaceCategory, number>> = {
@@ -32,6 +35,16 @@ export function isLinear({ category }: PlaceRecord): boolean {
   return category in PART_GAPS_M;
 }
 
+/** A body of water this small can be a bath or a crater rather than a lake. */
+export function isPond({ category, shape }: PlaceRecord): boolean {
+  return category === 'lake' && shape.areaM2 < MAX_POND_AREA_M2;
+}
+
+/** True for a crater together with the pond in it. */
+export function isCraterLake(records: PlaceRecord[]): boolean {
+  return records.some(isPond) && records.some(({ category }) => category === 'volcano');
+}
+
 function getFeatureReachM({ sizeClass, signals }: PlaceRecord): number {
   return FEATURE_REACHES_M[signals.includes('region') ? 'medium' : (sizeClass ?? 'small')];
 }
@@ -42,6 +55,7 @@ function getFeaturePairReachM(target: PlaceRecord, record: PlaceRecord): number 
   const isSameCategory = target.category === record.category;
   if (isSameCategory && target.shape.lengthM > 0 && record.shape.lengthM > 0)
     return PART_GAPS_M[record.category] ?? ADJACENT_M;
+  if (isCraterLake([target, record])) return ADJACENT_M;
   const isSameTheme = !target.theme || !record.theme || target.theme === record.theme;
   if (!isSameTheme) return target.category === 'place' || record.category === 'place' ? ADJACENT_M : NEVER;
   // Neighbouring farms often use one minor name for two different things.
@@ -53,6 +67,12 @@ function getSightReachM(target: PlaceRecord, record: PlaceRecord): number {
   if (record.name === '') return target.category === record.category ? ADJACENT_M : NEVER;
   if (target.role === 'facility') return LANDMARK_CATEGORIES.includes(target.category) ? ADJACENT_M : NEVER;
   return target.role === 'way' ? NEVER : Math.max(SIGHT_REACH_M, getFeatureReachM(target));
+}
+
+/** A post office or a bicycle stand that has only the name of where it stands is no place of its own. */
+function getServiceReachM(target: PlaceRecord): number {
+  if (target.role === 'way') return NEVER;
+  return target.role === 'town' ? FEATURE_REACHES_M.small : 1.5 * ADJACENT_M;
 }
 
 function getDwellingReachM(target: PlaceRecord, record: PlaceRecord): number {
@@ -79,6 +99,7 @@ export function getMergeReachM(target: PlaceRecord, record: PlaceRecord): number
       if (target.role !== 'way' || record.trailId !== null) return NEVER;
       return PART_GAPS_M[target.category === record.category ? record.category : 'street']!;
     case 'facility': {
+      if (record.category === 'service') return getServiceReachM(target);
       const isSameLandmark =
         LANDMARK_CATEGORIES.includes(record.category) &&
         ['place', 'hotSpring', 'lake'].includes(target.category);
@@ -89,7 +110,7 @@ export function getMergeReachM(target: PlaceRecord, record: PlaceRecord): number
     case 'dwelling':
       return getDwellingReachM(target, record);
     case 'approach':
-      return SIGHT_REACH_M;
+      return target.source === 'osm' ? MAPPED_DESTINATION_REACH_M : SIGHT_REACH_M;
     case 'evidence':
       return 2 * getSightReachM(target, record);
   }

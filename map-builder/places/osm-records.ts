@@ -22,7 +22,7 @@ const NAME_KEYS = [
 ];
 const CODE_KEYS = ['iata', 'icao'];
 
-/** These are worth an icon, and a row among the nearest, even without a name. */
+/** These are worth a row among the nearest even without a name. */
 const UNNAMED_CATEGORIES: PlaceCategory[] = [
   'hut',
   'shelter',
@@ -33,6 +33,9 @@ const UNNAMED_CATEGORIES: PlaceCategory[] = [
   'lighthouse',
   'viewpoint',
   'fuel',
+  'hospital',
+  'police',
+  'toilets',
 ];
 
 const THEMES: Partial<Record<PlaceCategory, PlaceRecord['theme']>> = {

@@ -14,6 +14,7 @@ const CATEGORY_BASES: Partial<Record<PlaceCategory, number>> = {
   hut: 44,
   airport: 30,
   district: 30,
+  hospital: 30,
   lighthouse: 32,
   museum: 32,
   pool: 32,
@@ -34,31 +35,47 @@ const CATEGORY_BASES: Partial<Record<PlaceCategory, number>> = {
   viewpoint: 18,
   groceries: 18,
   pharmacy: 18,
+  police: 18,
   cave: 16,
   food: 16,
   road: 14,
   trail: 14,
   lake: 12,
   mountain: 12,
+  ferry: 10,
   service: 10,
   bay: 8,
   river: 8,
   building: 6,
 };
 
+/** Summer cottages have house numbers too, so a village counts only the addresses that its businesses bear out. */
+const MAX_VILLAGE_ADDRESSES_PER_BUSINESS = 10;
+
+interface TownSize {
+  townAddressCount: number;
+  townBusinessCount: number;
+}
+
+function scoreSettlement(rank: SettlementRank, { townAddressCount, townBusinessCount }: TownSize): number {
+  const isVillage = rank === 'village' || rank === 'hamlet';
+  const maxAddressCount = isVillage ? MAX_VILLAGE_ADDRESSES_PER_BUSINESS * (1 + townBusinessCount) : Infinity;
+  return SETTLEMENT_BASES[rank] + 6 * Math.log10(1 + Math.min(townAddressCount, maxAddressCount));
+}
+
 /** What the place's measured size alone earns. Each tenfold increase adds a fixed amount. */
 function scoreSize(
   { name, category, shape, elevationM, houses, trailId, settlementRank }: PlaceRecord,
-  townAddressCount: number,
+  townSize: TownSize,
 ): number {
   const areaMagnitude = Math.log10(shape.areaM2 / 1e6);
   const lengthMagnitude = Math.log10(shape.lengthM / 1000);
   switch (category) {
     case 'town':
-      return SETTLEMENT_BASES[settlementRank!] + 6 * Math.log10(1 + townAddressCount);
+      return scoreSettlement(settlementRank!, townSize);
     case 'peak':
     case 'volcano':
-      return 18 + (elevationM ?? 0) / 75;
+      return 21 + (elevationM ?? 0) / 80;
     case 'street':
       return 14 + 5 * Math.log10(1 + houses.length);
     case 'road':
@@ -82,7 +99,7 @@ function scoreSize(
 /** From 0 to 100: the highest of what the kind, the size class and the measured size earn, raised by fame. */
 export function computeProminence(
   record: PlaceRecord,
-  { famePoints, townAddressCount }: { famePoints: number; townAddressCount: number },
+  { famePoints, ...townSize }: { famePoints: number } & TownSize,
 ): number {
   if (!hasOwnName(record)) return UNNAMED_PROMINENCE;
   const base = Math.min(
@@ -90,7 +107,7 @@ export function computeProminence(
     Math.max(
       CATEGORY_BASES[record.category] ?? 0,
       SIZE_CLASS_BASES[record.sizeClass ?? 'small'],
-      scoreSize(record, townAddressCount),
+      scoreSize(record, townSize),
     ),
   );
   return Math.round(MAX_PROMINENCE - (MAX_PROMINENCE - base) * Math.exp(-famePoints / FAME_SCALE));

@@ -5,6 +5,7 @@ import { createTagMatcher } from './classify-osm-tags';
 import { createPointIndex, type FindWithin } from './point-index';
 
 const isVisitorAmenity = createTagMatcher(['tourism', 'amenity=parking|toilets|cafe|restaurant|bar|pub']);
+const isRiver = createTagMatcher(['waterway=river|stream']);
 const isFootpath = createTagMatcher(['highway=path|footway|steps']);
 
 /** What is mapped around places, with or without names. */
@@ -12,6 +13,8 @@ export interface Surroundings {
   /** Car parks, toilets, viewpoints, lodging and the like. */
   findAmenities: FindWithin<PlanePoint>;
   findFootpathVertices: FindWithin<PlanePoint>;
+  /** Of rivers and streams that have a name. */
+  findRiverVertices: FindWithin<PlanePoint>;
 }
 
 function indexCoordinates(coordinates: Coordinate[]): FindWithin<PlanePoint> {
@@ -29,6 +32,9 @@ export function indexSurroundings(osm: OsmData): Surroundings {
     ]),
     findFootpathVertices: indexCoordinates(
       ways.filter(({ tags }) => isFootpath(tags)).flatMap((way) => getWayCoordinates(osm, way)),
+    ),
+    findRiverVertices: indexCoordinates(
+      ways.filter(({ tags }) => tags.name && isRiver(tags)).flatMap((way) => getWayCoordinates(osm, way)),
     ),
   };
 }

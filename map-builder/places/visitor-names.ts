@@ -18,11 +18,15 @@ const VISITOR_NAMES: Record<string, string[]> = {
   Keflavíkurflugvöllur: ['Keflavík Airport', 'Keflavík International Airport', 'Leifsstöð'],
   Kirkjubæjarklaustur: ['Klaustur'],
   'Mývatn Nature Baths': ['Jarðböðin'],
+  Raufarhólshellir: ['Lava Tunnel'],
+  Reynisfjara: ['Black Sand Beach', 'Black Beach'],
   Sólfar: ['Sun Voyager'],
   Vatnajökulsþjóðgarður: ['Vatnajökull National Park'],
   Vestfirðir: ['Westfjords'],
   Vestmannaeyjar: ['Westman Islands'],
   Þingvellir: ['Thingvellir National Park'],
+  'Þjóðgarðurinn Snæfellsjökull': ['Snæfellsjökull National Park'],
+  'Þjóðminjasafn Íslands': ['National Museum of Iceland'],
 };
 
 /** Adds each visitor's name to the most prominent place that has the Icelandic one. */

@@ -49,6 +49,7 @@ function listLayerNames(place: IndexedPlace): LayerName[] {
   const layerNames: LayerName[] = [...new Set([category, getPlaceType(category)])].filter(
     (name) => name !== 'place',
   );
+  if (category === 'hospital') layerNames.push('health');
   if (isPlaceName) layerNames.push('named');
   if (isPlaceName && isReferencePlace(place)) layerNames.push('prominent');
   return layerNames;

@@ -1,0 +1,37 @@
+import { createFameScorer } from './fame';
+import { createPlaceRecord, type PlaceRecord } from './place-record';
+import { createPointIndex } from './point-index';
+import { computeProminence } from './prominence';
+import { createPointShape, toPosition } from './shapes';
+
+function createRecord(fields: Partial<PlaceRecord>): PlaceRecord {
+  const shape = createPointShape({ lat: 64, lon: -19 });
+  return createPlaceRecord({
+    source: 'osm',
+    name: 'Varða',
+    category: 'place',
+    role: 'feature',
+    shape,
+    ...fields,
+  });
+}
+
+test('a village with businesses outranks one with more addresses and few businesses', () => {
+  const village = createRecord({ category: 'town', role: 'town', settlementRank: 'village' });
+  expect(
+    computeProminence(village, { famePoints: 0, townAddressCount: 200, townBusinessCount: 30 }),
+  ).toBeGreaterThan(
+    computeProminence(village, { famePoints: 0, townAddressCount: 400, townBusinessCount: 3 }),
+  );
+});
+
+test('a car park 1 km away counts for a wide mountain and not for a hillock', () => {
+  const findAmenities = createPointIndex([toPosition({ lat: 64.009, lon: -19 })], (point) => point);
+  const scoreFame = createFameScorer(
+    [],
+    { findAmenities, findFootpathVertices: () => [] },
+    { isInTown: () => false },
+  );
+  const mountain = createRecord({ category: 'mountain', theme: 'land' });
+  expect(scoreFame(mountain, 3000)).toBeGreaterThan(scoreFame(mountain, 0));
+});
