@@ -46,3 +46,11 @@ export function getCoordinateAt(line: MeasuredLine, distanceFromStartM: number):
   const fraction = (distanceFromStartM - distancesM[index]!) / (distancesM[index + 1]! - distancesM[index]!);
   return [from[0] + (to[0] - from[0]) * fraction, from[1] + (to[1] - from[1]) * fraction];
 }
+
+/** Points at equal intervals of at most `maxStepM`, both ends included. */
+export function sampleLine(line: MeasuredLine, maxStepM: number): Coordinate[] {
+  const stepCount = Math.max(1, Math.ceil(line.distanceM / maxStepM));
+  return Array.from({ length: stepCount + 1 }, (_, index) =>
+    getCoordinateAt(line, (line.distanceM * index) / stepCount),
+  );
+}

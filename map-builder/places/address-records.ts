@@ -3,11 +3,11 @@ import { listBaseForms } from '@/core/places/declension';
 import { foldName } from '@/core/places/fold-name';
 import type { PlaceCategory } from '@/core/places/place';
 import { toSearchKey } from '@/core/places/search-key';
+import { computeBox, createPointShape, joinShapes, toPosition } from '@/map-builder/geometry/shapes';
 import { classifyBuildingName, isWayName } from './classify-name';
 import type { Localities } from './localities';
 import { createPlaceRecord, type PlaceRecord } from './place-record';
 import type { Address } from './read-addresses';
-import { computeBox, createPointShape, joinShapes, toPosition } from './shapes';
 
 /** Plots, road verges, car parks and substations, which nobody looks for by name. */
 const UTILITY_NAME_PATTERN =

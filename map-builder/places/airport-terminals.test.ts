@@ -1,6 +1,6 @@
+import { createLineShape, createPointShape } from '@/map-builder/geometry/shapes';
 import { moveAirportsToTerminals } from './airport-terminals';
 import { createPlaceRecord } from './place-record';
-import { createLineShape, createPointShape } from './shapes';
 
 test('an airport takes the position of its terminal', () => {
   const runway = createLineShape([

@@ -1,6 +1,6 @@
 import { greatest } from 'd3-array';
+import { computeGapM } from '@/map-builder/geometry/shapes';
 import type { PlaceRecord } from './place-record';
-import { computeGapM } from './shapes';
 
 const TERMINAL_NAME_PATTERN = /^flugstöð/i;
 const MAX_TERMINAL_GAP_M = 500;

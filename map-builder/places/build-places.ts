@@ -1,6 +1,7 @@
 import { rollup, sort } from 'd3-array';
 import { BUSINESS_CATEGORIES } from '@/core/places/category-match';
 import { foldName } from '@/core/places/fold-name';
+import { joinBoxes } from '@/map-builder/geometry/shapes';
 import { readOsm } from '@/map-builder/sources/osm';
 import { listAddressRecords } from './address-records';
 import { createFameScorer } from './fame';
@@ -15,7 +16,6 @@ import { readAddresses } from './read-addresses';
 import { readPlaceNames } from './read-place-names';
 import { removeRedundantPlaces } from './remove-redundant-places';
 import { reconcileSettlements } from './settlements';
-import { joinBoxes } from './shapes';
 import { indexSurroundings, type Surroundings } from './surroundings';
 import { addVisitorNames } from './visitor-names';
 import { listNamedWays, listWayRecords, type NamedWay } from './way-records';

@@ -1,8 +1,8 @@
 import { greatest, max } from 'd3-array';
 import type { PlaceCategory } from '@/core/places/place';
+import { joinShapes, type Shape } from '@/map-builder/geometry/shapes';
 import { GENERIC_CATEGORIES, isCraterLake, isLinear, isPond } from './merge-rules';
 import type { PlaceRecord } from './place-record';
-import { joinShapes, type Shape } from './shapes';
 
 function describesPlace({ role, category }: PlaceRecord): boolean {
   return role !== 'evidence' && role !== 'approach' && category !== 'service';

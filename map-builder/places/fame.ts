@@ -1,9 +1,9 @@
 import { sum } from 'd3-array';
 import { BUSINESS_CATEGORIES } from '@/core/places/category-match';
 import { foldName } from '@/core/places/fold-name';
+import { createPointIndex } from '@/map-builder/geometry/point-index';
 import type { Localities } from './localities';
 import { hasOwnName, type FameSignal, type PlaceRecord } from './place-record';
-import { createPointIndex } from './point-index';
 import type { Surroundings } from './surroundings';
 
 /** These are ranked by their size alone. */

@@ -1,7 +1,7 @@
+import { createPointIndex } from '@/map-builder/geometry/point-index';
+import { createPointShape } from '@/map-builder/geometry/shapes';
 import { inferWaterfalls } from './infer-waterfalls';
 import { createPlaceRecord, type PlaceRecord } from './place-record';
-import { createPointIndex } from './point-index';
-import { createPointShape } from './shapes';
 
 const ON_RIVER = createPointShape({ lat: 64, lon: -19 });
 const OFF_RIVER = createPointShape({ lat: 64.01, lon: -19 });

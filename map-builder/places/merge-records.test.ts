@@ -1,6 +1,6 @@
+import { createLineShape, createPointShape } from '@/map-builder/geometry/shapes';
 import { mergeRecords } from './merge-records';
 import { createPlaceRecord, type PlaceRecord } from './place-record';
-import { createLineShape, createPointShape } from './shapes';
 
 const DEGREES_PER_KM = 1 / 111.2;
 

@@ -2,11 +2,11 @@ import { group, least, min, sort } from 'd3-array';
 import { foldName } from '@/core/places/fold-name';
 import { toSearchKey } from '@/core/places/search-key';
 import { tokenizeWords } from '@/core/places/vocabulary';
+import { computeGapM } from '@/map-builder/geometry/shapes';
 import { removeQualifier } from './classify-name';
 import { combineRecords } from './combine-records';
 import { GENERIC_CATEGORIES, getMergeReachM, isLinear } from './merge-rules';
 import { MERGE_ROLES, type PlaceRecord } from './place-record';
-import { computeGapM } from './shapes';
 
 const SOURCE_ORDER: PlaceRecord['source'][] = ['trails', 'osm', 'placeNames', 'addresses', 'municipalities'];
 const SIZE_CLASS_ORDER: PlaceRecord['sizeClass'][] = ['large', 'medium', 'small', null];

@@ -2,10 +2,10 @@ import Flatbush from 'flatbush';
 import type { MultiPolygon, Polygon } from 'geojson';
 import { toLatLon, type Coordinate } from '@/core/geo/lat-lon';
 import { projectToPlane, type PlanePoint } from '@/core/geo/plane';
+import { computeBox, createShape } from '@/map-builder/geometry/shapes';
 import { readGeoJson } from '@/map-builder/sources/geojson';
 import { readSource } from '@/map-builder/sources/source-files';
 import { createPlaceRecord, normalizeName, type PlaceRecord } from './place-record';
-import { computeBox, createShape } from './shapes';
 
 /** Skerries, harbours and fjords belong to the municipality of the nearest shore. */
 const MAX_OFFSHORE_DISTANCE_M = 8000;

@@ -1,12 +1,12 @@
 import { toLatLon } from '@/core/geo/lat-lon';
 import type { PlaceCategory } from '@/core/places/place';
+import { createLineShape, createPointShape, createShape, type Shape } from '@/map-builder/geometry/shapes';
 import { getWayCoordinates, type OsmData, type OsmTags } from '@/map-builder/sources/osm';
 import { assembleOsmAreas } from '@/map-builder/sources/osm-areas';
 import { moveAirportsToTerminals } from './airport-terminals';
 import { classifyBuildingName, removeQualifier } from './classify-name';
 import { classifyOsmTags, createTagMatcher, listFameSignals } from './classify-osm-tags';
 import { createPlaceRecord, normalizeName, type PlaceRecord, type SettlementRank } from './place-record';
-import { createLineShape, createPointShape, createShape, type Shape } from './shapes';
 
 const NAME_KEYS = [
   'name',

@@ -1,6 +1,6 @@
 import type { PlaceCategory } from '@/core/places/place';
+import type { Position, Shape } from '@/map-builder/geometry/shapes';
 import type { LabelRecord } from './label-record';
-import type { Position, Shape } from './shapes';
 
 /** How a record takes part in merging. Records are merged in this order, so earlier roles found the places. */
 export const MERGE_ROLES = [

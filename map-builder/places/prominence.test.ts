@@ -1,8 +1,8 @@
+import { createPointIndex } from '@/map-builder/geometry/point-index';
+import { createPointShape, toPosition } from '@/map-builder/geometry/shapes';
 import { createFameScorer } from './fame';
 import { createPlaceRecord, type PlaceRecord } from './place-record';
-import { createPointIndex } from './point-index';
 import { computeProminence } from './prominence';
-import { createPointShape, toPosition } from './shapes';
 
 function createRecord(fields: Partial<PlaceRecord>): PlaceRecord {
   const shape = createPointShape({ lat: 64, lon: -19 });

@@ -1,11 +1,11 @@
 import type { Feature, Geometry, GeometryCollection } from 'geojson';
 import { FACILITY_CATEGORIES } from '@/core/places/category-match';
 import type { PlaceCategory } from '@/core/places/place';
+import { createShape } from '@/map-builder/geometry/shapes';
 import { readGeoJson } from '@/map-builder/sources/geojson';
 import { readSource } from '@/map-builder/sources/source-files';
 import { classifyName } from './classify-name';
 import { createPlaceRecord, normalizeName, type PlaceRecord } from './place-record';
-import { createShape } from './shapes';
 
 type NameFeature = Feature<Exclude<Geometry, GeometryCollection>>;
 

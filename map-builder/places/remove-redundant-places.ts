@@ -1,7 +1,7 @@
 import type { PlaceCategory } from '@/core/places/place';
+import { createPointIndex } from '@/map-builder/geometry/point-index';
 import type { Localities } from './localities';
 import type { PlaceRecord } from './place-record';
-import { createPointIndex } from './point-index';
 
 const SAME_SITE_RADIUS_M = 200;
 

@@ -1,10 +1,10 @@
 import { least } from 'd3-array';
 import { projectToPlane } from '@/core/geo/plane';
 import { foldName } from '@/core/places/fold-name';
+import { createPointIndex } from '@/map-builder/geometry/point-index';
+import { computeGapM } from '@/map-builder/geometry/shapes';
 import type { PlaceRecord } from './place-record';
-import { createPointIndex } from './point-index';
 import type { Address } from './read-addresses';
-import { computeGapM } from './shapes';
 
 const SAME_TOWN_DISTANCE_M = 4000;
 const INHABITED_RADIUS_M = 800;

@@ -1,8 +1,8 @@
 import { toLatLon, type Coordinate } from '@/core/geo/lat-lon';
 import { projectToPlane, type PlanePoint } from '@/core/geo/plane';
+import { createPointIndex, type FindWithin } from '@/map-builder/geometry/point-index';
 import { getWayCoordinates, type OsmData } from '@/map-builder/sources/osm';
 import { createTagMatcher } from './classify-osm-tags';
-import { createPointIndex, type FindWithin } from './point-index';
 
 const isVisitorAmenity = createTagMatcher(['tourism', 'amenity=parking|toilets|cafe|restaurant|bar|pub']);
 const isRiver = createTagMatcher(['waterway=river|stream']);

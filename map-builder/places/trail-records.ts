@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { toPosition } from '@/map-builder/geometry/shapes';
 import { TRAIL_SUMMARIES_FILE, type TrailSummary } from '@/map-builder/trails/trail-summary';
 import { createPlaceRecord, type PlaceRecord } from './place-record';
-import { toPosition } from './shapes';
 
 /** A summary has only the midpoint. The ends of a typical trail lie within this share of its length from it. */
 const REACH_PER_LENGTH = 0.4;

@@ -1,11 +1,11 @@
 import { greatest, groups, rollups, sum } from 'd3-array';
+import { createLineShape, joinShapes, type Shape } from '@/map-builder/geometry/shapes';
 import { getWayCoordinates, type OsmData } from '@/map-builder/sources/osm';
 import { isWayName } from './classify-name';
 import { createTagMatcher } from './classify-osm-tags';
 import type { Localities } from './localities';
 import { listOsmNames } from './osm-records';
 import { createPlaceRecord, type PlaceRecord } from './place-record';
-import { createLineShape, joinShapes, type Shape } from './shapes';
 
 /** A road takes a name that covers at least this share of its length. */
 const MIN_ROAD_NAME_SHARE = 0.35;

@@ -6,9 +6,9 @@ import type { PlanePoint } from '@/core/geo/plane';
 import { BUSINESS_CATEGORIES } from '@/core/places/category-match';
 import { BUCKET_SIZE, type LayerName } from '@/core/places/index-format';
 import { getPlaceType, type PlaceCategory } from '@/core/places/place';
-import { insertRows } from './insert-rows';
+import { computeBox } from '@/map-builder/geometry/shapes';
+import { insertRows } from '@/map-builder/node-adapters/insert-rows';
 import { hasOwnName, type IndexedPlace } from './place-record';
-import { computeBox } from './shapes';
 
 /** One point says little about where a long road or a whole reserve is. */
 const DIFFUSE_CATEGORIES: PlaceCategory[] = ['road', 'trail', 'protectedArea'];

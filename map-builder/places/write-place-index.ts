@@ -4,7 +4,7 @@ import type { LatLon } from '@/core/geo/lat-lon';
 import { foldName } from '@/core/places/fold-name';
 import { INDEX_SCHEMA, NAME_SEPARATOR, UNITS_PER_DEGREE } from '@/core/places/index-format';
 import { isStopWord } from '@/core/places/vocabulary';
-import { insertRows, type Row } from './insert-rows';
+import { insertRows, type Row } from '@/map-builder/node-adapters/insert-rows';
 import type { IndexedPlace, Locality, PlaceRecord } from './place-record';
 import { writeLayers } from './write-layers';
 import { writeTerms } from './write-terms';

@@ -6,7 +6,7 @@ import { PROMINENCE_WEIGHT, UNMATCHED_NAME_WORD_PENALTY } from '@/core/places/ra
 import { toSearchKey } from '@/core/places/search-key';
 import { listTrigrams } from '@/core/places/typos';
 import { isStopWord } from '@/core/places/vocabulary';
-import { insertRows, type Row } from './insert-rows';
+import { insertRows, type Row } from '@/map-builder/node-adapters/insert-rows';
 
 /** Makes a posting's weight predict the score of a match on one word of a longer name. */
 const WORD_WEIGHT_PENALTY = Math.round(UNMATCHED_NAME_WORD_PENALTY / PROMINENCE_WEIGHT);

@@ -1,6 +1,5 @@
-import type { MeasuredLine } from '@/core/geo/measured-line';
+import { sampleLine, type MeasuredLine } from '@/core/geo/measured-line';
 import type { ElevationModel } from '@/map-builder/sources/elevation-model';
-import { sampleLine } from './way-edges';
 
 const SAMPLE_STEP_M = 50;
 

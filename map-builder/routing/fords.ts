@@ -1,6 +1,7 @@
+import { sampleLine } from '@/core/geo/measured-line';
+import { createLineIndex } from '@/map-builder/geometry/line-index';
 import { getWayCoordinates, type OsmData, type OsmTags } from '@/map-builder/sources/osm';
-import { createLineIndex } from './line-index';
-import { getEndKeys, groupByEndKey, sampleLine, type NodeKey, type WayEdge } from './way-edges';
+import { getEndKeys, groupByEndKey, type NodeKey, type WayEdge } from './way-edges';
 import { isTagSet } from './way-tags';
 
 /** A ford way can end just short of its river's centre line. */

@@ -1,8 +1,9 @@
 import { getBounds, type Coordinate } from '@/core/geo/lat-lon';
+import { sampleLine } from '@/core/geo/measured-line';
+import { createLineIndex, type LineIndex } from '@/map-builder/geometry/line-index';
 import type { OsmData } from '@/map-builder/sources/osm';
 import { assembleOsmAreas } from '@/map-builder/sources/osm-areas';
-import { createLineIndex, type LineIndex } from './line-index';
-import { sampleLine, type WayEdge } from './way-edges';
+import type { WayEdge } from './way-edges';
 
 const SAMPLE_STEP_M = 50;
 

@@ -1,8 +1,7 @@
-import { measureLine } from '@/core/geo/measured-line';
+import { measureLine, sampleLine } from '@/core/geo/measured-line';
+import { createLineIndex } from '@/map-builder/geometry/line-index';
 import type { SourceRoadSegment } from '@/map-builder/road-segments/read-road-segments';
-import { createLineIndex } from './line-index';
 import { SAME_NUMBER_TOLERANCE_M, type MatchedEdge } from './segment-matching';
-import { sampleLine } from './way-edges';
 
 const SAMPLE_STEP_M = 200;
 

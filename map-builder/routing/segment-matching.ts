@@ -1,15 +1,9 @@
 import { toLatLon, type Coordinate } from '@/core/geo/lat-lon';
 import { getBearingDeg, getBearingDeltaDeg } from '@/core/geo/measure';
+import { sampleLine } from '@/core/geo/measured-line';
+import { createLineIndex, type LineIndex, type Projection } from '@/map-builder/geometry/line-index';
 import type { SourceRoadSegment, SourceSegmentLine } from '@/map-builder/road-segments/read-road-segments';
-import { createLineIndex, type LineIndex, type Projection } from './line-index';
-import {
-  cutEdge,
-  getEndKeys,
-  groupByEndKey,
-  groupTouchingEdges,
-  sampleLine,
-  type WayEdge,
-} from './way-edges';
+import { cutEdge, getEndKeys, groupByEndKey, groupTouchingEdges, type WayEdge } from './way-edges';
 import { getHighwayClass, isRoundabout } from './way-tags';
 
 const SAMPLE_STEP_M = 50;

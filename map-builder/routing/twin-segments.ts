@@ -1,7 +1,7 @@
 import { group, sum } from 'd3-array';
 import { getCoordinateAt } from '@/core/geo/measured-line';
+import type { LineIndex } from '@/map-builder/geometry/line-index';
 import type { SourceRoadSegment } from '@/map-builder/road-segments/read-road-segments';
-import type { LineIndex } from './line-index';
 import { hasSameNumber, indexSegmentLines, type MatchedEdge, type SegmentLine } from './segment-matching';
 import { getDrivingDirection, isTagSet } from './way-tags';
 

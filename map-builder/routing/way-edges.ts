@@ -73,14 +73,6 @@ export function cutEdge<Edge extends WayEdge>(edge: Edge, offsetsM: number[]): E
   return parts;
 }
 
-/** Points at equal intervals of at most `maxStepM`, both ends included. */
-export function sampleLine(line: MeasuredLine, maxStepM: number): Coordinate[] {
-  const stepCount = Math.max(1, Math.ceil(line.distanceM / maxStepM));
-  return Array.from({ length: stepCount + 1 }, (_, index) =>
-    getCoordinateAt(line, (line.distanceM * index) / stepCount),
-  );
-}
-
 export function groupByEndKey<Edge extends WayEdge>(edges: Edge[]): Map<NodeKey, Edge[]> {
   const edgesByKey = new Map<NodeKey, Edge[]>();
   for (const edge of edges)

@@ -1,7 +1,7 @@
 import { group, sort } from 'd3-array';
 import { foldName } from '@/core/places/fold-name';
-import { computeGapM, createLineShape, type Shape } from '@/map-builder/places/shapes';
-import { createLineIndex, type LineIndex } from '@/map-builder/routing/line-index';
+import { createLineIndex, type LineIndex } from '@/map-builder/geometry/line-index';
+import { computeGapM, createLineShape, type Shape } from '@/map-builder/geometry/shapes';
 import { computeNearShare, isLoop, TRAIL_SOURCES, type TrailLine } from './trail-line';
 
 /** Allows for a GPS recording of the same path. */

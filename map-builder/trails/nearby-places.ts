@@ -1,11 +1,10 @@
 import { least, sort } from 'd3-array';
 import { toLatLon, type Coordinate } from '@/core/geo/lat-lon';
-import type { MeasuredLine } from '@/core/geo/measured-line';
+import { sampleLine, type MeasuredLine } from '@/core/geo/measured-line';
 import { getPlaneDistanceM, projectToPlane } from '@/core/geo/plane';
 import type { PlaceCategory } from '@/core/places/place';
+import { createPointIndex } from '@/map-builder/geometry/point-index';
 import type { PlaceRecord } from '@/map-builder/places/place-record';
-import { createPointIndex } from '@/map-builder/places/point-index';
-import { sampleLine } from '@/map-builder/routing/way-edges';
 
 const NEARBY_RADIUS_M = 3000;
 

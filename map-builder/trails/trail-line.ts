@@ -1,8 +1,7 @@
 import { toLatLon } from '@/core/geo/lat-lon';
 import { getDistanceM } from '@/core/geo/measure';
-import type { MeasuredLine } from '@/core/geo/measured-line';
-import type { LineIndex } from '@/map-builder/routing/line-index';
-import { sampleLine } from '@/map-builder/routing/way-edges';
+import { sampleLine, type MeasuredLine } from '@/core/geo/measured-line';
+import type { LineIndex } from '@/map-builder/geometry/line-index';
 
 /** Of two duplicates, the one from the earlier source is kept. */
 export const TRAIL_SOURCES = ['file', 'route', 'path'] as const;

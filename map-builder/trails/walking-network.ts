@@ -1,6 +1,6 @@
 import { group } from 'd3-array';
 import type { Coordinate } from '@/core/geo/lat-lon';
-import { createLineIndex, type LineIndex } from '@/map-builder/routing/line-index';
+import { createLineIndex, type LineIndex } from '@/map-builder/geometry/line-index';
 import { groupByEndKey, splitAtJunctions, type NodeKey, type WayEdge } from '@/map-builder/routing/way-edges';
 import { getHighwayClass, getRoadNumber } from '@/map-builder/routing/way-tags';
 import type { OsmData, OsmTags } from '@/map-builder/sources/osm';

@@ -3,7 +3,7 @@ import { encodePolyline } from '@/core/geo/encoded-polyline';
 import { GUIDE_SCHEMA } from '@/core/trails/guide-format';
 import type { RegionOutlines } from '@/core/trails/region-map';
 import type { Trail } from '@/core/trails/trail';
-import { insertRows, type Row } from '@/map-builder/places/insert-rows';
+import { insertRows, type Row } from '@/map-builder/node-adapters/insert-rows';
 
 function toRows({ geometry, profile, waypoints, ...item }: Trail): { itemRow: Row; detailRow: Row } {
   return {

@@ -3,9 +3,9 @@ import type { LatLon } from '@/core/geo/lat-lon';
 import { BASE_FILES } from '@/core/packages/package-files';
 import type { PlaceCategory, PlaceIndex } from '@/core/places/place';
 import { openPlaceIndex } from '@/core/places/place-index';
+import { createPointShape, toPosition } from '@/map-builder/geometry/shapes';
 import { createNodeSqlDriver } from '@/map-builder/node-adapters/node-sql-driver';
 import { createPlaceRecord, type IndexedPlace } from '@/map-builder/places/place-record';
-import { createPointShape, toPosition } from '@/map-builder/places/shapes';
 import { writePlaceIndex } from '@/map-builder/places/write-place-index';
 import { createTemporaryDirectory } from './temporary-directory';
 
