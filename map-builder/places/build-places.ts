@@ -4,13 +4,13 @@ import { foldName } from '@/core/places/fold-name';
 import { joinBoxes } from '@/map-builder/geometry/shapes';
 import { readOsm } from '@/map-builder/sources/osm';
 import { listAddressRecords } from './address-records';
-import { createFameScorer } from './fame';
 import { inferWaterfalls } from './infer-waterfalls';
 import { createLocalities, type Localities } from './localities';
 import { mergeRecords } from './merge-records';
 import { readMunicipalities } from './municipalities';
 import { listOsmRecords } from './osm-records';
 import type { IndexedPlace, PlaceRecord } from './place-record';
+import { createPopularityScorer } from './popularity';
 import { computeProminence } from './prominence';
 import { readAddresses } from './read-addresses';
 import { readPlaceNames } from './read-place-names';
@@ -70,7 +70,7 @@ export function buildPlaces({ records, surroundings, localities }: PlaceSources)
     inferWaterfalls(mergeRecords(records), surroundings),
     localities,
   );
-  const scoreFame = createFameScorer(mergedRecords, surroundings, localities);
+  const scorePopularity = createPopularityScorer(mergedRecords, surroundings, localities);
   const businessCountsByTown = rollup(
     mergedRecords.filter(({ category }) => BUSINESS_CATEGORIES.includes(category)),
     (businesses) => businesses.length,
@@ -83,7 +83,7 @@ export function buildPlaces({ records, surroundings, localities }: PlaceSources)
       record,
       locality: localities.findLocality(record),
       prominence: computeProminence(record, {
-        famePoints: scoreFame(record, extentM),
+        popularityPoints: scorePopularity(record, extentM),
         townAddressCount: town?.addressCount ?? 0,
         townBusinessCount: (town && businessCountsByTown.get(town)) ?? 0,
       }),

@@ -1,6 +1,6 @@
 import type { PlaceCategory } from '@/core/places/place';
 import type { OsmTags } from '@/map-builder/sources/osm';
-import type { FameSignal, MergeRole } from './place-record';
+import type { PopularitySignal, MergeRole } from './place-record';
 
 /** `key=value|value`, or `key` alone for any value. */
 type TagSelector = string;
@@ -52,7 +52,7 @@ const RULES: [selectors: TagSelector[], category: PlaceCategory, role: MergeRole
   [['building'], 'building', 'dwelling'],
 ];
 
-const SIGNAL_RULES: [selectors: TagSelector[], signal: FameSignal][] = [
+const SIGNAL_RULES: [selectors: TagSelector[], signal: PopularitySignal][] = [
   [['tourism=attraction'], 'attraction'],
   [['tourism=viewpoint'], 'viewpoint'],
   [['tourism=information'], 'signboard'],
@@ -89,6 +89,6 @@ export function classifyOsmTags(tags: OsmTags): { category: PlaceCategory; role:
   return CLASSIFIERS.find(({ isMatch }) => isMatch(tags))?.classification ?? null;
 }
 
-export function listFameSignals(tags: OsmTags): FameSignal[] {
+export function listPopularitySignals(tags: OsmTags): PopularitySignal[] {
   return SIGNAL_MATCHERS.filter(({ isMatch }) => isMatch(tags)).map(({ signal }) => signal);
 }

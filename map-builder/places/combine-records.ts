@@ -15,41 +15,40 @@ function getSpecificity({ category }: PlaceRecord): number {
 }
 
 function selectCategory(records: PlaceRecord[]): PlaceCategory {
-  const founder = records[0]!;
+  const seed = records[0]!;
   const isAttraction = records.some(({ category }) => category === 'attraction');
   if (isCraterLake(records)) return 'volcano';
   // A name in -laug is taken for a hot spring only while no source says that it is a built pool.
   const isPool = records.some(({ category }) => category === 'pool');
-  if (isPool && founder.source === 'placeNames' && founder.category === 'hotSpring') return 'pool';
-  if (isAttraction && isPond(founder)) return 'attraction';
-  const isMinorLandName = founder.theme === 'land' && founder.sizeClass === 'small' && !isAttraction;
+  if (isPool && seed.source === 'placeNames' && seed.category === 'hotSpring') return 'pool';
+  if (isAttraction && isPond(seed)) return 'attraction';
+  const isMinorLandName = seed.theme === 'land' && seed.sizeClass === 'small' && !isAttraction;
   const candidates = records.filter((record) => {
-    if (record === founder) return true;
+    if (record === seed) return true;
     // A house, a reserve or a viewpoint that is named after a landform does not change what the landform is.
     if (record.role === 'dwelling')
       return (
-        founder.role === 'dwelling' ||
-        (isMinorLandName && record.source === 'osm' && record.category === 'farm')
+        seed.role === 'dwelling' || (isMinorLandName && record.source === 'osm' && record.category === 'farm')
       );
-    if (record.role === 'sight') return record.category === 'attraction' || founder.role === 'sight';
+    if (record.role === 'sight') return record.category === 'attraction' || seed.role === 'sight';
     return describesPlace(record);
   });
   return greatest(candidates, getSpecificity)!.category;
 }
 
 function combineShapes(records: PlaceRecord[]): Shape {
-  const founder = records[0]!;
+  const seed = records[0]!;
   const parts = records.filter(
     (record) =>
-      record === founder ||
-      (record.source === founder.source &&
-        record.role === founder.role &&
+      record === seed ||
+      (record.source === seed.source &&
+        record.role === seed.role &&
         (isLinear(record) || record.shape.areaM2 > 0)),
   );
   const shape = joinShapes(parts.map((part) => part.shape));
   const features = records.filter(({ role, source }) => role === 'feature' && source !== 'municipalities');
   // IS 50V's point is only somewhere on the feature, whereas a mapped attraction is where visitors go.
-  const isImprecise = founder.source === 'placeNames' || founder.category === 'protectedArea';
+  const isImprecise = seed.source === 'placeNames' || seed.category === 'protectedArea';
   const attraction = isImprecise ? records.find((record) => record.category === 'attraction') : undefined;
   return {
     position: attraction?.shape.position ?? shape.position,
@@ -59,24 +58,24 @@ function combineShapes(records: PlaceRecord[]): Shape {
   };
 }
 
-/** Combines the records of one real place. The first one founded the place. */
+/** Combines the records of one real place. The first one is the seed of their cluster. */
 export function combineRecords(records: PlaceRecord[]): PlaceRecord {
-  const founder = records[0]!;
-  if (records.length === 1) return founder;
-  const descriptions = records.filter((record) => record === founder || describesPlace(record));
+  const seed = records[0]!;
+  if (records.length === 1) return seed;
+  const descriptions = records.filter((record) => record === seed || describesPlace(record));
   const official = descriptions.find(({ source }) => source === 'placeNames');
   const signals = new Set(records.flatMap((record) => record.signals));
-  if (founder.role === 'feature' && records.some(({ role }) => role === 'dwelling')) signals.add('address');
+  if (seed.role === 'feature' && records.some(({ role }) => role === 'dwelling')) signals.add('address');
   return {
-    ...founder,
-    name: official?.name ?? founder.name,
+    ...seed,
+    name: official?.name ?? seed.name,
     otherNames: [...new Set(descriptions.flatMap(({ name, otherNames }) => [name, ...otherNames]))],
     category: selectCategory(records),
     shape: combineShapes(records),
-    theme: founder.theme ?? official?.theme ?? null,
+    theme: seed.theme ?? official?.theme ?? null,
     sizeClass: official?.sizeClass ?? null,
     elevationM:
-      descriptions.find(({ elevationM, role }) => elevationM !== null && role === founder.role)?.elevationM ??
+      descriptions.find(({ elevationM, role }) => elevationM !== null && role === seed.role)?.elevationM ??
       null,
     signals: [...signals],
     houses: records.flatMap((record) => record.houses),

@@ -1,10 +1,10 @@
 import type { PlaceCategory } from '@/core/places/place';
-import { hasOwnName, type FameSignal, type PlaceRecord } from './place-record';
+import { hasOwnName, type PopularitySignal, type PlaceRecord } from './place-record';
 import type { Surroundings } from './surroundings';
 
 const MAX_RIVER_DISTANCE_M = 100;
 const UNSPECIFIC_CATEGORIES: PlaceCategory[] = ['place', 'attraction', 'viewpoint'];
-const SIGHT_SIGNALS: FameSignal[] = ['attraction', 'viewpoint', 'signboard'];
+const SIGHT_SIGNALS: PopularitySignal[] = ['attraction', 'viewpoint', 'signboard'];
 
 const WATERFALL_NAME = /^\S+foss(ar)?$/;
 /** Pools, springs, fords, gorges and the other things that are named along a river. */

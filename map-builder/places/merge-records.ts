@@ -11,7 +11,7 @@ import { MERGE_ROLES, type PlaceRecord } from './place-record';
 const SOURCE_ORDER: PlaceRecord['source'][] = ['trails', 'osm', 'placeNames', 'addresses', 'municipalities'];
 const SIZE_CLASS_ORDER: PlaceRecord['sizeClass'][] = ['large', 'medium', 'small', null];
 
-/** The records of one real place, with the one that founded it first. */
+/** The records of one real place, with its seed first. */
 type Cluster = PlaceRecord[];
 
 /** Equal for spellings of one name: Hvannadalshnjúkur and Hvannadalshnúkur; Álftavatn and Alftavatn Hut. */
@@ -36,7 +36,7 @@ function sortForMerging(records: PlaceRecord[]): PlaceRecord[] {
   );
 }
 
-/** Infinity when out of reach. Only records with the founder's role, or the parts of one approach, extend the reach. */
+/** Infinity when out of reach. Only records with the seed's role, or the parts of one approach, extend the reach. */
 function computeClusterGapM(cluster: Cluster, record: PlaceRecord): number {
   let minGapM = Infinity;
   for (const member of cluster) {
@@ -51,7 +51,7 @@ function computeClusterGapM(cluster: Cluster, record: PlaceRecord): number {
 
 /** A signboard or a viewpoint belongs to the waterfall, even when the farm of the same name is nearer. */
 function selectCluster(clusters: Cluster[], record: PlaceRecord): Cluster | undefined {
-  const features = clusters.filter(([founder]) => founder!.role === 'feature');
+  const features = clusters.filter(([seed]) => seed!.role === 'feature');
   const prefersFeature = record.signals.length > 0 && features.length > 0;
   return least(prefersFeature ? features : clusters, (cluster) => {
     const sizeRank = min(cluster, ({ sizeClass }) => SIZE_CLASS_ORDER.indexOf(sizeClass ?? 'small'))!;
@@ -60,7 +60,7 @@ function selectCluster(clusters: Cluster[], record: PlaceRecord): Cluster | unde
 }
 
 /** A signboard or a plot is the only trace of a name that no source has elsewhere. */
-function canFoundPlace({ role, name }: PlaceRecord, clusters: Cluster[]): boolean {
+function canSeedCluster({ role, name }: PlaceRecord, clusters: Cluster[]): boolean {
   return role !== 'evidence' || (clusters.length === 0 && /^\p{Lu}\p{Ll}{5,}$/u.test(name));
 }
 
@@ -70,14 +70,12 @@ function clusterNamesakes(namesakes: PlaceRecord[]): Cluster[] {
     const reachable = clusters.filter((cluster) => computeClusterGapM(cluster, record) < Infinity);
     const isConnectingPart = isLinear(record) && record.shape.lengthM > 0;
     const [chain, ...otherChains] = reachable.filter(
-      ([founder], index) =>
-        isConnectingPart &&
-        founder!.category === record.category &&
-        (index === 0 || founder!.trailId === null),
+      ([seed], index) =>
+        isConnectingPart && seed!.category === record.category && (index === 0 || seed!.trailId === null),
     );
     const target = chain ?? selectCluster(reachable, record);
     if (target) target.push(record, ...otherChains.flat());
-    else if (canFoundPlace(record, clusters)) clusters.push([record]);
+    else if (canSeedCluster(record, clusters)) clusters.push([record]);
     if (otherChains.length > 0) clusters = clusters.filter((cluster) => !otherChains.includes(cluster));
   }
   return clusters;

@@ -5,7 +5,7 @@ import { getWayCoordinates, type OsmData, type OsmTags } from '@/map-builder/sou
 import { assembleOsmAreas } from '@/map-builder/sources/osm-areas';
 import { moveAirportsToTerminals } from './airport-terminals';
 import { classifyBuildingName, removeQualifier } from './classify-name';
-import { classifyOsmTags, createTagMatcher, listFameSignals } from './classify-osm-tags';
+import { classifyOsmTags, createTagMatcher, listPopularitySignals } from './classify-osm-tags';
 import { createPlaceRecord, normalizeName, type PlaceRecord, type SettlementRank } from './place-record';
 
 const NAME_KEYS = [
@@ -103,7 +103,7 @@ function toRecord(tags: OsmTags, shape: Shape): PlaceRecord {
     theme: THEMES[category],
     settlementRank: category === 'town' ? (tags.place as SettlementRank) : null,
     elevationM: parseElevationM(tags.ele),
-    signals: listFameSignals(tags),
+    signals: listPopularitySignals(tags),
   });
 }
 

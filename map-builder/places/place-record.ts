@@ -2,7 +2,7 @@ import type { PlaceCategory } from '@/core/places/place';
 import type { Position, Shape } from '@/map-builder/geometry/shapes';
 import type { LabelRecord } from './label-record';
 
-/** How a record takes part in merging. Records are merged in this order, so earlier roles found the places. */
+/** How a record takes part in merging. Records are merged in this order, so earlier roles seed the clusters. */
 export const MERGE_ROLES = [
   'town',
   /** A natural feature or an area. */
@@ -24,7 +24,7 @@ export type MergeRole = (typeof MERGE_ROLES)[number];
 export type SettlementRank = 'city' | 'town' | 'village' | 'hamlet';
 
 /** Facts in the sources that suggest that people visit or know a place. */
-export type FameSignal =
+export type PopularitySignal =
   | 'attraction'
   | 'viewpoint'
   | 'signboard'
@@ -57,7 +57,7 @@ export interface PlaceRecord {
   settlementRank: SettlementRank | null;
   elevationM: number | null;
   trailId: string | null;
-  signals: FameSignal[];
+  signals: PopularitySignal[];
   houses: House[];
 }
 

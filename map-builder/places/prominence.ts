@@ -3,8 +3,8 @@ import { isWayName } from './classify-name';
 import { hasOwnName, type PlaceRecord, type SettlementRank } from './place-record';
 
 const MAX_PROMINENCE = 100;
-/** This many points of fame close 63 % of the gap between a place's base and the maximum. */
-const FAME_SCALE = 75;
+/** This many points of popularity close 63 % of the gap between a place's base and the maximum. */
+const POPULARITY_SCALE = 75;
 const UNNAMED_PROMINENCE = 12;
 
 const SIZE_CLASS_BASES = { small: 4, medium: 26, large: 52 };
@@ -96,10 +96,10 @@ function scoreSize(
   }
 }
 
-/** From 0 to 100: the highest of what the kind, the size class and the measured size earn, raised by fame. */
+/** From 0 to 100: the highest of what the kind, the size class and the measured size earn, raised by popularity. */
 export function computeProminence(
   record: PlaceRecord,
-  { famePoints, ...townSize }: { famePoints: number } & TownSize,
+  { popularityPoints, ...townSize }: { popularityPoints: number } & TownSize,
 ): number {
   if (!hasOwnName(record)) return UNNAMED_PROMINENCE;
   const base = Math.min(
@@ -110,5 +110,7 @@ export function computeProminence(
       scoreSize(record, townSize),
     ),
   );
-  return Math.round(MAX_PROMINENCE - (MAX_PROMINENCE - base) * Math.exp(-famePoints / FAME_SCALE));
+  return Math.round(
+    MAX_PROMINENCE - (MAX_PROMINENCE - base) * Math.exp(-popularityPoints / POPULARITY_SCALE),
+  );
 }

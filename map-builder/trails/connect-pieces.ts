@@ -33,14 +33,14 @@ export function connectPieces(edges: WayEdge[], network: WalkingNetwork): WayEdg
   return pieces;
 }
 
-/** Adds the mapped ways that join two loose ends of `piece` across the short opening of a loop. */
+/** Adds the mapped ways that join two dangling ends of `piece` across the short opening of a loop. */
 export function closeLoops(piece: WayEdge[], network: WalkingNetwork): WayEdge[] {
-  const looseEndKeys = [...groupByEndKey(piece)]
+  const danglingEndKeys = [...groupByEndKey(piece)]
     .filter(([, edges]) => edges.length === 1)
     .map(([key]) => key);
   const maxCost = getMaxLoopOpeningM(sum(piece, (edge) => edge.distanceM));
-  const connectors = looseEndKeys.flatMap((key) =>
-    traceConnector(buildPathTree(network.edgesByKey, [key], { maxCost }), looseEndKeys),
+  const connectors = danglingEndKeys.flatMap((key) =>
+    traceConnector(buildPathTree(network.edgesByKey, [key], { maxCost }), danglingEndKeys),
   );
   return [...new Set([...piece, ...connectors])];
 }

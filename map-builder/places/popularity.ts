@@ -3,13 +3,13 @@ import { BUSINESS_CATEGORIES } from '@/core/places/category-match';
 import { foldName } from '@/core/places/fold-name';
 import { createPointIndex } from '@/map-builder/geometry/point-index';
 import type { Localities } from './localities';
-import { hasOwnName, type FameSignal, type PlaceRecord } from './place-record';
+import { hasOwnName, type PopularitySignal, type PlaceRecord } from './place-record';
 import type { Surroundings } from './surroundings';
 
 /** These are ranked by their size alone. */
 const SIZE_RANKED_CATEGORIES: PlaceRecord['category'][] = ['town', 'road', 'trail'];
 
-const SIGNAL_POINTS: Record<FameSignal, number> = {
+const SIGNAL_POINTS: Record<PopularitySignal, number> = {
   attraction: 24,
   viewpoint: 12,
   signboard: 12,
@@ -47,7 +47,7 @@ function toMentionPattern(name: string): string {
 }
 
 /** Returns a function that scores the evidence that people visit a place. About 70 points is a national sight. */
-export function createFameScorer(
+export function createPopularityScorer(
   records: PlaceRecord[],
   { findAmenities, findFootpathVertices }: Pick<Surroundings, 'findAmenities' | 'findFootpathVertices'>,
   localities: Pick<Localities, 'isInTown'>,
