@@ -1,6 +1,7 @@
 import { useEffect, useMemo, type RefObject } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { getReliableCourseDeg, isFixStale } from '@/core/location/fix';
+import { canReceiveFixes } from '@/core/location/location-permission';
 import { NO_PADDING } from '@/core/map/camera';
 import type { MapViewHandle } from '@/core/map/map-view';
 import { getRouteBearingDeg } from '@/core/navigation/guidance';
@@ -27,7 +28,7 @@ export function PositionTracker({ mapRef }: { mapRef: RefObject<MapViewHandle | 
   const latestFix = useFix();
   // Guidance drops outliers and inaccurate fixes, which must not move the marker or the camera either.
   const guidanceFix = useGuidance((state) => state.fix);
-  const fix = usePermission('foregroundLocation') === 'granted' ? (guidanceFix ?? latestFix) : null;
+  const fix = canReceiveFixes(usePermission('foregroundLocation')) ? (guidanceFix ?? latestFix) : null;
   // A vehicle's steel deflects the compass, so navigation uses the GPS course alone.
   const compassHeadingDeg = useCompassHeading(!isNavigating);
   const headingDeg = (fix && getReliableCourseDeg(fix)) ?? compassHeadingDeg;
