@@ -18,7 +18,12 @@ const LIST_QUERY_KEY = ['savedItems'];
 /** Reads again whenever the screen gains focus, because tracks and plans are saved on other screens. */
 export function useSavedItems(): UseQueryResult<SavedItem[]> {
   const { userDatabase } = useServices();
-  const query = useQuery({ queryKey: LIST_QUERY_KEY, queryFn: () => listSavedItems(userDatabase) });
+  const query = useQuery({
+    queryKey: LIST_QUERY_KEY,
+    queryFn: () => listSavedItems(userDatabase),
+    // Unchanged items keep their identity, so their cards are not rendered again.
+    structuralSharing: true,
+  });
   const { refetch } = query;
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
   return query;

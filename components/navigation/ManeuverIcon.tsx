@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { FONTS, type ColorName } from '@/constants/theme';
@@ -28,7 +28,8 @@ interface ManeuverIconProps {
   color: ColorName;
 }
 
-export function ManeuverIcon({
+/** Memoized, because the distance beside it changes with each fix. */
+export const ManeuverIcon = memo(function ManeuverIcon({
   maneuver: { type, exitNumber },
   size,
   color,
@@ -58,4 +59,4 @@ export function ManeuverIcon({
       )}
     </Svg>
   );
-}
+});
