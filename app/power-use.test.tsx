@@ -3,7 +3,12 @@ import { Text } from 'react-native';
 import { GRANTED_PERMISSIONS } from '@/dev/fakes/fake-phone';
 import { createEnvironmentWithMap } from '@/test/support/placeholder-map';
 import { renderApp } from '@/test/support/render-app';
-import { createLine, createRoute, createWaypoint, HIGHLAND_OPTIONS } from '@/test/support/synthetic-route';
+import {
+  createLine,
+  createRoute,
+  createWaypoint,
+  UNRESTRICTED_OPTIONS,
+} from '@/test/support/synthetic-route';
 
 type App = Awaited<ReturnType<typeof renderApp>>;
 
@@ -12,7 +17,7 @@ const LINE = createLine([0, 0], [900, 0]);
 const PLANNED_ROUTE = {
   route: createRoute([LINE]),
   waypoints: [createWaypoint('Start', 0), createWaypoint('Hut', 900)],
-  options: HIGHLAND_OPTIONS,
+  options: UNRESTRICTED_OPTIONS,
 };
 
 async function renderMap() {

@@ -7,7 +7,7 @@ import {
   createHazard,
   createLine,
   createTestTrip,
-  HIGHLAND_OPTIONS,
+  UNRESTRICTED_OPTIONS,
   type Offset,
 } from '@/test/support/synthetic-route';
 import { createNavigator } from './navigator';
@@ -35,7 +35,7 @@ async function startTestTrip(routeFields: Partial<Route> = {}, phoneInputs: Part
 test('re-routes from the position to the remaining stops with the same vehicle and toggles', async () => {
   const { router, driveThrough } = await startTestTrip();
   await driveThrough([3000, 0], [3000, 300]);
-  expect(router.requests).toMatchObject([{ ...HIGHLAND_OPTIONS, waypoints: [{}, { label: 'C' }] }]);
+  expect(router.requests).toMatchObject([{ ...UNRESTRICTED_OPTIONS, waypoints: [{}, { label: 'C' }] }]);
 });
 
 test('passes the GPS course to the router, so that the new route goes ahead', async () => {
@@ -142,7 +142,7 @@ test('resumes through the remaining stops after the app is killed', async () => 
   await restarted.resumeNavigation();
   expect(restarted.store.getState()).toMatchObject({
     status: 'guiding',
-    trip: { stops: [{ label: 'C' }], options: HIGHLAND_OPTIONS },
+    trip: { stops: [{ label: 'C' }], options: UNRESTRICTED_OPTIONS },
   });
 });
 

@@ -1,7 +1,7 @@
 import type { Route, RouteRequest, RouteResult } from '@/core/routing/route';
 import { createRoadStatuses, createRoutingHarness, flushEventLoop } from '@/test/support/routing-harness';
 import { createFixAt, createFixes } from '@/test/support/synthetic-fixes';
-import { createWaypoint, HIGHLAND_OPTIONS } from '@/test/support/synthetic-route';
+import { createWaypoint, UNRESTRICTED_OPTIONS } from '@/test/support/synthetic-route';
 import { createPlanner } from './planner';
 import { selectPlannedRoute } from './planner-state';
 
@@ -77,7 +77,7 @@ test('starts a new plan from the position when "Route here" opens it', async () 
 
 test('routes a saved plan again with its own options', async () => {
   const { planner, router } = await createTestPlanner();
-  const inputs = { ...HIGHLAND_OPTIONS, waypoints: [start, destination] };
+  const inputs = { ...UNRESTRICTED_OPTIONS, waypoints: [start, destination] };
   planner.openPlan({ ...inputs, name: 'Plan', distanceM: 1, hazards: [] });
   await flushEventLoop();
   expect(router.requests).toMatchObject([inputs]);
@@ -115,7 +115,7 @@ describe('with F-roads allowed', () => {
       const sections = route.sections.map((section) => ({ ...section, wayType: 'fRoad' as const }));
       return { status: 'found', route: { ...route, ...(allowFRoads ? { sections } : mainRoadChanges) } };
     };
-    planner.updateOptions(HIGHLAND_OPTIONS);
+    planner.updateOptions(UNRESTRICTED_OPTIONS);
     await flushEventLoop();
     return planner;
   }
@@ -135,7 +135,7 @@ describe('with F-roads allowed', () => {
 
   test('says when they give no shorter way', async () => {
     const { planner } = await planTestRoute();
-    planner.updateOptions(HIGHLAND_OPTIONS);
+    planner.updateOptions(UNRESTRICTED_OPTIONS);
     await flushEventLoop();
     expect(planner.store.getState().result).toMatchObject({ mainRoad: null, fRoadOutcome: 'noShorterWay' });
   });

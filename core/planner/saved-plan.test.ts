@@ -1,9 +1,9 @@
-import { createHazard, createLine, createRoute, HIGHLAND_OPTIONS } from '@/test/support/synthetic-route';
+import { createHazard, createLine, createRoute, UNRESTRICTED_OPTIONS } from '@/test/support/synthetic-route';
 import { getPlanChange } from './saved-plan';
 
 const closure = createHazard('closed', 100, { segmentId: '1' });
 const route = createRoute([createLine([0, 0], [5000, 0])], { hazards: [closure] });
-const savedPlan = { ...HIGHLAND_OPTIONS, ...route, name: 'Plan', waypoints: [] };
+const savedPlan = { ...UNRESTRICTED_OPTIONS, ...route, name: 'Plan', waypoints: [] };
 
 test.each([
   { expected: 'none', changes: {} },

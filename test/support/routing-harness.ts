@@ -9,11 +9,12 @@ import { createSettingsService } from '@/core/settings/settings';
 import { createFakePhone, GRANTED_PERMISSIONS, type PhoneInputs } from '@/dev/fakes/fake-phone';
 import { FakeRouter } from '@/test/fakes/fake-router';
 import { InMemoryKeyValueStore } from '@/test/fakes/in-memory-key-value-store';
+import { createStatuses } from './route-requests';
 import { START_TIME_MS } from './synthetic-fixes';
 
 /** The status of the only segment of a synthetic route. */
 export function createRoadStatuses(status: RoadStatusCode): RoadStatusMap {
-  return new Map([['1', { segmentId: '1', status, isMountainVehiclesOnly: false, isUnploughed: false }]]);
+  return createStatuses(['1'], { status });
 }
 
 /** Runs the event loop for as many turns as a recomputation and its metric preparation take. */

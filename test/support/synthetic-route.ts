@@ -7,7 +7,7 @@ import { createFixAt, offsetOrigin } from './synthetic-fixes';
 
 export type Offset = [eastM: number, northM: number];
 
-export const HIGHLAND_OPTIONS: RouteOptions = {
+export const UNRESTRICTED_OPTIONS: RouteOptions = {
   vehicle: '4x4',
   allowFRoads: true,
   allowTracks: true,
@@ -93,7 +93,7 @@ export function createTestTrip(offsets: Offset[], fields: Partial<Route> = {}) {
     createWaypoint('ABCDEFGHIJKL'[index]!, ...offset),
   );
   const legLines = offsets.slice(1).map((offset, index) => createLine(offsets[index]!, offset));
-  return createTrip({ route: createRoute(legLines, fields), options: HIGHLAND_OPTIONS, start, stops });
+  return createTrip({ route: createRoute(legLines, fields), options: UNRESTRICTED_OPTIONS, start, stops });
 }
 
 /** One fix for each second along `coordinates`, with speed and course. */
