@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { RADIUS } from '@/constants/theme';
-import { getThumbnailStart, THUMBNAIL_EXTENT } from '@/core/tracks/line-thumbnail';
+import { getThumbnailStart, THUMBNAIL_EXTENT } from '@/core/geo/line-thumbnail';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useTheme } from '@/hooks/use-theme';
 

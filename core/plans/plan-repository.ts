@@ -1,6 +1,6 @@
 import { decodePolyline, encodePolyline } from '@/core/geo/encoded-polyline';
+import { createThumbnailPath } from '@/core/geo/line-thumbnail';
 import type { Services } from '@/core/services';
-import { createThumbnailPath } from '@/core/tracks/line-thumbnail';
 import type { UserDatabase } from '@/core/user-database/user-database';
 import type { PlanDraft, RoutePlan } from './route-plan';
 

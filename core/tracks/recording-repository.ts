@@ -1,7 +1,7 @@
+import { createThumbnailPath } from '@/core/geo/line-thumbnail';
 import { insertRows } from '@/core/user-database/insert-rows';
 import type { Transaction } from '@/core/user-database/user-database';
 import { createJournal, insertFixes, type Checkpoint } from './fix-journal';
-import { createThumbnailPath } from './line-thumbnail';
 import { getRecordingTotals, type Recording } from './recording';
 import type { RecordingInterval } from './recording-intervals';
 import type { TrackFix } from './track';

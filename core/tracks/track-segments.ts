@@ -1,5 +1,5 @@
 import { toCoordinate, type Coordinate } from '@/core/geo/lat-lon';
-import { simplifyLine } from './simplify-line';
+import { simplifyLine } from '@/core/geo/simplify-line';
 import type { TrackPoint } from './track';
 
 /** About the width of the drawn line at the highest zoom that hikers use. */

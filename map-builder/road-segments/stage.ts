@@ -2,15 +2,14 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { encodeRoadSegments, type RoadSegment } from '@/core/conditions/road-segments';
 import { encodePolyline } from '@/core/geo/encoded-polyline';
-import { toCoordinate, toLatLon } from '@/core/geo/lat-lon';
 import { measureLine } from '@/core/geo/measured-line';
+import { simplifyCoordinates } from '@/core/geo/simplify-line';
 import { BASE_FILES } from '@/core/packages/package-files';
-import { simplifyLine } from '@/core/tracks/simplify-line';
 import type { StageContext, StageStatistics } from '@/map-builder/pipeline/stage';
 import { isFRoadSegment } from '@/map-builder/routing/highland-sections';
 import { readRoadSegments, type SourceRoadSegment, type SourceSegmentLine } from './read-road-segments';
 
-const SIMPLIFY_TOLERANCE_M = 15;
+const SIMPLIFICATION_TOLERANCE_M = 15;
 
 function listRoadNumbers(lines: SourceSegmentLine[]): string[] {
   const lengthsM = new Map<string, number>();
@@ -28,7 +27,7 @@ function createRoadSegment(segment: SourceRoadSegment): RoadSegment {
     roadNumbers: listRoadNumbers(lines),
     isFRoad: isFRoadSegment(segment),
     encodedLines: lines.map(({ coordinates }) =>
-      encodePolyline(simplifyLine(coordinates.map(toLatLon), SIMPLIFY_TOLERANCE_M).map(toCoordinate)),
+      encodePolyline(simplifyCoordinates(coordinates, SIMPLIFICATION_TOLERANCE_M)),
     ),
   };
 }

@@ -1,9 +1,8 @@
-import CheapRuler from 'cheap-ruler';
 import Flatbush from 'flatbush';
-import simplify from 'simplify-js';
 import { getBounds, toLatLon, type Coordinate } from '@/core/geo/lat-lon';
 import { getBearingDeg } from '@/core/geo/measure';
 import { getCoordinateAt, measureLine, type MeasuredLine } from '@/core/geo/measured-line';
+import { simplifyCoordinates } from '@/core/geo/simplify-line';
 import { COORDINATE_SCALE, DEGREES_PER_BEARING_UNIT, type GraphArrays } from '@/core/routing/graph-format';
 import { computeRowOffsets } from './row-offsets';
 
@@ -20,12 +19,9 @@ type GeometryArrays = Pick<
 
 /** Simplifies a line, and converts it to the graph's integer units. */
 function toGraphPoints(coordinates: Coordinate[]): Coordinate[] {
-  const ruler = new CheapRuler(coordinates[0]![1], 'meters');
-  const [lonPerM, latPerM] = ruler.offset([0, 0], 1, 1);
-  const planarPoints = coordinates.map(([lon, lat]) => ({ x: lon / lonPerM, y: lat / latPerM }));
-  return simplify(planarPoints, SIMPLIFICATION_TOLERANCE_M, true).map(({ x, y }) => [
-    Math.round(x * lonPerM * COORDINATE_SCALE),
-    Math.round(y * latPerM * COORDINATE_SCALE),
+  return simplifyCoordinates(coordinates, SIMPLIFICATION_TOLERANCE_M).map(([lon, lat]) => [
+    Math.round(lon * COORDINATE_SCALE),
+    Math.round(lat * COORDINATE_SCALE),
   ]);
 }
 

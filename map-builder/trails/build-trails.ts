@@ -1,9 +1,9 @@
 import { computeRouteProfile } from '@/core/elevation/line-profile';
-import { toCoordinate, toLatLon } from '@/core/geo/lat-lon';
+import { toLatLon } from '@/core/geo/lat-lon';
+import { createThumbnailPath } from '@/core/geo/line-thumbnail';
+import { simplifyCoordinates } from '@/core/geo/simplify-line';
 import { foldName } from '@/core/places/fold-name';
 import { computeWalkingTimeS } from '@/core/routing/walking-time';
-import { createThumbnailPath } from '@/core/tracks/line-thumbnail';
-import { simplifyLine } from '@/core/tracks/simplify-line';
 import type { Trail } from '@/core/trails/trail';
 import { createLineShape } from '@/map-builder/geometry/shapes';
 import { listOsmRecords } from '@/map-builder/places/osm-records';
@@ -66,7 +66,7 @@ async function describeTrail(id: string, line: TrailLine, context: TrailContext)
     hutCount: waypoints.filter(({ type }) => type === 'hut').length,
     fordCount: waypoints.filter(({ type }) => type === 'ford').length,
     thumbnailPath: createThumbnailPath([coordinates]),
-    geometry: simplifyLine(coordinates.map(toLatLon), SIMPLIFICATION_TOLERANCE_M).map(toCoordinate),
+    geometry: simplifyCoordinates(coordinates, SIMPLIFICATION_TOLERANCE_M),
     profile,
     waypoints,
   };

@@ -1,7 +1,7 @@
 import { getProfileElevationM } from '@/core/elevation/elevation-profile';
 import { toCoordinate, toLatLon } from '@/core/geo/lat-lon';
 import { measureLine } from '@/core/geo/measured-line';
-import { simplifyLine } from '@/core/tracks/simplify-line';
+import { simplifyLine } from '@/core/geo/simplify-line';
 import type { AppDriver } from './support/app-driver';
 import { expect, test } from './support/fixtures';
 import { readDistanceKm, readSharedTrack } from './support/recording-driver';

@@ -1,5 +1,5 @@
 import simplify from 'simplify-js';
-import { getBounds, type Coordinate } from '@/core/geo/lat-lon';
+import { getBounds, type Coordinate } from './lat-lon';
 
 /** The side of the square that a thumbnail path is fitted to. */
 export const THUMBNAIL_EXTENT = 100;
