@@ -2,7 +2,7 @@ import { useCallback, useEffect, useEffectEvent } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toCoordinate, type Coordinate } from '@/core/geo/lat-lon';
-import { getViewBounds } from '@/core/tracks/line-overlay';
+import { getViewBounds } from '@/core/map/camera';
 import { usePlannerState } from './use-planner';
 import { useServices } from './use-services';
 

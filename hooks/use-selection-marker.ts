@@ -6,6 +6,7 @@ import { toCoordinate, type LatLon } from '@/core/geo/lat-lon';
 import { getBearingDeg, getBearingDeltaDeg } from '@/core/geo/measure';
 import { OVERLAY_SPRITES } from '@/core/map-style/style-assets';
 import type { MapOverlay, Padding } from '@/core/map/map-view';
+import { createFeatureCollection, createPointFeature } from '@/core/map/overlay-data';
 import { useMapOverlay } from './use-map-overlay';
 import { useServices } from './use-services';
 import { useTheme } from './use-theme';
@@ -18,12 +19,7 @@ function createMarkerOverlay(point: LatLon, colors: ThemeColors): MapOverlay {
   return {
     id: 'selection',
     slot: 'slot-marker',
-    data: {
-      type: 'FeatureCollection',
-      features: [
-        { type: 'Feature', geometry: { type: 'Point', coordinates: toCoordinate(point) }, properties: {} },
-      ],
-    },
+    data: createFeatureCollection([createPointFeature(toCoordinate(point), {})]),
     layers: [
       {
         id: 'selection-pin',

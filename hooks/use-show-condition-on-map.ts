@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { getSegmentLines, type RoadSegment } from '@/core/conditions/road-segments';
 import type { LatLon } from '@/core/geo/lat-lon';
-import { getViewBounds } from '@/core/tracks/line-overlay';
+import { getViewBounds } from '@/core/map/camera';
 import { useShowMap } from './use-app-navigation';
 import { useServices } from './use-services';
 

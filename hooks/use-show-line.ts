@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Coordinate } from '@/core/geo/lat-lon';
-import { getViewBounds } from '@/core/tracks/line-overlay';
+import { getViewBounds } from '@/core/map/camera';
 import type { SelectedLine } from '@/core/tracks/line-selection';
 import { useAppNavigation, useShowMap } from './use-app-navigation';
 import { useServices } from './use-services';

@@ -6,6 +6,7 @@ import { toCoordinate } from '@/core/geo/lat-lon';
 import type { Fix } from '@/core/location/fix';
 import { OVERLAY_SPRITES } from '@/core/map-style/style-assets';
 import type { MapOverlay, OverlayLayer } from '@/core/map/map-view';
+import { createFeatureCollection, createPointFeature } from '@/core/map/overlay-data';
 
 function createHeadingLayer(
   sprite: string,
@@ -85,14 +86,8 @@ export function createPositionOverlay(
 ): MapOverlay {
   const { accuracyM } = fix;
   const coordinates = toCoordinate(fix);
-  const features: Feature[] = [
-    {
-      type: 'Feature',
-      geometry: { type: 'Point', coordinates },
-      properties: headingDeg === null ? {} : { headingDeg },
-    },
-  ];
+  const features: Feature[] = [createPointFeature(coordinates, headingDeg === null ? {} : { headingDeg })];
   if (accuracyM)
     features.push(circle(coordinates, accuracyM, { units: 'meters', steps: 40, properties: { accuracyM } }));
-  return { id: 'position', slot: 'slot-position', data: { type: 'FeatureCollection', features }, layers };
+  return { id: 'position', slot: 'slot-position', data: createFeatureCollection(features), layers };
 }

@@ -5,10 +5,10 @@ import { getBearingDeg } from '@/core/geo/measure';
 import { getCoordinateAt } from '@/core/geo/measured-line';
 import { OVERLAY_SPRITES } from '@/core/map-style/style-assets';
 import type { MapOverlay, OverlayLayer } from '@/core/map/map-view';
+import { createFeatureCollection, createLineFeatures, createPointFeature } from '@/core/map/overlay-data';
 import { getUpcomingManeuver } from '@/core/navigation/guidance';
 import { getRemainingGeometry, type Trip } from '@/core/navigation/trip';
 import type { Maneuver, ManeuverType } from '@/core/routing/route';
-import { createLineData, createPointFeature } from '@/core/tracks/line-overlay';
 import { useMapOverlay } from '@/hooks/use-map-overlay';
 import { useGuidance } from '@/hooks/use-navigator';
 import { useTheme } from '@/hooks/use-theme';
@@ -53,8 +53,8 @@ function createArrowOverlay(
   const tipM = Math.min(distanceFromStartM + exitLengthM, trip.line.distanceM);
   const tip = getCoordinateAt(trip.line, tipM);
   const bearingDeg = getBearingDeg(toLatLon(getCoordinateAt(trip.line, tipM - 1)), toLatLon(tip));
-  const shaft = createLineData([getRemainingGeometry(trip, distanceFromStartM - LENGTHS_M.before, tipM)]);
-  const data = { ...shaft, features: [...shaft.features, createPointFeature(tip, { bearingDeg })] };
+  const shaft = createLineFeatures([getRemainingGeometry(trip, distanceFromStartM - LENGTHS_M.before, tipM)]);
+  const data = createFeatureCollection([...shaft, createPointFeature(tip, { bearingDeg })]);
   return { id: 'maneuver', slot: 'slot-marker', data, layers: createArrowLayers(colors) };
 }
 

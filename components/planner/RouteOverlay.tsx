@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import type { HomeOverlay } from '@/core/map/map-controller';
+import { createLineData } from '@/core/map/overlay-data';
 import { selectTrip } from '@/core/navigation/navigation-state';
 import type { Trip } from '@/core/navigation/trip';
 import { selectOtherRoute, selectPlannedRoute } from '@/core/planner/planner-state';
 import type { WaypointInput } from '@/core/planner/waypoints';
-import { createLineData } from '@/core/tracks/line-overlay';
 import { useMapOverlay } from '@/hooks/use-map-overlay';
 import { useNavigatorState } from '@/hooks/use-navigator';
 import { usePlannerState } from '@/hooks/use-planner';

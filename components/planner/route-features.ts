@@ -1,8 +1,8 @@
 import type { Feature, FeatureCollection } from 'geojson';
 import { toCoordinate, type Coordinate, type LatLon } from '@/core/geo/lat-lon';
+import { createFeatureCollection, createLineFeatures, createPointFeature } from '@/core/map/overlay-data';
 import { getSpanGeometry } from '@/core/planner/route-summary';
 import type { Route } from '@/core/routing/route';
-import { createLineData, createPointFeature } from '@/core/tracks/line-overlay';
 
 export type RouteFeatureKind = 'route' | 'rough' | 'closed' | 'routeEnd' | 'ford' | 'closure' | 'waypoint';
 
@@ -14,7 +14,7 @@ export interface WaypointMarker extends LatLon {
 const MAX_OVERVIEW_ICON_COUNT = 8;
 
 function createLines(kind: RouteFeatureKind, lines: Coordinate[][]): Feature[] {
-  return createLineData(lines).features.map((feature) => ({ ...feature, properties: { kind } }));
+  return createLineFeatures(lines, { kind });
 }
 
 /** In an overview, fords that would overlap are drawn as dots, between a few that keep their icon. */
@@ -44,7 +44,7 @@ export function createRouteLineData(route: Route): FeatureCollection {
       closures.map((closure) => getSpanGeometry(route, closure)),
     ),
   ];
-  return { type: 'FeatureCollection', features };
+  return createFeatureCollection(features);
 }
 
 export function createRouteMarkerData(route: Route | null, waypoints: WaypointMarker[]): FeatureCollection {
@@ -56,5 +56,5 @@ export function createRouteMarkerData(route: Route | null, waypoints: WaypointMa
       createPointFeature(toCoordinate(point), { kind: 'waypoint', ...(text !== null && { text }) }),
     ),
   ];
-  return { type: 'FeatureCollection', features };
+  return createFeatureCollection(features);
 }

@@ -2,8 +2,10 @@ import { useMemo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Coordinate } from '@/core/geo/lat-lon';
 import { getCoordinateAt, measureSegments } from '@/core/geo/measured-line';
+import { getViewBounds } from '@/core/map/camera';
 import type { MapOverlay, OverlayLayer } from '@/core/map/map-view';
-import { createPointFeature, createSelectionOverlay, getViewBounds } from '@/core/tracks/line-overlay';
+import { createFeatureCollection, createPointFeature } from '@/core/map/overlay-data';
+import { createSelectionOverlay } from '@/core/tracks/line-overlay';
 import { useMapRenderers } from '@/hooks/use-map-renderers';
 import { useMapStyle } from '@/hooks/use-map-style';
 import { useStrings } from '@/hooks/use-strings';
@@ -71,7 +73,7 @@ export function LineMapPreview({
       {
         id: 'line-markers',
         slot: 'slot-position',
-        data: { type: 'FeatureCollection', features },
+        data: createFeatureCollection(features),
         layers: markerLayers,
       },
     ];

@@ -1,8 +1,9 @@
-import type { Feature, FeatureCollection } from 'geojson';
+import type { Feature } from 'geojson';
 import { toCoordinate, type Coordinate } from '@/core/geo/lat-lon';
 import { hasAnyValue, hasValue, interpolateByZoom, matchProperty } from '@/core/map-style/expressions';
 import { OVERLAY_SPRITES } from '@/core/map-style/style-assets';
 import type { MapOverlay, OverlayLayer } from '@/core/map/map-view';
+import { createFeatureCollection, createPointFeature } from '@/core/map/overlay-data';
 import { ROAD_STATUS_ORDER, type Webcam } from './road-records';
 import type { RoadStatusCode, RoadStatusMap } from './road-status';
 
@@ -18,10 +19,6 @@ interface RoadOverlayOptions {
 }
 
 const LINE_LAYOUT = { 'line-cap': 'round', 'line-join': 'round' } as const;
-
-function createCollection(features: Feature[]): FeatureCollection {
-  return { type: 'FeatureCollection', features };
-}
 
 /** Status never rests on colour alone: difficult is dashed, unknown is dotted, and closures have a symbol. */
 function createRoadLayers(
@@ -89,7 +86,7 @@ export function createRoadOverlay(options: RoadOverlayOptions): MapOverlay {
   return {
     id,
     slot: 'slot-road-status',
-    data: createCollection(features),
+    data: createFeatureCollection(features),
     layers: createRoadLayers(id, options),
   };
 }
@@ -97,15 +94,13 @@ export function createRoadOverlay(options: RoadOverlayOptions): MapOverlay {
 /** One marker for each site. Its `webcamId` property is the site's first view. */
 export function createWebcamOverlay(webcams: Webcam[], markerColor: string, symbolColor: string): MapOverlay {
   const firstViews = new Map([...webcams].reverse().map((webcam) => [webcam.siteId, webcam]));
-  const features = [...firstViews.values()].map((webcam): Feature => ({
-    type: 'Feature',
-    geometry: { type: 'Point', coordinates: toCoordinate(webcam) },
-    properties: { webcamId: webcam.id },
-  }));
+  const features = [...firstViews.values()].map((webcam) =>
+    createPointFeature(toCoordinate(webcam), { webcamId: webcam.id }),
+  );
   return {
     id: 'webcams',
     slot: 'slot-marker',
-    data: createCollection(features),
+    data: createFeatureCollection(features),
     layers: [
       {
         id: 'webcams-disc',

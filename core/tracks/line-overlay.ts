@@ -1,16 +1,13 @@
-import type { Feature, FeatureCollection } from 'geojson';
-import { getBounds, type Bounds, type Coordinate } from '@/core/geo/lat-lon';
+import type { Coordinate } from '@/core/geo/lat-lon';
 import { OVERLAY_SPRITES } from '@/core/map-style/style-assets';
 import type { MapOverlay, MapTheme, OverlayLayer } from '@/core/map/map-view';
+import { createFeatureCollection, createLineFeatures, createPointFeature } from '@/core/map/overlay-data';
 
 /** Distinct from each other, from the teal route and from the purple of F-roads. */
 const LINE_PALETTES = {
   day: { recording: '#EE2C98', selection: '#4345DB', casing: '#FFFFFF' },
   night: { recording: '#DB649F', selection: '#858BE8', casing: '#101314' },
 } satisfies Record<MapTheme, object>;
-
-/** About 450 m each way, so that fitting a very short line does not zoom in beyond the map's detail. */
-const MIN_SPAN_DEG = { lon: 0.01, lat: 0.004 };
 
 export function createLineLayers(
   overlayId: string,
@@ -33,22 +30,6 @@ export function createLineLayers(
       paint: { 'line-color': palette[role], 'line-width': 4 },
     },
   ];
-}
-
-export function createPointFeature(coordinates: Coordinate, properties: Feature['properties']): Feature {
-  return { type: 'Feature', geometry: { type: 'Point', coordinates }, properties };
-}
-
-/** Segments of one point are omitted, because MapLibre Native rejects them. */
-export function createLineData(segments: Coordinate[][]): FeatureCollection {
-  const features = segments
-    .filter((coordinates) => coordinates.length > 1)
-    .map((coordinates): Feature => ({
-      type: 'Feature',
-      geometry: { type: 'LineString', coordinates },
-      properties: {},
-    }));
-  return { type: 'FeatureCollection', features };
 }
 
 function createEndpointLayers(overlayId: string, theme: MapTheme): OverlayLayer[] {
@@ -90,22 +71,14 @@ function createEndpointLayers(overlayId: string, theme: MapTheme): OverlayLayer[
 export function createSelectionOverlay(segments: Coordinate[][], theme: MapTheme): MapOverlay {
   const id = 'selected-line';
   const features = [
-    ...createLineData(segments).features,
+    ...createLineFeatures(segments),
     createPointFeature(segments[0]![0]!, { isStart: true }),
     createPointFeature(segments.at(-1)!.at(-1)!, { isEnd: true }),
   ];
   return {
     id,
     slot: 'slot-route',
-    data: { type: 'FeatureCollection', features },
+    data: createFeatureCollection(features),
     layers: [...createLineLayers(id, theme, 'selection'), ...createEndpointLayers(id, theme)],
   };
-}
-
-/** The bounds that a camera fits to show the line. */
-export function getViewBounds(segments: Coordinate[][]): Bounds {
-  const [west, south, east, north] = getBounds(segments.flat());
-  const lonMargin = Math.max(0, MIN_SPAN_DEG.lon - (east - west)) / 2;
-  const latMargin = Math.max(0, MIN_SPAN_DEG.lat - (north - south)) / 2;
-  return [west - lonMargin, south - latMargin, east + lonMargin, north + latMargin];
 }

@@ -1,6 +1,6 @@
 import type { FeatureCollection } from 'geojson';
 import { toCoordinate } from '@/core/geo/lat-lon';
-import { createLineData } from './line-overlay';
+import { createLineData } from '@/core/map/overlay-data';
 import type { Recording } from './recording';
 import type { TrackPoint } from './track';
 import { groupBySegment } from './track-segments';

@@ -3,6 +3,7 @@ import { findForecastStep, listForecastSteps, type Forecast, type SkyType } from
 import type { ForecastStation } from '@/core/conditions/station-weather';
 import type { WeatherVariable } from '@/core/conditions/weather-records';
 import { toCoordinate } from '@/core/geo/lat-lon';
+import { createPointFeature } from '@/core/map/overlay-data';
 import { interpolateValue, roundToThousandths, type GridNode } from './interpolation-grid';
 
 /** What the weather map draws for one variable at one time. */
@@ -64,32 +65,27 @@ export function createWeatherFrame({
   for (const node of grid) {
     const value = interpolateValue(node, values);
     if (value !== null)
-      fieldFeatures.push(
-        createFeature(node.geometry, { value: roundToThousandths(value), coverage: node.coverage }),
-      );
+      fieldFeatures.push({
+        type: 'Feature',
+        geometry: node.geometry,
+        properties: { value: roundToThousandths(value), coverage: node.coverage },
+      });
   }
 
   const stationFeatures = stations.flatMap((station, index) => {
     const value = values[index] ?? null;
     if (value === null) return [];
     const windDirDeg = variable === 'wind' ? steps[index]!.windDirDeg : null;
-    return createFeature(
-      { type: 'Point', coordinates: toCoordinate(station) },
-      {
-        stationId: station.id,
-        name: station.name,
-        label: formatValue(value),
-        ...(windDirDeg !== null && { windDirDeg }),
-      },
-    );
+    return createPointFeature(toCoordinate(station), {
+      stationId: station.id,
+      name: station.name,
+      label: formatValue(value),
+      ...(windDirDeg !== null && { windDirDeg }),
+    });
   });
 
   return {
     field: { type: 'FeatureCollection', features: fieldFeatures },
     stationValues: { type: 'FeatureCollection', features: stationFeatures },
   };
-}
-
-function createFeature<Properties>(geometry: Point, properties: Properties): Feature<Point, Properties> {
-  return { type: 'Feature', geometry, properties };
 }
