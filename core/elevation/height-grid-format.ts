@@ -19,7 +19,7 @@ export interface HeightGridHeader {
 export const BLOCK_CELL_COUNT = 32;
 /** Adjacent blocks share their edge samples, so that interpolation needs only one block. */
 export const BLOCK_SAMPLE_COUNT = BLOCK_CELL_COUNT + 1;
-export const HEIGHT_STEP_M = 0.25;
+const HEIGHT_STEP_M = 0.25;
 export const OFFSET_BYTES = Uint32Array.BYTES_PER_ELEMENT;
 
 /** ASCII `VHG1`. The digit is the format version. */

@@ -36,7 +36,7 @@ export function getManeuverIndex({ maneuvers }: Route, progressM: number): numbe
   return index === -1 ? maneuvers.length - 1 : index;
 }
 
-export interface UpcomingManeuver {
+interface UpcomingManeuver {
   maneuver: Maneuver;
   distanceM: number;
   /** The next maneuver, when it follows too closely to be announced by itself. */

@@ -35,7 +35,7 @@ async function readOsmContent(sourcesDirectory: string): Promise<OsmContent> {
   return { records: listOsmRecords(osm), ways: listNamedWays(osm), surroundings: indexSurroundings(osm) };
 }
 
-export interface PlaceSources {
+interface PlaceSources {
   records: PlaceRecord[];
   surroundings: Surroundings;
   localities: Localities;

@@ -1,4 +1,4 @@
-import type { Feature, FeatureCollection, Point } from 'geojson';
+import type { FeatureCollection, Point } from 'geojson';
 import { findForecastStep, listForecastSteps, type Forecast, type SkyType } from '@/core/conditions/forecast';
 import type { ForecastStation } from '@/core/conditions/station-weather';
 import type { WeatherVariable } from '@/core/conditions/weather-records';
