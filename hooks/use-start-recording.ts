@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { PermissionName } from '@/core/adapters';
 import { isPreciseLocationRefused } from '@/core/location/location-permission';
 import { DatabaseOpenError } from '@/core/user-database/user-database';
+import { useIsNavigating } from './use-navigator';
 import { useServices } from './use-services';
 import { useStrings } from './use-strings';
 import { useToast } from './use-toast';
@@ -27,6 +28,7 @@ export function useStartRecording(): StartRecordingFlow {
   const { location, recorder, mapController, device } = useServices();
   const { common } = useStrings();
   const showToast = useToast();
+  const isNavigating = useIsNavigating();
   const [prompt, setPrompt] = useState<StartPrompt | null>(null);
 
   async function startRecording(permissionNames: PermissionName[]): Promise<void> {
@@ -36,7 +38,7 @@ export function useStartRecording(): StartRecordingFlow {
       if (location.store.getState().permissions[name] !== 'granted') await location.requestPermission(name);
     }
     await recorder.startRecording();
-    mapController.startFollowing();
+    if (!isNavigating && mapController.store.getState().followMode === 'off') mapController.startFollowing();
     device.playHaptic('success');
   }
 

@@ -69,6 +69,18 @@ test('follows the position once recording starts', async () => {
   expect(services.mapController.store.getState().followMode).toBe('follow');
 });
 
+test('keeps a heading-up map when recording starts', async () => {
+  const { services } = await renderApp({
+    environment: await createEnvironmentWithMap({ permissions: GRANTED_PERMISSIONS }),
+  });
+  act(() => services.mapController.setFollowMode('headingUp'));
+
+  await pressButton('Record');
+  await screen.findByRole('button', { name: 'Stop' });
+
+  expect(services.mapController.store.getState().followMode).toBe('headingUp');
+});
+
 test('says why it does not record in the background without notifications', async () => {
   const permissions = { ...GRANTED_PERMISSIONS, notifications: 'denied' } as const;
   await renderApp({ environment: await createEnvironmentWithMap({ permissions }) });
