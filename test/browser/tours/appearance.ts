@@ -2,6 +2,7 @@ import { Color } from '@maplibre/maplibre-gl-style-spec';
 import type { Page } from '@playwright/test';
 import { THEMES, type Theme } from '@/constants/theme';
 import type { Language } from '@/core/settings/settings';
+import { emergencyStrings } from '@/locales/emergency';
 import { updateSettings } from './tour';
 
 /** The app renders a new theme at low priority, so this waits until its background colour is in the page. */
@@ -12,13 +13,9 @@ export async function switchTheme(page: Page, nightMode: Theme['name']) {
   await page.locator(`div[style*="background-color: ${cssColor}"]`).first().waitFor({ state: 'attached' });
 }
 
-/** The app renders a new language at low priority, so this waits until the text has changed. */
+/** The app renders a new language at low priority, so this waits for a 112 button, which is always mounted. */
 export async function switchLanguage(page: Page, language: Language) {
-  const previous = await page.evaluate(() => ({
-    language: window.preview.services.settings.getLanguage(),
-    text: document.body.textContent,
-  }));
-  if (language === previous.language) return;
   await updateSettings(page, { language });
-  await page.waitForFunction((text) => document.body.textContent !== text, previous.text);
+  const { title, call } = emergencyStrings[language];
+  await page.getByLabel(`${title} 112`).or(page.getByLabel(call)).first().waitFor({ state: 'attached' });
 }
