@@ -3,8 +3,14 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { BuildError, type StageContext } from './stage';
 
-/** By default V8 lets a large heap grow to four times its live size between collections. */
-const HEAP_FLAGS = ['--max-old-space-size=4096', '--heap-growing-percent=70'];
+/** By default V8 collects a small heap often, and lets a large one grow to four times its live size. */
+const HEAP_FLAGS = [
+  '--min-semi-space-size=32',
+  '--max-semi-space-size=32',
+  '--initial-old-space-size=256',
+  '--max-old-space-size=4096',
+  '--heap-growing-percent=70',
+];
 
 export interface StageRequest extends Omit<StageContext, 'reportProgress'> {
   modulePath: string;
