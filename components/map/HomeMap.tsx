@@ -16,7 +16,7 @@ import { useToast } from '@/hooks/use-toast';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
 import { PositionTracker } from './PositionTracker';
 
-const COUNTRY_VIEW = { bounds: ICELAND_BOUNDS, padding: { top: 150, right: 8, bottom: 100, left: 8 } };
+const COUNTRY_VIEW = { bounds: ICELAND_BOUNDS, padding: { top: 150, right: 8, bottom: 100, left: 26 } };
 const TERRAIN_PITCH_DEG = 62;
 
 /** The main map: connects a renderer to the map controller. */
