@@ -3,7 +3,6 @@ import { join, resolve } from 'node:path';
 
 export const ROOT_DIRECTORY = resolve(__dirname, '..');
 export const BUILD_DIRECTORY = join(ROOT_DIRECTORY, 'build');
-export const PREVIEW_EXPORT_DIRECTORY = join(ROOT_DIRECTORY, 'dev/dist');
 
 /** Real data that is not in the repository: national sources, provider recordings and GPS tracks. */
 export const REFERENCE_DATA_DIRECTORY = resolve(ROOT_DIRECTORY, '../shared');

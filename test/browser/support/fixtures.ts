@@ -2,6 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 import { NATIONAL_MAP, SAMPLE_MAP } from '@/dev/paths';
 import { startMapServer, type MapServer } from '@/dev/servers/map-server';
 import { startMockProviderServer, type MockProviderServer } from '@/dev/servers/provider-server';
+import { loadSites } from '@/dev/servers/provider-server/sites';
 import { AppDriver } from './app-driver';
 
 const MAPS = { sample: SAMPLE_MAP, national: NATIONAL_MAP };
@@ -29,6 +30,8 @@ export const test = baseTest.extend<Fixtures>({
     await server.close();
   },
   async providerServer({ mapName, clockOffsetMs }, provide) {
+    // Reading the national sources inside a request could exceed the app's 15 s timeout on a slow machine.
+    await loadSites(MAPS[mapName].sourcesDirectory);
     const server = await startMockProviderServer({
       sourcesDirectory: MAPS[mapName].sourcesDirectory,
       clockOffsetMs,
