@@ -16,7 +16,7 @@ async function refreshTab(app: AppDriver, tabName: string) {
   await expect(app.page.getByRole('button', { name: 'Refresh' })).toBeEnabled({ timeout: 120_000 });
 }
 
-test('acceptance 10: Conditions shows earlier data with its time in airplane mode @every-map', async ({
+test('acceptance 10: Conditions shows earlier data with its time in airplane mode', async ({
   app,
   page,
   providerServer,

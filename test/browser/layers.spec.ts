@@ -18,7 +18,7 @@ test('the choices of the Layers sheet survive a restart', async ({ app, page }) 
 });
 
 // A browser draws a label in a system font when its glyphs fail to load. A phone draws nothing.
-test('labels are drawn with the glyphs of the installed map @every-map', async ({ app, page }) => {
+test('labels are drawn with the glyphs of the installed map', async ({ app, page }) => {
   const glyphWarnings: string[] = [];
   page.on('console', (message) => {
     if (/glyph/i.test(message.text())) glyphWarnings.push(message.text());

@@ -30,7 +30,7 @@ async function driveLine({ page }: AppDriver, line: Coordinate[], durationS: num
   );
 }
 
-test('a drive gets a re-route, a ford warning and an arrival @every-map', async ({ app, page }) => {
+test('a drive gets a re-route, a ford warning and an arrival', async ({ app, page }) => {
   await app.launchWithMap();
   await app.setPhoneState({ networkType: 'none' });
   await startNavigation(app);

@@ -33,10 +33,7 @@ test('acceptance 3: allowing F-roads gives a 4x4 a shorter route with its fords 
   expect((await getPlannedRoute(app)).distanceM).toBeLessThan(mainRoadRoute.distanceM);
 });
 
-test('acceptance 4: a car uses no F-road with the toggle on, and is told so @every-map', async ({
-  app,
-  page,
-}) => {
+test('acceptance 4: a car uses no F-road with the toggle on, and is told so', async ({ app, page }) => {
   await app.launchWithMap();
   await openPlannedRoute(app, [HELLA, AKUREYRI], { vehicle: 'car' });
   await app.pressButton('Details');
