@@ -1,3 +1,4 @@
+import type { Steps } from '@/core/async/run-steps';
 import FlatQueue from 'flatqueue';
 import type { EdgeCosts } from './edge-costs';
 import type { Graph } from './graph';
@@ -7,6 +8,7 @@ import type { SearchResult, Terminal } from './path-search';
 
 /** Landmark costs are rounded for storage, and the two queues' keys because integers compare faster. */
 const ROUNDING_MARGIN_S = LANDMARK_COST_UNIT_S + 2;
+const SCANS_PER_STEP = 4096;
 
 /** The labels of one direction of the search, by node. */
 interface SearchSide {
@@ -20,7 +22,11 @@ interface SearchSide {
   queue: FlatQueue<number>;
 }
 
-type WalkingSearch = (edgeCosts: EdgeCosts, sources: Terminal[], targets: Terminal[]) => SearchResult | null;
+type WalkingSearch = (
+  edgeCosts: EdgeCosts,
+  sources: Terminal[],
+  targets: Terminal[],
+) => Steps<SearchResult | null>;
 
 function getTerminalNode(graph: Graph, { directedEdge }: Terminal, direction: 0 | 1): number {
   return graph.tailNodes[directedEdge ^ 1 ^ direction]!;
@@ -62,12 +68,12 @@ function traceToTerminal(
   return { directedEdges, terminalIndex };
 }
 
-function searchBothSides(
+function* searchBothSides(
   graph: Graph,
   edgeCosts: EdgeCosts,
   forward: SearchSide,
   backward: SearchSide,
-): SearchResult | null {
+): Steps<SearchResult | null> {
   const { nodeFirstEdges, nodeEdges, tailNodes, walkingTimesS, edgeClassIndexes, edgeLengthsM } = graph;
   const { costsPerM, walkingFactors, fixedCosts } = edgeCosts;
   const getPotential = createPotential(
@@ -128,10 +134,11 @@ function searchBothSides(
       if (terminal.cost < side.costs[node]!) labelNode(side, node, terminal.cost, NONE);
     }
   }
-  while (forward.queue.length > 0 && backward.queue.length > 0) {
+  for (let scanCount = 1; forward.queue.length > 0 && backward.queue.length > 0; scanCount++) {
     if (forward.queue.peekValue()! + backward.queue.peekValue()! >= bestCost + ROUNDING_MARGIN_S) break;
     if (forward.queue.length <= backward.queue.length) scanNextNode(forward, backward.costs);
     else scanNextNode(backward, forward.costs);
+    if (scanCount % SCANS_PER_STEP === 0) yield;
   }
   if (meetingNode === NONE) return null;
 
@@ -147,12 +154,21 @@ function searchBothSides(
 
 /** Bidirectional A* with landmarks (ALT, by Goldberg and Harrelson). The edge costs must be walking costs. */
 export function createWalkingSearch(graph: Graph): WalkingSearch {
-  const forward = createSearchSide(graph, 0);
-  const backward = createSearchSide(graph, 1);
-  return (edgeCosts, sources, targets) => {
+  const createSides = (): [SearchSide, SearchSide] => [
+    createSearchSide(graph, 0),
+    createSearchSide(graph, 1),
+  ];
+  let idleSides: [SearchSide, SearchSide] | null = createSides();
+
+  return function* searchPath(edgeCosts, sources, targets) {
     if (sources.length === 0 || targets.length === 0) return null;
+    // A search that starts while another is paused needs its own labels.
+    const [forward, backward] = idleSides ?? createSides();
+    idleSides = null;
     resetSearchSide(forward, sources);
     resetSearchSide(backward, targets);
-    return searchBothSides(graph, edgeCosts, forward, backward);
+    const result = yield* searchBothSides(graph, edgeCosts, forward, backward);
+    idleSides = [forward, backward];
+    return result;
   };
 }

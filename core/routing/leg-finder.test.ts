@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { runSteps } from '@/core/async/run-steps';
 import type { RoadStatus } from '@/core/conditions/road-status';
 import type { OsmTags } from '@/map-builder/sources/osm';
 import {
@@ -104,7 +105,11 @@ async function findScenarioPaths(scenario: Scenario) {
     const roadStatuses = new Map(statuses.map((status) => [status.segmentId, status]));
     const context = { ...DEFAULT_CONTEXT, ...options, roadStatuses };
     const edgePair = { startEdge: edges[0]!, endEdge: edges[1]! };
-    return { context, edgePair, path: legFinder.findCheapestPath(toLegRequest(graph, edgePair), context) };
+    return {
+      context,
+      edgePair,
+      path: runSteps(legFinder.findCheapestPath(toLegRequest(graph, edgePair), context)),
+    };
   });
   return { graph, results };
 }

@@ -1,3 +1,4 @@
+import type { Steps } from '@/core/async/run-steps';
 import { createWalkingSearch } from './a-star';
 import {
   computeEdgeCosts,
@@ -29,9 +30,9 @@ export interface LegRequest {
 
 interface LegFinder {
   prepareMetric(context: RoutingContext): void;
-  findCheapestPath(request: LegRequest, context: CostContext): LegPath | null;
+  findCheapestPath(request: LegRequest, context: CostContext): Steps<LegPath | null>;
   /** The cheapest path, or a slightly costlier one that a driver would prefer. */
-  findPreferredPath(request: LegRequest, context: RoutingContext): LegPath | null;
+  findPreferredPath(request: LegRequest, context: RoutingContext): Steps<LegPath | null>;
 }
 
 function measureRestrictions(
@@ -64,21 +65,24 @@ export function createLegFinder(graph: Graph): LegFinder {
     return walkingCosts.costs;
   }
 
-  function findCheapestPath({ starts, ends }: LegRequest, context: CostContext): LegPath | null {
+  function* findCheapestPath({ starts, ends }: LegRequest, context: CostContext): Steps<LegPath | null> {
     const metric = context.vehicle === 'foot' ? null : metricCache.getMetric(context);
     const costs = metric?.costs ?? getWalkingCosts(context);
-    const searchPath: PathSearch = (sources, targets) =>
-      metric ? queryHierarchy(metric, sources, targets) : searchWalkingPath(costs, sources, targets);
-    return findLegPath(graph, { costs, searchPath }, starts, ends);
+    const searchPath: PathSearch = function* (sources, targets) {
+      return metric
+        ? queryHierarchy(metric, sources, targets)
+        : yield* searchWalkingPath(costs, sources, targets);
+    };
+    return yield* findLegPath(graph, { costs, searchPath }, starts, ends);
   }
 
-  function findPathAhead(request: LegRequest, context: CostContext): LegPath | null {
-    const path = findCheapestPath(request, context);
+  function* findPathAhead(request: LegRequest, context: CostContext): Steps<LegPath | null> {
+    const path = yield* findCheapestPath(request, context);
     if (request.courseEdge === undefined) return path;
     const blockedEdge = request.courseEdge ^ 1;
     if (!path?.directedEdges.includes(blockedEdge)) return path;
     // Blocking the edge also rules out turning at the next junction and driving back along it.
-    const pathAhead = findCheapestPath(request, { ...context, blockedEdge });
+    const pathAhead = yield* findCheapestPath(request, { ...context, blockedEdge });
     return pathAhead && pathAhead.cost <= path.cost + U_TURN_PENALTY_S ? pathAhead : path;
   }
 
@@ -86,13 +90,13 @@ export function createLegFinder(graph: Graph): LegFinder {
    * Where a closure cannot be avoided, the cheapest path takes any lay-by or detour that saves a closed metre.
    * The direct path replaces it if it has no more closed segments and not much more closed length.
    */
-  function findPreferredPath(request: LegRequest, context: RoutingContext): LegPath | null {
-    const path = findPathAhead(request, context);
+  function* findPreferredPath(request: LegRequest, context: RoutingContext): Steps<LegPath | null> {
+    const path = yield* findPathAhead(request, context);
     if (!path || context.vehicle === 'foot' || path.cost < MIN_RESTRICTED_PATH_COST_S) return path;
     const minimum = measureRestrictions(graph, path, context);
     if (minimum.penalty === 0) return path;
 
-    const directPath = findPathAhead(request, { ...context, relaxRestrictions: true })!;
+    const directPath = (yield* findPathAhead(request, { ...context, relaxRestrictions: true }))!;
     const { penalty, segmentCount } = measureRestrictions(graph, directPath, context);
     const isComparable =
       segmentCount <= minimum.segmentCount && penalty <= minimum.penalty * MAX_RESTRICTED_LENGTH_RATIO;

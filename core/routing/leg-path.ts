@@ -1,3 +1,4 @@
+import type { Steps } from '@/core/async/run-steps';
 import { getEdgeCost, type EdgeCosts } from './edge-costs';
 import { getOutgoingEdges, type Graph } from './graph';
 import type { PathSearch } from './path-search';
@@ -75,15 +76,15 @@ function createLegPath(
 }
 
 /** The cheapest path from any of `starts` to any of `ends`; null when there is none. */
-export function findLegPath(
+export function* findLegPath(
   graph: Graph,
   { costs, searchPath }: { costs: EdgeCosts; searchPath: PathSearch },
   starts: Endpoint[],
   ends: Endpoint[],
-): LegPath | null {
+): Steps<LegPath | null> {
   const sources = starts.flatMap((endpoint) => toDirectedEndpoints(graph, costs, endpoint));
   const targets = ends.flatMap((endpoint) => toDirectedEndpoints(graph, costs, endpoint));
-  const result = searchPath(
+  const result = yield* searchPath(
     sources.map(({ directedEdge, endpoint, costToHead }) => ({
       directedEdge,
       cost: endpoint.cost + costToHead,

@@ -1,3 +1,5 @@
+import type { Steps } from '@/core/async/run-steps';
+
 /** A search starts at the head of each source's edge and ends at the tail of a target's edge. */
 export interface Terminal {
   directedEdge: number;
@@ -15,4 +17,4 @@ export interface SearchResult {
 }
 
 /** Finds the cheapest path from any source to any target; null when there is none. */
-export type PathSearch = (sources: Terminal[], targets: Terminal[]) => SearchResult | null;
+export type PathSearch = (sources: Terminal[], targets: Terminal[]) => Steps<SearchResult | null>;

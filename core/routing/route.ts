@@ -138,6 +138,6 @@ export interface Router {
   /** Customizes the hierarchy for `context` ahead of need. `findRoute` does so itself when necessary. */
   prepareMetric(context: RoutingContext): void;
   findRoute(request: RouteRequest): RouteResult;
-  /** Lets input and rendering run between the legs. It uses timers, so the background task must not call it. */
+  /** Lets input and rendering run during the search. It uses timers, so the background task must not call it. */
   findRouteInSlices(request: RouteRequest): Promise<RouteResult>;
 }

@@ -34,7 +34,10 @@ export function openRouter(graphBytes: Uint8Array): Router {
     for (let waypointIndex = 1; waypointIndex < endpoints.length; waypointIndex++) {
       const previousPath = paths[paths.length - 1];
       const origin = previousPath ? { starts: [previousPath.end] } : { starts: endpoints[0]!, courseEdge };
-      const path = legFinder.findPreferredPath({ ...origin, ends: endpoints[waypointIndex]! }, request);
+      const path = yield* legFinder.findPreferredPath(
+        { ...origin, ends: endpoints[waypointIndex]! },
+        request,
+      );
       if (!path) return { status: 'notFound', reason: 'unreachable', waypointIndex };
       paths.push(path);
       yield;

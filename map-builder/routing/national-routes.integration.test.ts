@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
+import { runSteps } from '@/core/async/run-steps';
 import { BASE_FILES } from '@/core/packages/package-files';
 import { openGraph } from '@/core/routing/graph';
 import { createLegFinder } from '@/core/routing/leg-finder';
@@ -83,7 +84,7 @@ test('the cost equals plain Dijkstra’s between random edges, with random optio
         ...options,
         roadStatuses: createStatuses(closedIds, { status: 'closed' }),
       };
-      const path = legFinder.findCheapestPath(toLegRequest(graph, edgePair), context);
+      const path = runSteps(legFinder.findCheapestPath(toLegRequest(graph, edgePair), context));
       expect(areCostsEqual(path!.cost, computeDijkstraCost(graph, edgePair, context))).toBe(true);
     },
   );
@@ -219,4 +220,15 @@ test.each([
 ])('allowing tracks does not lead a car into the Highlands towards %s', (_, lat, lon) => {
   const route = requireRoute(router, [TOWNS.Reykjavík, { lat, lon }], { allowTracks: true });
   expect(route.distanceToDestinationM).toBeGreaterThan(20_000);
+});
+
+test('two long walks searched in interleaved slices equal the same walks searched alone', async () => {
+  const requests = [
+    [GULLFOSS, { lat: 65.6826, lon: -18.0907 }],
+    [{ lat: 64.146, lon: -21.942 }, BASAR],
+  ].map((waypoints) => ({ ...DEFAULT_CONTEXT, vehicle: 'foot' as const, waypoints }));
+
+  const results = await Promise.all(requests.map(router.findRouteInSlices));
+
+  expect(results).toEqual(requests.map(router.findRoute));
 });
