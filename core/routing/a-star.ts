@@ -8,7 +8,9 @@ import type { SearchResult, Terminal } from './path-search';
 
 /** Landmark costs are rounded for storage, and the two queues' keys because integers compare faster. */
 const ROUNDING_MARGIN_S = LANDMARK_COST_UNIT_S + 2;
-const SCANS_PER_STEP = 4096;
+/** The stopping rule is tested once a batch. Scanning past it cannot make the result worse. */
+const SCANS_PER_BATCH = 32;
+const BATCHES_PER_STEP = 128;
 
 /** The labels of one direction of the search, by node. */
 interface SearchSide {
@@ -128,18 +130,28 @@ function* searchBothSides(
     }
   }
 
+  /** Scans one step's share of nodes, and returns whether the search is complete. */
+  function scanNodes(): boolean {
+    const forwardQueue = forward.queue;
+    const backwardQueue = backward.queue;
+    for (let batch = 0; batch < BATCHES_PER_STEP; batch++) {
+      if (forwardQueue.length === 0 || backwardQueue.length === 0) return true;
+      if (forwardQueue.peekValue()! + backwardQueue.peekValue()! >= bestCost + ROUNDING_MARGIN_S) return true;
+      const side = forwardQueue.length <= backwardQueue.length ? forward : backward;
+      const oppositeCosts = (side === forward ? backward : forward).costs;
+      for (let scan = 0; scan < SCANS_PER_BATCH && side.queue.length > 0; scan++)
+        scanNextNode(side, oppositeCosts);
+    }
+    return false;
+  }
+
   for (const side of [forward, backward]) {
     for (const terminal of side.terminals) {
       const node = getTerminalNode(graph, terminal, side.direction);
       if (terminal.cost < side.costs[node]!) labelNode(side, node, terminal.cost, NONE);
     }
   }
-  for (let scanCount = 1; forward.queue.length > 0 && backward.queue.length > 0; scanCount++) {
-    if (forward.queue.peekValue()! + backward.queue.peekValue()! >= bestCost + ROUNDING_MARGIN_S) break;
-    if (forward.queue.length <= backward.queue.length) scanNextNode(forward, backward.costs);
-    else scanNextNode(backward, forward.costs);
-    if (scanCount % SCANS_PER_STEP === 0) yield;
-  }
+  while (!scanNodes()) yield;
   if (meetingNode === NONE) return null;
 
   const start = traceToTerminal(graph, forward, meetingNode);
