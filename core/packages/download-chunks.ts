@@ -1,16 +1,21 @@
 import { Mutex } from 'async-mutex';
 import { settleAll, throwIfAborted } from '@/core/async/scheduling';
 import { copyVerifiedChunk } from './chunk-files';
+import { createChunkPrefetcher } from './chunk-prefetcher';
 import { listChunks, listFiles, type StoredChunk } from './manifest';
 import type { DownloadContext } from './package-context';
-import { getChunkDirectory } from './package-paths';
 import { createMismatchError, requestChunk, retryWithBackoff } from './request-chunk';
+import { commitChunk, getTemporaryChunk } from './temporary-chunks';
 import { createTransferMeter } from './transfer-meter';
 
-/** Writes each chunk into its file and records it as verified. No write is pending when this settles. */
+/**
+ * Writes each chunk into its file and records it as verified. No write is pending when this settles.
+ * Prefetched chunks are also written in order, so disk use exceeds the download's size by only a few chunks.
+ */
 export async function downloadChunks(context: DownloadContext, chunks: StoredChunk[]): Promise<void> {
-  const { packageId, store, fileSystem, clock, policy, signal } = context;
+  const { store, appState, clock, policy, signal } = context;
   const meter = createTransferMeter(clock, (transfer) => store.dispatch({ type: 'progressed', transfer }));
+  const prefetcher = createChunkPrefetcher(context, meter);
   const installedChunks = listFiles(store.getState().installed).flatMap(listChunks);
   const installedChunksByHash = new Map(installedChunks.map((chunk) => [chunk.sha256, chunk]));
   const copyMutex = new Mutex();
@@ -21,9 +26,10 @@ export async function downloadChunks(context: DownloadContext, chunks: StoredChu
     return copyMutex.runExclusive(() => copyVerifiedChunk(context, source, destination));
   }
 
-  async function fetchChunk(temporaryChunk: StoredChunk, chunk: StoredChunk): Promise<void> {
+  async function fetchChunk(chunk: StoredChunk): Promise<void> {
+    const temporaryChunk = getTemporaryChunk(context, chunk);
     try {
-      await requestChunk(context, temporaryChunk, (bytes) => meter.recordProgress(chunk.id, bytes));
+      await requestChunk(context, temporaryChunk, meter);
       if (!(await copyChunk(temporaryChunk, chunk))) throw await createMismatchError(context, temporaryChunk);
     } catch (error) {
       meter.removeChunk(chunk.id);
@@ -31,24 +37,20 @@ export async function downloadChunks(context: DownloadContext, chunks: StoredChu
     }
   }
 
-  /** A killed process can leave a complete temporary chunk, and the installed version can hold the same bytes. */
-  async function reuseLocalChunk(temporaryChunk: StoredChunk, chunk: StoredChunk): Promise<boolean> {
-    for (const source of [temporaryChunk, installedChunksByHash.get(chunk.sha256)]) {
+  /** The bytes can be in a temporary file, after a prefetch or a kill, or in the installed version. */
+  async function reuseLocalChunk(chunk: StoredChunk): Promise<boolean> {
+    for (const source of [getTemporaryChunk(context, chunk), installedChunksByHash.get(chunk.sha256)]) {
       if (source && (await copyChunk(source, chunk))) return true;
     }
     return false;
   }
 
   async function installChunk(chunk: StoredChunk): Promise<void> {
+    await prefetcher.waitForChunk(chunk);
     throwIfAborted(signal);
-    const temporaryChunk = { ...chunk, path: `${getChunkDirectory(packageId)}/${chunk.id}`, offset: 0 };
-    if (!(await reuseLocalChunk(temporaryChunk, chunk)))
-      await retryWithBackoff(context, () => fetchChunk(temporaryChunk, chunk));
-    store.dispatch({ type: 'chunkVerified', chunk });
+    if (!(await reuseLocalChunk(chunk))) await retryWithBackoff(context, () => fetchChunk(chunk));
     meter.removeChunk(chunk.id);
-    // The temporary chunk outlives this write, so a kill at any point loses no verified bytes.
-    await store.saveState();
-    await fileSystem.deletePath(temporaryChunk.path);
+    await commitChunk(context, chunk);
   }
 
   async function drainQueue(): Promise<void> {
@@ -60,5 +62,15 @@ export async function downloadChunks(context: DownloadContext, chunks: StoredChu
     }
   }
 
-  await settleAll(Array.from({ length: policy.concurrentChunkCount }, drainQueue));
+  const unsubscribe = appState.subscribe((state) => {
+    if (state !== 'background') return;
+    const remoteChunks = queue.filter(({ sha256 }) => !installedChunksByHash.has(sha256));
+    prefetcher.prefetchChunks(remoteChunks.slice(0, policy.prefetchChunkCount));
+  });
+  try {
+    await settleAll(Array.from({ length: policy.concurrentChunkCount }, drainQueue));
+  } finally {
+    unsubscribe();
+    await prefetcher.close();
+  }
 }

@@ -4,6 +4,7 @@ import { getChunkPath } from './catalog';
 import type { StoredChunk } from './manifest';
 import type { DownloadContext } from './package-context';
 import { isHtml, PackageError } from './package-error';
+import type { TransferMeter } from './transfer-meter';
 
 const HTML_PROBE_BYTES = 512;
 
@@ -11,25 +12,32 @@ const HTML_PROBE_BYTES = 512;
 export async function requestChunk(
   { http, fileSystem, appState, mapHostUrl, policy, signal }: DownloadContext,
   chunk: StoredChunk,
-  onProgress: (receivedBytes: number) => void,
+  meter: TransferMeter,
 ): Promise<void> {
   throwIfAborted(signal);
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
   let stallTimer: ReturnType<typeof setTimeout> | undefined;
-  let isOversized = false;
+  let receivedBytes = 0;
 
   // A suspended app receives no progress events although iOS continues the transfer.
   function restartStallTimer(): void {
     clearTimeout(stallTimer);
-    if (appState.getState() === 'active') stallTimer = setTimeout(abortRequest, policy.stallTimeoutMs);
+    if (appState.getState() === 'active') stallTimer = setTimeout(handleStall, policy.stallTimeoutMs);
   }
 
-  function handleProgress(receivedBytes: number): void {
-    isOversized = receivedBytes > chunk.sizeBytes;
-    if (isOversized) return abortRequest();
+  // Both platforms limit the connections to one host, and queue further requests.
+  function handleStall(): void {
+    const isQueued = receivedBytes === 0 && meter.getIdleDurationMs() < policy.stallTimeoutMs;
+    if (isQueued) restartStallTimer();
+    else abortRequest();
+  }
+
+  function handleProgress(bytesWritten: number): void {
+    receivedBytes = bytesWritten;
+    if (receivedBytes > chunk.sizeBytes) return abortRequest();
     restartStallTimer();
-    onProgress(receivedBytes);
+    meter.recordProgress(chunk.id, receivedBytes);
   }
 
   signal.addEventListener('abort', abortRequest);
@@ -43,8 +51,8 @@ export async function requestChunk(
       onProgress: handleProgress,
     });
   } catch (error) {
-    // The connection is sound, and verification will identify the wrong content.
-    if (isOversized) return;
+    // An oversized response is not a network failure, and verification will identify its content.
+    if (receivedBytes > chunk.sizeBytes) return;
     const reason = (await fileSystem.getFreeBytes()) < chunk.sizeBytes ? 'insufficientSpace' : 'network';
     throw new PackageError(reason, `Chunk ${chunk.id}: ${String(error)}`);
   } finally {
