@@ -26,11 +26,11 @@ export function createPackageResource<Resource>(
     return packages.installed.getState()[packageId]?.filePaths[fileName] ?? null;
   }
 
-  async function openOrVerify(path: string): Promise<Resource> {
+  async function openResource(path: string): Promise<Resource> {
     try {
       return await open(path);
     } catch (error) {
-      opened = null;
+      if (opened?.path === path) opened = null;
       void packages.verifyPackage(packageId);
       throw error;
     }
@@ -38,8 +38,8 @@ export function createPackageResource<Resource>(
 
   packages.installed.subscribe(() => {
     if (!opened || opened.path === getPath()) return;
-    // A failure to open has already been reported to the caller of `load`.
-    void opened.resource.then(close, () => undefined);
+    // A failure to open has been reported to the caller of `load`, and the file is deleted even if closing fails.
+    opened.resource.then(close).catch(() => undefined);
     opened = null;
   });
 
@@ -48,7 +48,7 @@ export function createPackageResource<Resource>(
     async load() {
       const path = getPath();
       if (path === null) return null;
-      opened ??= { path, resource: openOrVerify(path) };
+      opened ??= { path, resource: openResource(path) };
       return opened.resource;
     },
   };
