@@ -1,8 +1,11 @@
+import { round } from 'es-toolkit/math';
 import { getDayStartMs } from '@/core/conditions/forecast-days';
 import { getCompassPoint } from '@/core/geo/measure';
 import type { Strings } from '@/locales';
 import { MISSING_VALUE } from '@/locales/formatter';
 import { useFormatter, useStrings } from './use-strings';
+
+const MIN_RATE_MM_PER_H = 0.1;
 
 export interface Wind {
   windMs: number | null;
@@ -16,6 +19,8 @@ interface ConditionsFormatter {
   formatWind(wind: Wind): string;
   /** `0.4 mm`; empty when dry. */
   formatPrecipitation(precipMm: number | null): string;
+  /** `0.4 mm/h` or `<0.1 mm/h`; empty when dry or unknown. */
+  formatPrecipitationRate(rateMmPerH: number | null): string;
   formatDay(timeMs: number, patternName: keyof Strings['conditions']['datePatterns']): string;
   /** The time alone for today, and with its date otherwise. */
   formatRecentTime(timeMs: number, nowMs: number): string;
@@ -36,6 +41,15 @@ export function useConditionsFormatter(): ConditionsFormatter {
     formatPrecipitation(precipMm) {
       if (precipMm === null) return MISSING_VALUE;
       return precipMm > 0 ? formatQuantity(precipMm, 'mm', precipMm < 10 ? 1 : 0) : '';
+    },
+    formatPrecipitationRate(rateMmPerH) {
+      if (!rateMmPerH) return '';
+      const rate = formatQuantity(
+        Math.max(rateMmPerH, MIN_RATE_MM_PER_H),
+        conditions.weatherMap.units.precip,
+        1,
+      );
+      return round(rateMmPerH, 1) < MIN_RATE_MM_PER_H ? `<${rate}` : rate;
     },
     formatDay: (timeMs, patternName) => formatDatePattern(timeMs, datePatterns[patternName]),
     formatRecentTime(timeMs, nowMs) {

@@ -6,8 +6,8 @@ import { useShowMap } from './use-app-navigation';
 import { useServices } from './use-services';
 
 const POINT_ZOOM = 11;
-/** The shares of the window that the search bar and the sheet cover. */
-const COVERED_SHARES = { top: 0.16, bottom: 0.36 };
+/** The fractions of the window's height that the search bar and the sheet cover. */
+const COVERED_FRACTIONS = { top: 0.16, bottom: 0.36 };
 
 interface MapTarget {
   segment?: RoadSegment | null;
@@ -23,9 +23,9 @@ export function useShowConditionOnMap(): (target: MapTarget) => void {
   return ({ segment, point: target }) => {
     const point = target && { lat: target.lat, lon: target.lon };
     const padding = {
-      top: height * COVERED_SHARES.top,
+      top: height * COVERED_FRACTIONS.top,
       right: 72,
-      bottom: height * COVERED_SHARES.bottom,
+      bottom: height * COVERED_FRACTIONS.bottom,
       left: 40,
     };
     if (point) mapController.moveCamera({ center: point, zoom: POINT_ZOOM, padding });

@@ -16,6 +16,7 @@ export const weatherStrings = defineStrings({
       outdated: 'Current warnings are not known',
       levels: { yellow: 'Yellow warning', orange: 'Orange warning', red: 'Red warning' },
       inForce: 'In force',
+      openEnded: 'until further notice',
     },
     weather: {
       stations: 'Stations near the map’s centre',
@@ -33,7 +34,8 @@ export const weatherStrings = defineStrings({
       elevation: (height: string) => `${height} above sea level`,
       noObservation: 'Forecast only',
       noForecast: 'There is no current forecast for this station.',
-      forecastEnded: 'The saved forecast has ended. Connect to fetch a new one.',
+      forecastEnded: 'The saved forecast has ended',
+      forecastEndedHint: 'Connect to fetch a new one.',
       skies: {
         clear: 'Clear sky',
         partlyCloudy: 'Partly cloudy',
@@ -78,6 +80,7 @@ export const weatherStrings = defineStrings({
       outdated: 'Ekki er vitað hvort viðvaranir eru í gildi',
       levels: { yellow: 'Gul viðvörun', orange: 'Appelsínugul viðvörun', red: 'Rauð viðvörun' },
       inForce: 'Í gildi',
+      openEnded: 'þar til annað verður tilkynnt',
     },
     weather: {
       stations: 'Stöðvar nálægt miðju kortsins',
@@ -95,7 +98,8 @@ export const weatherStrings = defineStrings({
       elevation: (height) => `${height} yfir sjávarmáli`,
       noObservation: 'Aðeins spá',
       noForecast: 'Engin gild spá er til fyrir þessa stöð.',
-      forecastEnded: 'Vistaða spáin er útrunnin. Tengstu netinu til að sækja nýja.',
+      forecastEnded: 'Vistaða spáin er útrunnin',
+      forecastEndedHint: 'Tengstu netinu til að sækja nýja.',
       skies: {
         clear: 'Heiðskírt',
         partlyCloudy: 'Léttskýjað',

@@ -44,7 +44,7 @@ export const conditionsStrings = defineStrings({
     shortCredits: SHORT_CREDITS,
     retrieved: (time) => `Sótt kl. ${time}.`,
     updated: (time) => `Uppfært kl. ${time}`,
-    offline: (time) => `Ótengt — gögn frá ${time}`,
+    offline: (time) => `Ótengt — gögn frá kl. ${time}`,
     noData: 'Engin gögn enn — tengstu netinu einu sinni til að sækja þau',
     noDataHint: 'Sótt gögn geymast í símanum og nýtast þar sem ekkert samband er.',
     skippedRows: (count) =>
@@ -54,7 +54,7 @@ export const conditionsStrings = defineStrings({
     refresh: 'Uppfæra',
     refreshMessages: {
       offline: 'Hægt verður að uppfæra þegar samband næst.',
-      timeout: 'Þjónustan svaraði of seint. Reyndu aftur eftir mínútu.',
+      timeout: 'Þjónustan svaraði ekki í tæka tíð. Reyndu aftur eftir mínútu.',
       unreachable: 'Ekki náðist í þjónustuna. Reyndu aftur eftir mínútu.',
       refused: 'Þjónustan liggur niðri. Reyndu aftur eftir mínútu.',
       invalid: 'Engin nothæf gögn bárust. Reyndu aftur eftir mínútu.',

@@ -2,6 +2,12 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import { millisecondsInDay } from 'date-fns/constants';
 import { REFRESH_LOCK_MS } from '@/core/conditions/feed';
 import type { NetworkType } from '@/core/adapters';
+import {
+  createStationForecast,
+  createWarning,
+  getFixtureTimeMs,
+  type FakeConditionsClient,
+} from '@/test/fakes/fake-conditions-client';
 import { createConditionsEnvironment } from '@/test/support/conditions-environment';
 import { renderApp } from '@/test/support/render-app';
 
@@ -10,11 +16,13 @@ interface OpenOptions {
   /** Null starts without a cache. */
   cacheAgeMs?: number | null;
   networkType?: NetworkType;
+  clientFields?: Partial<FakeConditionsClient>;
 }
 
 /** Opens Conditions over a cache that the fake client filled. The app's own requests all fail. */
-async function openConditions({ tabName, cacheAgeMs = 0, networkType = 'none' }: OpenOptions) {
+async function openConditions({ tabName, cacheAgeMs = 0, networkType = 'none', clientFields }: OpenOptions) {
   const environment = await createConditionsEnvironment();
+  Object.assign(environment.client, clientFields);
   if (cacheAgeMs !== null) {
     for (const topic of ['roads', 'webcams', 'weather'] as const) await environment.service.refresh(topic);
     environment.advanceTime(cacheAgeMs);
@@ -74,6 +82,33 @@ test('opens a station’s forecast from the list', async () => {
   expect(await screen.findByRole('button', { name: /Today/ })).toHaveTextContent(
     /4° \/ −1°.*SE 20.m\/s6\.5.mm/u,
   );
+});
+
+test('dates a station’s forecast by its own model run', async () => {
+  const forecasts = [createStationForecast({ runTimeMs: getFixtureTimeMs(-6) })];
+  await openConditions({ tabName: 'Weather', clientFields: { forecasts } });
+  expect(await screen.findByText('Offline — data from 06:00, 15 Jan 2027')).toBeOnTheScreen();
+});
+
+test('does not round a trace of precipitation to zero', async () => {
+  const forecasts = [createStationForecast({ precipMm: [0, 0, 0, 0.1] })];
+  await openConditions({ tabName: 'Weather', clientFields: { forecasts } });
+  await userEvent.press(await screen.findByRole('button', { name: /gusts 14/ }));
+  await userEvent.press(await screen.findByRole('button', { name: /Today/ }));
+  expect(screen.getByText('<0.1 mm/h')).toBeOnTheScreen();
+});
+
+test('shows a warning that has no end', async () => {
+  await openConditions({
+    tabName: 'Weather',
+    clientFields: { warnings: [createWarning({ validToMs: null })] },
+  });
+  expect(await screen.findByText(/until further notice/)).toBeOnTheScreen();
+});
+
+test('does not report "no warnings" when one could not be read', async () => {
+  await openConditions({ tabName: 'Weather', clientFields: { warnings: [], skippedRowCount: 1 } });
+  expect(await screen.findByText('Current warnings are not known')).toBeOnTheScreen();
 });
 
 test('a screen reader can step the time slider', async () => {

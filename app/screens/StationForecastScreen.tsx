@@ -59,7 +59,7 @@ export function StationForecastScreen({ route }: ScreenProps<'StationForecast'>)
       )}
       {steps.length > 0 ? (
         <>
-          <FeedSection title={strings.hourly} name="forecasts">
+          <FeedSection title={strings.hourly} name="forecasts" rowTimeMs={forecast?.runTimeMs}>
             <ForecastChart steps={steps} position={station} />
           </FeedSection>
           <ListSection title={strings.daily}>

@@ -7,8 +7,14 @@ import { useConditionsTime, useFeedSnapshot, useFeedState } from '@/hooks/use-co
 import { useNetworkType } from '@/hooks/use-network-type';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
 
+export interface FeedLabelProps {
+  name: FeedName;
+  /** The time of the row that is shown, which can be older than its feed. */
+  rowTimeMs?: number;
+}
+
 /** "Updated …", "Offline — data from …" or the no-data message, with the age of outdated data. */
-export function FeedLabel({ name }: { name: FeedName }): ReactElement {
+export function FeedLabel({ name, rowTimeMs = Infinity }: FeedLabelProps): ReactElement {
   const strings = useStrings().conditions;
   const { formatDateTime, formatAge } = useFormatter();
   const nowMs = useConditionsTime();
@@ -23,13 +29,14 @@ export function FeedLabel({ name }: { name: FeedName }): ReactElement {
       </ThemedText>
     );
 
-  const { dataTimeMs, skippedRowCount } = snapshot;
-  const isOld = isOutdated(dataTimeMs, nowMs);
-  const color = isOffline || isOld ? 'warning' : 'textMuted';
+  const { skippedRowCount } = snapshot;
+  const dataTimeMs = Math.min(snapshot.dataTimeMs, rowTimeMs);
+  const isDataOutdated = isOutdated(dataTimeMs, nowMs);
+  const color = isOffline || isDataOutdated ? 'warning' : 'textMuted';
   const describeSkipped = name === 'webcamImages' ? strings.skippedImages : strings.skippedRows;
   const parts = [
     (isOffline ? strings.offline : strings.updated)(formatDateTime(dataTimeMs)),
-    isOld && formatAge(dataTimeMs, nowMs),
+    isDataOutdated && formatAge(dataTimeMs, nowMs),
     skippedRowCount > 0 && describeSkipped(skippedRowCount),
   ];
   return (

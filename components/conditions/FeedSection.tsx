@@ -3,16 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { SectionHeading } from '@/components/ui/ListSection';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { SPACING } from '@/constants/theme';
-import { getAvailability, type FeedName } from '@/core/conditions/feed';
+import { getAvailability } from '@/core/conditions/feed';
 import { useFeedState } from '@/hooks/use-conditions';
-import { FeedLabel } from './FeedLabel';
+import { FeedLabel, type FeedLabelProps } from './FeedLabel';
+
+interface FeedSectionProps extends FeedLabelProps, PropsWithChildren {
+  title: string;
+}
 
 /** A titled block with its feed's time below it. `children` are shown only when the feed has data. */
-export function FeedSection({
-  title,
-  name,
-  children,
-}: PropsWithChildren<{ title: string; name: FeedName }>): ReactElement {
+export function FeedSection({ title, name, rowTimeMs, children }: FeedSectionProps): ReactElement {
   const availability = useFeedState(name, getAvailability);
   return (
     <View>
@@ -20,7 +20,7 @@ export function FeedSection({
       <View style={styles.content}>
         {availability === 'available' && children}
         <View style={styles.label}>
-          {availability === 'pending' ? <LoadingState /> : <FeedLabel name={name} />}
+          {availability === 'pending' ? <LoadingState /> : <FeedLabel name={name} rowTimeMs={rowTimeMs} />}
         </View>
       </View>
     </View>

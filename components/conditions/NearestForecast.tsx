@@ -15,11 +15,15 @@ export function NearestForecast({ point }: { point: LatLon }): ReactElement {
   const nearest = useMemo(() => findNearestForecast(stations, point, nowMs), [stations, point, nowMs]);
 
   return (
-    <FeedSection title={strings.nearestForecast} name="forecasts">
+    <FeedSection
+      title={strings.nearestForecast}
+      name="forecasts"
+      rowTimeMs={nearest?.item.forecast.runTimeMs}
+    >
       {nearest ? (
         <ForecastCard station={nearest.item} distanceM={nearest.distanceM} nowMs={nowMs} />
       ) : (
-        <Notice message={strings.forecastEnded} />
+        <Notice title={strings.forecastEnded} message={strings.forecastEndedHint} />
       )}
     </FeedSection>
   );

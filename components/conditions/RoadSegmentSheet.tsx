@@ -5,6 +5,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { RoadShield } from '@/components/ui/RoadShield';
 import { Sheet } from '@/components/ui/Sheet';
+import { deduplicateNotices } from '@/core/conditions/road-records';
 import { useCurrentNotices, useFeedRows, useIsFeedOutdated, useRoadSegments } from '@/hooks/use-conditions';
 import { useServices } from '@/hooks/use-services';
 import { useLanguage } from '@/hooks/use-settings';
@@ -21,7 +22,7 @@ export function RoadSegmentSheet({ segmentId }: { segmentId: string }): ReactEle
   const reports = useFeedRows('roadReports');
   const isOnSegment = (row: { segmentId: string | null }): boolean => row.segmentId === segmentId;
   const segment = useRoadSegments().find(isOnSegment);
-  const notices = useCurrentNotices().filter(isOnSegment);
+  const notices = deduplicateNotices(useCurrentNotices().filter(isOnSegment));
   const report = reports.find(isOnSegment);
   const roadStatus = useStore(conditions.roadStatuses, (statuses) => statuses?.get(segmentId));
   const { tile, textColor } = roadStatus
@@ -29,7 +30,13 @@ export function RoadSegmentSheet({ segmentId }: { segmentId: string }): ReactEle
     : ROAD_APPEARANCES.unknown;
   const roadNumber = segment?.roadNumbers[0];
   const statusName = strings.groups[roadStatus?.status ?? 'unknown'];
-  const note = report?.note[language] ?? (reports.length > 0 ? strings.noReport : null);
+
+  function describeReport(): string | null {
+    // A closure notice has overridden the report, so its note would contradict the status.
+    if (report?.status !== roadStatus?.status) return null;
+    if (!report) return reports.length > 0 ? strings.noReport : null;
+    return report.note[language] === statusName ? null : report.note[language];
+  }
 
   return (
     <Sheet
@@ -44,7 +51,7 @@ export function RoadSegmentSheet({ segmentId }: { segmentId: string }): ReactEle
           leading={<IconTile {...tile} />}
           title={statusName}
           titleColor={textColor}
-          subtitle={note === statusName ? null : note}
+          subtitle={describeReport()}
         />
         {report?.isUnploughed && (
           <ListRow leading={<IconTile icon="snowflake" color="grey" />} title={strings.unploughed} />

@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit/array';
 import type { Feature } from 'geojson';
 import { toCoordinate, type Coordinate } from '@/core/geo/lat-lon';
 import { hasAnyValue, hasValue, interpolateByZoom, matchProperty } from '@/core/map-style/expressions';
@@ -20,7 +21,7 @@ interface RoadOverlayOptions {
 
 const LINE_LAYOUT = { 'line-cap': 'round', 'line-join': 'round' } as const;
 
-/** Status never rests on colour alone: difficult is dashed, unknown is dotted, and closures have a symbol. */
+/** Colour is not the only cue: difficult is dashed, unknown is dotted, and closures have a symbol. */
 function createRoadLayers(
   id: string,
   { isOutdated, statusColors, casingColor, outlineColor }: RoadOverlayOptions,
@@ -93,8 +94,7 @@ export function createRoadOverlay(options: RoadOverlayOptions): MapOverlay {
 
 /** One marker for each site. Its `webcamId` property is the site's first view. */
 export function createWebcamOverlay(webcams: Webcam[], markerColor: string, symbolColor: string): MapOverlay {
-  const firstViews = new Map([...webcams].reverse().map((webcam) => [webcam.siteId, webcam]));
-  const features = [...firstViews.values()].map((webcam) =>
+  const features = uniqBy(webcams, ({ siteId }) => siteId).map((webcam) =>
     createPointFeature(toCoordinate(webcam), { webcamId: webcam.id }),
   );
   return {

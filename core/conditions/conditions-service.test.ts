@@ -1,5 +1,10 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { createRoadNotice, createRoadReport, FIXTURE_TIME_MS } from '@/test/fakes/fake-conditions-client';
+import {
+  createRoadNotice,
+  createRoadReport,
+  createStationForecast,
+  FIXTURE_TIME_MS,
+} from '@/test/fakes/fake-conditions-client';
 import { createConditionsEnvironment } from '@/test/support/conditions-environment';
 import { AUTO_RETRY_DELAY_MS, REFRESH_LOCK_MS } from './feed';
 import { ProviderError } from './providers/provider-error';
@@ -67,8 +72,7 @@ describe('cache', () => {
     ['road works', { isClosure: false }, 'open'],
   ])('gives a clear segment with a notice of %s its status after a restart', async (_, fields, expected) => {
     const { service, client, createService } = await createConditionsEnvironment();
-    const notices = { rows: [createRoadNotice(fields)], skippedRowCount: 0, exportedAtMs: null };
-    jest.spyOn(client, 'fetchRoadNotices').mockResolvedValue(notices);
+    client.roadNotices = [createRoadNotice(fields)];
     await service.refresh('roads');
 
     const restarted = createService();
@@ -132,6 +136,25 @@ describe('failures', () => {
     await service.refresh('weather');
     expect(service.store.getState().forecasts.snapshot?.fetchedAtMs).toBe(FIXTURE_TIME_MS + 1000);
   });
+
+  test.each([
+    ['keeps', 1, ['2', '1']],
+    ['removes', 0, ['2']],
+  ])(
+    '%s the previous forecast of a missing station when %i rows were skipped',
+    async (_, skippedRowCount, expectedIds) => {
+      const { service, client } = await createConditionsEnvironment();
+      await service.refresh('weather');
+
+      client.forecasts = [createStationForecast({ stationId: '2' })];
+      client.skippedRowCount = skippedRowCount;
+      await service.refresh('weather');
+
+      expect(service.store.getState().forecasts.snapshot?.rows.map(({ stationId }) => stationId)).toEqual(
+        expectedIds,
+      );
+    },
+  );
 
   test.each([
     [REFRESH_LOCK_MS - 1, 0],
@@ -209,7 +232,20 @@ describe('automatic refresh', () => {
     expect(client.requestCount).toBe(0);
   });
 
-  test('starts when the network comes back', async () => {
+  test('retries a failed manual refresh before the feed is stale', async () => {
+    const { service, client, advanceTime } = await createConditionsEnvironment();
+    await service.refresh('roads');
+    client.failure = 'serverError';
+    await service.refresh('roads');
+    client.failure = 'none';
+
+    advanceTime(AUTO_RETRY_DELAY_MS);
+    await service.refreshStaleFeeds();
+
+    expect(service.store.getState().roadReports.failure).toBeNull();
+  });
+
+  test('starts when the network reconnects', async () => {
     const { service, phone } = await createConditionsEnvironment();
     phone.store.setState({ networkType: 'none' });
     const stopAutoRefresh = service.startAutoRefresh();

@@ -1,3 +1,4 @@
+import { unionBy } from 'es-toolkit/array';
 import type { ReadonlyStore, Unsubscribe } from '@/core/adapters';
 import type { Services } from '@/core/services';
 import {
@@ -5,10 +6,12 @@ import {
   isAutoRefreshDue,
   TOPIC_FEEDS,
   type FeedName,
+  type FeedResult,
   type FeedStates,
   type Topic,
 } from './feed';
 import { createFeedCache, type FeedCache } from './feed-cache';
+import type { StationForecast } from './forecast';
 import { createConditionsClient, type ConditionsClient } from './providers/conditions-client';
 import type { RoadStatusMap } from './road-status';
 import { createRoadStatusStore } from './road-status-store';
@@ -34,7 +37,7 @@ export interface ConditionsService {
   refresh(topic: Topic): Promise<void>;
   /** Does nothing in the background or before the disclaimer is accepted. */
   refreshStaleFeeds(): Promise<void>;
-  /** Calls `refreshStaleFeeds` now, once a minute, and when the app or the network comes back. */
+  /** Calls `refreshStaleFeeds` now, once a minute, and on each change of the app state or network type. */
   startAutoRefresh(): Unsubscribe;
 }
 
@@ -59,8 +62,18 @@ export function createConditionsService(
     warnings: () => client.fetchWarnings(),
     stations: () => client.fetchStations(),
     observations: () => client.fetchObservations(),
-    forecasts: async () => client.fetchForecasts((await cache.requireRows('stations')).map(({ id }) => id)),
+    forecasts: fetchForecasts,
   });
+
+  /** After a partial failure, the stations that are missing from the result keep their previous forecasts. */
+  async function fetchForecasts(): Promise<FeedResult<StationForecast>> {
+    const stations = await cache.requireRows('stations');
+    const result = await client.fetchForecasts(stations.map(({ id }) => id));
+    const isPartial = result.rows.length > 0 && result.skippedRowCount > 0;
+    if (!isPartial) return result;
+    const previousRows = cache.store.getState().forecasts.snapshot?.rows ?? [];
+    return { ...result, rows: unionBy(result.rows, previousRows, ({ stationId }) => stationId) };
+  }
 
   async function refresh(topic: Topic): Promise<void> {
     await Promise.all(TOPIC_FEEDS[topic].map(cache.refreshFeed));

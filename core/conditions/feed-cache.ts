@@ -30,7 +30,7 @@ export interface FeedCache {
   requireRows<Name extends FeedName>(name: Name): Promise<FeedRows[Name][]>;
 }
 
-/** Raise it when a row type changes. Rows are validated when they are fetched, not on each start. */
+/** Increment it when a row type changes incompatibly. Rows are validated on fetch, not on each start. */
 const CACHE_VERSION = 1;
 
 const entrySchema = z.object({
@@ -107,7 +107,7 @@ export function createFeedCache(
       await getEntry(name).write({ version: CACHE_VERSION, snapshot });
     } catch (error) {
       const reason = error instanceof ProviderError ? error.reason : 'storage';
-      // Losing the connection is not the provider's fault, so it does not delay the next attempt.
+      // A lost connection is not a provider failure, so it does not delay the next attempt.
       if (!isOffline()) updateFeed(name, { failure: { reason, timeMs: clock.getTimeMs() } });
     } finally {
       updateFeed(name, { isRefreshing: false, progress: null });

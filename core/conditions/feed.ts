@@ -30,7 +30,7 @@ export const TOPIC_FEEDS: Record<Topic, FeedName[]> = {
 export interface FeedResult<Row> {
   rows: Row[];
   skippedRowCount: number;
-  /** When the provider produced the data, if it says. */
+  /** When the provider produced the data; null when the feed has no timestamp. */
   exportedAtMs: number | null;
 }
 
@@ -94,11 +94,12 @@ export function isRefreshLocked({ failure }: FeedState, nowMs: number): boolean 
   return failure !== null && failure.reason !== 'storage' && isRecent(failure.timeMs, nowMs, REFRESH_LOCK_MS);
 }
 
-export function isAutoRefreshDue(name: FeedName, { snapshot, failure }: FeedState, nowMs: number): boolean {
+export function isAutoRefreshDue(name: FeedName, state: FeedState, nowMs: number): boolean {
+  const { snapshot, failure } = state;
   const maxAgeMs = MAX_AGES_MS[name];
   if (maxAgeMs === null) return false;
   if (failure && isRecent(failure.timeMs, nowMs, AUTO_RETRY_DELAY_MS)) return false;
-  return snapshot === null || !isRecent(snapshot.fetchedAtMs, nowMs, maxAgeMs);
+  return snapshot === null || hasProviderFailure(state) || !isRecent(snapshot.fetchedAtMs, nowMs, maxAgeMs);
 }
 
 /** Data older than 24 hours is shown greyed, with its age. */

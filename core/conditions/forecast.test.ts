@@ -1,14 +1,15 @@
-import { millisecondsInHour } from 'date-fns/constants';
-import { createStationForecast, FIXTURE_TIME_MS } from '@/test/fakes/fake-conditions-client';
+import {
+  createStationForecast,
+  FIXTURE_TIME_MS,
+  getFixtureTimeMs,
+} from '@/test/fakes/fake-conditions-client';
 import { findForecastStep, listForecastSteps } from './forecast';
 import { summarizeForecastDays } from './forecast-days';
 import { createMeteogram } from './meteogram';
 import { findNearestForecast } from './station-weather';
 
-const addHours = (hourCount: number) => FIXTURE_TIME_MS + hourCount * millisecondsInHour;
-
 test('6 mm over a 6-hour step is 1 mm an hour', () => {
-  expect(findForecastStep(createStationForecast(), addHours(5))).toMatchObject({
+  expect(findForecastStep(createStationForecast(), getFixtureTimeMs(5))).toMatchObject({
     durationH: 6,
     precipMm: 6,
     precipMmPerH: 1,
@@ -19,11 +20,13 @@ test.each([
   [1.4, 1],
   [1.6, 2],
 ])('at +%f h the hourly step is +%i h', (hourCount, expectedHour) => {
-  expect(findForecastStep(createStationForecast(), addHours(hourCount))?.timeMs).toBe(addHours(expectedHour));
+  expect(findForecastStep(createStationForecast(), getFixtureTimeMs(hourCount))?.timeMs).toBe(
+    getFixtureTimeMs(expectedHour),
+  );
 });
 
 test('a forecast that has ended has no steps', () => {
-  expect(listForecastSteps(createStationForecast(), addHours(10))).toEqual([]);
+  expect(listForecastSteps(createStationForecast(), getFixtureTimeMs(10))).toEqual([]);
 });
 
 test('a day has its extremes, its total and the sky that lasts longest', () => {
@@ -53,7 +56,12 @@ test.each([[[3, 3, 3, 3]], [[null, null, null, null]]])(
 test('the nearest forecast skips a station whose forecast has ended', () => {
   const station = { name: '', lat: 64, elevationM: null };
   const stations = [
-    { ...station, id: 'ended', lon: -20, forecast: createStationForecast({ runTimeMs: addHours(-24) }) },
+    {
+      ...station,
+      id: 'ended',
+      lon: -20,
+      forecast: createStationForecast({ runTimeMs: getFixtureTimeMs(-24) }),
+    },
     { ...station, id: 'far', lon: -18, forecast: createStationForecast() },
     { ...station, id: 'near', lon: -20.5, forecast: createStationForecast() },
   ];

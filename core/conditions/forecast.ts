@@ -80,6 +80,11 @@ export function findForecastStep(forecast: StationForecast, timeMs: number): For
   return index < 0 ? null : getStep(forecast, index);
 }
 
+export function countRemainingSteps(forecast: StationForecast, fromMs: number): number {
+  const startIndex = findStepIndex(forecast, fromMs);
+  return startIndex < 0 ? 0 : forecast.stepHours.length - startIndex;
+}
+
 /** The step that covers `fromMs` and all later steps. */
 export function listForecastSteps(forecast: StationForecast, fromMs: number): Forecast[] {
   const startIndex = findStepIndex(forecast, fromMs);

@@ -45,6 +45,19 @@ test('lists a closure notice among the closures, under its road', () => {
   );
 });
 
+test('does not list a road with a closure notice as open', () => {
+  const notice = createRoadNotice({ segmentId: '1', isClosure: true });
+  const roadItems = createRoadListItems(reports, [notice], segments).filter(
+    ({ roadName }) => roadName === 'Hellisheiði',
+  );
+  expect(roadItems.map(({ group }) => group)).toEqual(['closed']);
+});
+
+test('lists a notice that is repeated for several points once', () => {
+  const notices = [createRoadNotice({ id: 'start' }), createRoadNotice({ id: 'end' })];
+  expect(createRoadListItems([], notices, segments)).toHaveLength(1);
+});
+
 test.each(['F208', 'f 208', 'F-208', ' 208 ', 'road 208', '208 fjalla'])(
   'finds a road by its number in %j',
   (query) => {

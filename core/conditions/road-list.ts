@@ -1,5 +1,5 @@
 import { foldName } from '@/core/places/fold-name';
-import type { RoadNotice, RoadReport } from './road-records';
+import { deduplicateNotices, listClosedSegmentIds, type RoadNotice, type RoadReport } from './road-records';
 import type { RoadSegment } from './road-segments';
 
 export const ROAD_GROUPS = ['closed', 'impassable', 'difficult', 'notices', 'unknown', 'open'] as const;
@@ -45,7 +45,10 @@ function getDigits(roadNumber: string): string {
   return roadNumber.replace('F', '');
 }
 
-/** Joins the feeds to the map's segments, in order of road number. A closure notice is listed as a closure. */
+/**
+ * Joins the feeds to the map's segments, in order of road number. A closure notice replaces a report that
+ * contradicts it, such as one of a clear surface.
+ */
 export function createRoadListItems(
   reports: RoadReport[],
   notices: RoadNotice[],
@@ -61,20 +64,23 @@ export function createRoadListItems(
     return { segment, roadName: namesById.get(segmentId) || (segment?.name ?? '') };
   }
 
-  const noticeItems = notices.map((notice): RoadListItem => ({
+  const closedSegmentIds = new Set(listClosedSegmentIds(notices));
+  const noticeItems = deduplicateNotices(notices).map((notice): RoadListItem => ({
     type: 'notice',
     notice,
     key: `notice-${notice.id}`,
     group: notice.isClosure ? 'closed' : 'notices',
     ...describeRoad(notice.segmentId),
   }));
-  const reportItems = reports.map((report): RoadListItem => ({
-    type: 'report',
-    report,
-    key: report.segmentId,
-    group: report.status,
-    ...describeRoad(report.segmentId),
-  }));
+  const reportItems = reports
+    .filter(({ segmentId, status }) => status === 'closed' || !closedSegmentIds.has(segmentId))
+    .map((report): RoadListItem => ({
+      type: 'report',
+      report,
+      key: report.segmentId,
+      group: report.status,
+      ...describeRoad(report.segmentId),
+    }));
   return [...reportItems, ...noticeItems]
     .map((item) => ({
       item,

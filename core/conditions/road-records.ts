@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit/array';
 import type { LatLon } from '@/core/geo/lat-lon';
 import type { LocalizedText } from './localized-text';
 import type { RoadStatus, RoadStatusCode } from './road-status';
@@ -12,10 +13,12 @@ export interface RoadReport extends RoadStatus {
   note: LocalizedText;
 }
 
-/** A message about one point of a road, such as road works or a weight limit. */
-export interface RoadNotice extends LatLon {
+/** A message about one point of a road, such as road works. It has a segment, a position or both. */
+export interface RoadNotice {
   id: string;
   segmentId: string | null;
+  lat: number | null;
+  lon: number | null;
   isClosure: boolean;
   title: LocalizedText;
   text: LocalizedText;
@@ -41,4 +44,20 @@ export interface WebcamImage {
 
 export function selectCurrentNotices(notices: RoadNotice[], nowMs: number): RoadNotice[] {
   return notices.filter(({ validToMs }) => validToMs === null || validToMs > nowMs);
+}
+
+/** The provider repeats a notice for each of its points, such as both ends of a closure. */
+export function deduplicateNotices(notices: RoadNotice[]): RoadNotice[] {
+  return uniqBy(notices, ({ id, segmentId, isClosure, title, text }) =>
+    [segmentId ?? id, isClosure, title.is, text.is].join(),
+  );
+}
+
+export function getNoticePosition({ lat, lon }: RoadNotice): LatLon | null {
+  return lat === null || lon === null ? null : { lat, lon };
+}
+
+/** A closure notice closes its whole segment, and overrides the segment's report. */
+export function listClosedSegmentIds(notices: RoadNotice[]): string[] {
+  return notices.filter(({ isClosure }) => isClosure).flatMap(({ segmentId }) => segmentId ?? []);
 }

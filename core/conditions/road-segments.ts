@@ -2,7 +2,7 @@ import { strFromU8, strToU8 } from 'fflate';
 import { decodePolyline } from '@/core/geo/encoded-polyline';
 import type { Coordinate } from '@/core/geo/lat-lon';
 
-/** The course of one of Vegagerðin's segments. Its feed has neither coordinates nor road numbers. */
+/** The geometry of one of Vegagerðin's segments. Its feed has neither coordinates nor road numbers. */
 export interface RoadSegment {
   /** The base id; see `toBaseSegmentId`. */
   segmentId: string;
@@ -11,7 +11,7 @@ export interface RoadSegment {
   roadNumbers: string[];
   /** An F-road, or a highland section that counts as one. */
   isFRoad: boolean;
-  /** Encoded polylines, so that a list of roads does not pay for their geometry. */
+  /** Encoded polylines, so that listing the roads decodes no geometry. */
   encodedLines: string[];
 }
 

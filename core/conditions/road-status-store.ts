@@ -3,10 +3,9 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { ReadonlyStore } from '@/core/adapters';
 import type { Services } from '@/core/services';
 import type { FeedStates } from './feed';
-import { selectCurrentNotices, type RoadNotice, type RoadReport } from './road-records';
+import { listClosedSegmentIds, selectCurrentNotices, type RoadNotice, type RoadReport } from './road-records';
 import type { RoadStatus, RoadStatusMap } from './road-status';
 
-/** A notice of a driving ban closes its whole segment, whatever the report on its surface says. */
 function createStatusMap(reports: RoadReport[], notices: RoadNotice[]): RoadStatusMap {
   const statuses = new Map<string, RoadStatus>(
     reports.map(({ segmentId, status, isMountainVehiclesOnly, isUnploughed }) => [
@@ -14,8 +13,7 @@ function createStatusMap(reports: RoadReport[], notices: RoadNotice[]): RoadStat
       { segmentId, status, isMountainVehiclesOnly, isUnploughed },
     ]),
   );
-  for (const { segmentId, isClosure } of notices) {
-    if (!isClosure || segmentId === null) continue;
+  for (const segmentId of listClosedSegmentIds(notices)) {
     const { isMountainVehiclesOnly = false, isUnploughed = false } = statuses.get(segmentId) ?? {};
     statuses.set(segmentId, { segmentId, status: 'closed', isMountainVehiclesOnly, isUnploughed });
   }

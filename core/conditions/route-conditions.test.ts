@@ -93,6 +93,9 @@ test.each([
   ['on the route', { lat: 65, lon: -20 }, 1],
   ['on an unused part of the segment', { lat: 65, lon: -18 }, 0],
   ['of a closure anywhere on the segment', { lat: 65, lon: -18, isClosure: true }, 1],
+  ['on the segment without a position', { lat: null, lon: null }, 1],
+  ['on the route without a segment', { lat: 65, lon: -20, segmentId: null }, 1],
+  ['of a distant closure without a segment', { lat: 66, lon: -20, segmentId: null, isClosure: true }, 0],
   ['on a crossing road', { lat: 65, lon: -20, segmentId: '999' }, 0],
 ])('a notice %s', (_, fields, expectedCount) => {
   expect(selectRouteNotices(route, [createRoadNotice(fields)])).toHaveLength(expectedCount);

@@ -3,7 +3,7 @@ import { getDistanceToLineM, ICELAND_RULER } from '@/core/geo/iceland-ruler';
 import { toCoordinate, type Coordinate } from '@/core/geo/lat-lon';
 import type { Route, SegmentSpan } from '@/core/routing/route';
 import { findForecastStep } from './forecast';
-import type { RoadNotice } from './road-records';
+import { deduplicateNotices, getNoticePosition, type RoadNotice } from './road-records';
 import { createStationSearch } from './station-search';
 import type { ForecastStation } from './station-weather';
 
@@ -98,18 +98,17 @@ export function selectRouteNotices(
   { geometry, segmentSpans }: Pick<Route, 'geometry' | 'segmentSpans'>,
   notices: RoadNotice[],
 ): RoadNotice[] {
-  function isOnSpan(notice: RoadNotice, { startIndex, endIndex }: SegmentSpan): boolean {
-    return (
-      getDistanceToLineM(toCoordinate(notice), geometry.slice(startIndex, endIndex + 1)) <=
-      MAX_NOTICE_DISTANCE_M
-    );
+  function isOnSpan(notice: RoadNotice, { segmentId, startIndex, endIndex }: SegmentSpan): boolean {
+    const isSameSegment = notice.segmentId === segmentId;
+    if (!isSameSegment && notice.segmentId !== null) return false;
+    const position = getNoticePosition(notice);
+    if (!position || (isSameSegment && notice.isClosure)) return isSameSegment;
+    const line = geometry.slice(startIndex, endIndex + 1);
+    return getDistanceToLineM(toCoordinate(position), line) <= MAX_NOTICE_DISTANCE_M;
   }
-  const passedNotices = segmentSpans.flatMap((span) =>
-    notices.filter(
-      (notice) => notice.segmentId === span.segmentId && (notice.isClosure || isOnSpan(notice, span)),
-    ),
+  return deduplicateNotices(
+    segmentSpans.flatMap((span) => notices.filter((notice) => isOnSpan(notice, span))),
   );
-  return [...new Set(passedNotices)];
 }
 
 /** The strongest wind forecast at the station nearest to each sample, for the time at which the route passes. */

@@ -23,9 +23,9 @@ export type WeatherGrid = z.infer<typeof weatherGridSchema>;
 
 /** The charts' URLs are undocumented, so their failures are kept apart from every feed. */
 export interface WeatherCharts {
-  /** The chart for that hour, downloaded if need be; failing that, the nearest stored one; or null. */
+  /** The chart for `validTimeMs`, downloaded if necessary. Falls back to the nearest stored chart, then to null. */
   loadChart(variable: WeatherVariable, validTimeMs: number): Promise<WeatherGrid | null>;
-  /** Stores six-hourly charts of the next two days, and stops at the first failure. */
+  /** Stores six-hourly charts of the next two days, up to each variable's first missing chart. Never rejects. */
   prefetchCharts(): Promise<void>;
 }
 
@@ -95,31 +95,36 @@ export function createWeatherCharts(
     await deleteUnusedImages(fileSystem, IMAGE_DIRECTORY, grids);
   }
 
-  /** Resolves to whether a current chart for that hour is stored afterwards. */
+  /** Resolves to whether a current chart for that hour is stored afterwards. Rejects on an outage or a storage error. */
   async function updateChart(variable: WeatherVariable, validTimeMs: number): Promise<boolean> {
-    try {
-      const grid = findNearestGrid(await readGrids(), variable, validTimeMs);
-      if (grid?.validTimeMs === validTimeMs && clock.getTimeMs() - grid.fetchedAtMs < MAX_AGE_MS) return true;
-      if (networkType.getState() === 'none') return false;
+    const grid = findNearestGrid(await readGrids(), variable, validTimeMs);
+    if (grid?.validTimeMs === validTimeMs && clock.getTimeMs() - grid.fetchedAtMs < MAX_AGE_MS) return true;
+    if (networkType.getState() === 'none') return false;
 
-      const image = await fetchChart(variable, validTimeMs);
-      if (image) await storageMutex.runExclusive(() => saveChart(variable, validTimeMs, image));
-      return image !== null;
-    } catch {
-      return false;
+    const image = await fetchChart(variable, validTimeMs);
+    if (image) await storageMutex.runExclusive(() => saveChart(variable, validTimeMs, image));
+    return image !== null;
+  }
+
+  async function prefetchVariable(variable: WeatherVariable): Promise<void> {
+    const firstTimeMs = Math.ceil(clock.getTimeMs() / PREFETCH_INTERVAL_MS) * PREFETCH_INTERVAL_MS;
+    for (let stepIndex = 0; stepIndex < PREFETCH_STEP_COUNT; stepIndex++) {
+      const isStored = await updateChart(variable, firstTimeMs + stepIndex * PREFETCH_INTERVAL_MS);
+      if (!isStored) return;
     }
   }
 
   return {
     async loadChart(variable, validTimeMs) {
-      await updateChart(variable, validTimeMs);
+      await updateChart(variable, validTimeMs).catch(() => false);
       return findNearestGrid(await readGrids(), variable, validTimeMs);
     },
     async prefetchCharts() {
-      const firstTimeMs = Math.ceil(clock.getTimeMs() / PREFETCH_INTERVAL_MS) * PREFETCH_INTERVAL_MS;
-      for (const variable of WEATHER_VARIABLES)
-        for (let stepIndex = 0; stepIndex < PREFETCH_STEP_COUNT; stepIndex++)
-          if (!(await updateChart(variable, firstTimeMs + stepIndex * PREFETCH_INTERVAL_MS))) return;
+      try {
+        for (const variable of WEATHER_VARIABLES) await prefetchVariable(variable);
+      } catch {
+        // The remaining requests would fail too. Opening a chart retries it, and reports a failure.
+      }
     },
   };
 }

@@ -17,3 +17,7 @@ test('an expired warning is left out', () => {
 test('a warning that has yet to begin is kept', () => {
   expect(selectCurrentWarnings([createWarning()], FIXTURE_TIME_MS - 1)).toHaveLength(1);
 });
+
+test('a warning without an end is kept', () => {
+  expect(selectCurrentWarnings([createWarning({ validToMs: null })], FIXTURE_TIME_MS)).toHaveLength(1);
+});

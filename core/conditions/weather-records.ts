@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit/array';
 import type { Coordinate, LatLon } from '@/core/geo/lat-lon';
 import type { LocalizedText } from './localized-text';
 
@@ -29,7 +30,8 @@ export interface Warning {
   headline: LocalizedText;
   text: LocalizedText;
   validFromMs: number;
-  validToMs: number;
+  /** Null when the warning applies until further notice. */
+  validToMs: number | null;
   /** Closed rings. A warning without any applies to the whole country. */
   polygons: Coordinate[][];
 }
@@ -39,13 +41,8 @@ export type WeatherVariable = (typeof WEATHER_VARIABLES)[number];
 
 /** Warnings that are in force or have yet to begin, by level and then by start. */
 export function selectCurrentWarnings(warnings: Warning[], nowMs: number): Warning[] {
-  return warnings
-    .filter(({ validToMs }) => validToMs > nowMs)
-    .sort(
-      (first, second) =>
-        WARNING_LEVELS.indexOf(first.level) - WARNING_LEVELS.indexOf(second.level) ||
-        first.validFromMs - second.validFromMs,
-    );
+  const currentWarnings = warnings.filter(({ validToMs }) => validToMs === null || validToMs > nowMs);
+  return sortBy(currentWarnings, [({ level }) => WARNING_LEVELS.indexOf(level), 'validFromMs']);
 }
 
 /** From this mean speed, gusts are a hazard to high-sided vehicles, motorcycles and walkers. */

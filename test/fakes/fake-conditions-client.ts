@@ -8,6 +8,10 @@ import type { Warning, WeatherStation } from '@/core/conditions/weather-records'
 
 export const FIXTURE_TIME_MS = Date.parse('2027-01-15T12:00:00Z');
 
+export function getFixtureTimeMs(offsetH: number): number {
+  return FIXTURE_TIME_MS + offsetH * millisecondsInHour;
+}
+
 export function createRoadReport(fields: Partial<RoadReport> = {}): RoadReport {
   return {
     segmentId: '100',
@@ -78,6 +82,7 @@ const WEBCAMS: Webcam[] = Array.from({ length: 12 }, (_, index) => ({
 export class FakeConditionsClient implements ConditionsClient {
   failure: 'none' | 'timeout' | 'serverError' | 'empty' = 'none';
   exportedAtMs: number | null = null;
+  skippedRowCount = 0;
   requestCount = 0;
   roadReports = [
     createRoadReport(),
@@ -88,15 +93,18 @@ export class FakeConditionsClient implements ConditionsClient {
       note: { is: 'Lokað, stórhríð', en: 'Closed, blizzard' },
     }),
   ];
+  roadNotices = [createRoadNotice()];
+  warnings = [createWarning()];
+  forecasts = [createStationForecast()];
 
-  fetchRoadReports = () => this.respond(this.roadReports);
-  fetchRoadNotices = () => this.respond([createRoadNotice()]);
-  fetchWebcams = () => this.respond(WEBCAMS);
-  fetchWarnings = () => this.respond([createWarning()]);
-  fetchStations = () => this.respond([STATION]);
-  fetchForecasts = () => this.respond([createStationForecast()]);
+  fetchRoadReports = () => this.createResult(this.roadReports);
+  fetchRoadNotices = () => this.createResult(this.roadNotices);
+  fetchWebcams = () => this.createResult(WEBCAMS);
+  fetchWarnings = () => this.createResult(this.warnings);
+  fetchStations = () => this.createResult([STATION]);
+  fetchForecasts = () => this.createResult(this.forecasts);
   fetchObservations = () =>
-    this.respond([
+    this.createResult([
       {
         stationId: STATION.id,
         timeMs: FIXTURE_TIME_MS,
@@ -111,7 +119,7 @@ export class FakeConditionsClient implements ConditionsClient {
   /** Serves webcam images and the charts that are stored as WeatherGrid records. */
   async fetchImage(url: string) {
     const [image] = (
-      await this.respond([
+      await this.createResult([
         { bytes: new TextEncoder().encode(url), extension: 'jpg', lastModifiedMs: FIXTURE_TIME_MS },
       ])
     ).rows;
@@ -119,13 +127,13 @@ export class FakeConditionsClient implements ConditionsClient {
     return image;
   }
 
-  private async respond<Row>(rows: Row[]): Promise<FeedResult<Row>> {
+  private async createResult<Row>(rows: Row[]): Promise<FeedResult<Row>> {
     this.requestCount += 1;
     if (this.failure === 'timeout') throw new ProviderError('timeout', 'Fake timeout');
     if (this.failure === 'serverError') throw new ProviderError('refused', 'Fake status 500', 500);
     return {
       rows: this.failure === 'empty' ? [] : rows,
-      skippedRowCount: 0,
+      skippedRowCount: this.skippedRowCount,
       exportedAtMs: this.exportedAtMs,
     };
   }

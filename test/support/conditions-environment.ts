@@ -3,7 +3,7 @@ import { createSettingsService } from '@/core/settings/settings';
 import { FakeConditionsClient, FIXTURE_TIME_MS } from '@/test/fakes/fake-conditions-client';
 import { createTestAdapters } from './test-adapters';
 
-/** A ConditionsService on the fake client, with a clock that stands still at the fixtures' time. */
+/** A ConditionsService on the fake client, with a clock that is fixed at `FIXTURE_TIME_MS` until it is advanced. */
 export async function createConditionsEnvironment() {
   const environment = createTestAdapters();
   const { adapters } = environment;
@@ -19,7 +19,7 @@ export async function createConditionsEnvironment() {
     client,
     settings,
     service: createService(),
-    /** A second service on the same storage stands for a restart. */
+    /** A second service on the same storage simulates a restart. */
     createService,
     advanceTime(durationMs: number) {
       timeMs += durationMs;

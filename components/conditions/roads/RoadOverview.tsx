@@ -20,7 +20,7 @@ import { useUpdateSettings } from '@/hooks/use-update-settings';
 const DRAWING_HEIGHT = 184;
 const PAINT_ORDER = [...ROAD_STATUS_ORDER].reverse();
 
-/** The whole network at a glance. A press shows it on the map. */
+/** A thumbnail of the whole road network. A press shows it on the map. */
 export function RoadOverview({ isOutdated }: { isOutdated: boolean }): ReactElement | null {
   const { conditions, mapData, mapController } = useServices();
   const strings = useStrings();

@@ -6,6 +6,7 @@ import { ThemedText } from '@/components/ui/ThemedText';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
 import type { RoadListItem } from '@/core/conditions/road-list';
+import { getNoticePosition } from '@/core/conditions/road-records';
 import { useLanguage } from '@/hooks/use-settings';
 import { useShowConditionOnMap } from '@/hooks/use-show-condition-on-map';
 import { useStrings } from '@/hooks/use-strings';
@@ -57,7 +58,9 @@ export const RoadRow = memo(function RoadRow({ item, isOutdated }: RoadRowProps)
   return (
     <Touchable
       accessibilityHint={common.showOnMap}
-      onPress={() => showOnMap({ segment: item.segment, point: isNotice ? item.notice : null })}
+      onPress={() =>
+        showOnMap({ segment: item.segment, point: isNotice ? getNoticePosition(item.notice) : null })
+      }
       style={styles.row}
     >
       {content}

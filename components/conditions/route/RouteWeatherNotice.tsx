@@ -17,7 +17,7 @@ export function RouteWeatherNotice({ route }: { route: Route }): ReactElement | 
     <Notice
       tone={WARNING_TONES[warning.level]}
       icon="weather-windy"
-      title={`${levels[warning.level]}: ${warning.area[language]}`}
+      title={[levels[warning.level], warning.area[language]].filter(Boolean).join(': ')}
       message={warning.headline[language]}
     />
   );

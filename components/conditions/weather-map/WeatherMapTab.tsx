@@ -34,11 +34,20 @@ export function WeatherMapTab(): ReactElement {
     0,
     timesMs.findIndex((timeMs) => timeMs >= requestedTimeMs),
   );
-  // The thumb follows the finger at once, and the map skips the frames that it has no time for.
+  // The slider updates immediately. The map renders at a lower priority, and can skip frames.
   const frameTimeMs = useDeferredValue(timesMs[selectedIndex] ?? nowMs);
 
   if (stations.length === 0) return <NoDataState name="forecasts" />;
-  if (timesMs.length === 0) return <EmptyState icon="clock-alert-outline" title={weather.forecastEnded} />;
+  if (timesMs.length === 0)
+    return (
+      <ScrollView>
+        <EmptyState
+          icon="clock-alert-outline"
+          title={weather.forecastEnded}
+          hint={weather.forecastEndedHint}
+        />
+      </ScrollView>
+    );
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.content}>
       <VariablePicker value={variable} onChange={setVariable} />

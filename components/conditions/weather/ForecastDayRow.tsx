@@ -51,9 +51,9 @@ interface ForecastDayRowProps {
 /** A day's extremes. A press lists its steps. */
 export function ForecastDayRow({ day, position, nowMs }: ForecastDayRowProps): ReactElement {
   const { colors } = useTheme();
-  const { weather, weatherMap } = useStrings().conditions;
-  const { formatTime, formatQuantity } = useFormatter();
-  const { formatDay, formatPrecipitation } = useConditionsFormatter();
+  const { weather } = useStrings().conditions;
+  const { formatTime } = useFormatter();
+  const { formatDay, formatPrecipitation, formatPrecipitationRate } = useConditionsFormatter();
   const [isExpanded, setIsExpanded] = useState(false);
 
   return (
@@ -89,9 +89,7 @@ export function ForecastDayRow({ day, position, nowMs }: ForecastDayRowProps): R
               time={<ThemedText variant="detail">{formatTime(step.timeMs)}</ThemedText>}
               symbol={<WeatherSymbol step={step} position={position} />}
               temperature={<Temperature tempC={step.tempC} variant="bodyStrong" />}
-              precipitation={
-                step.precipMmPerH ? formatQuantity(step.precipMmPerH, weatherMap.units.precip, 1) : ''
-              }
+              precipitation={formatPrecipitationRate(step.precipMmPerH)}
               wind={step}
             />
           </View>

@@ -16,6 +16,7 @@ export function WarningCard({ warning }: { warning: Warning }): ReactElement {
   const { formatDay } = useConditionsFormatter();
   const { fill, text } = useConditionsColors().warningLevel[warning.level];
   const isInForce = useConditionsTime() >= warning.validFromMs;
+  const endLabel = warning.validToMs === null ? strings.openEnded : formatDay(warning.validToMs, 'dayTime');
 
   return (
     <Card accessible style={styles.card}>
@@ -35,7 +36,7 @@ export function WarningCard({ warning }: { warning: Warning }): ReactElement {
           {[warning.area[language], warning.headline[language]].filter(Boolean).join(': ')}
         </ThemedText>
         <ThemedText variant="captionStrong" color="textMuted">
-          {formatDay(warning.validFromMs, 'dayTime')} – {formatDay(warning.validToMs, 'dayTime')}
+          {formatDay(warning.validFromMs, 'dayTime')} – {endLabel}
         </ThemedText>
         <ThemedText variant="detail">{warning.text[language]}</ThemedText>
       </View>

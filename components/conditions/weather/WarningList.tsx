@@ -4,7 +4,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import type { Warning } from '@/core/conditions/weather-records';
-import { useIsFeedOutdated } from '@/hooks/use-conditions';
+import { useFeedSnapshot, useIsFeedOutdated } from '@/hooks/use-conditions';
 import { useStrings } from '@/hooks/use-strings';
 import { WarningCard } from './WarningCard';
 
@@ -17,6 +17,7 @@ export function WarningList({
 }): ReactElement {
   const strings = useStrings().conditions.warnings;
   const isOutdated = useIsFeedOutdated('warnings');
+  const hasSkippedRows = (useFeedSnapshot('warnings')?.skippedRowCount ?? 0) > 0;
   return (
     <FeedSection title={strings.title} name="warnings">
       {warnings.map((warning) => (
@@ -24,7 +25,7 @@ export function WarningList({
       ))}
       {warnings.length === 0 && (
         <ListSection>
-          {isOutdated ? (
+          {isOutdated || hasSkippedRows ? (
             <ListRow leading={<IconTile icon="help" color="grey" />} title={strings.outdated} />
           ) : (
             <ListRow leading={<IconTile icon="check" color="green" />} title={emptyTitle} />

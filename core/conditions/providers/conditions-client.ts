@@ -10,6 +10,7 @@ import { parseRoadNotices, parseRoadReports, parseWebcams } from './parse-road-f
 import { findLatestTime } from './parse-rows';
 import { parseWarnings } from './parse-warnings';
 import { parseObservations, parseStations } from './parse-weather-feeds';
+import { isResponseError } from './provider-error';
 import { requestBytes, requestText } from './provider-request';
 
 /** The nationwide feeds of Vegagerðin and Veðurstofa Íslands. Every method rejects with a ProviderError only. */
@@ -31,6 +32,8 @@ const FORECAST_URL = 'https://xmlweather.vedur.is/?op_w=xml&type=forec&lang=en&v
 
 /** A batch is about 400 KB, which a weak mobile connection can transfer within the timeout. */
 const FORECAST_BATCH_SIZE = 30;
+/** One faulty station can fail its batch. More failed batches than this indicate an outage. */
+const MAX_FAILED_BATCH_COUNT = 2;
 
 export function createConditionsClient(http: HttpClient): ConditionsClient {
   function requestJson(url: string): Promise<string> {
@@ -41,12 +44,19 @@ export function createConditionsClient(http: HttpClient): ConditionsClient {
     const sortedIds = [...stationIds].sort((first, second) => Number(first) - Number(second));
     const rows: StationForecast[] = [];
     let skippedRowCount = 0;
+    let failedBatchCount = 0;
     // One request at a time: the provider blocks heavy users.
     for (const batchIds of chunk(sortedIds, FORECAST_BATCH_SIZE)) {
       const url = `${FORECAST_URL}&ids=${batchIds.join(';')}&params=T;F;D;W;R;N`;
-      const batch = await parseForecasts(await requestText(http, { url, accept: '*/*' }));
-      rows.push(...batch.rows);
-      skippedRowCount += batch.skippedRowCount;
+      try {
+        const batch = await parseForecasts(await requestText(http, { url, accept: '*/*' }));
+        rows.push(...batch.rows);
+        skippedRowCount += batch.skippedRowCount;
+      } catch (error) {
+        failedBatchCount += 1;
+        if (!isResponseError(error) || failedBatchCount > MAX_FAILED_BATCH_COUNT) throw error;
+        skippedRowCount += batchIds.length;
+      }
     }
     return { rows, skippedRowCount, exportedAtMs: findLatestTime(rows.map(({ runTimeMs }) => runTimeMs)) };
   }

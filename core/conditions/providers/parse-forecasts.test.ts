@@ -36,6 +36,15 @@ test('an empty or absent element is null, not zero', async () => {
   });
 });
 
+test('an impossible value is null', async () => {
+  expect(await parseStep('<T>-99</T><F>999</F><R>-1</R><N>999</N>')).toMatchObject({
+    tempC: null,
+    windMs: null,
+    precipMm: null,
+    cloudPct: null,
+  });
+});
+
 test.each([
   ['Clear sky', 'clear'],
   ['Partly cloudy', 'partlyCloudy'],

@@ -2,7 +2,8 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { mapInSlices } from '@/core/async/map-in-slices';
 import { SKY_TYPES, type SkyType, type StationForecast } from '@/core/conditions/forecast';
 import { parseProviderTime, type ParsedRows } from './parse-rows';
-import { ProviderError } from './provider-error';
+import { createFormatError } from './provider-error';
+import { READING_RANGES, type ReadingRange } from './reading-ranges';
 
 export const WIND_LETTERS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
 
@@ -34,7 +35,7 @@ const COMPLETE_DOCUMENT_PATTERN = /<\/forecasts>|<forecasts\s*\/>/;
 
 /**
  * The text of the first `<name>` element, or an empty string. A nationwide refresh has about 200,000 elements,
- * all flat and without attributes, so they are read in place instead of building a tree on the UI's thread.
+ * all flat and without attributes, so they are read in place instead of building a tree on the JavaScript thread.
  */
 function readElement(xml: string, name: string): string {
   const tagIndex = xml.indexOf(`<${name}>`);
@@ -43,9 +44,9 @@ function readElement(xml: string, name: string): string {
   return xml.slice(textIndex, xml.indexOf('<', textIndex)).trim();
 }
 
-function readNumber(xml: string, name: string): number | null {
+function readNumber(xml: string, name: string, { min, max }: ReadingRange): number | null {
   const value = parseFloat(readElement(xml, name).replace(',', '.'));
-  return Number.isFinite(value) ? value : null;
+  return value >= min && value <= max ? value : null;
 }
 
 function readSkyIndex(xml: string): number | null {
@@ -73,19 +74,18 @@ function parseStation(stationXml: string): StationForecast | null {
     stationId,
     runTimeMs,
     stepHours: steps.map(({ hour }) => hour),
-    tempC: steps.map(({ xml }) => readNumber(xml, 'T')),
-    windMs: steps.map(({ xml }) => readNumber(xml, 'F')),
+    tempC: steps.map(({ xml }) => readNumber(xml, 'T', READING_RANGES.tempC)),
+    windMs: steps.map(({ xml }) => readNumber(xml, 'F', READING_RANGES.windMs)),
     windDirDeg: steps.map(({ xml }) => WIND_DIRECTIONS.get(readElement(xml, 'D')) ?? null),
-    precipMm: steps.map(({ xml }) => readNumber(xml, 'R')),
-    cloudPct: steps.map(({ xml }) => readNumber(xml, 'N')),
+    precipMm: steps.map(({ xml }) => readNumber(xml, 'R', READING_RANGES.precipMm)),
+    cloudPct: steps.map(({ xml }) => readNumber(xml, 'N', READING_RANGES.cloudPct)),
     skyIndex: steps.map(({ xml }) => readSkyIndex(xml)),
   };
 }
 
 /** Parses one response of xmlweather. Many stations have no forecast at all; those do not count as skipped. */
 export async function parseForecasts(xml: string): Promise<ParsedRows<StationForecast>> {
-  if (!COMPLETE_DOCUMENT_PATTERN.test(xml))
-    throw new ProviderError('invalid', 'Response is not a complete <forecasts> document');
+  if (!COMPLETE_DOCUMENT_PATTERN.test(xml)) throw createFormatError('a complete <forecasts> document', xml);
   const stationXmls = xml.split('<station ').filter((stationXml) => stationXml.includes('<forecast>'));
   const rows = (await mapInSlices(stationXmls, parseStation)).filter((forecast) => forecast !== null);
   return { rows, skippedRowCount: stationXmls.length - rows.length };

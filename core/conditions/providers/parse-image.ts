@@ -1,4 +1,4 @@
-import { ProviderError } from './provider-error';
+import { createFormatError } from './provider-error';
 import type { ProviderResponse } from './provider-request';
 
 export interface ProviderImage {
@@ -13,10 +13,10 @@ const SIGNATURES = [
   { extension: 'gif', prefix: [0x47, 0x49, 0x46, 0x38] },
 ];
 
-/** Checks the file signature, because a captive portal answers any URL with a page. */
+/** Checks the file signature, because a captive portal responds to any URL with HTML. */
 export function parseImage({ bytes, headers }: ProviderResponse): ProviderImage {
   const signature = SIGNATURES.find(({ prefix }) => prefix.every((byte, index) => bytes[index] === byte));
-  if (!signature) throw new ProviderError('invalid', 'Response is not a JPEG, PNG or GIF image');
+  if (!signature) throw createFormatError('a JPEG, PNG or GIF signature', bytes.subarray(0, 4).join(' '));
   const lastModifiedMs = Date.parse(headers.get('Last-Modified') ?? '');
   return {
     bytes,

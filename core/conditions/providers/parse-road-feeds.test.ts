@@ -12,6 +12,7 @@ const CONDITION_ROW = {
   Snjomokstursregla: '7X',
   DagsKeyrtUt: '2027-01-15T11:58:00Z',
 };
+const NOTICE_ROW = { IdPunktur: 1, IdButur: 123450037, Breidd: 65, Lengd: -18, Astand: 'ANNAD' };
 const WEBCAM_ROW = {
   Maelist_nr: 1,
   Myndavel: 'Heiði',
@@ -32,6 +33,7 @@ describe('road reports', () => {
   test.each([
     ['GREIDFAERT', null, 'open'],
     ['GREIDFAERT', 'ALLUR_AKSTUR_BANN', 'closed'],
+    [null, 'ALLUR_AKSTUR_BANN', 'closed'],
     ['GREIDFAERT', 'STORHRID', 'difficult'],
     ['GREIDFAERT', 'NYR_KODI', 'unknown'],
     ['HALKA', 'NYR_KODI', 'difficult'],
@@ -87,11 +89,48 @@ describe('road reports', () => {
   });
 });
 
-test('a notice without English text falls back to the Icelandic', async () => {
-  const { rows } = await parseRoadNotices(
-    formatRows({ IdPunktur: 1, Breidd: 65, Lengd: -18 }, { Aths: 'Brúin er lokuð', AthsEn: null }),
+describe('road notices', () => {
+  async function parseNotice(fields: object) {
+    return (await parseRoadNotices(formatRows(NOTICE_ROW, fields))).rows[0];
+  }
+
+  test('a notice without English text falls back to the Icelandic', async () => {
+    expect((await parseNotice({ Aths: 'Brúin er lokuð', AthsEn: null })).text.en).toBe('Brúin er lokuð');
+  });
+
+  test.each([{ IdPunktur: null }, { Breidd: null }, { Breidd: 0, Lengd: 0 }, { GildirTil: 'later' }])(
+    'a driving ban with %j still closes its segment',
+    async (fields) => {
+      expect(await parseNotice({ Astand: 'ALLUR_AKSTUR_BANN', ...fields })).toMatchObject({
+        segmentId: '12345',
+        isClosure: true,
+        validToMs: null,
+      });
+    },
   );
-  expect(rows[0].text.en).toBe('Brúin er lokuð');
+
+  test.each([
+    [{ Astand: 'LOKAD' }, true],
+    [{ AthsEn: 'A landslide fell overnight. The road is closed.' }, true],
+    [{ AthsEn: 'Road closed because of flooding' }, true],
+    [{ Aths: 'Vegurinn er lokaður vegna skriðu.' }, true],
+    [{ AthsEn: 'The road is closed to lorries.' }, false],
+    [{ AthsEn: 'One lane of the road is closed.' }, false],
+    [{ Aths: 'Vegurinn er lokaður vörubílum.' }, false],
+    [{ Astand: 'NYR_KODI' }, false],
+  ])('a notice with %j is a closure: %s', async (fields, expected) => {
+    expect((await parseNotice(fields)).isClosure).toBe(expected);
+  });
+
+  test('keeps one point’s row for each segment', async () => {
+    const { rows } = await parseRoadNotices(formatRows(NOTICE_ROW, {}, { IdButur: 678900037 }));
+    expect(rows.map(({ segmentId }) => segmentId)).toEqual(['12345', '67890']);
+  });
+
+  test('skips a notice that has neither a segment nor a position', async () => {
+    const body = formatRows(NOTICE_ROW, {}, { IdButur: null, Breidd: null });
+    expect((await parseRoadNotices(body)).skippedRowCount).toBe(1);
+  });
 });
 
 describe('webcams', () => {
@@ -103,6 +142,10 @@ describe('webcams', () => {
       'https://www.vegagerdin.is/a.jpg',
       'https://www.vegagerdin.is/b.jpg',
     ]);
+  });
+
+  test('without a site number are grouped by name', async () => {
+    expect((await parseWebcams(formatRows(WEBCAM_ROW, { Maelist_nr: null }))).rows[0].siteId).toBe('Heiði');
   });
 
   test.each(['https://example.test/a.jpg', 'https://vegagerdin.is.example.test/a.jpg', 'a.jpg'])(

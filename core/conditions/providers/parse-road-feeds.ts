@@ -10,44 +10,52 @@ import {
 } from '@/core/conditions/road-records';
 import { toBaseSegmentId } from '@/core/conditions/road-status';
 import { FIELDS, findLatestTime, parseJsonRows } from './parse-rows';
-import { DRIVING_BAN_CODE, MOUNTAIN_VEHICLES_CODE, parseRoadStatus, UNPLOUGHED_CODE } from './road-codes';
+import {
+  DRIVING_BAN_CODE,
+  isClosureNotice,
+  MOUNTAIN_VEHICLES_CODE,
+  parseRoadStatus,
+  UNPLOUGHED_CODE,
+} from './road-codes';
 
-const { optionalText } = FIELDS;
-const optionalTime = FIELDS.time.nullable().catch(null);
+const { optionalNumber, optionalText, optionalTime } = FIELDS;
 const segmentIdSchema = z.number().min(10_000).transform(toBaseSegmentId);
 
-const conditionRowSchema = z.object({
-  IdButur: segmentIdSchema,
-  StuttNafnButs: optionalText,
-  FulltNafnButs: optionalText,
-  AstandYfirbord: z.string().trim(),
-  AstandVidbotaruppl: optionalText,
-  AstandLysing: optionalText,
-  AstandLysingEn: optionalText,
-  FrkvLysing: optionalText,
-  FrkvLysingEn: optionalText,
-  AsthungiLysing: optionalText,
-  AsthungiLysingEn: optionalText,
-  Snjomokstursregla: optionalText,
-  DagsKeyrtUt: optionalTime,
-});
+const conditionRowSchema = z
+  .object({
+    IdButur: segmentIdSchema,
+    StuttNafnButs: optionalText,
+    FulltNafnButs: optionalText,
+    AstandYfirbord: z.string().trim().nullable().catch(null),
+    AstandVidbotaruppl: optionalText,
+    AstandLysing: optionalText,
+    AstandLysingEn: optionalText,
+    FrkvLysing: optionalText,
+    FrkvLysingEn: optionalText,
+    AsthungiLysing: optionalText,
+    AsthungiLysingEn: optionalText,
+    Snjomokstursregla: optionalText,
+    DagsKeyrtUt: optionalTime,
+  })
+  .refine((row) => row.AstandYfirbord !== null || row.AstandVidbotaruppl === DRIVING_BAN_CODE);
 
-const noticeRowSchema = z.object({
-  IdPunktur: z.number(),
-  IdButur: segmentIdSchema.nullable().catch(null),
-  Breidd: FIELDS.lat,
-  Lengd: FIELDS.lon,
-  Astand: optionalText,
-  Lysing: optionalText,
-  LysingEn: optionalText,
-  Aths: optionalText,
-  AthsEn: optionalText,
-  GildirTil: optionalTime,
-  DagsKeyrtUt: optionalTime,
-});
+const noticeRowSchema = z
+  .object({
+    IdButur: segmentIdSchema.nullable().catch(null),
+    Breidd: FIELDS.lat.nullable().catch(null),
+    Lengd: FIELDS.lon.nullable().catch(null),
+    Astand: optionalText,
+    Lysing: optionalText,
+    LysingEn: optionalText,
+    Aths: optionalText,
+    AthsEn: optionalText,
+    GildirTil: optionalTime,
+    DagsKeyrtUt: optionalTime,
+  })
+  .refine((row) => row.IdButur !== null || (row.Breidd !== null && row.Lengd !== null));
 
 const webcamRowSchema = z.object({
-  Maelist_nr: z.number(),
+  Maelist_nr: optionalNumber,
   Myndavel: z.string().trim().min(1),
   Skyring: optionalText,
   Breidd: FIELDS.lat,
@@ -68,7 +76,7 @@ function toRoadReport(row: z.infer<typeof conditionRowSchema>): RoadReport {
   return {
     segmentId: row.IdButur,
     name: row.FulltNafnButs || row.StuttNafnButs,
-    status: parseRoadStatus(row.AstandYfirbord, row.AstandVidbotaruppl),
+    status: parseRoadStatus(row.AstandYfirbord ?? '', row.AstandVidbotaruppl),
     isMountainVehiclesOnly: [row.AstandYfirbord, row.AstandVidbotaruppl].includes(MOUNTAIN_VEHICLES_CODE),
     isUnploughed: row.Snjomokstursregla.includes(UNPLOUGHED_CODE),
     note: { is: noteParts.map(({ is }) => is).join(' · '), en: noteParts.map(({ en }) => en).join(' · ') },
@@ -92,18 +100,18 @@ export async function parseRoadReports(text: string): Promise<FeedResult<RoadRep
 /** Parses `faerdpunktar2017_1`. */
 export async function parseRoadNotices(text: string): Promise<FeedResult<RoadNotice>> {
   const { rows, skippedRowCount } = await parseJsonRows(text, noticeRowSchema);
-  const notices = rows.map((row) => ({
-    id: String(row.IdPunktur),
+  const notices = rows.map((row, index) => ({
+    id: String(index),
     segmentId: row.IdButur,
     lat: row.Breidd,
     lon: row.Lengd,
-    isClosure: row.Astand === DRIVING_BAN_CODE,
+    isClosure: isClosureNotice(row.Astand, [row.Aths, row.AthsEn]),
     title: createLocalizedText(row.Lysing, row.LysingEn),
     text: createLocalizedText(row.Aths, row.AthsEn),
     validToMs: row.GildirTil,
   }));
   return {
-    rows: uniqBy(notices, ({ id }) => id),
+    rows: notices,
     skippedRowCount,
     exportedAtMs: findLatestTime(rows.map((row) => row.DagsKeyrtUt)),
   };
@@ -114,7 +122,7 @@ export async function parseWebcams(text: string): Promise<FeedResult<Webcam>> {
   const { rows, skippedRowCount } = await parseJsonRows(text, webcamRowSchema);
   const webcams = rows.map((row) => ({
     id: row.Slod.replace(/^http:/, 'https:'),
-    siteId: String(row.Maelist_nr),
+    siteId: String(row.Maelist_nr ?? row.Myndavel),
     name: row.Myndavel,
     description: row.Skyring,
     lat: row.Breidd,

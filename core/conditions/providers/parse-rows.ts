@@ -1,6 +1,6 @@
 import { z, type ZodType } from 'zod';
 import { mapInSlices } from '@/core/async/map-in-slices';
-import { ProviderError } from './provider-error';
+import { createFormatError } from './provider-error';
 
 export interface ParsedRows<Row> {
   rows: Row[];
@@ -20,9 +20,12 @@ export function findLatestTime(timesMs: (number | null)[]): number | null {
   return knownTimesMs.length > 0 ? Math.max(...knownTimesMs) : null;
 }
 
-/** Schemas of the fields that several feeds share. An invalid optional field does not cost its row. */
+const timeSchema = z.string().transform(parseProviderTime).pipe(z.number());
+
+/** Schemas of the fields that several feeds share. An invalid optional field does not invalidate its row. */
 export const FIELDS = {
-  time: z.string().transform(parseProviderTime).pipe(z.number()),
+  time: timeSchema,
+  optionalTime: timeSchema.nullable().catch(null),
   optionalText: z.string().trim().catch(''),
   optionalNumber: z.number().nullable().catch(null),
   /** Iceland and its waters. */
@@ -33,19 +36,18 @@ export const FIELDS = {
 function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
-  } catch (error) {
-    throw new ProviderError('invalid', `Response is not JSON: ${String(error)}`);
+  } catch {
+    throw createFormatError('JSON', text);
   }
 }
 
 /** Skips invalid rows. A response in which no row is valid has changed its format, so it is an error. */
 export async function parseJsonRows<Row>(text: string, rowSchema: ZodType<Row>): Promise<ParsedRows<Row>> {
   const values = parseJson(text);
-  if (!Array.isArray(values)) throw new ProviderError('invalid', 'Response is not a JSON array');
+  if (!Array.isArray(values)) throw createFormatError('a JSON array', text);
 
   const results = await mapInSlices(values, (value) => rowSchema.safeParse(value));
   const rows = results.filter((result) => result.success).map(({ data }) => data);
-  if (rows.length === 0 && values.length > 0)
-    throw new ProviderError('invalid', `None of the response's ${values.length} rows is valid`);
+  if (rows.length === 0 && values.length > 0) throw createFormatError('at least one valid row', text);
   return { rows, skippedRowCount: values.length - rows.length };
 }

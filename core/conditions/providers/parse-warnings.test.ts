@@ -29,6 +29,31 @@ test('keeps a warning whose outline is unreadable', async () => {
   expect(await parseRows({ polygon: ['north coast'] })).toMatchObject([{ level: 'red', polygons: [] }]);
 });
 
+test('discards the whole outline when one of its rings is unreadable', async () => {
+  const polygon = [...WARNING_ROW.polygon, '65,-21 65, 66,-20'];
+  expect(await parseRows({ polygon })).toMatchObject([{ polygons: [] }]);
+});
+
+test('a warning without an onset starts when it was sent', async () => {
+  expect(await parseRows({ onset: null, sent: '2027-01-15T09:00:00-00:00' })).toMatchObject([
+    { validFromMs: Date.UTC(2027, 0, 15, 9) },
+  ]);
+});
+
+test('keeps a warning without an expiry', async () => {
+  expect(await parseRows({ expires: null })).toMatchObject([{ validToMs: null }]);
+});
+
+test('keeps different warnings without an identifier', async () => {
+  expect(
+    await parseRows({ identifier: null, headline_en: 'Wind' }, { identifier: null, headline_en: 'Snow' }),
+  ).toHaveLength(2);
+});
+
+test('uses the event as the headline when there is none', async () => {
+  expect(await parseRows({ event_en: 'Wind' })).toMatchObject([{ headline: { en: 'Wind' } }]);
+});
+
 test('takes the level from the severity when the colour is missing', async () => {
   expect(await parseRows({ parameter: null, severity: 'Severe' })).toMatchObject([{ level: 'orange' }]);
 });

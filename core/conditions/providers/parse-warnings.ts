@@ -6,7 +6,7 @@ import { WARNING_LEVELS, type Warning, type WarningLevel } from '@/core/conditio
 import type { Coordinate } from '@/core/geo/lat-lon';
 import { FIELDS, parseJsonRows } from './parse-rows';
 
-const { optionalText } = FIELDS;
+const { optionalText, optionalTime } = FIELDS;
 
 /** CAP's lists of named values, such as `{ "Color": ["Orange"] }`. */
 function createNamedValueSchema(name: string): z.ZodType<string> {
@@ -16,22 +16,28 @@ function createNamedValueSchema(name: string): z.ZodType<string> {
     .catch('');
 }
 
-const warningRowSchema = z.object({
-  identifier: z.string(),
-  msgtype: optionalText,
-  area_id: FIELDS.optionalNumber,
-  parameter: createNamedValueSchema('Color'),
-  severity: optionalText,
-  onset: FIELDS.time,
-  expires: FIELDS.time,
-  headline_is: optionalText,
-  headline_en: optionalText,
-  description_is: optionalText,
-  description_en: optionalText,
-  geocode_is: createNamedValueSchema('Spásvæði'),
-  geocode_en: createNamedValueSchema('Forecast Region'),
-  polygon: z.array(z.string()).catch([]),
-});
+const warningRowSchema = z
+  .object({
+    identifier: optionalText,
+    msgtype: optionalText,
+    area_id: FIELDS.optionalNumber,
+    parameter: createNamedValueSchema('Color'),
+    severity: optionalText,
+    sent: optionalTime,
+    // Both times are optional in CAP.
+    onset: optionalTime,
+    expires: FIELDS.time.nullish(),
+    event_is: optionalText,
+    event_en: optionalText,
+    headline_is: optionalText,
+    headline_en: optionalText,
+    description_is: optionalText,
+    description_en: optionalText,
+    geocode_is: createNamedValueSchema('Spásvæði'),
+    geocode_en: createNamedValueSchema('Forecast Region'),
+    polygon: z.array(z.string()).catch([]),
+  })
+  .refine(({ onset, sent }) => onset !== null || sent !== null);
 
 /** A warning with an unknown colour is still shown, at the level of its CAP severity. */
 function parseLevel(color: string, severity: string): WarningLevel {
@@ -46,23 +52,27 @@ function parsePolygon(text: string): Coordinate[] | null {
   const pairs = text.trim().split(/\s+/);
   if (pairs[0] !== pairs.at(-1)) pairs.push(pairs[0]!);
   const ring = pairs.map((pair): Coordinate => {
-    const [lat, lon] = pair.split(',');
-    return [Number(lon), Number(lat)];
+    const [lat = '', lon = ''] = pair.split(',');
+    return [parseFloat(lon), parseFloat(lat)];
   });
   return ring.length >= 4 && ring.flat().every(Number.isFinite) ? ring : null;
 }
 
 function toWarning(row: z.infer<typeof warningRowSchema>): Warning {
+  const level = parseLevel(row.parameter, row.severity);
+  const headline = createLocalizedText(row.headline_is || row.event_is, row.headline_en || row.event_en);
+  const rings = row.polygon.map(parsePolygon);
   return {
     // One CAP message can cover several areas and periods.
-    id: `${row.identifier}/${row.area_id}/${row.onset}`,
-    level: parseLevel(row.parameter, row.severity),
+    id: [row.identifier, row.area_id, row.onset, level, headline.is].join('/'),
+    level,
     area: createLocalizedText(row.geocode_is, row.geocode_en),
-    headline: createLocalizedText(row.headline_is, row.headline_en),
+    headline,
     text: createLocalizedText(row.description_is, row.description_en),
-    validFromMs: row.onset,
-    validToMs: row.expires,
-    polygons: row.polygon.map(parsePolygon).filter((ring) => ring !== null),
+    validFromMs: row.onset ?? row.sent!,
+    validToMs: row.expires ?? null,
+    // A partial outline would hide the warning from a part of its area.
+    polygons: rings.every((ring) => ring !== null) ? rings : [],
   };
 }
 

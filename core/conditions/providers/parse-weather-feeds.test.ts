@@ -11,11 +11,16 @@ test.each([
   expect(parseProviderTime(text)).toBe(Date.UTC(2026, 10, 20, 14, 20));
 });
 
-test('an impossible or missing reading becomes null without costing its row', async () => {
+test('an impossible or missing reading becomes null, and its row is kept', async () => {
   const { rows } = await parseObservations(
     JSON.stringify([{ station: 7, time: '2027-01-15T12:00:00', t: -99, f: 4.5, fg: null, d: 360 }]),
   );
   expect(rows).toMatchObject([{ tempC: null, windMs: 4.5, gustMs: null, windDirDeg: 360, precipMm: null }]);
+});
+
+test('an observation without any reading is omitted', async () => {
+  const body = JSON.stringify([{ station: 7, time: '2027-01-15T12:00:00', t: null, f: null }]);
+  expect((await parseObservations(body)).rows).toEqual([]);
 });
 
 test('a station without a position is skipped', async () => {

@@ -3,10 +3,10 @@ import { z } from 'zod';
 import type { FeedResult } from '@/core/conditions/feed';
 import type { Observation, WeatherStation } from '@/core/conditions/weather-records';
 import { FIELDS, findLatestTime, parseJsonRows } from './parse-rows';
+import { READING_RANGES, type ReadingRange } from './reading-ranges';
 
-/** A reading outside the physically possible range is a sensor fault, and becomes null. */
-function createReadingSchema(minValue: number, maxValue: number): z.ZodType<number | null> {
-  return z.number().min(minValue).max(maxValue).nullable().catch(null);
+function createReadingSchema({ min, max }: ReadingRange): z.ZodType<number | null> {
+  return z.number().min(min).max(max).nullable().catch(null);
 }
 
 const stationSchema = z
@@ -27,11 +27,11 @@ const observationSchema = z
   .object({
     station: z.int().positive(),
     time: FIELDS.time,
-    t: createReadingSchema(-60, 50),
-    f: createReadingSchema(0, 100),
-    fg: createReadingSchema(0, 120),
-    d: createReadingSchema(0, 360),
-    r: createReadingSchema(0, 500),
+    t: createReadingSchema(READING_RANGES.tempC),
+    f: createReadingSchema(READING_RANGES.windMs),
+    fg: createReadingSchema(READING_RANGES.gustMs),
+    d: createReadingSchema(READING_RANGES.windDirDeg),
+    r: createReadingSchema(READING_RANGES.precipMm),
   })
   .transform((row): Observation => ({
     stationId: String(row.station),
@@ -49,7 +49,15 @@ export async function parseStations(text: string): Promise<FeedResult<WeatherSta
   return { rows: uniqBy(rows, ({ id }) => id), skippedRowCount, exportedAtMs: null };
 }
 
+/** Omits a row without any reading, so that its station shows its forecast instead. */
 export async function parseObservations(text: string): Promise<FeedResult<Observation>> {
   const { rows, skippedRowCount } = await parseJsonRows(text, observationSchema);
-  return { rows, skippedRowCount, exportedAtMs: findLatestTime(rows.map(({ timeMs }) => timeMs)) };
+  const observations = rows.filter(({ tempC, windMs, gustMs, precipMm }) =>
+    [tempC, windMs, gustMs, precipMm].some((reading) => reading !== null),
+  );
+  return {
+    rows: observations,
+    skippedRowCount,
+    exportedAtMs: findLatestTime(observations.map(({ timeMs }) => timeMs)),
+  };
 }

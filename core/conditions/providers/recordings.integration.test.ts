@@ -74,7 +74,8 @@ test('road notices', async () => {
       lat: row.Breidd,
       lon: row.Lengd,
       segmentId: String(row.IdButur).slice(0, -4),
-      isClosure: row.LysingEn === 'Closed',
+      // The recording's one notice of water damage states the closure only in its text.
+      isClosure: ['Closed', 'Water damage'].includes(row.LysingEn),
       title: { is: row.Lysing, en: row.LysingEn },
       text: { en: (row.AthsEn || row.Aths || '').trim() },
       validToMs: Date.parse(row.GildirTil),
@@ -124,6 +125,27 @@ test.each([
       windDirDeg: row.d,
       precipMm: row.r,
     })),
+  );
+});
+
+describe.each([
+  ['roads/excerpt-faerd2017_1-2026-10-28.json', parseRoadReports],
+  ['roads/faerdpunktar2017_1-2026-10-28.json', parseRoadNotices],
+  ['roads/excerpt-vefmyndavelar2014_1.json', parseWebcams],
+  ['weather/excerpt-api-stations-2026-11-20.json', parseStations],
+  ['weather/excerpt-api-aws-10min-latest-2026-11-20.json', parseObservations],
+  ['weather/cap-active-detailed-all-2026-10-13.json', parseWarnings],
+])('%s with one corrupt row', (path, parseFeed) => {
+  test.each([[undefined], [null], [''], ['?'], [-1], [[]], [[null]], [{}]])(
+    'keeps the other rows when any field is %j',
+    async (value) => {
+      const [firstRow, ...otherRows] = readRawRows(path);
+      const expected = (await parseFeed(JSON.stringify(otherRows))).rows;
+      for (const fieldName of Object.keys(firstRow)) {
+        const { rows } = await parseFeed(JSON.stringify([...otherRows, { ...firstRow, [fieldName]: value }]));
+        expect(rows).toEqual(expect.arrayContaining<unknown>(expected));
+      }
+    },
   );
 });
 

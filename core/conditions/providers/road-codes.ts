@@ -43,3 +43,16 @@ export function parseRoadStatus(surfaceCode: string, additionalCode: string): Ro
   const status = SURFACE_STATUSES.get(surfaceCode);
   return (status === 'open' ? CLEAR_SURFACE_STATUSES.get(additionalCode) : status) ?? 'unknown';
 }
+
+/** A sentence that closes the road without restricting the closure to a vehicle class. */
+const CLOSURE_SENTENCE_PATTERNS = [
+  /^(the )?road (is )?closed($| due to | because )/i,
+  /^vegur(inn)? (er )?lokaður($| vegna )/i,
+];
+
+/** Some closures have the code of their cause, such as water damage, and are stated only in the text. */
+export function isClosureNotice(code: string, texts: string[]): boolean {
+  if (code === DRIVING_BAN_CODE || SURFACE_STATUSES.get(code) === 'closed') return true;
+  const sentences = texts.flatMap((text) => text.split(/[.!\n]/)).map((sentence) => sentence.trim());
+  return sentences.some((sentence) => CLOSURE_SENTENCE_PATTERNS.some((pattern) => pattern.test(sentence)));
+}

@@ -1,3 +1,4 @@
+import { round } from 'es-toolkit/math';
 import type { Point } from 'geojson';
 import { mapInSlices } from '@/core/async/map-in-slices';
 import { createStationSearch, type StationSearch } from '@/core/conditions/station-search';
@@ -21,9 +22,8 @@ const NEIGHBOR_COUNT = 6;
 /** Flattens the peak that inverse distance weighting would otherwise draw at each station. */
 const SMOOTHING_DISTANCE_M = 10_000;
 
-export function roundToThousandths(value: number): number {
-  return Math.round(value * 1000) / 1000;
-}
+/** Decimal places. Each frame is serialized for the renderer, so shorter numbers are faster. */
+export const GEOJSON_PRECISION = 3;
 
 /** A hexagonal lattice, on which blurred circles overlap more evenly than on a square one. */
 function listLatticePoints(): Coordinate[] {
@@ -37,7 +37,7 @@ function listLatticePoints(): Coordinate[] {
   for (let lat = south - latMargin, rowIndex = 0; lat <= north + latMargin; lat += latStep, rowIndex++) {
     const rowOffset = rowIndex % 2 === 0 ? 0 : lonStep / 2;
     for (let lon = west - lonMargin + rowOffset; lon <= east + lonMargin; lon += lonStep)
-      points.push([roundToThousandths(lon), roundToThousandths(lat)]);
+      points.push([round(lon, GEOJSON_PRECISION), round(lat, GEOJSON_PRECISION)]);
   }
   return points;
 }
@@ -46,9 +46,10 @@ function createNode(coordinates: Coordinate, stationSearch: StationSearch): Grid
   const neighbors = stationSearch.findNearest(coordinates, NEIGHBOR_COUNT, FADE_END_M);
   const nearestDistanceM = neighbors[0]?.distanceM;
   if (nearestDistanceM === undefined) return null;
+  const coverage = Math.min(1, (FADE_END_M - nearestDistanceM) / (FADE_END_M - FADE_START_M));
   return {
     geometry: { type: 'Point', coordinates },
-    coverage: roundToThousandths(Math.min(1, (FADE_END_M - nearestDistanceM) / (FADE_END_M - FADE_START_M))),
+    coverage: round(coverage, GEOJSON_PRECISION),
     stationIndexes: neighbors.map(({ stationIndex }) => stationIndex),
     weights: neighbors.map(({ distanceM }) => (1 + (distanceM / SMOOTHING_DISTANCE_M) ** 2) ** -2),
   };

@@ -1,14 +1,11 @@
-import { millisecondsInHour } from 'date-fns/constants';
 import type { StationForecast } from '@/core/conditions/forecast';
 import type { ForecastStation } from '@/core/conditions/station-weather';
 import type { WeatherVariable } from '@/core/conditions/weather-records';
 import { toLatLon, type Coordinate } from '@/core/geo/lat-lon';
 import { sortByDistance } from '@/core/geo/sort-by-distance';
-import { createStationForecast, FIXTURE_TIME_MS } from '@/test/fakes/fake-conditions-client';
+import { createStationForecast, getFixtureTimeMs } from '@/test/fakes/fake-conditions-client';
 import { createInterpolationGrid, FADE_END_M } from './interpolation-grid';
 import { createWeatherFrame, listFrameTimes } from './weather-frame';
-
-const addHours = (hourCount: number) => FIXTURE_TIME_MS + hourCount * millisecondsInHour;
 
 function createStation(lon: number, fields: Partial<StationForecast> = {}): ForecastStation {
   return {
@@ -28,7 +25,7 @@ async function createFrame(stations: ForecastStation[], variable: WeatherVariabl
     stations,
     grid,
     variable,
-    timeMs: addHours(hourCount),
+    timeMs: getFixtureTimeMs(hourCount),
     formatValue: String,
   });
   const nodes = field.features.map(({ geometry, properties }) => ({
@@ -81,5 +78,16 @@ test('cloud cover falls back to the weather phrase', async () => {
 });
 
 test('the slider offers only the hours that are still to come', () => {
-  expect(listFrameTimes([createStation(-20)], addHours(3))).toEqual([addHours(3), addHours(9)]);
+  expect(listFrameTimes([createStation(-20)], getFixtureTimeMs(3))).toEqual([
+    getFixtureTimeMs(3),
+    getFixtureTimeMs(9),
+  ]);
+});
+
+test('one station’s newer but truncated forecast does not shorten the slider', () => {
+  const stations = [
+    createStation(-20),
+    createStation(-19, { runTimeMs: getFixtureTimeMs(1), stepHours: [1] }),
+  ];
+  expect(listFrameTimes(stations, getFixtureTimeMs(1)).at(-1)).toBe(getFixtureTimeMs(9));
 });

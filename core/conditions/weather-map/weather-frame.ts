@@ -1,10 +1,18 @@
+import { maxBy } from 'es-toolkit/array';
+import { round } from 'es-toolkit/math';
 import type { FeatureCollection, Point } from 'geojson';
-import { findForecastStep, listForecastSteps, type Forecast, type SkyType } from '@/core/conditions/forecast';
+import {
+  countRemainingSteps,
+  findForecastStep,
+  listForecastSteps,
+  type Forecast,
+  type SkyType,
+} from '@/core/conditions/forecast';
 import type { ForecastStation } from '@/core/conditions/station-weather';
 import type { WeatherVariable } from '@/core/conditions/weather-records';
 import { toCoordinate } from '@/core/geo/lat-lon';
 import { createPointFeature } from '@/core/map/overlay-data';
-import { interpolateValue, roundToThousandths, type GridNode } from './interpolation-grid';
+import { GEOJSON_PRECISION, interpolateValue, type GridNode } from './interpolation-grid';
 
 /** What the weather map draws for one variable at one time. */
 interface WeatherFrame {
@@ -40,15 +48,10 @@ const VALUE_READERS: Record<WeatherVariable, (step: Forecast) => number | null> 
   cloud: ({ cloudPct, sky }) => cloudPct ?? (sky && (SKY_CLOUD_PCT[sky] ?? 100)),
 };
 
-/** The slider's times: the remaining steps of the newest and longest forecast. */
+/** The slider's times: those of the forecast with the most remaining steps. */
 export function listFrameTimes(stations: ForecastStation[], nowMs: number): number[] {
-  const [forecast] = stations
-    .map((station) => station.forecast)
-    .sort(
-      (first, second) =>
-        second.runTimeMs - first.runTimeMs || second.stepHours.length - first.stepHours.length,
-    );
-  return forecast ? listForecastSteps(forecast, nowMs).map(({ timeMs }) => timeMs) : [];
+  const station = maxBy(stations, ({ forecast }) => countRemainingSteps(forecast, nowMs));
+  return station ? listForecastSteps(station.forecast, nowMs).map(({ timeMs }) => timeMs) : [];
 }
 
 export function createWeatherFrame({
@@ -68,7 +71,7 @@ export function createWeatherFrame({
       fieldFeatures.push({
         type: 'Feature',
         geometry: node.geometry,
-        properties: { value: roundToThousandths(value), coverage: node.coverage },
+        properties: { value: round(value, GEOJSON_PRECISION), coverage: node.coverage },
       });
   }
 

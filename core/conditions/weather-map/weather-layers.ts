@@ -18,12 +18,12 @@ const CIRCLE_RADIUS_M = 2 * GRID_SPACING_M;
 /** The field has no detail beyond these zooms, so it fades out between them and leaves the stations' values. */
 const FIELD_FADE_ZOOMS = { start: 8, end: 10 };
 
-/** The topographic style, reduced to relief, coast, roads and names on a neutral ground. */
+/** The topographic style, reduced to relief, coast, roads and names on a neutral background. */
 export function createWeatherBaseStyle(mapStyle: StyleSpecification, theme: MapTheme): StyleSpecification {
   const { sea, land, outline } = WEATHER_MAP_PALETTES[theme];
   const { layers } = mapStyle;
   const nameLayers = layers
-    // Symbols that never yield, such as huts, would collide with the values.
+    // Symbols that allow overlap, such as huts, would cover the values.
     .filter(
       (layer) =>
         layer.type === 'symbol' &&
@@ -40,7 +40,7 @@ export function createWeatherBaseStyle(mapStyle: StyleSpecification, theme: MapT
       ...layers.filter(({ type }) => type === 'hillshade'),
       { id: 'sea', type: 'fill', ...selectTileLayer('sea'), paint: { 'fill-color': sea } },
       ...layers.filter(({ id }) => id === 'slot-surface'),
-      // Dims the field offshore, so that the country keeps its shape.
+      // Dims the field offshore, so that the coastline stays visible.
       {
         id: 'sea-mask',
         type: 'fill',

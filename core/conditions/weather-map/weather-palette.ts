@@ -62,7 +62,7 @@ interface WeatherMapPalette {
   legendOpacity: number;
 }
 
-/** The ground is neutral, so that every colour on the map is weather. */
+/** The background is neutral, so that only the weather field has colour. */
 export const WEATHER_MAP_PALETTES: Record<MapTheme, WeatherMapPalette> = {
   day: {
     sea: '#E4EBEF',
