@@ -1,7 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import sharp from 'sharp';
 import type { Bounds } from '@/core/geo/lat-lon';
-import type { Situation } from './configuration';
+import type { ResponseContext } from './configuration';
 import type { LocatedSegment } from './sites';
 import { computeWeather, type ModelWeather } from './weather-model';
 
@@ -51,7 +51,7 @@ const CHART_TYPES: ChartType[] = [
   },
 ];
 
-function drawField({ field, limits, colors }: ChartType, timeMs: number, situation: Situation): string {
+function drawField({ field, limits, colors }: ChartType, timeMs: number, context: ResponseContext): string {
   const cells: string[] = [];
   for (let y = 0; y < MAP_HEIGHT; y += CELL_SIZE)
     for (let x = 0; x < WIDTH; x += CELL_SIZE) {
@@ -59,7 +59,7 @@ function drawField({ field, limits, colors }: ChartType, timeMs: number, situati
         lon: WEST + (x / WIDTH) * (EAST - WEST),
         lat: NORTH - (y / MAP_HEIGHT) * (NORTH - SOUTH),
       };
-      const value = computeWeather(point, timeMs, situation)[field];
+      const value = computeWeather(point, timeMs, context)[field];
       const color = colors[limits.findLastIndex((limit) => value >= limit)];
       cells.push(`<rect x="${x}" y="${y}" width="${CELL_SIZE}" height="${CELL_SIZE}" fill="${color}"/>`);
     }
@@ -97,7 +97,7 @@ function drawLegend({ limits, colors }: ChartType): string {
 export async function renderChartImage(
   { product, fileName }: { product: string; fileName: string },
   segments: LocatedSegment[],
-  situation: Situation,
+  context: ResponseContext,
 ): Promise<Buffer | null> {
   const chartType = CHART_TYPES.find(({ productSuffix }) => product.endsWith(productSuffix));
   const match = /^(\d\d)(\d\d)(\d\d)_(\d\d)00_(\d{1,3})\.(gif|png)$/.exec(fileName);
@@ -106,7 +106,7 @@ export async function renderChartImage(
   const [, year, month, day, hour, stepH, extension] = match;
   const timeMs = Date.parse(`20${year}-${month}-${day}T${hour}:00Z`) + Number(stepH) * millisecondsInHour;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}" font-family="sans-serif" font-size="17">
-    ${drawField(chartType, timeMs, situation)}${drawRoads(segments)}${drawLegend(chartType)}
+    ${drawField(chartType, timeMs, context)}${drawRoads(segments)}${drawLegend(chartType)}
     <rect width="${WIDTH}" height="28" fill="#FFF" opacity="0.85"/>
     <text x="16" y="20">SYNTHETIC CHART · ${chartType.title} · ${new Date(timeMs).toUTCString()}</text>
   </svg>`;

@@ -26,6 +26,6 @@ export const DEFAULT_CONFIGURATION: ProviderConfiguration = {
 };
 
 /** Everything that a response depends on, besides the sources. */
-export interface Situation extends ProviderConfiguration {
+export interface ResponseContext extends ProviderConfiguration {
   nowMs: number;
 }

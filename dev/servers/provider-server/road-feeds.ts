@@ -1,6 +1,6 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { isFRoadSegment } from '@/map-builder/routing/highland-sections';
-import type { Situation } from './configuration';
+import type { ResponseContext } from './configuration';
 import { getHashFraction } from './hash-fraction';
 import type { LocatedSegment, Site } from './sites';
 import { computeWeather } from './weather-model';
@@ -71,6 +71,14 @@ const NOTICES = [
   { Astand: 'OSLETTUR_VEGUR', Lysing: 'Ósléttur vegur', LysingEn: 'Uneven road', Aths: null, AthsEn: null },
 ];
 
+const CLOSURE_NOTICE = {
+  Astand: 'ALLUR_AKSTUR_BANN',
+  Lysing: 'Allur akstur bannaður',
+  LysingEn: 'All driving prohibited',
+  Aths: 'Snjóflóðahætta. Staðan verður endurmetin í fyrramálið.',
+  AthsEn: 'Risk of avalanches. The closure will be reviewed tomorrow morning.',
+};
+
 const VIEWS = ['séð til vesturs', 'séð til norðurs', 'séð til austurs'];
 const VIEW_COUNTS: Record<Site['type'], number> = { settlement: 3, hut: 2, road: 0 };
 
@@ -82,21 +90,21 @@ function formatTime(timeMs: number): string {
   return `${new Date(timeMs).toISOString().slice(0, 16)}:00Z`;
 }
 
-function getExportTimeMs({ nowMs, roadExportAgeH }: Situation): number {
+function getExportTimeMs({ nowMs, roadExportAgeH }: ResponseContext): number {
   return nowMs - roadExportAgeH * millisecondsInHour;
 }
 
-function selectCondition(segment: LocatedSegment, situation: Situation): keyof typeof CONDITIONS {
-  const isSummer = situation.scenario === 'summer';
-  const chance = getHashFraction(segment.segmentId);
+function selectCondition(segment: LocatedSegment, context: ResponseContext): keyof typeof CONDITIONS {
+  const isSummer = context.scenario === 'summer';
+  const hashFraction = getHashFraction(segment.segmentId);
   const isMinorRoad = segment.lines.every(({ roadNumber }) => (roadNumber?.length ?? 0) > 2);
 
-  if (situation.closedSegmentIds.includes(segment.segmentId)) return 'closed';
+  if (context.closedSegmentIds.includes(segment.segmentId)) return 'closed';
   if (isFRoadSegment(segment)) return isSummer ? 'mountain' : 'outOfSeason';
-  if (isMinorRoad && chance < 0.2) return 'notServiced';
-  if (isSummer) return chance > 0.95 ? 'gravel' : 'clear';
+  if (isMinorRoad && hashFraction < 0.2) return 'notServiced';
+  if (isSummer) return hashFraction > 0.95 ? 'gravel' : 'clear';
 
-  const severity = computeWeather(segment, situation.nowMs, situation).windMs + 8 * chance;
+  const severity = computeWeather(segment, context.nowMs, context).windMs + 8 * hashFraction;
   if (severity > 31.5) return 'closed';
   if (severity > 30) return 'stormBlocked';
   if (severity > 27) return 'deepSnow';
@@ -104,10 +112,10 @@ function selectCondition(segment: LocatedSegment, situation: Situation): keyof t
   return severity > 15 ? 'icePatches' : 'clear';
 }
 
-export function createConditionRows(segments: LocatedSegment[], situation: Situation): object[] {
-  const exportTimeMs = getExportTimeMs(situation);
+export function createConditionRows(segments: LocatedSegment[], context: ResponseContext): object[] {
+  const exportTimeMs = getExportTimeMs(context);
   return segments.map((segment) => {
-    const condition = CONDITIONS[selectCondition(segment, situation)];
+    const condition = CONDITIONS[selectCondition(segment, context)];
     return {
       IdButur: toIdButur(segment.segmentId),
       DagsSkrad: formatTime(exportTimeMs - millisecondsInHour),
@@ -130,19 +138,25 @@ export function createConditionRows(segments: LocatedSegment[], situation: Situa
   });
 }
 
-export function createNoticeRows(segments: LocatedSegment[], situation: Situation): object[] {
-  return segments
+export function createNoticeRows(segments: LocatedSegment[], context: ResponseContext): object[] {
+  const notices = segments
     .filter(({ segmentId }) => getHashFraction(`notice ${segmentId}`) < 0.05)
-    .map(({ segmentId, lat, lon }, index) => ({
-      IdPunktur: index + 1,
-      Breidd: lat,
-      Lengd: lon,
-      ...NOTICES[index % NOTICES.length],
-      IdButur: toIdButur(segmentId),
-      DagsSkrad: formatTime(situation.nowMs - 3 * millisecondsInDay),
-      GildirTil: formatTime(situation.nowMs + 10 * millisecondsInDay),
-      DagsKeyrtUt: formatTime(getExportTimeMs(situation)),
-    }));
+    .map((segment, index) => ({ segment, fields: NOTICES[index % NOTICES.length] }));
+  const closedSegment =
+    context.scenario === 'winterStorm' &&
+    segments.find((segment) => selectCondition(segment, context) === 'closed');
+  if (closedSegment) notices.push({ segment: closedSegment, fields: CLOSURE_NOTICE });
+
+  return notices.map(({ segment: { segmentId, lat, lon }, fields }, index) => ({
+    IdPunktur: index + 1,
+    Breidd: lat,
+    Lengd: lon,
+    ...fields,
+    IdButur: toIdButur(segmentId),
+    DagsSkrad: formatTime(context.nowMs - 3 * millisecondsInDay),
+    GildirTil: formatTime(context.nowMs + 10 * millisecondsInDay),
+    DagsKeyrtUt: formatTime(getExportTimeMs(context)),
+  }));
 }
 
 export function createWebcamRows(sites: Site[]): object[] {

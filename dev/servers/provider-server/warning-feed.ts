@@ -1,5 +1,5 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import type { Scenario, Situation } from './configuration';
+import type { Scenario, ResponseContext } from './configuration';
 
 type Translations = [icelandic: string, english: string];
 
@@ -85,7 +85,7 @@ const TEMPLATES: Record<Scenario, WarningTemplate[]> = {
   ],
 };
 
-export function createWarningRows({ scenario, nowMs }: Situation): object[] {
+export function createWarningRows({ scenario, nowMs }: ResponseContext): object[] {
   function formatTime(offsetH: number): string {
     const timeMs = (Math.floor(nowMs / millisecondsInHour) + offsetH) * millisecondsInHour;
     return new Date(timeMs).toISOString().replace('.000Z', '-00:00');

@@ -1,7 +1,7 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { XMLBuilder } from 'fast-xml-parser';
 import { WIND_LETTERS } from '@/core/conditions/providers/parse-forecasts';
-import type { Situation } from './configuration';
+import type { ResponseContext } from './configuration';
 import type { Site } from './sites';
 import { computeWeather, type ModelWeather } from './weather-model';
 
@@ -45,11 +45,11 @@ export function createStationRows(sites: Site[]): object[] {
 }
 
 /** As in the real feed, a few stations are hours behind, a few have no wind and none reports precipitation. */
-export function createObservationRows(sites: Site[], situation: Situation): object[] {
-  const latestMs = situation.nowMs - (situation.nowMs % OBSERVATION_INTERVAL_MS);
+export function createObservationRows(sites: Site[], context: ResponseContext): object[] {
+  const latestMs = context.nowMs - (context.nowMs % OBSERVATION_INTERVAL_MS);
   return sites.map((site) => {
     const timeMs = site.id % 37 === 0 ? latestMs - 6 * millisecondsInHour : latestMs;
-    const weather = computeWeather(site, timeMs, situation);
+    const weather = computeWeather(site, timeMs, context);
     const hasWind = site.id % 29 !== 0;
     return {
       station: site.id,
@@ -70,11 +70,11 @@ function getStepDurationH(previousHour: number): number {
   return previousHour < 132 ? 3 : 6;
 }
 
-function createForecastSteps(site: Site, runTimeMs: number, situation: Situation): object[] {
+function createForecastSteps(site: Site, runTimeMs: number, context: ResponseContext): object[] {
   const steps: object[] = [];
   for (let hour = 0; hour < FORECAST_RANGE_H; hour += getStepDurationH(hour)) {
     const timeMs = runTimeMs + (hour + getStepDurationH(hour)) * millisecondsInHour;
-    const weather = computeWeather(site, timeMs, situation);
+    const weather = computeWeather(site, timeMs, context);
     steps.push({
       ftime: formatTime(timeMs, ' '),
       T: Math.round(weather.tempC),
@@ -89,8 +89,8 @@ function createForecastSteps(site: Site, runTimeMs: number, situation: Situation
 }
 
 /** As in the real feed, about one station in seven has no forecast. */
-export function createForecastXml(sites: Site[], situation: Situation): string {
-  const runTimeMs = Math.floor((situation.nowMs - RUN_DELAY_MS) / RUN_INTERVAL_MS) * RUN_INTERVAL_MS;
+export function createForecastXml(sites: Site[], context: ResponseContext): string {
+  const runTimeMs = Math.floor((context.nowMs - RUN_DELAY_MS) / RUN_INTERVAL_MS) * RUN_INTERVAL_MS;
   const station = sites
     .filter(({ id }) => id % 7 !== 6)
     .map((site) => ({
@@ -99,7 +99,7 @@ export function createForecastXml(sites: Site[], situation: Situation): string {
       name: site.name,
       atime: formatTime(runTimeMs, ' '),
       err: '',
-      forecast: createForecastSteps(site, runTimeMs, situation),
+      forecast: createForecastSteps(site, runTimeMs, context),
     }));
   const xml = new XMLBuilder({ ignoreAttributes: false }).build({ forecasts: { station } });
   return `<?xml version="1.0" encoding="UTF-8"?>\n${xml}`;

@@ -2,7 +2,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { clamp } from 'es-toolkit/math';
 import { ICELAND_CENTER, type LatLon } from '@/core/geo/lat-lon';
 import { normalizeBearing } from '@/core/geo/measure';
-import type { Scenario, Situation } from './configuration';
+import type { Scenario, ResponseContext } from './configuration';
 
 export interface ModelWeather {
   tempC: number;
@@ -51,7 +51,7 @@ const FRONT_SPACING = 4.5;
 export function computeWeather(
   { lat, lon }: LatLon,
   timeMs: number,
-  { scenario, nowMs }: Situation,
+  { scenario, nowMs }: ResponseContext,
 ): ModelWeather {
   const climate = CLIMATES[scenario];
   const hour = timeMs / millisecondsInHour;
@@ -59,24 +59,28 @@ export function computeWeather(
   const east = (lon - ICELAND_CENTER.lon) / 5.5;
   const north = (lat - ICELAND_CENTER.lat) / 2.3;
 
-  const ripple = Math.sin(east * 5.3 + hour / 7) * Math.cos(north * 6.1 - hour / 11);
-  const offset = 0.75 * east - 0.85 * north + 0.16 * ripple - climate.frontPosition;
+  const noise = Math.sin(east * 5.3 + hour / 7) * Math.cos(north * 6.1 - hour / 11);
+  const offset = 0.75 * east - 0.85 * north + 0.16 * noise - climate.frontPosition;
   const phase = 2 * Math.PI * (offset / FRONT_SPACING - leadH / FRONT_PERIOD_H);
-  const front = ((1 + Math.cos(phase)) / 2) ** 2;
-  const inland = Math.exp(-((east / 0.6) ** 2) - ((north + 0.1) / 0.42) ** 2);
-  const sunshine = Math.cos((2 * Math.PI * ((hour % 24) - 15)) / 24) * (1 - 0.6 * front);
+  const frontIntensity = ((1 + Math.cos(phase)) / 2) ** 2;
+  const inlandFactor = Math.exp(-((east / 0.6) ** 2) - ((north + 0.1) / 0.42) ** 2);
+  const diurnalFactor = Math.cos((2 * Math.PI * ((hour % 24) - 15)) / 24) * (1 - 0.6 * frontIntensity);
 
   return {
     tempC:
       climate.tempC +
-      (climate.dailyRangeC / 2) * sunshine -
-      6 * inland -
+      (climate.dailyRangeC / 2) * diurnalFactor -
+      6 * inlandFactor -
       2 * north -
-      5 * front +
-      1.2 * ripple,
-    windMs: Math.max(0, climate.calmWindMs + climate.frontWindMs * front + 3 * inland + 2 * ripple),
-    windDirDeg: normalizeBearing(climate.windDirDeg + 55 * Math.sin(phase) + 20 * ripple),
-    precipMmPerH: climate.frontPrecipMmPerH * Math.max(0, (front - 0.55) / 0.45) ** 2 * (0.7 + 0.5 * ripple),
-    cloudPct: clamp(10 + 130 * front + 25 * ripple, 0, 100),
+      5 * frontIntensity +
+      1.2 * noise,
+    windMs: Math.max(
+      0,
+      climate.calmWindMs + climate.frontWindMs * frontIntensity + 3 * inlandFactor + 2 * noise,
+    ),
+    windDirDeg: normalizeBearing(climate.windDirDeg + 55 * Math.sin(phase) + 20 * noise),
+    precipMmPerH:
+      climate.frontPrecipMmPerH * Math.max(0, (frontIntensity - 0.55) / 0.45) ** 2 * (0.7 + 0.5 * noise),
+    cloudPct: clamp(10 + 130 * frontIntensity + 25 * noise, 0, 100),
   };
 }
