@@ -1,9 +1,36 @@
 import type { Page } from '@playwright/test';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import type { Topic } from '@/core/conditions/feed';
+import type { AppDriver } from '@/test/browser/support/app-driver';
 import { launchWithFrozenClock, scrollToText, showOpenSea, updateSettings, type Tour } from './tour';
 
 async function refreshTopic(page: Page, topic: Topic) {
   await page.evaluate((name) => window.preview.services.conditions.refresh(name), topic);
+}
+
+async function pressFirstButton(page: Page, name: RegExp) {
+  await page.getByRole('button', { name }).first().click();
+}
+
+async function toggleChip(page: Page, name: string | RegExp) {
+  await page.getByRole('checkbox', { name }).click();
+}
+
+/** The screens read the clock again when the app returns to the foreground. */
+async function advanceClockOffline(app: AppDriver, durationMs: number) {
+  const clockOffsetMs = (await app.getPhoneState()).clockOffsetMs + durationMs;
+  await app.setPhoneState({ networkType: 'none', appState: 'background', clockOffsetMs });
+  await app.setPhoneState({ appState: 'active' });
+}
+
+/** Starts a refresh of the webcams that never gets past its 100th image. */
+async function startStalledWebcamDownload(page: Page) {
+  await page.evaluate(() => {
+    const { conditions, fileSystem } = window.preview.services;
+    let writeCount = 0;
+    fileSystem.writeFile = () => (++writeCount <= 100 ? Promise.resolve() : new Promise(() => {}));
+    void conditions.refresh('webcams');
+  });
 }
 
 export const ROADS_TOUR: Tour = [
@@ -33,41 +60,81 @@ export const ROADS_TOUR: Tour = [
     enterState: ({ page }) => scrollToText(page, /^Closed · \d+$/),
   },
   {
+    name: 'notices',
+    expectedText: /^Notices · \d+$/,
+    enterState: ({ page }) => toggleChip(page, /^Notices/),
+  },
+  {
     name: 'no-match',
     expectedText: 'No roads match',
     enterState: ({ page }) => page.getByRole('textbox').fill('xqz'),
   },
-  { name: 'webcams-empty', expectedText: 'Download images', enterState: ({ app }) => app.openTab('Webcams') },
-  { name: 'webcams', expectedText: /^Updated/, enterState: ({ page }) => refreshTopic(page, 'webcams') },
+  {
+    name: 'webcams-empty',
+    expectedText: 'Download images',
+    async enterState({ app }) {
+      await app.pressButton('Show all roads');
+      await app.openTab('Webcams');
+    },
+  },
+  {
+    name: 'webcam-no-image',
+    expectedText: /^Reykjavík séð/,
+    enterState: ({ page }) => pressFirstButton(page, /^Reykjavík/),
+  },
+  {
+    name: 'webcams-mobile-data',
+    expectedText: 'Use mobile data?',
+    async enterState({ app }) {
+      await app.setPhoneState({ networkType: 'cellular' });
+      await app.pressButton('Download images');
+    },
+  },
   {
     name: 'webcam',
-    expectedText: /^(Taken|Fetched)/,
-    enterState: ({ page }) =>
-      page
-        .getByRole('button', { name: /^Reykjavík/ })
-        .first()
-        .click(),
+    expectedText: /^Taken/,
+    async enterState({ app, page }) {
+      await app.pressButton('Download');
+      await refreshTopic(page, 'webcams');
+    },
+  },
+  { name: 'webcams', expectedText: /^\d\d:\d\d · /, enterState: ({ app }) => app.pressButton('Back') },
+  {
+    name: 'webcams-downloading',
+    expectedText: 'Downloading images: 100 of',
+    enterState: ({ page }) => startStalledWebcamDownload(page),
+  },
+  {
+    name: 'map-overlays',
+    expectedText: 'Search Iceland',
+    async enterState({ app, page }) {
+      await updateSettings(page, { showWebcams: true });
+      await app.openTab('Roads');
+      await app.pressButton('Show on map');
+    },
+  },
+  {
+    name: 'segment-sheet',
+    expectedText: 'Risk of avalanches',
+    async enterState({ app, page }) {
+      await app.openTab('Conditions');
+      await page.getByRole('textbox').fill('prohibited');
+      await pressFirstButton(page, /Risk of avalanches/);
+    },
   },
   {
     name: 'offline-outdated',
     expectedText: 'Offline — data from',
     async enterState({ app, page }) {
-      await app.pressButton('Back');
-      await app.openTab('Roads');
+      await app.openTab('Conditions');
       await page.getByRole('textbox').fill('F2');
-      const clockOffsetMs = (await app.getPhoneState()).clockOffsetMs + 30 * 3_600_000;
-      await app.setPhoneState({ networkType: 'none', appState: 'background', clockOffsetMs });
-      await app.setPhoneState({ appState: 'active' });
+      await advanceClockOffline(app, 30 * millisecondsInHour);
     },
   },
   {
-    name: 'segment-sheet',
-    expectedText: 'Search Iceland',
-    enterState: ({ page }) =>
-      page
-        .getByRole('button', { name: /F2\d+$/ })
-        .first()
-        .click(),
+    name: 'segment-sheet-outdated',
+    expectedText: 'No winter service',
+    enterState: ({ page }) => pressFirstButton(page, /F2\d+$/),
   },
 ];
 
@@ -91,7 +158,7 @@ export const WEATHER_TOUR: Tour = [
   {
     name: 'station',
     expectedText: 'Latest observation',
-    enterState: ({ page }) => page.getByRole('button', { name: /gusts/ }).first().click(),
+    enterState: ({ page }) => pressFirstButton(page, /gusts/),
   },
   {
     name: 'station-forecast',
@@ -99,26 +166,64 @@ export const WEATHER_TOUR: Tour = [
     enterState: ({ page }) => scrollToText(page, 'Hour by hour'),
   },
   {
-    name: 'map',
-    expectedText: 'Met Office chart',
-    async enterState({ app, page }) {
-      await app.pressButton('Back');
-      await app.openTab('Weather map');
-      await page.getByRole('radio', { name: 'Wind' }).click();
+    name: 'station-days',
+    expectedText: '15:00',
+    async enterState({ page }) {
+      await pressFirstButton(page, /^Today/);
+      await scrollToText(page, 'Coming days');
     },
   },
   {
-    name: 'office-chart',
+    name: 'map-precipitation',
     expectedText: 'Met Office chart',
-    enterState: ({ page }) => page.getByRole('checkbox', { name: 'Met Office chart' }).click(),
+    async enterState({ app }) {
+      await app.pressButton('Back');
+      await app.openTab('Weather map');
+    },
+  },
+  {
+    name: 'map',
+    expectedText: /^m\/s$/,
+    enterState: ({ page }) => page.getByRole('radio', { name: 'Wind' }).click(),
+  },
+  {
+    name: 'office-chart',
+    expectedText: /^Wind, /,
+    enterState: ({ page }) => toggleChip(page, 'Met Office chart'),
+  },
+  {
+    name: 'office-chart-missing',
+    expectedText: 'No chart for this hour',
+    async enterState({ page, providerServer }) {
+      providerServer.configure({ failure: 'empty' });
+      await page.getByRole('radio', { name: 'Cloud' }).click();
+    },
   },
   {
     name: 'service-failed',
-    expectedText: 'The service is not available',
-    async enterState({ app, page, providerServer }) {
-      providerServer.configure({ failure: 'serverError' });
+    expectedText: 'The service sent no usable data',
+    async enterState({ app, page }) {
       await app.openTab('Weather');
       await refreshTopic(page, 'weather');
+      await scrollToText(page, 'No weather warnings');
+    },
+  },
+  {
+    name: 'outdated',
+    expectedText: 'Current warnings are not known',
+    enterState: ({ app }) => advanceClockOffline(app, 11 * millisecondsInDay),
+  },
+  {
+    name: 'station-no-forecast',
+    expectedText: 'Latest observation',
+    enterState: ({ page }) => pressFirstButton(page, /gusts/),
+  },
+  {
+    name: 'map-ended',
+    expectedText: 'The saved forecast has ended',
+    async enterState({ app }) {
+      await app.pressButton('Back');
+      await app.openTab('Weather map');
     },
   },
 ];
