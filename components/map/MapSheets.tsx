@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { RoadSegmentSheet } from '@/components/conditions/RoadSegmentSheet';
 import { LayersSheet } from '@/components/layers/LayersSheet';
@@ -12,10 +11,6 @@ import { useIsPlannerOpen } from '@/hooks/use-planner';
 export function MapSheets(): ReactElement | null {
   const sheet = useMapState((state) => state.sheet);
   const isPlannerOpen = useIsPlannerOpen();
-  const isFocused = useIsFocused();
-
-  // A covered screen can lose its layout, and a mounted sheet would then report that the user closed it.
-  if (!isFocused) return null;
 
   switch (sheet?.type) {
     case 'layers':

@@ -17,6 +17,11 @@
       #root {
         display: flex;
       }
+      /* On a phone, a screen keeps its layout while another one covers it. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* A phone has overlay scroll bars, no focus ring on fields, and no green thumb on an active switch. */
       * {
         scrollbar-width: none;

@@ -25,8 +25,6 @@ export function moveCamera(map: GlMap, move: CameraMove): void {
     ...(move.easing === 'linear' && { easing: (progress: number) => progress }),
   };
   if ('bounds' in move) {
-    // The resize observer has not fired yet when the map was hidden until this frame.
-    map.resize();
     // `fitBounds` adds its padding to the padding that an earlier move left on the map.
     map.setPadding(NO_PADDING);
     map.fitBounds(move.bounds, { ...options, bearing: 0, linear: true });
