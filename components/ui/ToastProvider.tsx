@@ -25,7 +25,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
       {children}
       {toast && (
         <View style={[styles.container, { top: insets.top + SPACING.md }]}>
-          <Card isFloating style={styles.toast}>
+          <Card testID="toast" isFloating style={styles.toast}>
             <ThemedText variant="bodyStrong">{toast.message}</ThemedText>
           </Card>
         </View>

@@ -2,7 +2,7 @@ import { CONTRAST_RULES, findViolations, WCAG_RULES } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { TOURS } from './tours';
 import { switchTheme } from './tours/appearance';
-import { reachState } from './tours/tour';
+import { reachState, showToast } from './tours/tour';
 
 // axe reads no canvas pixels, and drawing the map in software would take most of the time.
 test.beforeEach(async ({ page }) => {
@@ -18,9 +18,11 @@ for (const [tourName, states] of Object.entries(TOURS)) {
     mapServer,
     providerServer,
   }) => {
+    const context = { app, page, mapServer, providerServer };
     for (const [index, state] of states.entries()) {
       await test.step(state.name, async () => {
-        await reachState(state, { app, page, mapServer, providerServer });
+        await reachState(state, context);
+        await showToast(state, context, 'en');
         const violations = await findViolations(page, WCAG_RULES);
         // Only contrast depends on the theme. Alternating it needs only one switch for each state.
         await switchTheme(page, index % 2 === 0 ? 'night' : 'day');

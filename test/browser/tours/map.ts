@@ -13,7 +13,7 @@ export const MAP_TOUR: Tour = [
     expectedText: 'Nearest place',
     async enterState({ app }) {
       await app.showMapAt(LANDMANNALAUGAR, 11);
-      await app.longPressMap({ x: 150, y: 300 });
+      await app.longPressMap({ x: 150, y: 200 });
     },
   },
   { name: 'emergency', expectedText: /^I am/, enterState: ({ app }) => app.pressButton('Emergency 112') },

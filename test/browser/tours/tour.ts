@@ -1,12 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 import type { Coordinate } from '@/core/geo/lat-lon';
-import type { Settings } from '@/core/settings/settings';
+import type { Language, Settings } from '@/core/settings/settings';
 import { GRANTED_PERMISSIONS, type PhoneInputs } from '@/dev/fakes/fake-phone';
 import type { MapServer } from '@/dev/servers/map-server';
 import type { MockProviderServer } from '@/dev/servers/provider-server';
+import { STRINGS, type Strings } from '@/locales';
 import type { AppDriver } from '@/test/browser/support/app-driver';
 
-interface TourContext {
+export interface TourContext {
   app: AppDriver;
   page: Page;
   mapServer: MapServer;
@@ -17,8 +18,15 @@ export interface ScreenState {
   name: string;
   /** English text that proves that the state has been reached. */
   expectedText: string | RegExp;
-  /** Starts from the previous state of the tour, in English at 390 × 844 pt. */
+  /** Starts from the previous state of the tour, in English, on a device of any size. */
   enterState(context: TourContext): Promise<unknown>;
+  /** True when the state shows a spinner, which a screenshot otherwise waits for. */
+  isLoading?: boolean;
+  /** A toast disappears and is not translated again, so `trigger` runs once for each picture. */
+  toast?: {
+    getText(strings: Strings): string;
+    trigger(context: TourContext, strings: Strings): Promise<unknown>;
+  };
 }
 
 /** States that are visited in order, in one page. The first one launches the app. */
@@ -39,6 +47,17 @@ export async function reachState({ enterState, expectedText }: ScreenState, cont
   // A sheet mounts below the viewport, and moves up once it has been measured.
   for (const closeButton of await context.page.getByRole('button', { name: 'Close', exact: true }).all())
     await expect(closeButton).toBeInViewport();
+}
+
+export function getToast(page: Page) {
+  return page.getByTestId('toast');
+}
+
+/** Does nothing for a state without a toast. */
+export async function showToast({ toast }: ScreenState, context: TourContext, language: Language) {
+  if (!toast) return;
+  await toast.trigger(context, STRINGS[language]);
+  await expect(getToast(context.page)).toHaveText(toast.getText(STRINGS[language]));
 }
 
 /** Stops the phone's clock and its fixes, so that a state stays the same while it is inspected. */
