@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { useMemo, useRef, type PropsWithChildren, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '@/constants/theme';
 import { useBackButton } from '@/hooks/use-back-button';
@@ -25,6 +25,7 @@ interface SheetProps extends PropsWithChildren {
   collapsedHeight?: number;
   /** False when an accidental drag must not discard the sheet's content. */
   isDragToCloseEnabled?: boolean;
+  onHeaderLayout?: ViewProps['onLayout'];
   ref?: Ref<BottomSheet>;
 }
 
@@ -42,6 +43,7 @@ export function Sheet({
   onClose,
   collapsedHeight,
   isDragToCloseEnabled = true,
+  onHeaderLayout,
   ref,
   children,
 }: SheetProps): ReactElement {
@@ -85,7 +87,7 @@ export function Sheet({
         keyboardShouldPersistTaps="handled"
       >
         <View style={{ backgroundColor: colors.background }}>
-          <View style={styles.header}>
+          <View style={styles.header} onLayout={onHeaderLayout}>
             {leading}
             <View style={styles.titles}>
               <ThemedText role="heading" variant="subtitle" numberOfLines={2} maxFontSizeMultiplier={1.4}>
