@@ -7,7 +7,9 @@ import { BuildError } from './pipeline/stage';
 import { REPOSITORY_DIRECTORY } from './pipeline/stage-key';
 import { STAGES } from './pipeline/stages';
 
-runCommand(async (signal) => {
+const USAGE = 'Usage: npm run map:build -- --sources DIR --output DIR [--cache DIR]';
+
+runCommand(USAGE, async (signal) => {
   const { values } = parseArgs({
     options: {
       sources: { type: 'string' },
@@ -15,8 +17,7 @@ runCommand(async (signal) => {
       cache: { type: 'string', default: join(REPOSITORY_DIRECTORY, 'build/cache') },
     },
   });
-  if (!values.sources || !values.output)
-    throw new BuildError('Usage: npm run map:build -- --sources DIR --output DIR [--cache DIR]');
+  if (!values.sources || !values.output) throw new BuildError(USAGE);
 
   const startMs = performance.now();
   const sourcesDirectory = resolve(values.sources);
@@ -34,5 +35,6 @@ runCommand(async (signal) => {
   const summaries = entries.map(
     (entry) => `${entry.id} ${entry.version} (${formatMegabytes(entry.sizeBytes)})`,
   );
-  console.log(`Published ${summaries.join(' and ')} to ${outputDirectory} in ${formatElapsedTime(startMs)}`);
+  console.log(`Wrote ${summaries.join(' and ')} to ${outputDirectory} in ${formatElapsedTime(startMs)}`);
+  if (entries.some((entry) => entry.isSample)) console.log('This is a sample map: do not publish it.');
 });

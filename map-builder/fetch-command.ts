@@ -7,8 +7,9 @@ import { BuildError } from './pipeline/stage';
 import { REPOSITORY_DIRECTORY } from './pipeline/stage-key';
 
 const RETRY_DELAY_MS = 1000;
+const USAGE = `Usage: npm run map:fetch -- [--output DIR] [--dem-resolution ${DEM_RESOLUTIONS_M.join('|')}] [--refresh]`;
 
-runCommand(async (signal) => {
+runCommand(USAGE, async (signal) => {
   const { values } = parseArgs({
     options: {
       output: { type: 'string', default: join(REPOSITORY_DIRECTORY, 'build/sources') },

@@ -8,7 +8,7 @@ import { decodeVectorTile, readArchiveTiles } from './read-tile-archive';
 /** No map of Iceland is without these. */
 const REQUIRED_LAYERS: TileLayerName[] = ['land', 'sea', 'roads', 'labels', 'contours'];
 
-/** Deliberately independent of the stages' own classification, so that a mistake there cannot hide itself. */
+/** Deliberately independent of the stages' own classification, so that it detects errors there. */
 const SOURCE_TESTS_BY_LAYER: Partial<Record<TileLayerName, (tags: OsmTags) => boolean>> = {
   water: (tags) => tags.natural === 'water',
   glaciers: (tags) => tags.natural === 'glacier',

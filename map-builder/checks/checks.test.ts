@@ -17,6 +17,7 @@ import { createStageContext } from '@/test/support/synthetic-sources';
 import { createTemporaryDirectory } from '@/test/support/temporary-directory';
 import { checkFileSizes } from './check-file-sizes';
 import { checkRingRoad } from './check-ring-road';
+import { checkRoadSegments } from './check-road-segments';
 import { checkTerrain, checkVectorLayers } from './check-tile-layers';
 import { checkTowns, MAJOR_TOWNS } from './check-towns';
 
@@ -90,6 +91,12 @@ test("finds a gap in the sample's road 1 with the app's router", async () => {
   expect(checkRingRoad(openRouter(bytes))).toContainEqual(
     expect.stringContaining('broken between Höfn and Vík'),
   );
+});
+
+test('reports road segments that match too few roads', () => {
+  expect(checkRoadSegments({ matchedSegmentPercent: 12.5 })).toEqual([
+    expect.stringContaining("12.5 % of the road segments' length"),
+  ]);
 });
 
 test('reports an empty layer only when the sources have features for it', async () => {

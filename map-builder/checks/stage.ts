@@ -8,10 +8,16 @@ import { openPlaceIndex } from '@/core/places/place-index';
 import { openRouter } from '@/core/routing/router';
 import { createNodeFileSystem } from '@/map-builder/node-adapters/node-file-system';
 import { createNodeSqlDriver } from '@/map-builder/node-adapters/node-sql-driver';
-import { BuildError, type StageContext, type StageStatistics } from '@/map-builder/pipeline/stage';
+import {
+  BuildError,
+  readStageStatistics,
+  type StageContext,
+  type StageStatistics,
+} from '@/map-builder/pipeline/stage';
 import { readOsm, type OsmTags } from '@/map-builder/sources/osm';
 import { checkFileSizes } from './check-file-sizes';
 import { checkRingRoad } from './check-ring-road';
+import { checkRoadSegments } from './check-road-segments';
 import { checkTerrain, checkVectorLayers } from './check-tile-layers';
 import { checkTowns } from './check-towns';
 
@@ -57,6 +63,7 @@ export async function runStage({
     ...checkFileSizes(directories),
     ...(await checkPlaceIndex(directories.places!)),
     ...checkRingRoad(openRouter(routingGraph)),
+    ...checkRoadSegments(await readStageStatistics(directories.routing!)),
     ...(await checkVectorLayers(
       (layerName) => getArchivePath(layerName, directories),
       () => readDrawableTags(sourcesDirectory),

@@ -4,6 +4,7 @@ import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { z } from 'zod';
 import { downloadFile, type DownloadOptions } from './download-file';
+import { parseWfsException } from './wfs-exception';
 
 const pageSchema = z.object({
   features: z.array(z.unknown()),
@@ -16,10 +17,8 @@ type Page = z.infer<typeof pageSchema>;
 
 /** GeoServer reports some errors as XML with HTTP status 200. */
 function parsePage(text: string): Page {
-  if (text.trimStart().startsWith('<')) {
-    const reason = /<(?:\w+:)?(?:ExceptionText|ServiceException)(?:\s[^>]*)?>([^<]+)/.exec(text)?.[1]?.trim();
-    throw new Error(`the server reported "${reason ?? text.slice(0, 200)}"`);
-  }
+  if (text.trimStart().startsWith('<'))
+    throw new Error(`the server reported "${parseWfsException(text) ?? text.slice(0, 200)}"`);
   const { data } = pageSchema.safeParse(JSON.parse(text));
   if (!data) throw new Error('expected a GeoJSON FeatureCollection');
   return data;

@@ -1,7 +1,8 @@
 import { existsSync, statSync } from 'node:fs';
 import { open, readFile, rm } from 'node:fs/promises';
 import pRetry, { AbortError } from 'p-retry';
-import { writeFileAtomically } from '@/map-builder/pipeline/host-directory';
+import { writeFileAtomically } from '@/map-builder/pipeline/write-file-atomically';
+import { parseWfsException } from './wfs-exception';
 
 const RETRY_COUNT = 5;
 const PARTIAL_CONTENT = 206;
@@ -13,6 +14,7 @@ export interface DownloadOptions {
   /** Doubles with each retry. */
   retryDelayMs: number;
   onProgress(receivedBytes: number, totalBytes: number | null): void;
+  onRetry(error: Error): void;
 }
 
 /** Kept beside a download, so that a later run can resume or skip it. */
@@ -25,6 +27,10 @@ interface DownloadRecord {
 
 function getRecordPath(path: string): string {
   return `${path}.download`;
+}
+
+function getStoredBytes(path: string): number {
+  return statSync(path, { throwIfNoEntry: false })?.size ?? 0;
 }
 
 async function readRecord(path: string): Promise<DownloadRecord | null> {
@@ -40,9 +46,11 @@ function createRecord(headers: Headers): DownloadRecord {
   return { validator: headers.has('content-encoding') ? null : validator, lastModified, isComplete: false };
 }
 
-function createResponseError({ ok, status, statusText }: Response): Error {
+async function createResponseError(response: Response): Promise<Error> {
+  const { ok, status, statusText } = response;
+  const reason = parseWfsException(await response.text());
   if (ok) return new AbortError('the server sent a web page instead of data');
-  const message = `HTTP ${status} ${statusText}`;
+  const message = `HTTP ${status} ${reason ? `"${reason}"` : statusText}`;
   return status >= 500 || RETRYABLE_CLIENT_STATUSES.includes(status)
     ? new Error(message)
     : new AbortError(message);
@@ -73,15 +81,15 @@ async function attemptDownload(url: string, path: string, options: DownloadOptio
   if (previousRecord?.isComplete) return previousRecord;
   const headers: Record<string, string> = { 'accept-encoding': 'identity' };
   if (previousRecord?.validator) {
-    headers.range = `bytes=${statSync(path).size}-`;
+    headers.range = `bytes=${getStoredBytes(path)}-`;
     headers['if-range'] = previousRecord.validator;
   }
 
+  // `fetch` leaves a listener on its signal, so each request gets one of its own.
   const response = await fetch(url, { headers, signal: AbortSignal.any([options.signal]) });
   if (!response.ok || response.headers.get('content-type')?.includes('text/html')) {
-    await response.body?.cancel();
     if (response.status === RANGE_NOT_SATISFIABLE) await rm(path, { force: true });
-    throw createResponseError(response);
+    throw await createResponseError(response);
   }
 
   const record = createRecord(response.headers);
@@ -94,10 +102,26 @@ async function attemptDownload(url: string, path: string, options: DownloadOptio
 }
 
 /** `fetch` reports every network failure as a TypeError, with the reason in its cause. */
-function throwUnderlyingError(error: Error): never {
-  if (!(error.name === 'TypeError' && error.cause)) throw error;
+function getUnderlyingError(error: Error): Error {
+  if (!(error.name === 'TypeError' && error.cause)) return error;
   const { message, code } = error.cause as NodeJS.ErrnoException;
-  throw new Error(message || code);
+  return new Error(message || code);
+}
+
+/** A download of gigabytes can lose its connection many times, so only an attempt that adds no bytes fails. */
+async function resumeWhileProgressing(
+  url: string,
+  path: string,
+  options: DownloadOptions,
+): Promise<DownloadRecord> {
+  for (;;) {
+    const initialBytes = getStoredBytes(path);
+    try {
+      return await attemptDownload(url, path, options);
+    } catch (error) {
+      if (getStoredBytes(path) <= initialBytes) throw getUnderlyingError(error as Error);
+    }
+  }
 }
 
 /** Downloads `url` to `path`, resuming a partial file when the server still has the same content. */
@@ -107,10 +131,13 @@ export async function downloadFile(
   options: DownloadOptions,
 ): Promise<DownloadRecord> {
   try {
-    return await pRetry(() => attemptDownload(url, path, options).catch(throwUnderlyingError), {
+    return await pRetry(() => resumeWhileProgressing(url, path, options), {
       retries: RETRY_COUNT,
       minTimeout: options.retryDelayMs,
       signal: options.signal,
+      onFailedAttempt(error) {
+        if (error.retriesLeft > 0 && !options.signal.aborted) options.onRetry(error);
+      },
     });
   } catch (error) {
     throw new Error(`${(error as Error).message} (${url})`);

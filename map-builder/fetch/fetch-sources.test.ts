@@ -7,6 +7,7 @@ import { readGeoJson } from '@/map-builder/sources/geojson';
 import { inspectSources } from '@/map-builder/sources/inspect-sources';
 import { encodeAreaExtract } from '@/test/support/encode-osm-pbf';
 import { createTemporaryDirectory } from '@/test/support/temporary-directory';
+import { downloadFile } from './download-file';
 import { fetchSources, type FetchOptions } from './fetch-sources';
 import { getSourceUrls } from './source-urls';
 
@@ -144,6 +145,35 @@ test('restarts a dropped download whose file has changed on the server', async (
   expect(readOutput('dem.tif').equals(DEM_BYTES)).toBe(true);
 });
 
+test('finishes a download that is dropped more often than it may be retried', async () => {
+  const sliceBytes = 1000;
+  let dropConnection = () => {};
+  const sendNextSlice: RequestHandler = (request, response) => {
+    const offset = Number(/\d+/.exec(request.get('range') ?? '0'));
+    response.status(offset > 0 ? 206 : 200).set({ etag: '"v1"' });
+    response.write(DEM_BYTES.subarray(offset, offset + sliceBytes));
+    dropConnection = () => response.destroy();
+  };
+  faults['/dem.tif'] = Array(7).fill(sendNextSlice);
+  const path = join(options.outputDirectory, 'dem.tif');
+
+  await downloadFile(options.urls.dem[0], path, {
+    ...options,
+    onProgress: () => dropConnection(),
+    onRetry() {},
+  });
+
+  expect(readOutput('dem.tif').equals(DEM_BYTES)).toBe(true);
+});
+
+test('logs the reason for each retry', async () => {
+  faults['/osm'] = [(_, response) => response.sendStatus(503)];
+  await fetchSources(options);
+  expect(options.log).toHaveBeenCalledWith(
+    'OpenStreetMap (Geofabrik): HTTP 503 Service Unavailable; retrying',
+  );
+});
+
 test('retries after a server error', async () => {
   faults['/osm'] = [(_, response) => response.sendStatus(503)];
   await fetchSources(options);
@@ -169,9 +199,15 @@ test.each([
     'Coastline (IS 50V): the server reported "No such layer"',
   ],
   ['/wfs/lines', 'json', '{"features":[]}', 'Place names (IS 50V): the layer ended after 0 features'],
-])('explains a wrong answer with status 200 for %s', async (path, type, body, expected) => {
+])('explains an invalid response with status 200 for %s', async (path, type, body, expected) => {
   faults[path] = [(_, response) => response.type(type).send(body)];
   await expect(fetchSources(options)).rejects.toThrow(expected);
+});
+
+test("quotes a WFS server's reason for an error status", async () => {
+  const report = '<ows:ExceptionText>Illegal property name: id</ows:ExceptionText>';
+  faults['/wfs/land'] = [(_, response) => response.status(400).type('xml').send(report)];
+  await expect(fetchSources(options)).rejects.toThrow('HTTP 400 "Illegal property name: id"');
 });
 
 test('names every source that failed, and writes no manifest', async () => {
@@ -188,6 +224,15 @@ test('a refresh downloads everything again except the DEM', async () => {
     .filter((url) => url !== '/dem.tif');
   await fetchSources({ ...options, shouldRefresh: true });
   expect(requests.map((request) => request.url)).toEqual(expected);
+});
+
+test('a later run completes a refresh that failed', async () => {
+  await fetchSources(options);
+  faults['/osm'] = [sendNotFound];
+  await expect(fetchSources({ ...options, shouldRefresh: true })).rejects.toThrow('without --refresh');
+  requests = [];
+  await fetchSources(options);
+  expect(requests.map((request) => request.url)).toEqual(['/osm']);
 });
 
 test('a tiled DEM replaces a single file', async () => {

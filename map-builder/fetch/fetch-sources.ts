@@ -3,16 +3,16 @@ import { mkdir, readFile, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { SourcesManifest } from '@/core/packages/catalog';
 import { formatMegabytes } from '@/map-builder/pipeline/build-progress';
-import { writeFileAtomically } from '@/map-builder/pipeline/host-directory';
 import { BuildError } from '@/map-builder/pipeline/stage';
 import { computeSha256 } from '@/map-builder/pipeline/stage-key';
+import { writeFileAtomically } from '@/map-builder/pipeline/write-file-atomically';
 import { openDemRaster } from '@/map-builder/sources/dem-raster';
 import { DEM_TILES_DIRECTORY, SOURCE_FILES } from '@/map-builder/sources/source-files';
 import type { DownloadOptions } from './download-file';
 import { SOURCE_DOWNLOADERS } from './source-downloaders';
 import type { SourceUrls } from './source-urls';
 
-export interface FetchOptions extends Omit<DownloadOptions, 'onProgress'> {
+export interface FetchOptions extends Omit<DownloadOptions, 'onProgress' | 'onRetry'> {
   urls: SourceUrls;
   outputDirectory: string;
   /** Downloads finished sources again, except the DEM, whose URLs carry its version. */
@@ -20,10 +20,16 @@ export interface FetchOptions extends Omit<DownloadOptions, 'onProgress'> {
   log(line: string): void;
 }
 
-/** The finished sources. `date` is `YYYY-MM`. */
-type FetchState = Partial<
-  Record<keyof SourceUrls, { urlsHash: string; relativePaths: string[]; date: string }>
->;
+interface FetchedSource {
+  urlsHash: string;
+  relativePaths: string[];
+  /** `YYYY-MM` */
+  date: string;
+  /** Set by a refresh, until the source has been downloaded again. */
+  isStale?: boolean;
+}
+
+type FetchState = Partial<Record<keyof SourceUrls, FetchedSource>>;
 
 const STATE_FILE = 'fetch-state.json';
 const STAGING_DIRECTORY = 'partial-downloads';
@@ -87,22 +93,39 @@ async function moveFiles(relativePaths: string[], fromDirectory: string, toDirec
   }
 }
 
+function hashUrls(urls: string[]): string {
+  return computeSha256(urls.join('\n'));
+}
+
+/** Also deletes partial downloads, whose WFS pages would otherwise be merged with newer ones. */
+async function markSourcesStale(state: FetchState, { urls, outputDirectory }: FetchOptions): Promise<void> {
+  for (const { name } of SOURCE_DOWNLOADERS) {
+    if (name === 'dem') continue;
+    if (state[name]) state[name].isStale = true;
+    await rm(join(outputDirectory, STAGING_DIRECTORY, hashUrls(urls[name])), {
+      recursive: true,
+      force: true,
+    });
+  }
+}
+
 async function fetchSource(
   { name, title, download }: (typeof SOURCE_DOWNLOADERS)[number],
   state: FetchState,
-  { urls, outputDirectory, shouldRefresh, log, ...downloadOptions }: FetchOptions,
+  { urls, outputDirectory, signal, retryDelayMs, log }: FetchOptions,
 ): Promise<void> {
-  const urlsHash = computeSha256(urls[name].join('\n'));
+  const urlsHash = hashUrls(urls[name]);
   const previousPaths = state[name]?.relativePaths.map((path) => join(outputDirectory, path)) ?? [];
   const isFinished = state[name]?.urlsHash === urlsHash && previousPaths.every((path) => existsSync(path));
-  if (isFinished && (!shouldRefresh || name === 'dem')) return log(`${title}: already downloaded`);
+  if (isFinished && !state[name]?.isStale) return log(`${title}: already downloaded`);
 
   const stagingDirectory = join(outputDirectory, STAGING_DIRECTORY, urlsHash);
   await mkdir(stagingDirectory, { recursive: true });
-  const onProgress = createProgressLogger(title, log);
   const { relativePaths, lastModified } = await download(urls[name], stagingDirectory, {
-    ...downloadOptions,
-    onProgress,
+    signal,
+    retryDelayMs,
+    onProgress: createProgressLogger(title, log),
+    onRetry: (error) => log(`${title}: ${error.message}; retrying`),
   });
 
   // The manifest marks a complete set of sources, and its dates no longer hold.
@@ -123,6 +146,7 @@ async function fetchSource(
 export async function fetchSources(options: FetchOptions): Promise<void> {
   const { outputDirectory, signal, log } = options;
   const state = await readState(outputDirectory);
+  if (options.shouldRefresh) await markSourcesStale(state, options);
   await writeJson(join(outputDirectory, STATE_FILE), state);
 
   const failures: string[] = [];
@@ -133,7 +157,10 @@ export async function fetchSources(options: FetchOptions): Promise<void> {
       failures.push(`Cannot download ${downloader.title}: ${error.message}`);
     });
   }
-  if (failures.length > 0) throw new BuildError([...failures, 'Run the command again to resume.'].join('\n'));
+  if (failures.length > 0) {
+    const advice = `Run the command again${options.shouldRefresh ? ' without --refresh' : ''} to resume.`;
+    throw new BuildError([...failures, advice].join('\n'));
+  }
 
   await rm(join(outputDirectory, STAGING_DIRECTORY), { recursive: true, force: true });
   await writeJson(join(outputDirectory, SOURCE_FILES.manifest), {

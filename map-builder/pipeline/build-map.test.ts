@@ -14,6 +14,7 @@ import { CATALOG_PATH, getChunkPath, type CatalogEntry } from '@/core/packages/c
 import { SAMPLE_MAP } from '@/dev/paths';
 import { createTemporaryDirectory } from '@/test/support/temporary-directory';
 import { buildMap, type BuildOptions } from './build-map';
+import { PREVIOUS_CATALOG_PATH } from './host-directory';
 
 let options: BuildOptions;
 let assetPath: string;
@@ -109,6 +110,15 @@ describe('publishing', () => {
     expect(chunkPaths.map((path) => existsSync(path))).toEqual([false, true, true]);
   });
 
+  test("keeps the previous release's catalog, also through a build that changes nothing", async () => {
+    const expected = await buildMap(options);
+    writeGraphStage('second');
+    await buildMap(options);
+    await buildMap(options);
+    const catalog = JSON.parse(readFileSync(join(options.outputDirectory, PREVIOUS_CATALOG_PATH), 'utf8'));
+    expect(catalog.packages).toEqual(expected);
+  });
+
   test('repairs a damaged chunk', async () => {
     const chunkPath = getFirstChunkPath((await buildMap(options))[0]);
     writeFileSync(chunkPath, 'worst');
@@ -157,6 +167,11 @@ describe('a failure', () => {
     damageFile(join(options.sourcesDirectory, fileName));
     await expect(buildMap(options)).rejects.toThrow(`${fileName}: ${reason}`);
     expect(existsSync(options.outputDirectory)).toBe(false);
+  });
+
+  test('names every missing source', async () => {
+    for (const fileName of ['dem.tif', 'land.geojson.gz']) rmSync(join(options.sourcesDirectory, fileName));
+    await expect(buildMap(options)).rejects.toThrow(/dem\.tif: .*\n.*land\.geojson\.gz: /);
   });
 
   test('of the last stage leaves the published release unchanged', async () => {

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { createReadStream, existsSync } from 'node:fs';
-import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
-import { basename, dirname, join } from 'node:path';
+import { readdir, readFile, rm } from 'node:fs/promises';
+import { basename, join } from 'node:path';
 import {
   CATALOG_PATH,
   FORMAT_VERSION,
@@ -15,8 +15,12 @@ import {
   type SourcesManifest,
 } from '@/core/packages/catalog';
 import { BASE_FILES, DETAILED_FILES, type PackageId } from '@/core/packages/package-files';
-import { STATISTICS_FILE, type StageStatistics } from './stage';
+import { readStageStatistics, type StageStatistics } from './stage';
 import { computeSha256 } from './stage-key';
+import { writeFileAtomically } from './write-file-atomically';
+
+/** Kept for a rollback. The app never requests it. */
+export const PREVIOUS_CATALOG_PATH = `previous-${CATALOG_PATH}`;
 
 const PACKAGE_FILE_NAMES: Record<PackageId, string[]> = {
   base: Object.values(BASE_FILES),
@@ -29,13 +33,6 @@ interface PackageContent {
   id: PackageId;
   filePaths: string[];
   statistics: StageStatistics;
-}
-
-export async function writeFileAtomically(path: string, data: Uint8Array | string): Promise<void> {
-  await mkdir(dirname(path), { recursive: true });
-  const temporaryPath = `${path}.${process.pid}.tmp`;
-  await writeFile(temporaryPath, data);
-  await rename(temporaryPath, path);
 }
 
 async function readFileIfPresent(path: string): Promise<Buffer> {
@@ -84,7 +81,7 @@ export async function collectPackageContent(
   for (const directory of stageDirectories) {
     const fileNames = (await readdir(directory)).filter((name) => PACKAGE_FILE_NAMES[id].includes(name));
     content.filePaths.push(...fileNames.sort().map((name) => join(directory, name)));
-    Object.assign(content.statistics, JSON.parse(await readFile(join(directory, STATISTICS_FILE), 'utf8')));
+    Object.assign(content.statistics, await readStageStatistics(directory));
   }
   return content;
 }
@@ -113,6 +110,8 @@ export async function writeHostDirectory(
   const catalogText = JSON.stringify({ formatVersion: FORMAT_VERSION, packages });
   const previousCatalogText = (await readFileIfPresent(catalogPath)).toString();
   if (catalogText !== previousCatalogText) {
+    if (previousCatalogText)
+      await writeFileAtomically(join(hostDirectory, PREVIOUS_CATALOG_PATH), previousCatalogText);
     await writeFileAtomically(catalogPath, catalogText);
     await deleteUnreferencedChunks(hostDirectory, [catalogText, previousCatalogText]);
   }

@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import type { SourcesManifest } from '@/core/packages/catalog';
 
 /** The argument of the `runStage` function that each stage module exports. */
@@ -16,6 +18,10 @@ export interface StageContext {
 export type StageStatistics = Record<string, number>;
 
 export const STATISTICS_FILE = 'statistics.json';
+
+export async function readStageStatistics(stageDirectory: string): Promise<StageStatistics> {
+  return JSON.parse(await readFile(join(stageDirectory, STATISTICS_FILE), 'utf8'));
+}
 
 export interface StageModule {
   runStage(context: StageContext): Promise<StageStatistics>;

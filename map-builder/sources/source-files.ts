@@ -1,8 +1,6 @@
 import { existsSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { z } from 'zod';
-import { sourcesManifestSchema, type SourcesManifest } from '@/core/packages/catalog';
 import { BuildError } from '@/map-builder/pipeline/stage';
 
 /** Entries of a sources directory. */
@@ -63,10 +61,4 @@ export function readSource<Data>(
   parse: (path: string) => Promise<Data>,
 ): Promise<Data> {
   return readSourcePath(getSourcePath(sourcesDirectory, sourceName), parse);
-}
-
-export function readSourcesManifest(sourcesDirectory: string): Promise<SourcesManifest> {
-  return readSource(sourcesDirectory, 'manifest', async (path) =>
-    sourcesManifestSchema.parse(JSON.parse(new TextDecoder().decode(await readFile(path)))),
-  );
 }
