@@ -11,7 +11,9 @@ export const MONTH_COUNT = 12;
 const RESTRICTIONS = [null, 'mountainVehiclesOnly', 'impassable', 'closed'] as const;
 export type Restriction = (typeof RESTRICTIONS)[number];
 
-export function getStatusRestriction(roadStatus: RoadStatus | undefined): Restriction {
+export function getStatusRestriction(
+  roadStatus: Pick<RoadStatus, 'status' | 'isMountainVehiclesOnly'> | undefined,
+): Restriction {
   if (roadStatus?.status === 'closed' || roadStatus?.status === 'impassable') return roadStatus.status;
   return roadStatus?.isMountainVehiclesOnly ? 'mountainVehiclesOnly' : null;
 }

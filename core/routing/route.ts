@@ -86,6 +86,8 @@ export interface Maneuver {
   roadNumber: string | null;
   /** One-based; set when `type` is `roundabout`. */
   exitNumber: number | null;
+  /** From the entry of a roundabout to its exit; 0 for other types. */
+  lengthM: number;
 }
 
 export interface RouteLeg {
@@ -132,7 +134,13 @@ export interface Route {
 
 export type RouteResult =
   | { status: 'found'; route: Route }
-  | { status: 'notFound'; reason: 'noWayNearby' | 'unreachable'; waypointIndex: number };
+  | {
+      status: 'notFound';
+      reason: 'noWayNearby' | 'unreachable';
+      waypointIndex: number;
+      /** The changes that would reach the waypoint, if any would. */
+      requiredOptions?: Partial<RouteOptions>;
+    };
 
 export interface Router {
   /** Customizes the hierarchy for `context` ahead of need. `findRoute` does so itself when necessary. */

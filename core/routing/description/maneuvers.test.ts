@@ -111,6 +111,11 @@ describe('roundabouts', () => {
     ]);
   });
 
+  test('a roundabout gives its length from the entry to the exit', async () => {
+    const findRoute = await createRouteFinder({ ways });
+    expect(findRoute('0,-1000 0,1000').maneuvers[1]!.lengthM).toBeCloseTo(91, 0);
+  });
+
   test('a roundabout is not a section of its own', async () => {
     const findRoute = await createRouteFinder({ ways });
     expect(listRoads(findRoute('0,-1000 0,1000'))).toEqual(['Approach', 'Target']);

@@ -33,6 +33,7 @@ function createManeuver(graph: Graph, leg: LegTrace, edgeIndex: number, type: Ma
     roadName: name,
     roadNumber,
     exitNumber: null,
+    lengthM: 0,
   };
 }
 
@@ -86,6 +87,7 @@ function buildLegManeuvers(graph: Graph, leg: LegTrace, vehicle: Vehicle): Maneu
       maneuvers.push({
         ...createManeuver(graph, leg, entryIndex, 'roundabout'),
         exitNumber: exit.exitNumber,
+        lengthM: leg.distancesFromStartM[exit.exitIndex]! - leg.distancesFromStartM[entryIndex]!,
       });
       index = exit.exitIndex;
     } else if (to.wayType === 'ferry') {
