@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/constants/theme';
 import { useIsScrolled } from '@/hooks/use-is-scrolled';
@@ -35,24 +35,30 @@ export function Screen({ title, actions, footer, isScrollable = true, children }
   };
 
   return (
-    <View style={[styles.fill, safeArea, { backgroundColor: colors.background }]}>
-      <ScreenHeader title={title} actions={actions} hasBackButton={!isTab} />
-      <Divider isVisible={isScrolled} />
-      {isScrollable ? (
-        <ScrollView
-          contentContainerStyle={[styles.content, { paddingBottom: SPACING.xl + contentInset }]}
-          onScroll={onScroll}
-          scrollEventThrottle={16}
-          keyboardShouldPersistTaps="handled"
-          automaticallyAdjustKeyboardInsets
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        <View style={styles.fill}>{children}</View>
-      )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
-    </View>
+    // Android draws edge to edge and does not resize the window. A footer must not rise behind a dialog.
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={!footer}
+      style={[styles.fill, { backgroundColor: colors.background }]}
+    >
+      <View style={[styles.fill, safeArea]}>
+        <ScreenHeader title={title} actions={actions} hasBackButton={!isTab} />
+        <Divider isVisible={isScrolled} />
+        {isScrollable ? (
+          <ScrollView
+            contentContainerStyle={[styles.content, { paddingBottom: SPACING.xl + contentInset }]}
+            onScroll={onScroll}
+            scrollEventThrottle={16}
+            keyboardShouldPersistTaps="handled"
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
