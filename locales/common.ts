@@ -63,7 +63,7 @@ export const commonStrings = defineStrings({
     tabs: { Map: 'Kort', Trails: 'Göngur', Tracks: 'Ferlar', Conditions: 'Aðstæður', Settings: 'Stillingar' },
     compassPoints: { N: 'N', NE: 'NA', E: 'A', SE: 'SA', S: 'S', SW: 'SV', W: 'V', NW: 'NV' },
     age: {
-      now: 'rétt í þessu',
+      now: 'rétt áðan',
       minutes: (count) => `fyrir ${count} ${isIcelandicSingular(count) ? 'mínútu' : 'mínútum'}`,
       hours: (count) => `fyrir ${count} klst.`,
       days: (count) => `fyrir ${count} ${isIcelandicSingular(count) ? 'degi' : 'dögum'}`,
