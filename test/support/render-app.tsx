@@ -1,9 +1,13 @@
 import { act, render } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 import { App } from '@/app/App';
 import { createServices } from '@/core/services';
 import type { Settings } from '@/core/settings/settings';
 import { createFakeMapView } from '@/test/fakes/fake-map-view';
 import { createTestAdapters } from './test-adapters';
+
+/** The tab navigator updates its state from a timer shortly after it has mounted. */
+const TAB_TRANSITION_MS = 100;
 
 interface RenderAppOptions {
   environment?: ReturnType<typeof createTestAdapters>;
@@ -30,5 +34,6 @@ export async function renderApp({
     <App services={services} mapRenderers={{ MapView: map.MapView, TerrainMapView: terrainMap.MapView }} />,
   );
   await act(() => services.restored);
+  await act(() => delay(TAB_TRANSITION_MS));
   return { ...environment, services, map, terrainMap };
 }
