@@ -1,7 +1,7 @@
 import { join } from 'node:path';
-import CheapRuler from 'cheap-ruler';
 import { sum } from 'd3-array';
 import { getBounds, type Coordinate } from '@/core/geo/lat-lon';
+import { measureLine } from '@/core/geo/measured-line';
 import { CLIFF_MIN_ZOOM } from '@/core/map-style/tile-schema';
 import { DETAILED_FILES } from '@/core/packages/package-files';
 import type { StageContext, StageStatistics } from '@/map-builder/pipeline/stage';
@@ -9,20 +9,17 @@ import { mapInWorkers } from '@/map-builder/pipeline/worker-pool';
 import { openDemRaster } from '@/map-builder/sources/dem-raster';
 import { sliceLandTiles } from '@/map-builder/surfaces/slice-land-tiles';
 import { readSurfaceFeatures } from '@/map-builder/surfaces/surface-features';
-import { getResolutionProfile, getTileWidthM } from '@/map-builder/terrain/resolution-profile';
+import { getResolutionProfile } from '@/map-builder/terrain/resolution-profile';
 import { encodeVectorTiles, type TileFeature } from '@/map-builder/tiles/encode-vector-tiles';
+import { findZoomForSize } from '@/map-builder/tiles/tile-scale';
 import { writePmtiles } from '@/map-builder/tiles/write-pmtiles';
 import { TRACE_CLIFFS_TASK, type CliffJob } from './trace-cliffs';
 
-/** A cliff first appears at the zoom where it spans this share of a tile: 12 pt, enough for its ticks. */
-const MIN_TILE_SHARE = 12 / 512;
-
-function measureLengthM(line: Coordinate[]): number {
-  return new CheapRuler(line[0]![1], 'meters').lineDistance(line);
-}
+/** A cliff first appears at the zoom where it is long enough for its ticks. */
+const MIN_CLIFF_LENGTH_PT = 12;
 
 function createCliffFeature(coordinates: Coordinate[]): TileFeature {
-  const minZoom = Math.ceil(Math.log2((getTileWidthM(0) * MIN_TILE_SHARE) / measureLengthM(coordinates)));
+  const minZoom = findZoomForSize(measureLine(coordinates).distanceM, MIN_CLIFF_LENGTH_PT);
   return { layer: 'cliffs', properties: {}, geometry: { type: 'LineString', coordinates }, minZoom };
 }
 
@@ -55,5 +52,5 @@ export async function runStage(context: StageContext): Promise<StageStatistics> 
     ...zoomRange,
   } as const;
   await writePmtiles(join(outputDirectory, DETAILED_FILES.cliffTiles), tiles, archiveOptions);
-  return { cliffLengthM: Math.round(sum(lines, measureLengthM)) };
+  return { cliffLengthM: Math.round(sum(lines, (line) => measureLine(line).distanceM)) };
 }

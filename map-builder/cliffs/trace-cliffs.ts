@@ -1,22 +1,21 @@
 import { pairs, sum } from 'd3-array';
 import simplify from 'simplify-js';
 import type { Coordinate } from '@/core/geo/lat-lon';
+import type { WorkerTask } from '@/map-builder/pipeline/worker-pool';
 import { createEdgeIndex, type Edge } from '@/map-builder/surfaces/edge-index';
 import { createSurfaceMask } from '@/map-builder/surfaces/surface-mask';
 import {
   CELLS_PER_TILE,
   getGridValue,
-  interpolatePoint,
   sampleTileGrid,
   traceIsolines,
   UNITS_PER_CELL,
   unprojectTilePoint,
   type TileGrid,
-  type TilePoint,
 } from '@/map-builder/terrain/tile-grid';
-import type { WorkerTask } from '@/map-builder/pipeline/worker-pool';
-import { getTileWidthM } from '@/map-builder/terrain/resolution-profile';
 import { TILE_BUFFER, TILE_EXTENT, type SlicedTile } from '@/map-builder/tiles/encode-vector-tiles';
+import { interpolatePoint, measureDistance, type TilePoint } from '@/map-builder/tiles/tile-geometry';
+import { getTileWidthM } from '@/map-builder/tiles/tile-scale';
 
 export interface CliffJob {
   sourcesDirectory: string;
@@ -62,10 +61,6 @@ function computeConvexity(heights: TileGrid, minDropM: number): TileGrid {
   return { ...heights, values: convexity };
 }
 
-function measureDistance(start: TilePoint, end: TilePoint): number {
-  return Math.hypot(end.x - start.x, end.y - start.y);
-}
-
 function measureLength(line: TilePoint[]): number {
   return sum(pairs(line, measureDistance));
 }
@@ -76,7 +71,7 @@ function measureDistanceToEdge(point: TilePoint, { start, end }: Edge): number {
   return measureDistance(point, interpolatePoint(start, end, fraction));
 }
 
-/** The fall over one cell from the segment's left to its right. */
+/** The height difference over one cell, from the segment's left to its right. */
 function measureCrossDropM(heights: TileGrid, start: TilePoint, end: TilePoint): number {
   const { x, y } = interpolatePoint(start, end, 0.5);
   const scale = UNITS_PER_CELL / 2 / measureDistance(start, end);

@@ -5,11 +5,12 @@ import {
   type TileLayerProperties,
 } from '@/core/map-style/tile-schema';
 import type { WorkerTask } from '@/map-builder/pipeline/worker-pool';
-import { getTileWidthM } from '@/map-builder/terrain/resolution-profile';
-import { encodeTile, TILE_EXTENT, type SlicedTile } from '@/map-builder/tiles/encode-vector-tiles';
-import type { Tile } from '@/map-builder/tiles/write-pmtiles';
 import { createSurfaceMask } from '@/map-builder/surfaces/surface-mask';
-import { sampleTileGrid, traceIsolines, type TilePoint } from '@/map-builder/terrain/tile-grid';
+import { sampleTileGrid, traceIsolines } from '@/map-builder/terrain/tile-grid';
+import { encodeTile, TILE_EXTENT, type SlicedTile } from '@/map-builder/tiles/encode-vector-tiles';
+import { createSlicedFeature, type TilePoint } from '@/map-builder/tiles/tile-geometry';
+import { getTileWidthM } from '@/map-builder/tiles/tile-scale';
+import type { Tile } from '@/map-builder/tiles/write-pmtiles';
 
 export interface ContourJob {
   sourcesDirectory: string;
@@ -25,7 +26,6 @@ interface Contour {
 
 const INTERVALS_M: ContourIntervalM[] = [100, 20, 10];
 const MARGIN_CELL_COUNT = 2;
-const LINE_GEOMETRY_TYPE = 2 as const;
 
 /** In tile units: a third of a point on the screen. */
 const OVERVIEW_TOLERANCE = 5;
@@ -36,7 +36,7 @@ const MIN_TOLERANCE_M = 1.25;
 /** A ring with fewer vertices encloses only a few samples, and is too small to read. */
 const MIN_RING_POINT_COUNT = 13;
 
-/** Without it, rounding errors would draw a maze on a plain that lies exactly at a contour's height. */
+/** Without it, rounding errors would produce spurious contours on a plain that lies exactly at a contour's height. */
 const PLATEAU_OFFSET_M = 0.01;
 
 function isTinyRing(line: TilePoint[]): boolean {
@@ -79,11 +79,9 @@ async function traceContours({ sourcesDirectory, tile, maxZoom }: ContourJob): P
 
 /** Null when the tile has no contour. */
 export async function renderContourTile(job: ContourJob): Promise<Tile | null> {
-  const contours = (await traceContours(job)).map(({ properties, lines }) => ({
-    type: LINE_GEOMETRY_TYPE,
-    tags: properties,
-    geometry: lines.map((line) => line.map(({ x, y }): [number, number] => [Math.round(x), Math.round(y)])),
-  }));
+  const contours = (await traceContours(job)).map(({ properties, lines }) =>
+    createSlicedFeature('line', lines, properties),
+  );
   return contours.length > 0 ? encodeTile({ ...job.tile, layers: { contours } }) : null;
 }
 

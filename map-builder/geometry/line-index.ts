@@ -2,14 +2,14 @@ import CheapRuler from 'cheap-ruler';
 import Flatbush from 'flatbush';
 import { getBounds, type Bounds, type Coordinate } from '@/core/geo/lat-lon';
 
-/** The straight piece between two consecutive coordinates of a line. */
-export interface LinePiece<Line> {
+/** The straight segment between two consecutive coordinates of a line. */
+export interface LineSegment<Line> {
   line: Line;
   from: Coordinate;
   to: Coordinate;
 }
 
-/** The projection of a point on a piece. */
+/** The projection of a point on a line. */
 export interface Projection<Line> {
   line: Line;
   coordinate: Coordinate;
@@ -20,29 +20,29 @@ export interface Projection<Line> {
 }
 
 export interface LineIndex<Line> {
-  findPieces(bounds: Bounds): LinePiece<Line>[];
+  findLineSegments(bounds: Bounds): LineSegment<Line>[];
   /** The nearest point of each line within `radiusM`, nearest first. */
   projectPoint(point: Coordinate, radiusM: number): Projection<Line>[];
 }
 
 export function createLineIndex<Line extends { coordinates: Coordinate[] }>(lines: Line[]): LineIndex<Line> {
-  const pieces = lines.flatMap((line) =>
+  const segments = lines.flatMap((line) =>
     line.coordinates.slice(1).map((to, index) => ({ line, from: line.coordinates[index]!, to })),
   );
-  if (pieces.length === 0) return { findPieces: () => [], projectPoint: () => [] };
+  if (segments.length === 0) return { findLineSegments: () => [], projectPoint: () => [] };
 
-  const tree = new Flatbush(pieces.length);
-  for (const { from, to } of pieces) tree.add(...getBounds([from, to]));
+  const tree = new Flatbush(segments.length);
+  for (const { from, to } of segments) tree.add(...getBounds([from, to]));
   tree.finish();
 
-  function findPieces(bounds: Bounds): LinePiece<Line>[] {
-    return tree.search(...bounds).map((index) => pieces[index]!);
+  function findLineSegments(bounds: Bounds): LineSegment<Line>[] {
+    return tree.search(...bounds).map((index) => segments[index]!);
   }
 
   function projectPoint(point: Coordinate, radiusM: number): Projection<Line>[] {
     const ruler = new CheapRuler(point[1], 'meters');
     const projections = new Map<Line, Projection<Line>>();
-    for (const { line, from, to } of findPieces(ruler.bufferPoint(point, radiusM))) {
+    for (const { line, from, to } of findLineSegments(ruler.bufferPoint(point, radiusM))) {
       const distanceM = ruler.pointToSegmentDistance(point, from, to);
       if (distanceM > (projections.get(line)?.distanceM ?? radiusM)) continue;
       const { point: coordinate, t: fraction } = ruler.pointOnLine([from, to], point);
@@ -60,5 +60,5 @@ export function createLineIndex<Line extends { coordinates: Coordinate[] }>(line
     return [...projections.values()].sort((first, second) => first.distanceM - second.distanceM);
   }
 
-  return { findPieces, projectPoint };
+  return { findLineSegments, projectPoint };
 }

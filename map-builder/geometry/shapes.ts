@@ -13,7 +13,7 @@ const LABEL_PRECISION = 0.02;
 export type Position = LatLon & PlanePoint;
 export type Box = [minX: number, minY: number, maxX: number, maxY: number];
 
-/** What the index keeps of a geometry. */
+/** A summary of a geometry, for matching and labelling. */
 export interface Shape {
   /** A point on the line or inside the area. */
   position: Position;
@@ -45,7 +45,7 @@ function projectLine(line: Coordinate[]): PlanePoint[] {
   return line.map((coordinate) => projectToPlane(toLatLon(coordinate)));
 }
 
-/** The pole of inaccessibility of a thinned outline. */
+/** The pole of inaccessibility of a decimated outline. */
 function findInteriorPoint(rings: PolygonRings): LatLon {
   const [, south, , north] = getBounds(rings[0]!);
   const lonScale = Math.cos((south * Math.PI) / 180);
@@ -80,17 +80,17 @@ function createPolygonShape(rings: PolygonRings): Shape {
   };
 }
 
-/** The whole is positioned on its largest area, or else on the part that is nearest to its middle. */
+/** The result is positioned on its largest area, or else on the part that is nearest to its centre. */
 export function joinShapes(parts: Shape[]): Shape {
   if (parts.length === 1) return parts[0]!;
   const boxes = parts.flatMap((part) => part.boxes);
   const [minX, minY, maxX, maxY] = joinBoxes(boxes);
-  const middle = { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
+  const center = { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
   const areaM2 = sum(parts, (part) => part.areaM2);
   const mainPart =
     areaM2 > 0
       ? greatest(parts, (part) => part.areaM2)
-      : least(parts, (part) => getPlaneDistanceM(part.position, middle));
+      : least(parts, (part) => getPlaneDistanceM(part.position, center));
   return { position: mainPart!.position, boxes, lengthM: sum(parts, (part) => part.lengthM), areaM2 };
 }
 

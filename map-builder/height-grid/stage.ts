@@ -17,7 +17,7 @@ import { openDemRaster } from '@/map-builder/sources/dem-raster';
 import { BLOCKS_PER_WINDOW, ENCODE_BLOCK_ROWS_TASK } from './encode-block-rows';
 
 /** A finer grid would cost a long route more blocks to inflate, and its profile could not show the detail. */
-export const MIN_GRID_SPACING_M = 20;
+const MIN_GRID_SPACING_M = 20;
 
 /** Rounds up to whole windows. */
 function countBlocks(cellCount: number): number {

@@ -9,7 +9,7 @@ const SAMPLE_STEP_M = 50;
 
 /** Casts a ray eastward through an index, because an ice cap's outline has tens of thousands of points. */
 function isInsideOutline(outline: LineIndex<unknown>, [lon, lat]: Coordinate): boolean {
-  const crossings = outline.findPieces([lon, lat, 180, lat]).filter(({ from, to }) => {
+  const crossings = outline.findLineSegments([lon, lat, 180, lat]).filter(({ from, to }) => {
     const spansLatitude = Math.min(from[1], to[1]) <= lat && lat < Math.max(from[1], to[1]);
     return spansLatitude && lon < from[0] + ((to[0] - from[0]) * (lat - from[1])) / (to[1] - from[1]);
   });

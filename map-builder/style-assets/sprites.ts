@@ -15,7 +15,7 @@ import { POI_TYPES, type PoiType } from '@/core/places/place';
 
 const ICON_SIZE = 24;
 const POI_SIZE = 22;
-/** Room around an overlay glyph for its distance field, and so for a halo. */
+/** Padding around an overlay glyph for its distance field, and so for a halo. */
 const OVERLAY_MARGIN = 4;
 
 export interface Sprite {
@@ -28,7 +28,8 @@ export interface Sprite {
 function drawIcon(iconName: string, glyphSize: number, squareSize: number, attributes = ''): string {
   const exportName = `mdi-${iconName}`.replace(/-(.)/g, (_, letter: string) => letter.toUpperCase());
   const path = (materialIcons as Record<string, unknown>)[exportName];
-  if (typeof path !== 'string') throw new Error(`@mdi/js has no icon named ${iconName}`);
+  if (typeof path !== 'string')
+    throw new Error(`iconName "${iconName}": @mdi/js has no export ${exportName}`);
   const offset = (squareSize - glyphSize) / 2;
   return `<path transform="translate(${offset} ${offset}) scale(${glyphSize / ICON_SIZE})" d="${path}" ${attributes}/>`;
 }

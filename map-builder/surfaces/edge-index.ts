@@ -1,7 +1,8 @@
+import { pairs } from 'd3-array';
 import Flatbush from 'flatbush';
 import type { TileLayerName } from '@/core/map-style/tile-schema';
 import type { SlicedTile } from '@/map-builder/tiles/encode-vector-tiles';
-import type { TilePoint } from '@/map-builder/terrain/tile-grid';
+import { listFeatureLines, type TilePoint } from '@/map-builder/tiles/tile-geometry';
 
 export interface Edge {
   layerName: TileLayerName;
@@ -15,11 +16,20 @@ interface EdgeIndex {
 }
 
 function listEdges(tile: SlicedTile, layerName: TileLayerName): Edge[] {
-  const lines = (tile.layers[layerName] ?? []).flatMap((feature) => feature.geometry as [number, number][][]);
-  return lines.flatMap((line) => {
-    const points = line.map(([x, y]) => ({ x, y }));
-    return points.slice(1).map((end, index) => ({ layerName, start: points[index]!, end }));
-  });
+  const lines = (tile.layers[layerName] ?? []).flatMap(listFeatureLines);
+  return lines.flatMap((line) => pairs(line, (start, end) => ({ layerName, start, end })));
+}
+
+function computeBox(
+  start: TilePoint,
+  end: TilePoint,
+): [minX: number, minY: number, maxX: number, maxY: number] {
+  return [
+    Math.min(start.x, end.x),
+    Math.min(start.y, end.y),
+    Math.max(start.x, end.x),
+    Math.max(start.y, end.y),
+  ];
 }
 
 /** Indexes the segments of the lines and polygon rings in some layers of a tile. */
@@ -27,23 +37,10 @@ export function createEdgeIndex(tile: SlicedTile, layerNames: TileLayerName[]): 
   const edges = layerNames.flatMap((layerName) => listEdges(tile, layerName));
   if (edges.length === 0) return { findEdges: () => [] };
   const index = new Flatbush(edges.length);
-  for (const { start, end } of edges)
-    index.add(
-      Math.min(start.x, end.x),
-      Math.min(start.y, end.y),
-      Math.max(start.x, end.x),
-      Math.max(start.y, end.y),
-    );
+  for (const { start, end } of edges) index.add(...computeBox(start, end));
   index.finish();
   return {
-    findEdges: (start, end) =>
-      index
-        .search(
-          Math.min(start.x, end.x),
-          Math.min(start.y, end.y),
-          Math.max(start.x, end.x),
-          Math.max(start.y, end.y),
-        )
-        .map((edgeIndex) => edges[edgeIndex]!),
+    findEdges: (corner, oppositeCorner) =>
+      index.search(...computeBox(corner, oppositeCorner)).map((edgeIndex) => edges[edgeIndex]!),
   };
 }

@@ -18,7 +18,7 @@ function createFeature(layer: SurfaceLayer, geometry: TileGeometry): TileFeature
   return { layer, geometry, properties: {}, minZoom: 0 };
 }
 
-/** Publishes no file. It spares `contours` and `cliffs` the time and memory of parsing the OSM extract. */
+/** Publishes no file. `contours` and `cliffs` read its output instead of parsing the OSM extract. */
 export async function runStage({
   sourcesDirectory,
   outputDirectory,

@@ -1,13 +1,13 @@
 import type { SlicedTile } from '@/map-builder/tiles/encode-vector-tiles';
+import { interpolatePoint, type TilePoint } from '@/map-builder/tiles/tile-geometry';
 import { createEdgeIndex, type Edge } from './edge-index';
-import { interpolatePoint, type TilePoint } from '@/map-builder/terrain/tile-grid';
 
 /** `water` is the sea, a lake or a wide river. */
 type Surface = 'ground' | 'ice' | 'water';
 
 interface SurfaceMask {
   getSurface(point: TilePoint): Surface;
-  /** Cuts `line` wherever it crosses a shore or the edge of a glacier. */
+  /** Splits `line` wherever it crosses a shore or the edge of a glacier. */
   splitLine(line: TilePoint[]): { surface: Surface; points: TilePoint[] }[];
 }
 
@@ -38,7 +38,7 @@ export function createSurfaceMask(tile: SlicedTile): SurfaceMask {
     return windingNumbers.glaciers === 0 ? 'ground' : 'ice';
   }
 
-  function cutAtEdges(line: TilePoint[]): TilePoint[][] {
+  function splitLineAtEdges(line: TilePoint[]): TilePoint[][] {
     const parts = [line.slice(0, 1)];
     for (let index = 1; index < line.length; index++) {
       const start = line[index - 1]!;
@@ -59,7 +59,7 @@ export function createSurfaceMask(tile: SlicedTile): SurfaceMask {
   return {
     getSurface,
     splitLine: (line) =>
-      cutAtEdges(line).map((points) => ({
+      splitLineAtEdges(line).map((points) => ({
         points,
         surface: getSurface(interpolatePoint(points[0]!, points[1]!, 0.5)),
       })),

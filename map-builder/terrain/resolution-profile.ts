@@ -1,6 +1,4 @@
-import { ICELAND_CENTER } from '@/core/geo/lat-lon';
-
-/** What the builder makes of a DEM, by the DEM's cell size. */
+/** The output resolutions for a DEM whose cells are at most `maxCellSizeM` wide. */
 interface ResolutionProfile {
   maxCellSizeM: number;
   baseTerrainZoom: number;
@@ -40,14 +38,8 @@ const HEIGHT_STEPS_M_BY_ZOOM: Record<number, number> = {
 };
 const COUNTRY_VIEW_HEIGHT_STEP_M = 4;
 
-const EQUATOR_LENGTH_M = 40_075_017;
-
 export function getResolutionProfile(cellSizeM: number): ResolutionProfile {
   return RESOLUTION_PROFILES.find((profile) => cellSizeM <= profile.maxCellSizeM)!;
-}
-
-export function getTileWidthM(zoom: number, lat = ICELAND_CENTER.lat): number {
-  return (EQUATOR_LENGTH_M * Math.cos((lat * Math.PI) / 180)) / 2 ** zoom;
 }
 
 export function getHeightStepM(zoom: number): number {

@@ -8,9 +8,10 @@ import {
   unprojectFromWorld,
   type TileAddress,
 } from '@/map-builder/tiles/tile-address';
+import { getTileWidthM } from '@/map-builder/tiles/tile-scale';
 import type { Tile } from '@/map-builder/tiles/write-pmtiles';
 import { resampleDem, type SampleGrid } from './resample-dem';
-import { getHeightStepM, getTileWidthM } from './resolution-profile';
+import { getHeightStepM } from './resolution-profile';
 import { encodeTerrariumTile } from './terrarium';
 
 export interface SubtreeJob {

@@ -1,16 +1,11 @@
 import mlcontour from 'maplibre-contour';
 import { interpolateBilinear } from '@/core/elevation/interpolate-bilinear';
 import type { Coordinate } from '@/core/geo/lat-lon';
-import { resampleDem, type SampleGrid } from '@/map-builder/terrain/resample-dem';
-import { getTileWidthM } from '@/map-builder/terrain/resolution-profile';
 import { TILE_EXTENT } from '@/map-builder/tiles/encode-vector-tiles';
 import { unprojectFromWorld, type TileAddress } from '@/map-builder/tiles/tile-address';
-
-/** In tile units: from 0 to TILE_EXTENT, with y growing southwards. */
-export interface TilePoint {
-  x: number;
-  y: number;
-}
+import type { TilePoint } from '@/map-builder/tiles/tile-geometry';
+import { getTileWidthM } from '@/map-builder/tiles/tile-scale';
+import { resampleDem, type SampleGrid } from './resample-dem';
 
 /** Values at the corners of a tile's cells, and of `marginCellCount` more cells on each side. */
 export interface TileGrid {
@@ -27,10 +22,6 @@ const TRACER_UNITS_PER_UNIT = 16;
 
 export function unprojectTilePoint({ zoom, x, y }: TileAddress, point: TilePoint): Coordinate {
   return unprojectFromWorld((x + point.x / TILE_EXTENT) / 2 ** zoom, (y + point.y / TILE_EXTENT) / 2 ** zoom);
-}
-
-export function interpolatePoint(start: TilePoint, end: TilePoint, fraction: number): TilePoint {
-  return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
 }
 
 /** Null when every height is 0. */

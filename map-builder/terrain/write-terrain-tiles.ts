@@ -3,8 +3,8 @@ import type { StageContext, StageStatistics } from '@/map-builder/pipeline/stage
 import { mapInWorkers } from '@/map-builder/pipeline/worker-pool';
 import { downsampleQuadrants } from '@/map-builder/sources/dem-raster';
 import { listChildTiles, listTilesInBounds, type TileAddress } from '@/map-builder/tiles/tile-address';
+import { getTileWidthM } from '@/map-builder/tiles/tile-scale';
 import { writePmtiles, type Tile } from '@/map-builder/tiles/write-pmtiles';
-import { getTileWidthM } from './resolution-profile';
 import { encodeTerrainTile, isTileInBounds, RENDER_SUBTREE_TASK, type SubtreeJob } from './terrain-pyramid';
 
 type TerrainOptions = Omit<SubtreeJob, 'rootTile'> & Pick<StageContext, 'reportProgress'>;

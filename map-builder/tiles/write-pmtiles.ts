@@ -69,7 +69,7 @@ function computeDataLayout(sortedTiles: SpooledTile[]): DataLayout {
     const offset = offsets.get(content)!;
     const previous = entries.at(-1);
     const nextTileId = previous ? previous.tileId + previous.runLength : 0;
-    if (tileId < nextTileId) throw new Error(`Tile id ${tileId} was given more than once`);
+    if (tileId < nextTileId) throw new Error(`tiles: tile id ${tileId} occurs more than once`);
     if (previous?.offset === offset && tileId === nextTileId) previous.runLength++;
     else entries.push({ tileId, offset, length: content.length, runLength: 1 });
   }

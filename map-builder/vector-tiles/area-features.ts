@@ -2,7 +2,7 @@ import { MIN_TILE_ZOOM, type LandCoverClass, type TileLayerName } from '@/core/m
 import type { OsmData, OsmTags } from '@/map-builder/sources/osm';
 import { assembleOsmAreas, computePolygonAreaM2, type PolygonRings } from '@/map-builder/sources/osm-areas';
 import type { TileFeature, TileFeatureKind } from '@/map-builder/tiles/encode-vector-tiles';
-import { findZoomForSize } from './zoom-levels';
+import { findZoomForSize } from '@/map-builder/tiles/tile-scale';
 
 /** The first matching tag decides, so lava comes before the bare rock or heath that it is also tagged as. */
 const LAND_COVER_TAGS: [key: string, classByValue: Record<string, LandCoverClass>][] = [

@@ -12,8 +12,8 @@ import type { WayPart } from '@/map-builder/routing/way-classification';
 import { isPaved, isTagSet } from '@/map-builder/routing/way-tags';
 import type { OsmData } from '@/map-builder/sources/osm';
 import type { TileFeature } from '@/map-builder/tiles/encode-vector-tiles';
+import { findZoomForSize } from '@/map-builder/tiles/tile-scale';
 import { joinLines } from './join-lines';
-import { findZoomForSize } from './zoom-levels';
 import { createShieldFeatures } from './shield-features';
 
 const CLASSES_BY_HIGHWAY = new Map<string, RoadClass>([
@@ -90,7 +90,10 @@ function findFords(roads: Road[], osm: OsmData): Ford[] {
   const fords = new Map<string, Ford>();
   for (const { way, wayType } of roads) {
     const nodeIds = isTagSet(way.tags.ford)
-      ? [way.nodeIds.find((nodeId) => fordNodeIds.has(nodeId)) ?? way.nodeIds[way.nodeIds.length >> 1]!]
+      ? [
+          way.nodeIds.find((nodeId) => fordNodeIds.has(nodeId)) ??
+            way.nodeIds[Math.floor(way.nodeIds.length / 2)]!,
+        ]
       : way.nodeIds.filter((nodeId) => fordNodeIds.has(nodeId));
     for (const coordinates of nodeIds
       .map(osm.getNodeCoordinate)

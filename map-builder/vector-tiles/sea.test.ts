@@ -20,11 +20,11 @@ test('an island is a hole in the sea', () => {
   expect([isSea([ISLAND], [2000, 2000]), isSea([ISLAND], [5000, 2000])]).toEqual([false, true]);
 });
 
-test('both lobes of a self-crossing coastline stay dry', () => {
+test('both lobes of a self-crossing coastline are land', () => {
   const rings = ['1000,1000 3000,3000 3000,1000 1000,3000 1000,1000'];
   expect([isSea(rings, [1200, 2000]), isSea(rings, [2800, 2000])]).toEqual([false, false]);
 });
 
-test('the overlap of two land polygons stays dry', () => {
+test('the overlap of two land polygons is land', () => {
   expect(isSea([ISLAND, '2000,2000 4000,2000 4000,4000 2000,4000 2000,2000'], [2500, 2500])).toBe(false);
 });

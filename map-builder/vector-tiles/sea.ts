@@ -20,15 +20,14 @@ import {
   type SlicedTile,
   type TileFeature,
 } from '@/map-builder/tiles/encode-vector-tiles';
+import { createSlicedFeature, listFeatureLines, type TilePoint } from '@/map-builder/tiles/tile-geometry';
 
 /** The sea must cover the relief that a coarse elevation model spreads beyond the coast. */
 const SEA_MARGIN_DEG = 0.1;
 
 const COASTAL_BAND_WIDTHS = [0.15, 0.35, 0.62, 0.95].map((fraction) => fraction * TILE_BUFFER);
 
-type Ring = [number, number][];
-
-function createRectangleRing([minX, minY, maxX, maxY]: Bounds): Ring {
+function createRectangleRing([minX, minY, maxX, maxY]: Bounds): Coordinate[] {
   return [
     [minX, minY],
     [maxX, minY],
@@ -37,6 +36,13 @@ function createRectangleRing([minX, minY, maxX, maxY]: Bounds): Ring {
     [minX, minY],
   ];
 }
+
+const BUFFERED_TILE_RING = createRectangleRing([
+  -TILE_BUFFER,
+  -TILE_BUFFER,
+  TILE_EXTENT + TILE_BUFFER,
+  TILE_EXTENT + TILE_BUFFER,
+]).map(([x, y]) => ({ x, y }));
 
 /** The land polygons, and a rectangle around them that marks the tiles to pass to `subtractLandFromSea`. */
 export function createCoastFeatures(land: (Polygon | MultiPolygon)[]): {
@@ -62,56 +68,45 @@ export function createCoastFeatures(land: (Polygon | MultiPolygon)[]): {
   return { features: [seaFeature, ...polygons.map((rings) => createFeature('land', rings))], bounds };
 }
 
-function toPaths(features: SlicedFeature[]): Paths64 {
-  return features.flatMap(({ geometry }) =>
-    (geometry as Ring[]).map((ring) => ring.map(([x, y]) => ({ x, y }))),
-  );
-}
-
-function toRing({ poly }: PolyPath64): Ring {
-  return [...poly!, poly![0]!].map(({ x, y }) => [x, y]);
+function getClosedRing({ poly }: PolyPath64): TilePoint[] {
+  return [...poly!, poly![0]!];
 }
 
 function listChildren(node: PolyPath64): PolyPath64[] {
   return Array.from({ length: node.count }, (_, index) => node.child(index));
 }
 
-function collectPolygons(parent: PolyPath64): Ring[][] {
+function collectPolygons(parent: PolyPath64): TilePoint[][][] {
   return listChildren(parent).flatMap((outline) => {
     const holes = listChildren(outline);
-    return [[outline, ...holes].map(toRing), ...holes.flatMap(collectPolygons)];
+    return [[outline, ...holes].map(getClosedRing), ...holes.flatMap(collectPolygons)];
   });
-}
-
-function createSlicedPolygon(rings: Ring[]): SlicedFeature {
-  return { type: 3, geometry: rings, tags: {} };
 }
 
 function subtractPaths(subject: Paths64, clip: Paths64): SlicedFeature[] {
   const tree = new PolyTree64();
   booleanOpWithPolyTree(ClipType.Difference, subject, clip, tree, FillRule.NonZero);
-  return collectPolygons(tree).map(createSlicedPolygon);
+  return collectPolygons(tree).map((rings) => createSlicedFeature('polygon', rings));
+}
+
+function createCoastalBands(landPaths: Paths64): SlicedFeature[] {
+  const outline = union(landPaths, FillRule.NonZero);
+  return COASTAL_BAND_WIDTHS.flatMap((width) =>
+    subtractPaths(inflatePaths(outline, width, JoinType.Round, EndType.Polygon), landPaths),
+  );
 }
 
 /**
  * Runs on each tile after simplification, which makes a coastline cross itself. The Boolean operation resolves
- * the crossings; left in a sea polygon, they would make the renderer's triangulation flood the land.
+ * the crossings; left in a sea polygon, they would make the renderer's triangulation cover land.
  */
 export function subtractLandFromSea(tile: SlicedTile): SlicedTile {
   const { land } = tile.layers;
-  const tileSquare = createSlicedPolygon([
-    createRectangleRing([-TILE_BUFFER, -TILE_BUFFER, TILE_EXTENT + TILE_BUFFER, TILE_EXTENT + TILE_BUFFER]),
-  ]);
+  const tileSquare = createSlicedFeature('polygon', [BUFFERED_TILE_RING]);
   if (!land) return { ...tile, layers: { ...tile.layers, sea: [tileSquare] } };
 
-  const landPaths = toPaths(land);
-  const sea = subtractPaths(toPaths([tileSquare]), landPaths);
-  const bandWidths = tile.zoom <= COASTAL_BAND_MAX_ZOOM ? COASTAL_BAND_WIDTHS : [];
-  const coastalBands = bandWidths.flatMap((width) =>
-    subtractPaths(
-      inflatePaths(union(landPaths, FillRule.NonZero), width, JoinType.Round, EndType.Polygon),
-      landPaths,
-    ),
-  );
+  const landPaths = land.flatMap(listFeatureLines);
+  const sea = subtractPaths([BUFFERED_TILE_RING], landPaths);
+  const coastalBands = tile.zoom <= COASTAL_BAND_MAX_ZOOM ? createCoastalBands(landPaths) : [];
   return { ...tile, layers: { ...tile.layers, land: [tileSquare], sea, coastalBands } };
 }

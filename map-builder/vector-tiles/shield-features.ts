@@ -11,8 +11,8 @@ import {
   type SpacingRule,
 } from '@/map-builder/labels/assign-min-zooms';
 import type { TileFeature } from '@/map-builder/tiles/encode-vector-tiles';
+import { findZoomForSize } from '@/map-builder/tiles/tile-scale';
 import { joinLines, type Line } from './join-lines';
-import { findZoomForSize } from './zoom-levels';
 
 const EARLIEST_ZOOMS: Partial<Record<RoadClass, number>> = {
   trunk: 5,
@@ -60,8 +60,8 @@ function listCandidates({ properties, coordinates }: NumberedRoad): ShieldCandid
   });
 }
 
-/** A ford's marker would displace the shield, so the shield waits for the zoom at which the two are apart. */
-function delayNearFords(candidate: ShieldCandidate, fords: Coordinate[]): ShieldCandidate {
+/** A ford's marker would displace the shield, so the shield is deferred to the zoom that separates the two. */
+function deferShieldNearFords(candidate: ShieldCandidate, fords: Coordinate[]): ShieldCandidate {
   const ruler = new CheapRuler(candidate.coordinate[1], 'meters');
   const distanceM = min(fords, (ford) => ruler.distance(candidate.coordinate, ford)) ?? Infinity;
   const clearZoom = findZoomForSize(distanceM, GAP_PT.ford);
@@ -74,7 +74,7 @@ export function createShieldFeatures(roads: NumberedRoad[], fords: Coordinate[])
     roads.filter(({ properties }) => properties.number.length <= MAX_SHIELD_CHARACTERS),
   )
     .flatMap(listCandidates)
-    .map((candidate) => delayNearFords(candidate, fords))
+    .map((candidate) => deferShieldNearFords(candidate, fords))
     .sort((first, second) => second.clearanceM - first.clearanceM);
   return [...assignMinZooms(candidates, SPACING_RULE)]
     .filter(([, minZoom]) => minZoom < LAST_LABEL_ZOOM)

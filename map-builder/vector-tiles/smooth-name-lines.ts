@@ -1,26 +1,29 @@
-import type { Feature as SlicedFeature } from '@maplibre/vt-pbf';
-import { mean } from 'd3-array';
+import { mean, pairs } from 'd3-array';
 import simplify from 'simplify-js';
 import type { SlicedTile } from '@/map-builder/tiles/encode-vector-tiles';
+import {
+  createSlicedFeature,
+  interpolatePoint,
+  listFeatureLines,
+  measureDistance,
+  type TilePoint,
+} from '@/map-builder/tiles/tile-geometry';
 
 /** In tile units, of which 16 make a point. */
 const SAMPLE_SPACING = 64;
 const SIMPLIFICATION_TOLERANCE = 4;
-/** The samples that are averaged on each side. The highest zoom is enlarged, so it must stay nearer the river. */
+/** The samples that are averaged on each side. The highest zoom is overzoomed, so it must stay nearer the river. */
 const WINDOW_RADIUS = { default: 7, atMaxZoom: 3 };
-
-type TilePoint = [x: number, y: number];
 
 function resampleLine(points: TilePoint[]): TilePoint[] {
   const samples: TilePoint[] = [];
   let offset = 0;
-  points.slice(1).forEach(([toX, toY], index) => {
-    const [fromX, fromY] = points[index]!;
-    const length = Math.hypot(toX - fromX, toY - fromY);
+  for (const [start, end] of pairs(points)) {
+    const length = measureDistance(start, end);
     for (; offset < length; offset += SAMPLE_SPACING)
-      samples.push([fromX + ((toX - fromX) * offset) / length, fromY + ((toY - fromY) * offset) / length]);
+      samples.push(interpolatePoint(start, end, offset / length));
     offset -= length;
-  });
+  }
   return [...samples, points.at(-1)!];
 }
 
@@ -28,22 +31,18 @@ function smoothLine(points: TilePoint[], windowRadius: number): TilePoint[] {
   const averages = resampleLine(points).map((_, index, samples) => {
     const radius = Math.min(windowRadius, index, samples.length - 1 - index);
     const neighbors = samples.slice(index - radius, index + radius + 1);
-    return {
-      x: mean(neighbors, ([x]) => x)!,
-      y: mean(neighbors, ([, y]) => y)!,
-    };
+    return { x: mean(neighbors, ({ x }) => x)!, y: mean(neighbors, ({ y }) => y)! };
   });
-  return simplify(averages, SIMPLIFICATION_TOLERANCE).map(({ x, y }) => [Math.round(x), Math.round(y)]);
+  return simplify(averages, SIMPLIFICATION_TOLERANCE);
 }
 
 /** Applies a moving average to the lines that river names follow. Renderers place no text on a sharp bend. */
 export function smoothNameLines(tile: SlicedTile, isMaxZoom: boolean): SlicedTile {
   if (!tile.layers.waterwayNames) return tile;
   const windowRadius = isMaxZoom ? WINDOW_RADIUS.atMaxZoom : WINDOW_RADIUS.default;
-  const waterwayNames = tile.layers.waterwayNames.map(({ geometry, tags }): SlicedFeature => ({
-    type: 2,
-    tags,
-    geometry: (geometry as TilePoint[][]).map((points) => smoothLine(points, windowRadius)),
-  }));
+  const waterwayNames = tile.layers.waterwayNames.map((feature) => {
+    const lines = listFeatureLines(feature).map((line) => smoothLine(line, windowRadius));
+    return createSlicedFeature('line', lines, feature.tags);
+  });
   return { ...tile, layers: { ...tile.layers, waterwayNames } };
 }

@@ -15,7 +15,7 @@ import {
 import { listTilesInBounds } from '@/map-builder/tiles/tile-address';
 import { writePmtiles, type Tile } from '@/map-builder/tiles/write-pmtiles';
 import { createAreaFeatures } from './area-features';
-import { chooseMaxZoom } from './zoom-levels';
+import { chooseMaxZoom } from './choose-max-zoom';
 import { createRoadFeatures } from './road-features';
 import { createCoastFeatures, subtractLandFromSea } from './sea';
 import { smoothNameLines } from './smooth-name-lines';
@@ -51,8 +51,8 @@ export async function runStage(context: StageContext): Promise<StageStatistics> 
   }
 
   function* generateTiles(): Generator<Tile> {
-    const totalCount = listTilesInBounds(coast.bounds, maxZoom).length;
-    let doneCount = 0;
+    const maxZoomTileCount = listTilesInBounds(coast.bounds, maxZoom).length;
+    let finishedTileCount = 0;
     let openSeaData: Uint8Array | undefined;
     for (const tile of sliceFeatures([...coast.features, ...features], zoomRange)) {
       // Ferry routes run far beyond the sea rectangle, and so beyond the archive's bounds.
@@ -60,9 +60,9 @@ export async function runStage(context: StageContext): Promise<StageStatistics> 
       const { layers, ...address } = tile;
       const isOpenSea = Object.keys(layers).length === 1;
       yield { ...address, data: isOpenSea ? (openSeaData ??= finishTile(tile)) : finishTile(tile) };
-      if (tile.zoom === maxZoom && ++doneCount % 100 === 0)
+      if (tile.zoom === maxZoom && ++finishedTileCount % 100 === 0)
         context.reportProgress(
-          READING_FRACTION + (1 - READING_FRACTION) * Math.min(1, doneCount / totalCount),
+          READING_FRACTION + (1 - READING_FRACTION) * Math.min(1, finishedTileCount / maxZoomTileCount),
         );
     }
   }

@@ -1,6 +1,6 @@
 import { toCoordinate } from '@/core/geo/lat-lon';
 import { parseWaypoints } from '@/test/support/synthetic-network';
-import { chooseMaxZoom } from './zoom-levels';
+import { chooseMaxZoom } from './choose-max-zoom';
 
 test.each([
   [300, 10],
