@@ -1,3 +1,4 @@
+import type { MeasuredLine } from '@/core/geo/measured-line';
 import { getUpcomingManeuver } from '@/core/navigation/guidance';
 import { getManeuverStop } from '@/core/navigation/trip';
 import type { Maneuver } from '@/core/routing/route';
@@ -13,7 +14,8 @@ export type Instruction =
       title: string;
       text: string;
       maneuver: Maneuver;
-      placeName: string | null;
+      line: MeasuredLine;
+      stopLabel: string | null;
       followingManeuver: Maneuver | null;
     };
 
@@ -48,8 +50,9 @@ export function useInstruction(): Instruction | null {
       text: maneuver.exitNumber
         ? strings.roundaboutExit(maneuver.exitNumber)
         : strings.maneuvers[maneuver.type],
-      placeName: getManeuverStop(state.trip, maneuver)?.label ?? null,
+      stopLabel: getManeuverStop(state.trip, maneuver)?.label ?? null,
       maneuver,
+      line: state.trip.line,
       followingManeuver,
     };
   });

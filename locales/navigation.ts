@@ -59,7 +59,7 @@ export const navigationStrings = defineStrings({
     rerouteFailed: 'No new route was found from here. The old one is still on the map.',
     screenLock: {
       title: 'Guidance pauses while the screen is locked',
-      rationale: 'To keep it going, allow notifications, and location all the time.',
+      rationale: 'To keep it going, allow notifications and set location access to “Always”.',
       change: 'Change',
       allow: 'Continue',
     },
@@ -98,7 +98,7 @@ export const navigationStrings = defineStrings({
     speedUnit: 'km/klst.',
     arrivalTime: 'Koma',
     arrivalAt: (time) => `Koma ${time}`,
-    remainingDistance: 'Leið eftir',
+    remainingDistance: 'Eftir',
     progress: 'Framvinda á leiðinni',
     paused: 'Hlé á leiðsögn',
     end: 'Ljúka',
@@ -136,14 +136,15 @@ export const navigationStrings = defineStrings({
     rerouteFailed: 'Engin ný leið fannst héðan. Sú fyrri er enn á kortinu.',
     screenLock: {
       title: 'Leiðsögn stöðvast meðan skjárinn er læstur',
-      rationale: 'Til að hún haldi áfram þarf að leyfa tilkynningar og hafa staðsetningu alltaf leyfða.',
+      rationale:
+        'Til að hún haldi áfram þarf að leyfa tilkynningar og stilla aðgang að staðsetningu á „Alltaf“.',
       change: 'Breyta',
       allow: 'Halda áfram',
     },
     arrived: 'Þú ert á áfangastað',
     routeEnded: 'Leiðin endar hér',
     remainingGap: (distance) => `Áfangastaðurinn er í ${distance} fjarlægð, utan þessarar leiðar.`,
-    done: 'Ljúka',
+    done: 'Lokið',
     resume: {
       title: 'Halda leiðsögn áfram?',
       destination: (label) => `Áfangastaður: ${label}`,

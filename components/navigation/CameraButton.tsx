@@ -8,8 +8,8 @@ import { useMapState } from '@/hooks/use-map-state';
 import { useServices } from '@/hooks/use-services';
 import { useStrings } from '@/hooks/use-strings';
 
-/** The banner above and the panel below each cover about this share of the window. */
-const COVERED_WINDOW_SHARE = 0.27;
+/** The banner above and the panel below each cover about this fraction of the window. */
+const COVERED_WINDOW_FRACTION = 0.27;
 
 /** Shows the rest of the route while the camera follows the position, and re-centres when it does not. */
 export function CameraButton(): ReactElement {
@@ -22,7 +22,7 @@ export function CameraButton(): ReactElement {
   function showOverview(): void {
     const state = services.navigator.store.getState();
     if (state.status !== 'guiding') return;
-    const coveredHeight = Math.round(height * COVERED_WINDOW_SHARE);
+    const coveredHeight = Math.round(height * COVERED_WINDOW_FRACTION);
     mapController.moveCamera({
       bounds: getViewBounds([getRemainingGeometry(state.trip, state.progressM)]),
       padding: { top: coveredHeight, right: 40, bottom: coveredHeight, left: 40 },

@@ -5,6 +5,7 @@ import { RoadShield } from '@/components/ui/RoadShield';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { SPACING, type ColorName } from '@/constants/theme';
 import type { Instruction, Interruption } from '@/hooks/use-instruction';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { ManeuverIcon } from './ManeuverIcon';
 
 const INTERRUPTION_ICONS: Record<Interruption, IconName> = {
@@ -21,22 +22,23 @@ interface PartProps {
 
 export function InstructionIcon({ instruction, color, size }: PartProps & { size: number }): ReactElement {
   if (instruction.type === 'maneuver')
-    return <ManeuverIcon maneuver={instruction.maneuver} size={size} color={color} />;
+    return <ManeuverIcon maneuver={instruction.maneuver} line={instruction.line} size={size} color={color} />;
   return <Icon name={INTERRUPTION_ICONS[instruction.type]} size={size * 0.75} color={color} />;
 }
 
 /** The road after a maneuver, or the stop at which it ends. */
 export function InstructionTarget({ instruction, color }: PartProps): ReactElement | null {
+  const isShortWindow = useIsShortWindow();
   if (instruction.type !== 'maneuver') return null;
-  const { placeName, maneuver } = instruction;
-  const roadNumber = placeName ? null : maneuver.roadNumber;
-  const name = placeName ?? maneuver.roadName;
+  const { stopLabel, maneuver } = instruction;
+  const roadNumber = stopLabel ? null : maneuver.roadNumber;
+  const name = stopLabel ?? maneuver.roadName;
   if (!roadNumber && !name) return null;
   return (
     <View style={styles.target}>
       {roadNumber ? <RoadShield roadNumber={roadNumber} variant="bodyStrong" color={color} /> : null}
       <ThemedText
-        variant="subtitle"
+        variant={isShortWindow ? 'bodyStrong' : 'subtitle'}
         color={color}
         numberOfLines={2}
         maxFontSizeMultiplier={1.3}

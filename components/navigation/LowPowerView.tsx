@@ -18,7 +18,7 @@ import { NavigationNotices } from './NavigationNotices';
 import { TripProgress } from './TripProgress';
 
 /** Sizes follow the window, not the text size setting, because they are already as large as fits. */
-const WINDOW_SHARES = { iconHeight: 0.16, distanceWidth: 0.22, figureWidth: 0.095 };
+const WINDOW_FRACTIONS = { iconHeight: 0.16, distanceWidth: 0.22, figureWidth: 0.095 };
 
 function getFontStyle(fontSize: number): { fontSize: number; lineHeight: number } {
   return { fontSize, lineHeight: Math.round(fontSize * 1.2) };
@@ -33,7 +33,7 @@ function LargeInstruction(): ReactElement | null {
     <View accessible role="banner" style={styles.instruction}>
       <InstructionIcon
         instruction={instruction}
-        size={height * WINDOW_SHARES.iconHeight}
+        size={height * WINDOW_FRACTIONS.iconHeight}
         color={isManeuver ? 'tint' : 'warning'}
       />
       <ThemedText
@@ -42,7 +42,7 @@ function LargeInstruction(): ReactElement | null {
         allowFontScaling={false}
         style={[
           styles.centred,
-          isManeuver && getFontStyle(Math.min(width, height) * WINDOW_SHARES.distanceWidth),
+          isManeuver && getFontStyle(Math.min(width, height) * WINDOW_FRACTIONS.distanceWidth),
         ]}
       >
         {instruction.title}
@@ -74,7 +74,7 @@ function LargeFigures(): ReactElement | null {
             <ThemedText
               variant="display"
               allowFontScaling={false}
-              style={getFontStyle(Math.min(width, height) * WINDOW_SHARES.figureWidth)}
+              style={getFontStyle(Math.min(width, height) * WINDOW_FRACTIONS.figureWidth)}
             >
               {value}
             </ThemedText>

@@ -1,19 +1,18 @@
 import { useMemo } from 'react';
 import type { ThemeColors } from '@/constants/theme';
-import { toLatLon } from '@/core/geo/lat-lon';
-import { getBearingDeg } from '@/core/geo/measure';
 import { getCoordinateAt } from '@/core/geo/measured-line';
 import { OVERLAY_SPRITES } from '@/core/map-style/style-assets';
 import type { MapOverlay, OverlayLayer } from '@/core/map/map-view';
 import { createFeatureCollection, createLineFeatures, createPointFeature } from '@/core/map/overlay-data';
 import { getUpcomingManeuver } from '@/core/navigation/guidance';
+import { getSpanBearingDeg } from '@/core/navigation/route-bearings';
 import { getRemainingGeometry, type Trip } from '@/core/navigation/trip';
 import type { Maneuver, ManeuverType } from '@/core/routing/route';
 import { useMapOverlay } from '@/hooks/use-map-overlay';
 import { useGuidance } from '@/hooks/use-navigator';
 import { useTheme } from '@/hooks/use-theme';
 
-const LENGTHS_M = { before: 35, after: 30, afterRoundabout: 90 };
+const LENGTHS_M = { before: 35, after: 30 };
 const MIN_ZOOM = 14;
 const TYPES_WITHOUT_ARROW: ManeuverType[] = ['depart', 'uTurn', 'viaPoint', 'arrive'];
 
@@ -45,20 +44,19 @@ function createArrowLayers(colors: ThemeColors): OverlayLayer[] {
 
 function createArrowOverlay(
   trip: Trip,
-  { type, distanceFromStartM }: Maneuver,
+  { type, distanceFromStartM, lengthM }: Maneuver,
   colors: ThemeColors,
 ): MapOverlay | null {
   if (TYPES_WITHOUT_ARROW.includes(type)) return null;
-  const exitLengthM = type === 'roundabout' ? LENGTHS_M.afterRoundabout : LENGTHS_M.after;
-  const tipM = Math.min(distanceFromStartM + exitLengthM, trip.line.distanceM);
+  const tipM = Math.min(distanceFromStartM + lengthM + LENGTHS_M.after, trip.line.distanceM);
   const tip = getCoordinateAt(trip.line, tipM);
-  const bearingDeg = getBearingDeg(toLatLon(getCoordinateAt(trip.line, tipM - 1)), toLatLon(tip));
+  const bearingDeg = getSpanBearingDeg(trip.line, tipM - 1, 1);
   const shaft = createLineFeatures([getRemainingGeometry(trip, distanceFromStartM - LENGTHS_M.before, tipM)]);
   const data = createFeatureCollection([...shaft, createPointFeature(tip, { bearingDeg })]);
   return { id: 'maneuver', slot: 'slot-marker', data, layers: createArrowLayers(colors) };
 }
 
-/** Draws the way through the next junction on the map. */
+/** Draws an arrow through the next maneuver on the map. */
 export function ManeuverArrow(): null {
   const { colors } = useTheme();
   const upcoming = useGuidance((state) => ({

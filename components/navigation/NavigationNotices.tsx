@@ -8,7 +8,7 @@ import { useStrings } from '@/hooks/use-strings';
 
 const REROUTE_NOTICE_DURATION_MS = 15_000;
 
-/** The outcome of a recent re-route, or the way out of the location-off state. */
+/** The outcome of a recent re-route, or the settings button while location is off. */
 export function NavigationNotices(): ReactElement | null {
   const { permissions } = useServices();
   const { common, navigation: strings } = useStrings();

@@ -15,7 +15,7 @@ export function Speedometer(): ReactElement {
       accessible
       role="group"
       aria-label={`${strings.speed}: ${speedText} ${strings.speedUnit}`}
-      style={styles.dial}
+      style={styles.container}
     >
       <ThemedText variant="figure" maxFontSizeMultiplier={1.2} style={styles.speed}>
         {speedText}
@@ -28,7 +28,7 @@ export function Speedometer(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  dial: {
+  container: {
     width: 72,
     height: 72,
     padding: 0,

@@ -5,8 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { getRemainingHazards } from '@/core/navigation/guidance';
-import { getRemainingStops } from '@/core/navigation/trip';
+import { getNextViaPoint, getRemainingHazards } from '@/core/navigation/guidance';
 import { countHazards } from '@/core/planner/route-summary';
 import { useGuidance } from '@/hooks/use-navigator';
 import { useServices } from '@/hooks/use-services';
@@ -17,14 +16,12 @@ import { TripProgress } from './TripProgress';
 function NextViaPoint(): ReactElement | null {
   const services = useServices();
   const strings = useStrings().navigation;
-  const label = useGuidance(
-    ({ trip, progressM }) => getRemainingStops(trip, progressM).slice(0, -1)[0]?.label,
-  );
-  if (!label) return null;
+  const viaPoint = useGuidance(getNextViaPoint);
+  if (!viaPoint) return null;
   return (
     <View style={[styles.row, styles.viaPoint]}>
       <ThemedText numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.flexible}>
-        {strings.nextStop(label)}
+        {strings.nextStop(viaPoint.label)}
       </ThemedText>
       <Button label={strings.skipStop} variant="text" onPress={services.navigator.skipStop} />
     </View>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { SPACING } from '@/constants/theme';
 import { useInstruction } from '@/hooks/use-instruction';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/hooks/use-theme';
 import { BANNER_STYLE } from './banner-style';
@@ -20,26 +21,31 @@ export function TurnBanner(): ReactElement | null {
   const { colors, name: themeName } = useTheme();
   const strings = useStrings().navigation;
   const instruction = useInstruction();
+  const isShortWindow = useIsShortWindow();
   if (!instruction) return null;
 
   const isManeuver = instruction.type === 'maneuver';
-  const followingManeuver = isManeuver ? instruction.followingManeuver : null;
   const { fill, color } = APPEARANCES[isManeuver ? themeName : 'interrupted'];
   return (
     <View accessible role="banner" style={[styles.banner, { backgroundColor: colors[fill] }]}>
-      <InstructionIcon instruction={instruction} size={60} color={color} />
+      <InstructionIcon instruction={instruction} size={isShortWindow ? 48 : 60} color={color} />
       <View style={styles.flexible}>
         <View style={styles.row}>
           <ThemedText variant={isManeuver ? 'title' : 'figure'} color={color} style={styles.flexible}>
             {instruction.title}
           </ThemedText>
-          {followingManeuver && (
+          {isManeuver && instruction.followingManeuver && (
             <>
               <ThemedText variant="detailStrong" color={color} maxFontSizeMultiplier={1.3}>
                 {strings.then}
               </ThemedText>
-              <View role="img" aria-label={strings.maneuvers[followingManeuver.type]}>
-                <ManeuverIcon maneuver={followingManeuver} size={26} color={color} />
+              <View role="img" aria-label={strings.maneuvers[instruction.followingManeuver.type]}>
+                <ManeuverIcon
+                  maneuver={instruction.followingManeuver}
+                  line={instruction.line}
+                  size={26}
+                  color={color}
+                />
               </View>
             </>
           )}

@@ -1,22 +1,22 @@
 import { sumBy } from 'es-toolkit/math';
-import { toLatLon } from '@/core/geo/lat-lon';
-import { getBearingDeg } from '@/core/geo/measure';
-import { getCoordinateAt } from '@/core/geo/measured-line';
+import type { Waypoint } from '@/core/planner/waypoints';
 import type { Hazard, Maneuver, ManeuverType, Route } from '@/core/routing/route';
 import { GPS_TIMEOUT_MS } from './fix-filter';
 import type { GuidingState } from './navigation-state';
+import { getSpanBearingDeg } from './route-bearings';
+import { getRemainingStops } from './trip';
 
 const HAZARD_WARNING_DISTANCE_M = 1000;
-/** A warning outlasts its hazard by this distance, because both positions are uncertain. */
+/** A warning ends this far after its hazard, because both positions are uncertain. */
 const HAZARD_CLEARANCE_M = 30;
-/** These instructions are still needed while the driver is inside the maneuver. */
-const MANEUVER_LENGTHS_M: Partial<Record<ManeuverType, number>> = { roundabout: 60, uTurn: 20 };
+/** The instructions of these types end this far after their maneuver. */
+const MANEUVER_CLEARANCES_M: Partial<Record<ManeuverType, number>> = { roundabout: 10, uTurn: 20 };
 const MAX_FOLLOWING_MANEUVER_GAP_M = 200;
 const ROUTE_BEARING_DISTANCE_M = 20;
 const ANNOUNCEMENT = { leadTimeS: 10, minDistanceM: 40 };
 const FOLLOW_ZOOM = {
-  nearest: 15.5,
-  furthest: 13.5,
+  minZoom: 13.5,
+  maxZoom: 15.5,
   step: 0.25,
   speedPerLevelMs: 12,
   maneuverDistanceM: 400,
@@ -31,7 +31,8 @@ export function getSignalStatus({ fix }: GuidingState, nowMs: number): SignalSta
 
 export function getManeuverIndex({ maneuvers }: Route, progressM: number): number {
   const index = maneuvers.findIndex(
-    ({ type, distanceFromStartM }) => progressM < distanceFromStartM + (MANEUVER_LENGTHS_M[type] ?? 0),
+    ({ type, distanceFromStartM, lengthM }) =>
+      progressM < distanceFromStartM + lengthM + (MANEUVER_CLEARANCES_M[type] ?? 0),
   );
   return index === -1 ? maneuvers.length - 1 : index;
 }
@@ -60,7 +61,6 @@ export function getAnnouncementDistanceM(speedMs: number | null): number {
   return Math.max(ANNOUNCEMENT.minDistanceM, (speedMs ?? 0) * ANNOUNCEMENT.leadTimeS);
 }
 
-/** The hazards that the user has not yet left behind. */
 export function getRemainingHazards({ trip, progressM }: GuidingState): Hazard[] {
   return trip.route.hazards.filter(
     (hazard) => progressM <= hazard.distanceFromStartM + hazard.distanceM + HAZARD_CLEARANCE_M,
@@ -77,6 +77,17 @@ export function getRemainingDistanceM({ trip, progressM }: GuidingState): number
   return Math.max(0, trip.route.distanceM - progressM);
 }
 
+/** Includes the progress on the routes before any re-route. */
+export function getCompletedDistanceM(state: GuidingState): number {
+  return state.totalDistanceM - getRemainingDistanceM(state);
+}
+
+/** Null on the last leg. */
+export function getNextViaPoint({ trip, progressM }: GuidingState): Waypoint | null {
+  const stops = getRemainingStops(trip, progressM);
+  return stops.length > 1 ? stops[0]! : null;
+}
+
 /** Sums by section, so that a slow F-road ahead counts at its own speed. */
 export function getRemainingDurationS({ trip, progressM }: GuidingState): number {
   return sumBy(trip.route.sections, ({ distanceFromStartM, distanceM, durationS }) => {
@@ -87,18 +98,16 @@ export function getRemainingDurationS({ trip, progressM }: GuidingState): number
 
 /** Zooms out with speed, and in for a maneuver. */
 export function getFollowZoom(state: GuidingState): number {
-  const { nearest, furthest, step, speedPerLevelMs, maneuverDistanceM } = FOLLOW_ZOOM;
-  if (getUpcomingManeuver(state).distanceM <= maneuverDistanceM) return nearest;
-  const zoom = Math.max(furthest, nearest - (state.fix?.speedMs ?? 0) / speedPerLevelMs);
+  const { minZoom, maxZoom, step, speedPerLevelMs, maneuverDistanceM } = FOLLOW_ZOOM;
+  if (getUpcomingManeuver(state).distanceM <= maneuverDistanceM) return maxZoom;
+  const zoom = Math.max(minZoom, maxZoom - (state.fix?.speedMs ?? 0) / speedPerLevelMs);
   return Math.round(zoom / step) * step;
 }
 
 /** The route's direction at the user's progress, in whole degrees. Null off the route. */
 export function getRouteBearingDeg({ trip, progressM, offRoute }: GuidingState): number | null {
   if (offRoute) return null;
-  // Looking back keeps the map from turning early for a driver who waits at a junction.
-  const startM = Math.max(0, progressM - ROUTE_BEARING_DISTANCE_M);
-  const start = toLatLon(getCoordinateAt(trip.line, startM));
-  const end = toLatLon(getCoordinateAt(trip.line, startM + ROUTE_BEARING_DISTANCE_M));
-  return Math.round(getBearingDeg(start, end));
+  // The span ends at `progressM`, so that the map does not rotate while the driver waits at a junction.
+  const startM = progressM - ROUTE_BEARING_DISTANCE_M;
+  return Math.round(getSpanBearingDeg(trip.line, startM, ROUTE_BEARING_DISTANCE_M));
 }

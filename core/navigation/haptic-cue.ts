@@ -2,7 +2,7 @@ import type { HapticType } from '@/core/adapters';
 import { getWarnedHazards } from './guidance';
 import type { NavigationState } from './navigation-state';
 
-/** The haptic that a state transition calls for. A warning takes precedence over a turn. */
+/** The haptic for a state transition. A warning takes precedence over a turn. */
 export function getHapticCue(previous: NavigationState, state: NavigationState): HapticType | null {
   if (state.status === 'arrived') return previous.status === 'guiding' ? 'success' : null;
   if (state.status !== 'guiding') return null;

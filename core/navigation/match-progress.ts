@@ -69,8 +69,8 @@ export function matchProgress(
   return { progressM: bestProjection?.progressM ?? null, offsetM: nearestOffsetM };
 }
 
-/** Going back a short way, to a car park or a viewpoint, does not count as leaving the route. */
-export function isJustBehindProgress(line: MeasuredLine, point: LatLon, progressM: number): boolean {
+/** Backtracking up to `MAX_BACKTRACK_M`, as to a car park or a viewpoint, does not count as off route. */
+export function isWithinBacktrackRange(line: MeasuredLine, point: LatLon, progressM: number): boolean {
   const query = {
     point,
     fromM: progressM - MAX_BACKTRACK_M,

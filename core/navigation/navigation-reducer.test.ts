@@ -13,15 +13,16 @@ import {
 import { getRemainingDurationS, getSignalStatus, getUpcomingManeuver, getWarnedHazards } from './guidance';
 import { reduceNavigation } from './navigation-reducer';
 import type { GuidingState, NavigationState } from './navigation-state';
+import { getRerouteStops } from './reroute-rules';
 import type { Trip } from './trip';
 
-function placeEast(...eastingsM: number[]): Offset[] {
+function createEastOffsets(...eastingsM: number[]): Offset[] {
   return eastingsM.map((eastM) => [eastM, 0]);
 }
 
-const STRAIGHT_TRIP = createTestTrip(placeEast(0, 10_000));
-const VIA_TRIP = createTestTrip(placeEast(0, 2000, 6000));
-const OUT_AND_BACK_TRIP = createTestTrip(placeEast(0, 3000, 0));
+const STRAIGHT_TRIP = createTestTrip(createEastOffsets(0, 10_000));
+const VIA_TRIP = createTestTrip(createEastOffsets(0, 2000, 6000));
+const OUT_AND_BACK_TRIP = createTestTrip(createEastOffsets(0, 3000, 0));
 
 function replayFixes(trip: Trip, fixes: Fix[]): NavigationState {
   return fixes.reduce(
@@ -36,24 +37,23 @@ function replayGuidance(trip: Trip, fixes: Fix[]): GuidingState {
   return state;
 }
 
-function driveThrough(...offsets: Offset[]): Fix[] {
+function createFixesThrough(...offsets: Offset[]): Fix[] {
   return createDriveFixes(createLine([0, 0], ...offsets));
 }
 
 function getRerouteLabels(state: GuidingState) {
-  return state.pendingReroute?.stops.map(({ label }) => label);
+  return state.pendingReroute && getRerouteStops(state).map(({ label }) => label);
 }
 
 describe('progress', () => {
   test('is on the outward pass of an out-and-back route first', () => {
-    expect(replayGuidance(OUT_AND_BACK_TRIP, driveThrough([1000, 0])).progressM).toBeCloseTo(1000, -1);
+    const state = replayGuidance(OUT_AND_BACK_TRIP, createFixesThrough([1000, 0]));
+    expect(state.progressM).toBeCloseTo(1000, -1);
   });
 
   test('is on the return pass after the turning point', () => {
-    expect(replayGuidance(OUT_AND_BACK_TRIP, driveThrough([3000, 0], [1000, 0])).progressM).toBeCloseTo(
-      5000,
-      -1,
-    );
+    const state = replayGuidance(OUT_AND_BACK_TRIP, createFixesThrough([3000, 0], [1000, 0]));
+    expect(state.progressM).toBeCloseTo(5000, -1);
   });
 
   test('follows a walker with noise and no course out and back', () => {
@@ -74,7 +74,7 @@ describe('progress', () => {
   });
 
   test('ignores late and repeated fixes', () => {
-    const fixes = driveThrough([1000, 0]);
+    const fixes = createFixesThrough([1000, 0]);
     expect(replayFixes(STRAIGHT_TRIP, [...fixes, ...fixes])).toEqual(replayFixes(STRAIGHT_TRIP, fixes));
   });
 
@@ -91,7 +91,7 @@ describe('progress', () => {
 });
 
 describe('five minutes in a tunnel', () => {
-  const approachFixes = driveThrough([1000, 0]);
+  const approachFixes = createFixesThrough([1000, 0]);
   const outlier = createFixAt(350, { eastM: 4000, northM: 900 });
 
   test('one outlier leaves the signal lost', () => {
@@ -132,74 +132,59 @@ describe('re-routing', () => {
   });
 
   test('omits a via point that has been passed', () => {
-    expect(getRerouteLabels(replayGuidance(VIA_TRIP, driveThrough([3000, 0], [3000, 400])))).toEqual(['C']);
+    const state = replayGuidance(VIA_TRIP, createFixesThrough([3000, 0], [3000, 400]));
+    expect(getRerouteLabels(state)).toEqual(['C']);
   });
 
   test('keeps a via point that is ahead', () => {
-    expect(getRerouteLabels(replayGuidance(VIA_TRIP, driveThrough([1000, 0], [1000, 400])))).toEqual([
-      'B',
-      'C',
-    ]);
+    const state = replayGuidance(VIA_TRIP, createFixesThrough([1000, 0], [1000, 400]));
+    expect(getRerouteLabels(state)).toEqual(['B', 'C']);
   });
 
   test('does not happen after a short way back along the route', () => {
-    expect(replayGuidance(STRAIGHT_TRIP, driveThrough([1500, 0], [1200, 0])).pendingReroute).toBeNull();
+    expect(replayGuidance(STRAIGHT_TRIP, createFixesThrough([1500, 0], [1200, 0])).pendingReroute).toBeNull();
   });
 
   test('keeps the turning point when the driver doubles back early', () => {
-    expect(getRerouteLabels(replayGuidance(OUT_AND_BACK_TRIP, driveThrough([1500, 0], [900, 0])))).toEqual([
-      'B',
-      'C',
-    ]);
+    const state = replayGuidance(OUT_AND_BACK_TRIP, createFixesThrough([1500, 0], [900, 0]));
+    expect(getRerouteLabels(state)).toEqual(['B', 'C']);
   });
 
   test.each([
-    { place: 'far before the start', eastM: -5000, expected: ['A', 'B', 'C'] },
-    { place: 'near the start', eastM: -200, expected: ['B', 'C'] },
-    { place: 'beside the last leg', eastM: 4000, expected: ['C'] },
-  ])('from $place, before joining the route, goes through $expected', ({ eastM, expected }) => {
-    expect(
-      getRerouteLabels(
-        replayGuidance(
-          VIA_TRIP,
-          createFixes(0, 10, () => ({ eastM, northM: 200 })),
-        ),
-      ),
-    ).toEqual(expected);
+    { position: 'far before the start', eastM: -5000, expected: ['A', 'B', 'C'] },
+    { position: 'near the start', eastM: -200, expected: ['B', 'C'] },
+    { position: 'beside the last leg', eastM: 4000, expected: ['C'] },
+  ])('from $position, before joining the route, goes through $expected', ({ eastM, expected }) => {
+    const fixes = createFixes(0, 10, () => ({ eastM, northM: 200 }));
+    expect(getRerouteLabels(replayGuidance(VIA_TRIP, fixes))).toEqual(expected);
   });
 
   test('does not happen on a ferry that sails 600 m from its mapped line', () => {
     const sections = [{ ...STRAIGHT_TRIP.route.sections[0]!, wayType: 'ferry' as const }];
-    const trip = createTestTrip(placeEast(0, 10_000), { sections });
-    expect(replayGuidance(trip, driveThrough([3000, 600])).pendingReroute).toBeNull();
+    const trip = createTestTrip(createEastOffsets(0, 10_000), { sections });
+    expect(replayGuidance(trip, createFixesThrough([3000, 600])).pendingReroute).toBeNull();
   });
 
   test('stays within the limit of via points when the start is far away', () => {
-    const trip = createTestTrip(placeEast(...Array.from({ length: 12 }, (_, index) => index * 1000)));
-    expect(
-      getRerouteLabels(
-        replayGuidance(
-          trip,
-          createFixes(0, 10, () => ({ eastM: -5000 })),
-        ),
-      ),
-    ).toHaveLength(11);
+    const trip = createTestTrip(createEastOffsets(...Array.from({ length: 12 }, (_, index) => index * 1000)));
+    const fixes = createFixes(0, 10, () => ({ eastM: -5000 }));
+    expect(getRerouteLabels(replayGuidance(trip, fixes))).toHaveLength(11);
   });
 
   test('is cancelled when a late batch has rejoined the route', () => {
-    expect(replayGuidance(STRAIGHT_TRIP, driveThrough([0, 400], [600, 0])).pendingReroute).toBeNull();
+    expect(replayGuidance(STRAIGHT_TRIP, createFixesThrough([0, 400], [600, 0])).pendingReroute).toBeNull();
   });
 
   test.each([
-    ['closed', true],
-    ['impassable', true],
-    ['difficult', false],
-  ] as const)('when a segment ahead becomes %s: %s', (status, expected) => {
+    ['closed', 'roadStatus'],
+    ['impassable', 'roadStatus'],
+    ['difficult', null],
+  ] as const)('a segment ahead that becomes %s gives the reason %s', (status, expected) => {
     const state = replayFixes(STRAIGHT_TRIP, [createFixAt(0)]);
-    expect(
-      reduceNavigation(state, { type: 'roadStatusesChanged', roadStatuses: createRoadStatuses(status) }) !==
-        state,
-    ).toBe(expected);
+    const roadStatuses = createRoadStatuses(status);
+    expect(reduceNavigation(state, { type: 'roadStatusesChanged', roadStatuses })).toMatchObject({
+      pendingReroute: expected,
+    });
   });
 });
 
@@ -210,7 +195,7 @@ describe('guidance', () => {
     { eastM: 5500, expectedCount: 1 },
     { eastM: 6100, expectedCount: 0 },
   ])('at $eastM m, a closure from 5 to 6 km gives $expectedCount warnings', ({ eastM, expectedCount }) => {
-    const trip = createTestTrip(placeEast(0, 10_000), {
+    const trip = createTestTrip(createEastOffsets(0, 10_000), {
       hazards: [createHazard('closed', 5000, { distanceM: 1000 })],
     });
     expect(getWarnedHazards(replayGuidance(trip, [createFixAt(0, { eastM })]))).toHaveLength(expectedCount);
@@ -220,15 +205,16 @@ describe('guidance', () => {
     { eastM: 0, expected: 'uTurn' },
     { eastM: 500, expected: 'roundabout' },
     { eastM: 1030, expected: 'roundabout' },
+    { eastM: 1075, expected: 'roundabout' },
     { eastM: 1100, expected: 'arrive' },
   ])('at $eastM m, the instruction is $expected', ({ eastM, expected }) => {
     const maneuvers = [
       createManeuver('depart', 0),
       createManeuver('uTurn', 0),
-      createManeuver('roundabout', 1000),
+      createManeuver('roundabout', 1000, { lengthM: 80 }),
       createManeuver('arrive', 2000),
     ];
-    const state = replayGuidance(createTestTrip(placeEast(0, 2000), { maneuvers }), [
+    const state = replayGuidance(createTestTrip(createEastOffsets(0, 2000), { maneuvers }), [
       createFixAt(0, { eastM }),
     ]);
     expect(getUpcomingManeuver(state).maneuver.type).toBe(expected);
@@ -240,7 +226,7 @@ describe('guidance', () => {
       { ...section, durationS: 200 },
       { ...section, distanceFromStartM: 5000, durationS: 900 },
     ];
-    const state = replayGuidance(createTestTrip(placeEast(0, 10_000), { sections }), [
+    const state = replayGuidance(createTestTrip(createEastOffsets(0, 10_000), { sections }), [
       createFixAt(0, { eastM: 2500 }),
     ]);
     expect(getRemainingDurationS(state)).toBeCloseTo(1000, 0);
@@ -249,7 +235,7 @@ describe('guidance', () => {
 
 describe('arrival', () => {
   test('happens at the end of the route', () => {
-    expect(replayFixes(OUT_AND_BACK_TRIP, driveThrough([3000, 0], [0, 0])).status).toBe('arrived');
+    expect(replayFixes(OUT_AND_BACK_TRIP, createFixesThrough([3000, 0], [0, 0])).status).toBe('arrived');
   });
 
   test('does not happen at the start of a round trip', () => {
@@ -259,6 +245,6 @@ describe('arrival', () => {
   });
 
   test('happens at once on a route of no length', () => {
-    expect(replayFixes(createTestTrip(placeEast(0, 0)), [createFixAt(0)]).status).toBe('arrived');
+    expect(replayFixes(createTestTrip(createEastOffsets(0, 0)), [createFixAt(0)]).status).toBe('arrived');
   });
 });

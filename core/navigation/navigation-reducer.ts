@@ -1,17 +1,23 @@
 import type { RoadStatusMap } from '@/core/conditions/road-status';
 import { getDistanceM } from '@/core/geo/measure';
 import type { Fix } from '@/core/location/fix';
-import type { Waypoint } from '@/core/planner/waypoints';
 import { filterFix } from './fix-filter';
-import { getAnnouncementDistanceM, getManeuverIndex, getRemainingDistanceM } from './guidance';
-import { isJustBehindProgress, matchProgress } from './match-progress';
+import {
+  getAnnouncementDistanceM,
+  getCompletedDistanceM,
+  getManeuverIndex,
+  getNextViaPoint,
+  getRemainingDistanceM,
+} from './guidance';
+import { isWithinBacktrackRange, matchProgress } from './match-progress';
 import type { GuidingState, NavigationState } from './navigation-state';
-import { getMaxOffsetM, getRerouteStops, hasRoadStatusChanged, isRerouteDue } from './reroute-rules';
-import { getRemainingStops, type Trip, type TripRequest } from './trip';
+import { getDueRerouteReason, getMaxOffsetM, hasRoadStatusChanged } from './reroute-rules';
+import { getRemainingStops, type RemainingTrip, type Trip } from './trip';
 
 export type NavigationEvent =
-  | { type: 'started'; trip: Trip }
-  | { type: 'interrupted'; remainingTrip: TripRequest }
+  /** `totalDistanceM` is set when an interrupted trip resumes. */
+  | { type: 'started'; trip: Trip; totalDistanceM?: number }
+  | { type: 'interrupted'; remainingTrip: RemainingTrip }
   | { type: 'ended' }
   | { type: 'fixReceived'; fix: Fix }
   | { type: 'roadStatusesChanged'; roadStatuses: RoadStatusMap }
@@ -26,7 +32,7 @@ const INITIAL_PROGRESS = { progressM: 0, offRoute: null, pendingReroute: null, a
 function hasArrived(state: GuidingState, fix: Fix): boolean {
   const stops = getRemainingStops(state.trip, state.progressM);
   if (stops.length > 1) return false;
-  // Off the route, the user can still reach the destination by an unmapped drive or car park.
+  // Off the route, the user can still reach the destination by an unmapped driveway or car park.
   return (state.offRoute ? getDistanceM(fix, stops[0]!) : getRemainingDistanceM(state)) <= ARRIVAL_DISTANCE_M;
 }
 
@@ -39,7 +45,7 @@ function matchFix(state: GuidingState, fix: Fix, elapsedS: number): GuidingState
     elapsedS,
     maxOffsetM: getMaxOffsetM(state),
   });
-  if (progressM === null && isJustBehindProgress(trip.line, fix, state.progressM))
+  if (progressM === null && isWithinBacktrackRange(trip.line, fix, state.progressM))
     return { ...state, offRoute: null };
   if (progressM === null)
     return { ...state, offRoute: { sinceMs: state.offRoute?.sinceMs ?? fix.timeMs, distanceM: offsetM } };
@@ -50,16 +56,8 @@ function matchFix(state: GuidingState, fix: Fix, elapsedS: number): GuidingState
     getAnnouncementDistanceM(fix.speedMs);
   const announcedManeuverIndex = isAnnounced ? maneuverIndex : state.announcedManeuverIndex;
   // A late batch of fixes can leave the route and rejoin it before the re-route has run.
-  const pendingReroute = state.pendingReroute?.reason === 'offRoute' ? null : state.pendingReroute;
+  const pendingReroute = state.pendingReroute === 'offRoute' ? null : state.pendingReroute;
   return { ...state, progressM, anchor: fix, offRoute: null, pendingReroute, announcedManeuverIndex };
-}
-
-function getStopsAhead(state: GuidingState): Waypoint[] {
-  const { pendingReroute, fix, offRoute, trip, progressM } = state;
-  if (pendingReroute) return pendingReroute.stops;
-  return fix && offRoute
-    ? getRerouteStops(state, fix, offRoute.distanceM)
-    : getRemainingStops(trip, progressM);
 }
 
 function reduceFix(state: GuidingState, receivedFix: Fix): NavigationState {
@@ -71,16 +69,19 @@ function reduceFix(state: GuidingState, receivedFix: Fix): NavigationState {
   const elapsedS = state.fix ? (fix.timeMs - state.fix.timeMs) / 1000 : 0;
   const matched = matchFix({ ...state, ...filtered }, fix, elapsedS);
   if (hasArrived(matched, fix)) return { status: 'arrived', trip: state.trip };
-  if (matched.pendingReroute || !isRerouteDue(matched, fix)) return matched;
-  return { ...matched, pendingReroute: { reason: 'offRoute', stops: getStopsAhead(matched) } };
+  return { ...matched, pendingReroute: matched.pendingReroute ?? getDueRerouteReason(matched, fix) };
 }
 
 function reduceReroute(state: GuidingState, trip: Trip | null, origin: Fix): GuidingState {
   if (!state.pendingReroute) return state;
-  const lastReroute = { reason: state.pendingReroute.reason, isFound: trip !== null, origin };
-  if (trip) return matchFix({ ...state, ...INITIAL_PROGRESS, trip, anchor: origin, lastReroute }, origin, 0);
-  const offRoute = state.offRoute && { ...state.offRoute, sinceMs: origin.timeMs };
-  return { ...state, pendingReroute: null, lastReroute, offRoute };
+  const lastReroute = { reason: state.pendingReroute, isFound: trip !== null, origin };
+  if (!trip) {
+    const offRoute = state.offRoute && { ...state.offRoute, sinceMs: origin.timeMs };
+    return { ...state, pendingReroute: null, lastReroute, offRoute };
+  }
+  const totalDistanceM = getCompletedDistanceM(state) + trip.route.distanceM;
+  const rerouted = { ...state, ...INITIAL_PROGRESS, trip, totalDistanceM, anchor: origin, lastReroute };
+  return matchFix(rerouted, origin, 0);
 }
 
 export function reduceNavigation(state: NavigationState, event: NavigationEvent): NavigationState {
@@ -91,6 +92,7 @@ export function reduceNavigation(state: NavigationState, event: NavigationEvent)
       ...INITIAL_PROGRESS,
       status: 'guiding',
       trip: event.trip,
+      totalDistanceM: Math.max(event.totalDistanceM ?? 0, event.trip.route.distanceM),
       fix: null,
       unconfirmedFix: null,
       anchor: null,
@@ -105,12 +107,11 @@ export function reduceNavigation(state: NavigationState, event: NavigationEvent)
     case 'rerouteFinished':
       return reduceReroute(state, event.trip, event.origin);
     case 'roadStatusesChanged':
-      if (!hasRoadStatusChanged(state, event.roadStatuses)) return state;
-      return { ...state, pendingReroute: { reason: 'roadStatus', stops: getStopsAhead(state) } };
-    case 'stopSkipped': {
-      const stops = getRemainingStops(state.trip, state.progressM).slice(1);
-      return stops.length > 0 ? { ...state, pendingReroute: { reason: 'skippedStop', stops } } : state;
-    }
+      return hasRoadStatusChanged(state, event.roadStatuses)
+        ? { ...state, pendingReroute: 'roadStatus' }
+        : state;
+    case 'stopSkipped':
+      return getNextViaPoint(state) ? { ...state, pendingReroute: 'skippedStop' } : state;
     case 'lowPowerChanged':
       return { ...state, isLowPower: event.isLowPower };
   }

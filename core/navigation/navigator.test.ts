@@ -7,9 +7,12 @@ import {
   createHazard,
   createLine,
   createTestTrip,
+  createWaypoint,
   UNRESTRICTED_OPTIONS,
   type Offset,
 } from '@/test/support/synthetic-route';
+import { getCompletedDistanceM } from './guidance';
+import type { GuidingState } from './navigation-state';
 import { createNavigator } from './navigator';
 
 /** Navigates east from A through B at 2 km to C at 6 km. */
@@ -72,6 +75,32 @@ test('re-routes with the new statuses when a segment ahead closes', async () => 
   expect(router.requests).toMatchObject([{ roadStatuses }]);
 });
 
+test('retries a failed re-route for a closure after 1 km', async () => {
+  const { service, dependencies, router, emitFixes, driveThrough } = await startTestTrip();
+  await emitFixes([createFixAt(0)]);
+  jest
+    .spyOn(router, 'findRoute')
+    .mockReturnValueOnce({ status: 'notFound', reason: 'noWayNearby', waypointIndex: 0 });
+  dependencies.conditions.roadStatuses.setState(createRoadStatuses('closed'), true);
+  await driveThrough([1100, 0]);
+  expect(service.store.getState()).toMatchObject({ lastReroute: { reason: 'roadStatus', isFound: true } });
+});
+
+test('a closure reported before the first fix does not lead back to a via point behind that fix', async () => {
+  const { service, dependencies, emitFixes } = await startTestTrip();
+  dependencies.conditions.roadStatuses.setState(createRoadStatuses('closed'), true);
+  await emitFixes([createFixAt(0, { eastM: 4000 })]);
+  expect(service.store.getState()).toMatchObject({ trip: { stops: [{ label: 'C' }] } });
+});
+
+test('keeps the completed distance after a re-route', async () => {
+  const { service, driveThrough } = await startTestTrip();
+  await driveThrough([1000, 0]);
+  service.skipStop();
+  await flushEventLoop();
+  expect(getCompletedDistanceM(service.store.getState() as GuidingState)).toBeCloseTo(1000, -2);
+});
+
 test('skips the next via point on request', async () => {
   const { service, driveThrough } = await startTestTrip();
   await driveThrough([100, 0]);
@@ -92,7 +121,7 @@ test('plays one haptic for each ford, maneuver and arrival', async () => {
   expect(phone.store.getState().haptics).toEqual(['warning', 'success', 'success', 'success']);
 });
 
-test('goes on guiding while the screen is locked', async () => {
+test('continues guiding while the screen is locked', async () => {
   const { service, phone, driveThrough } = await startTestTrip();
   await flushEventLoop();
   phone.store.setState({ appState: 'background' });
@@ -109,14 +138,19 @@ test('guides in the foreground without the background permission', async () => {
   expect(service.store.getState().status).toBe('arrived');
 });
 
-test('holds the wake lock, the GPS and the notification only until End', async () => {
-  const { service, phone } = await startTestTrip();
+test('holds the wake lock, the GPS and the notification while guiding', async () => {
+  const { phone } = await startTestTrip();
   await flushEventLoop();
   expect(phone.store.getState()).toMatchObject({
     wakeLockCount: 1,
     positionWatchCount: 1,
     notification: { title: 'Navigating' },
   });
+});
+
+test('releases the wake lock, the GPS and the notification at End', async () => {
+  const { service, phone } = await startTestTrip();
+  await flushEventLoop();
   service.endNavigation();
   await flushEventLoop();
   expect(phone.store.getState()).toMatchObject({
@@ -126,13 +160,17 @@ test('holds the wake lock, the GPS and the notification only until End', async (
   });
 });
 
-test('stops the camera only while the low-power view is shown', async () => {
+test('stops the camera in the low-power view', async () => {
   const { service, dependencies } = await startTestTrip();
-  const followModes = [true, false].map((isLowPower) => {
-    service.setLowPower(isLowPower);
-    return dependencies.mapController.store.getState().followMode;
-  });
-  expect(followModes).toEqual(['off', 'headingUp']);
+  service.setLowPower(true);
+  expect(dependencies.mapController.store.getState().followMode).toBe('off');
+});
+
+test('follows the position again after the low-power view', async () => {
+  const { service, dependencies } = await startTestTrip();
+  service.setLowPower(true);
+  service.setLowPower(false);
+  expect(dependencies.mapController.store.getState().followMode).toBe('headingUp');
 });
 
 test('resumes through the remaining stops after the app is killed', async () => {
@@ -144,6 +182,27 @@ test('resumes through the remaining stops after the app is killed', async () => 
     status: 'guiding',
     trip: { stops: [{ label: 'C' }], options: UNRESTRICTED_OPTIONS },
   });
+});
+
+test('keeps the completed distance after the app is killed', async () => {
+  const { driveThrough, restartNavigator } = await startTestTrip();
+  await driveThrough([3000, 0]);
+  const restarted = await restartNavigator();
+  await restarted.resumeNavigation();
+  expect(getCompletedDistanceM(restarted.store.getState() as GuidingState)).toBeCloseTo(3000, -2);
+});
+
+test('offers a stored trip that has no total distance', async () => {
+  const { dependencies } = await createRoutingHarness();
+  const storedTrip = {
+    origin: createWaypoint('A', 0),
+    stops: [createWaypoint('B', 2000)],
+    options: UNRESTRICTED_OPTIONS,
+  };
+  await dependencies.keyValueStore.setItem('navigation.trip', JSON.stringify(storedTrip));
+  const service = createNavigator(dependencies);
+  await service.restoreState();
+  expect(service.store.getState().status).toBe('interrupted');
 });
 
 test('does not offer a finished trip again', async () => {

@@ -9,17 +9,11 @@ import { navigationStrings } from '@/locales/navigation';
 import { getHapticCue } from './haptic-cue';
 import { updateNavigationCamera } from './navigation-camera';
 import { reduceNavigation, type NavigationEvent } from './navigation-reducer';
-import type { NavigationState } from './navigation-state';
-import {
-  createTrip,
-  getLegIndex,
-  getRemainingTrip,
-  tripRequestSchema,
-  type Trip,
-  type TripRequest,
-} from './trip';
+import { selectRemainingTrip, type NavigationState } from './navigation-state';
+import { getRerouteStops } from './reroute-rules';
+import { createTrip, getLegIndex, remainingTripSchema, type RemainingTrip, type Trip } from './trip';
 
-/** Runs the navigation reducer and its effects. Fixes drive everything, because timers stop with the screen off. */
+/** Runs the navigation reducer and its effects. It uses no timers, because they stop with the screen off. */
 export interface Navigator {
   store: ReadonlyStore<NavigationState>;
   restoreState(): Promise<void>;
@@ -47,7 +41,7 @@ const NOTIFICATION_PRIORITY = 1;
 export function createNavigator(dependencies: Dependencies): Navigator {
   const { clock, conditions, device, keyValueStore, location, mapController, mapData, packages, settings } =
     dependencies;
-  const storedTrip = createStoredValue(keyValueStore, 'navigation.trip', tripRequestSchema);
+  const storedTrip = createStoredValue(keyValueStore, 'navigation.trip', remainingTripSchema);
   const store = createStore<NavigationState>(() => ({ status: 'idle' }));
   let subscriptions: Unsubscribe[] = [];
 
@@ -56,7 +50,7 @@ export function createNavigator(dependencies: Dependencies): Navigator {
   }
 
   async function findTrip(
-    { origin, stops, options }: TripRequest,
+    { origin, stops, options }: Pick<RemainingTrip, 'origin' | 'stops' | 'options'>,
     startCourseDeg?: number,
   ): Promise<Trip | null> {
     const router = await mapData.router.load();
@@ -76,10 +70,14 @@ export function createNavigator(dependencies: Dependencies): Navigator {
     const state = store.getState();
     if (state.status !== 'guiding' || !state.pendingReroute || !state.fix) return;
     const { fix: origin, pendingReroute } = state;
-    const request = { origin, stops: pendingReroute.stops, options: state.trip.options };
+    const request = { origin, stops: getRerouteStops(state), options: state.trip.options };
     const trip = await findTrip(request, getReliableCourseDeg(origin) ?? undefined).catch(() => null);
     const current = store.getState();
-    if (current.status === 'guiding' && current.pendingReroute === pendingReroute)
+    if (
+      current.status === 'guiding' &&
+      current.trip === state.trip &&
+      current.pendingReroute === pendingReroute
+    )
       dispatch({ type: 'rerouteFinished', trip, origin });
   }
 
@@ -98,8 +96,8 @@ export function createNavigator(dependencies: Dependencies): Navigator {
     return dispatchAndReroute(usableFixes.map((fix) => ({ type: 'fixReceived', fix })));
   }
 
-  function startTrip(trip: Trip): void {
-    dispatch({ type: 'started', trip });
+  function startTrip(trip: Trip, totalDistanceM?: number): void {
+    dispatch({ type: 'started', trip, totalDistanceM });
     const fix = getFreshFix(dependencies);
     if (fix) dispatch({ type: 'fixReceived', fix });
     else void location.requestPermission('foregroundLocation');
@@ -128,7 +126,7 @@ export function createNavigator(dependencies: Dependencies): Navigator {
       previous.status === 'guiding' &&
       previous.trip === trip &&
       getLegIndex(trip, previous.progressM) === getLegIndex(trip, progressM);
-    if (!isSameLeg) await storedTrip.write(getRemainingTrip(trip, progressM));
+    if (!isSameLeg) await storedTrip.write(selectRemainingTrip(state));
   }
 
   store.subscribe((state, previous) => {
@@ -148,7 +146,7 @@ export function createNavigator(dependencies: Dependencies): Navigator {
   packages.installed.subscribe(() => {
     const state = store.getState();
     if (state.status === 'guiding' && mapData.router.getPath() === null)
-      dispatch({ type: 'interrupted', remainingTrip: getRemainingTrip(state.trip, state.progressM) });
+      dispatch({ type: 'interrupted', remainingTrip: selectRemainingTrip(state) });
   });
 
   return {
@@ -163,13 +161,10 @@ export function createNavigator(dependencies: Dependencies): Navigator {
     async resumeNavigation() {
       const state = store.getState();
       if (state.status !== 'interrupted') return;
-      const { remainingTrip } = state;
-      const trip = await findTrip({
-        ...remainingTrip,
-        origin: getFreshFix(dependencies) ?? remainingTrip.origin,
-      });
-      if (!trip) throw new Error(`No route through the ${remainingTrip.stops.length} remaining stops`);
-      if (store.getState() === state) startTrip(trip);
+      const { origin, stops, options, totalDistanceM } = state.remainingTrip;
+      const trip = await findTrip({ origin: getFreshFix(dependencies) ?? origin, stops, options });
+      if (!trip) throw new Error(`No route for vehicle ${options.vehicle} through ${stops.length} stops`);
+      if (store.getState() === state) startTrip(trip, totalDistanceM);
     },
     endNavigation: () => dispatch({ type: 'ended' }),
     skipStop: () => void dispatchAndReroute([{ type: 'stopSkipped' }]),

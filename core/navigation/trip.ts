@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { toLatLon, type Coordinate } from '@/core/geo/lat-lon';
+import type { Coordinate } from '@/core/geo/lat-lon';
 import { findVertexIndex, getCoordinateAt, measureLine, type MeasuredLine } from '@/core/geo/measured-line';
 import type { Waypoint } from '@/core/planner/waypoints';
 import { VEHICLES, type Maneuver, type Route, type RouteOptions } from '@/core/routing/route';
@@ -18,7 +18,7 @@ export interface Trip {
 
 const pointSchema = z.object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) });
 
-export const tripRequestSchema = z.object({
+export const remainingTripSchema = z.object({
   origin: pointSchema,
   stops: z.array(pointSchema.extend({ label: z.string() })).min(1),
   options: z.object({
@@ -27,10 +27,11 @@ export const tripRequestSchema = z.object({
     allowTracks: z.boolean(),
     avoidFords: z.boolean(),
   }),
+  totalDistanceM: z.number().default(0),
 });
 
-/** The input of a re-route. It is also what is stored to resume after the app is killed. */
-export type TripRequest = z.infer<typeof tripRequestSchema>;
+/** What is stored to resume after the app is killed. */
+export type RemainingTrip = z.infer<typeof remainingTripSchema>;
 
 export function createTrip(fields: Omit<Trip, 'line'>): Trip {
   return { ...fields, line: measureLine(fields.route.geometry) };
@@ -48,11 +49,6 @@ export function getLegIndex({ route }: Trip, progressM: number): number {
 
 export function getRemainingStops(trip: Trip, progressM: number): Waypoint[] {
   return trip.stops.slice(getLegIndex(trip, progressM));
-}
-
-export function getRemainingTrip(trip: Trip, progressM: number): TripRequest {
-  const origin = toLatLon(getCoordinateAt(trip.line, progressM));
-  return { origin, stops: getRemainingStops(trip, progressM), options: trip.options };
 }
 
 /** The stop at which a `viaPoint` or `arrive` maneuver ends its leg. */

@@ -1,20 +1,16 @@
 import CheapRuler from 'cheap-ruler';
 import type { Coordinate } from '@/core/geo/lat-lon';
-import type { GuidingState } from '@/core/navigation/navigation-state';
 import { getRemainingGeometry } from '@/core/navigation/trip';
 import { GRANTED_PERMISSIONS } from '@/dev/fakes/fake-phone';
 import type { AppDriver } from './support/app-driver';
 import { expect, test } from './support/fixtures';
+import { getGuidingState } from './support/locked-drive';
 import { HELLA, LANDMANNALAUGAR, openPlannedRoute } from './support/planner-driver';
 
 async function startNavigation(app: AppDriver) {
   const route = await openPlannedRoute(app, [HELLA, LANDMANNALAUGAR], { vehicle: '4x4', allowFRoads: true });
   await driveLine(app, route.geometry, 3);
   await app.pressButton('Navigate');
-}
-
-function getTrip({ page }: AppDriver) {
-  return page.evaluate(() => (window.preview.services.navigator.store.getState() as GuidingState).trip);
 }
 
 /** Drives at 20 m/s from the start of `line`, then stands still. */
@@ -37,13 +33,13 @@ test('a drive gets a re-route, a ford warning and an arrival', async ({ app, pag
   await expect(page.getByRole('banner')).toContainText(/\d\sk?m/);
   await expect(page.getByText(/^Arrive 1\d:\d\d$/)).toBeVisible();
 
-  const plannedTrip = await getTrip(app);
+  const { trip: plannedTrip } = await getGuidingState(app);
   await driveLine(app, plannedTrip.route.geometry, 150);
-  const [turnOff] = getRemainingGeometry(plannedTrip, 3000);
-  await driveLine(app, [turnOff!, new CheapRuler(HELLA.lat, 'meters').offset(turnOff!, 200, 250)], 16);
+  const [exitPoint] = getRemainingGeometry(plannedTrip, 3000);
+  await driveLine(app, [exitPoint!, new CheapRuler(HELLA.lat, 'meters').offset(exitPoint!, 200, 250)], 16);
   await expect(page.getByText('New route from here.')).toBeVisible();
 
-  const trip = await getTrip(app);
+  const { trip } = await getGuidingState(app);
   const approachM = trip.route.hazards[0]!.distanceFromStartM - 700;
   await driveLine(app, getRemainingGeometry(trip, approachM - 1000), 10);
   await expect(page.getByRole('alert')).toHaveCount(0);

@@ -34,6 +34,7 @@ export function createManeuver(
     roadName: null,
     roadNumber: null,
     exitNumber: null,
+    lengthM: 0,
     ...fields,
   };
 }
