@@ -76,20 +76,32 @@ export const plannerStrings = defineStrings({
     },
     warnings: {
       unnamedRoad: 'A road on the route',
-      carTitle: 'A car may not use F-roads',
-      car: 'They need a 4x4, so this route stays off them.',
-      closedTitle: 'Part of this route is closed or impassable',
-      closed: 'No way around it was found. It is red on the map: do not go there until it opens.',
-      mountainVehiclesTitle: 'Passable for mountain vehicles only',
-      mountainVehicles: 'Part of this route needs a large 4x4, and no way around it was found.',
-      fordsTitle: 'Fords cannot be avoided',
-      fords: 'No open way is free of fords, so this route has them. They are listed below.',
-      snowCoveredTitle: 'This route uses roads that are reported impassable',
-      snowCovered:
-        'They are red on the map. The cause can be snow, but also a storm, a thaw or a flood. Ride them only on frozen, snow-covered ground.',
-      glacierTitle: 'This route crosses a glacier',
-      glacier:
-        'Crevasses can lie hidden under snow, and the map does not show them. Go only with a guide and glacier equipment.',
+      carExcludesFRoads: {
+        title: 'A car may not use F-roads',
+        message: 'They need a 4x4, so this route stays off them.',
+      },
+      closedSection: {
+        title: 'Part of this route is closed or impassable',
+        message: 'No way around it was found. It is red on the map: do not go there until it opens.',
+      },
+      mountainVehiclesOnly: {
+        title: 'Passable for mountain vehicles only',
+        message: 'Part of this route needs a large 4x4, and no way around it was found.',
+      },
+      fordsUnavoidable: {
+        title: 'Fords cannot be avoided',
+        message: 'No open way is free of fords, so this route has them. They are listed below.',
+      },
+      snowCoveredSection: {
+        title: 'This route uses roads that are reported impassable',
+        message:
+          'They are red on the map. The cause can be snow, but also a storm, a thaw or a flood. Ride them only on frozen, snow-covered ground.',
+      },
+      glacier: {
+        title: 'This route crosses a glacier',
+        message:
+          'Crevasses can lie hidden under snow, and the map does not show them. Go only with a guide and glacier equipment.',
+      },
       ferry: 'Check the timetable and book ahead. Waiting time is not included.',
       seasonalRoad:
         'This road is seasonal and can be closed outside summer. Check that it is open before you go.',
@@ -102,9 +114,8 @@ export const plannerStrings = defineStrings({
       noWayDriving:
         'No mapped road goes closer, and driving off-road is illegal in Iceland. Check the map before you walk on: water, cliffs or a glacier can be in the way.',
       noWayWalking: 'No mapped path goes closer. That part is not in the distance or the time.',
-      switchVehicle: (vehicle: string) => `Switch to ${vehicle}`,
-      allowFords: 'Allow fords',
     },
+    optionChanges: { switchTo4x4: 'Switch to 4x4', goOnFoot: 'Go on foot', allowFords: 'Allow fords' },
     detour: {
       title: 'Detour',
       longerTitle: (distance: string) => `Detour, ${distance} further`,
@@ -116,6 +127,7 @@ export const plannerStrings = defineStrings({
       noWayNearby: 'There is no road or path near this point. Choose a point closer to one.',
       unreachable:
         'No mapped way leads there. Try another point, another vehicle, or allow F-roads and tracks.',
+      needsOptions: 'Your vehicle or settings rule out the way there.',
       changePoint: 'Choose another point',
       failed:
         'The route could not be worked out. If it happens again, repair or update the Base map in Settings.',
@@ -203,21 +215,33 @@ export const plannerStrings = defineStrings({
     },
     warnings: {
       unnamedRoad: 'Vegur á leiðinni',
-      carTitle: 'Fólksbílar mega ekki aka F-vegi',
-      car: 'Þeir eru aðeins færir jeppum, svo leiðin sneiðir hjá þeim.',
-      closedTitle: 'Hluti leiðarinnar er lokaður eða ófær',
-      closed:
-        'Engin hjáleið fannst. Kaflinn er rauður á kortinu: farðu ekki um hann fyrr en hann verður opnaður.',
-      mountainVehiclesTitle: 'Aðeins fært fjallabílum',
-      mountainVehicles: 'Hluti leiðarinnar er aðeins fær stórum jeppum og engin hjáleið fannst.',
-      fordsTitle: 'Ekki verður komist hjá vöðum',
-      fords: 'Engin opin leið er án vaða. Vöðin á þessari leið eru talin upp hér fyrir neðan.',
-      snowCoveredTitle: 'Leiðin liggur um vegi sem eru skráðir ófærir',
-      snowCovered:
-        'Þeir eru rauðir á kortinu. Ástæðan getur verið snjór, en líka óveður, leysingar eða flóð. Aktu þar aðeins á frosinni og snævi þakinni jörð.',
-      glacierTitle: 'Leiðin liggur yfir jökul',
-      glacier:
-        'Sprungur geta leynst undir snjó og kortið sýnir þær ekki. Farðu aðeins með leiðsögumanni og hafðu jöklabúnað meðferðis.',
+      carExcludesFRoads: {
+        title: 'Fólksbílar mega ekki aka F-vegi',
+        message: 'Þeir eru aðeins færir jeppum, svo leiðin sneiðir hjá þeim.',
+      },
+      closedSection: {
+        title: 'Hluti leiðarinnar er lokaður eða ófær',
+        message:
+          'Engin hjáleið fannst. Kaflinn er rauður á kortinu: farðu ekki um hann fyrr en hann verður opnaður.',
+      },
+      mountainVehiclesOnly: {
+        title: 'Aðeins fært fjallabílum',
+        message: 'Hluti leiðarinnar er aðeins fær stórum jeppum og engin hjáleið fannst.',
+      },
+      fordsUnavoidable: {
+        title: 'Ekki verður komist hjá vöðum',
+        message: 'Engin opin leið er án vaða. Vöðin á þessari leið eru talin upp hér fyrir neðan.',
+      },
+      snowCoveredSection: {
+        title: 'Leiðin liggur um vegi sem eru skráðir ófærir',
+        message:
+          'Þeir eru rauðir á kortinu. Ástæðan getur verið snjór, en líka óveður, leysingar eða flóð. Aktu þar aðeins á frosinni og snævi þakinni jörð.',
+      },
+      glacier: {
+        title: 'Leiðin liggur yfir jökul',
+        message:
+          'Sprungur geta leynst undir snjó og kortið sýnir þær ekki. Farðu aðeins með leiðsögumanni og hafðu jöklabúnað meðferðis.',
+      },
       ferry: 'Skoðaðu áætlunina og bókaðu fyrir fram. Biðtími er ekki talinn með.',
       seasonalRoad:
         'Vegurinn getur verið lokaður utan sumartíma. Athugaðu hvort hann er opinn áður en þú leggur af stað.',
@@ -230,9 +254,8 @@ export const plannerStrings = defineStrings({
       noWayDriving:
         'Enginn vegur á kortinu liggur nær og akstur utan vega er bannaður. Skoðaðu kortið áður en þú gengur lengra: vatn, klettar eða jökull geta verið á leiðinni.',
       noWayWalking: 'Enginn stígur á kortinu liggur nær. Sá spölur er hvorki talinn með í vegalengd né tíma.',
-      switchVehicle: (vehicle) => `Velja: ${vehicle}`,
-      allowFords: 'Leyfa vöð',
     },
+    optionChanges: { switchTo4x4: 'Velja jeppa', goOnFoot: 'Fara gangandi', allowFords: 'Leyfa vöð' },
     detour: {
       title: 'Hjáleið',
       longerTitle: (distance) => `Hjáleið, ${distance} lengri`,
@@ -244,6 +267,7 @@ export const plannerStrings = defineStrings({
       noWayNearby: 'Hvorki vegur né stígur er nálægt þessum stað. Veldu stað nær vegi eða stíg.',
       unreachable:
         'Engin leið á kortinu liggur þangað. Prófaðu annan stað eða ferðamáta, eða leyfðu F-vegi og slóða.',
+      needsOptions: 'Ferðamátinn eða stillingarnar útiloka leiðina þangað.',
       changePoint: 'Velja annan stað',
       failed:
         'Ekki tókst að reikna leiðina. Ef það gerist aftur skaltu gera við grunnkortið eða uppfæra það í stillingum.',

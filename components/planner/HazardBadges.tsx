@@ -19,7 +19,7 @@ export function RouteBadge({ icon, label, tone = 'danger' }: RouteBadgeProps): R
   return (
     <View style={[styles.badge, { backgroundColor: colors[`${tone}Fill`] }]}>
       <Icon name={icon} size={14} color={tone} />
-      <ThemedText variant="captionStrong" color={tone} style={styles.label}>
+      <ThemedText variant="captionStrong" color={tone} maxFontSizeMultiplier={1.4} style={styles.label}>
         {label}
       </ThemedText>
     </View>

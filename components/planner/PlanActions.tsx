@@ -13,13 +13,12 @@ import { useShareGpx } from '@/hooks/use-share-gpx';
 import { useStrings } from '@/hooks/use-strings';
 import { useToast } from '@/hooks/use-toast';
 
-export function PlanActions({
-  plannedRoute,
-  planName,
-}: {
+interface PlanActionsProps {
   plannedRoute: PlannedRoute;
   planName: string;
-}): ReactElement {
+}
+
+export function PlanActions({ plannedRoute, planName }: PlanActionsProps): ReactElement {
   const services = useServices();
   const { common, planner: strings } = useStrings();
   const showToast = useToast();

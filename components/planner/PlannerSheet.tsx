@@ -10,6 +10,7 @@ import { selectPlannedRoute } from '@/core/planner/planner-state';
 import { getSpanGeometry } from '@/core/planner/route-summary';
 import { getDefaultPlanName } from '@/core/planner/waypoints';
 import type { Hazard, Route } from '@/core/routing/route';
+import { VEHICLE_RULES } from '@/core/routing/vehicles';
 import { usePlannerState } from '@/hooks/use-planner';
 import { usePlannerCamera } from '@/hooks/use-planner-camera';
 import { useServices } from '@/hooks/use-services';
@@ -23,26 +24,25 @@ import { RouteWarnings } from './RouteWarnings';
 import { VEHICLE_ICONS } from './vehicle-icons';
 import { WaypointList } from './WaypointList';
 
-const HEADER_TEXT_HEIGHT = 48;
-/** The handle, the header's padding, and enough of the next section to show that there is more. */
-const SHEET_CHROME_HEIGHT = 60;
-const INITIAL_SUMMARY_HEIGHT = 164;
-const MAX_COLLAPSED_WINDOW_SHARE = 0.56;
+/** The sheet's handle, and the gap below the summary. */
+const FIXED_HEIGHT = 33;
+/** Estimates for the first frame, before the layout is measured. */
+const INITIAL_HEIGHTS = { header: 56, summary: 164 };
+const MAX_COLLAPSED_WINDOW_FRACTION = 0.56;
 
 export function PlannerSheet(): ReactElement {
   const { planner } = useServices();
   const strings = useStrings().planner;
-  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const { height: windowHeight } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
+  const openCount = usePlannerState((state) => state.openCount);
   const plannedRoute = usePlannerState(selectPlannedRoute);
   const options = usePlannerState((state) => state.options);
   const savedPlanName = usePlannerState((state) => state.savedPlan?.name);
-  const [summaryHeight, setSummaryHeight] = useState(INITIAL_SUMMARY_HEIGHT);
+  const [headerHeight, setHeaderHeight] = useState(INITIAL_HEIGHTS.header);
+  const [summaryHeight, setSummaryHeight] = useState(INITIAL_HEIGHTS.summary);
   const collapsedHeight = Math.round(
-    Math.min(
-      SHEET_CHROME_HEIGHT + HEADER_TEXT_HEIGHT * fontScale + summaryHeight,
-      windowHeight * MAX_COLLAPSED_WINDOW_SHARE,
-    ),
+    Math.min(FIXED_HEIGHT + headerHeight + summaryHeight, windowHeight * MAX_COLLAPSED_WINDOW_FRACTION),
   );
   const fitLines = usePlannerCamera(collapsedHeight);
   const title = savedPlanName ?? (plannedRoute ? getDefaultPlanName(plannedRoute.waypoints) : strings.title);
@@ -51,7 +51,7 @@ export function PlannerSheet(): ReactElement {
   const deferredTitle = useDeferredValue(title);
   const optionLabels = [
     strings.vehicles[options.vehicle],
-    options.allowFRoads && options.vehicle !== 'car' && strings.activeOptions.allowFRoads,
+    options.allowFRoads && VEHICLE_RULES[options.vehicle].canUseFRoads && strings.activeOptions.allowFRoads,
     options.allowTracks && strings.activeOptions.allowTracks,
     options.avoidFords && strings.toggles.avoidFords,
   ];
@@ -66,6 +66,7 @@ export function PlannerSheet(): ReactElement {
 
   return (
     <Sheet
+      key={openCount}
       ref={sheetRef}
       title={title}
       subtitle={plannedRoute ? optionLabels.filter(Boolean).join(' · ') : strings.waypoints.hint}
@@ -73,12 +74,11 @@ export function PlannerSheet(): ReactElement {
       collapsedHeight={collapsedHeight}
       isDragToCloseEnabled={false}
       onClose={planner.closePlanner}
+      onHeaderLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
     >
       <View
         style={styles.summary}
-        onLayout={({ nativeEvent }) =>
-          nativeEvent.layout.height > 0 && setSummaryHeight(nativeEvent.layout.height)
-        }
+        onLayout={({ nativeEvent }) => setSummaryHeight(nativeEvent.layout.height)}
       >
         <PlanProblem />
         {plannedRoute ? <RouteSummary /> : <WaypointList />}

@@ -1,112 +1,72 @@
 import type { ReactElement } from 'react';
-import type { ButtonAction } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import type { PlannedRoute } from '@/core/planner/plan-route';
 import { isMajorWarning, type UnreachedWaypoint } from '@/core/planner/route-summary';
-import type { RouteOptions, RouteWarning } from '@/core/routing/route';
+import type { RouteWarning } from '@/core/routing/route';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useServices } from '@/hooks/use-services';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
+import { useOptionsAction } from './use-options-action';
 
-function WarningNotice({
+interface WarningNoticeProps<Warning> {
+  warning: Warning;
+  plannedRoute: PlannedRoute;
+}
+
+function UnreachedWaypointNotice({
   warning,
   plannedRoute,
-}: {
-  warning: RouteWarning;
-  plannedRoute: PlannedRoute;
-}): ReactElement | null {
-  const { planner } = useServices();
-  const { warnings: strings, toggles, vehicles, wayTypes } = useStrings().planner;
+}: WarningNoticeProps<UnreachedWaypoint>): ReactElement {
+  const strings = useStrings().planner.warnings;
   const { formatDistance } = useFormatter();
+  const createOptionsAction = useOptionsAction();
+  const { waypointIndex, distanceM, requiredOptions } = warning;
+  const noWayMessage = plannedRoute.options.vehicle === 'foot' ? strings.noWayWalking : strings.noWayDriving;
+  const isDrivable = requiredOptions && requiredOptions.vehicle !== 'foot';
+  const formatTitle = waypointIndex === 0 ? strings.startNotReachedTitle : strings.notReachedTitle;
+  return (
+    <Notice
+      tone="warning"
+      icon="map-marker-alert-outline"
+      title={formatTitle(plannedRoute.waypoints[waypointIndex]!.label, formatDistance(distanceM))}
+      message={isDrivable ? strings.needsOptions : noWayMessage}
+      action={requiredOptions ? createOptionsAction(requiredOptions) : undefined}
+    />
+  );
+}
+
+function WarningNotice({ warning, plannedRoute }: WarningNoticeProps<RouteWarning>): ReactElement | null {
+  const { warnings: strings, wayTypes } = useStrings().planner;
+  const createOptionsAction = useOptionsAction();
   const navigation = useAppNavigation();
   const conditionsAction = {
     label: strings.openConditions,
     onPress: () => navigation.navigate('Tabs', { screen: 'Conditions', params: { screen: 'Roads' } }),
   };
 
-  function createOptionsAction(changes: Partial<RouteOptions>): ButtonAction {
-    const labels = [
-      changes.vehicle && strings.switchVehicle(vehicles[changes.vehicle]),
-      changes.allowFRoads && toggles.allowFRoads,
-      changes.allowTracks && toggles.allowTracks,
-      changes.avoidFords === false && strings.allowFords,
-    ];
-    return { label: labels.filter(Boolean).join(' · '), onPress: () => planner.updateOptions(changes) };
-  }
-
-  function renderUnreachedWaypoint({
-    waypointIndex,
-    distanceM,
-    requiredOptions,
-  }: UnreachedWaypoint): ReactElement {
-    const noWayMessage =
-      plannedRoute.options.vehicle === 'foot' ? strings.noWayWalking : strings.noWayDriving;
-    const canBeDriven = requiredOptions && requiredOptions.vehicle !== 'foot';
-    const formatTitle = waypointIndex === 0 ? strings.startNotReachedTitle : strings.notReachedTitle;
-    return (
-      <Notice
-        tone="warning"
-        icon="map-marker-alert-outline"
-        title={formatTitle(plannedRoute.waypoints[waypointIndex]!.label, formatDistance(distanceM))}
-        message={canBeDriven ? strings.needsOptions : noWayMessage}
-        action={requiredOptions ? createOptionsAction(requiredOptions) : undefined}
-      />
-    );
-  }
-
   switch (warning.type) {
     case 'waypointNotReached':
-      return renderUnreachedWaypoint(warning);
+      return <UnreachedWaypointNotice warning={warning} plannedRoute={plannedRoute} />;
     case 'closedSection':
-      return (
-        <Notice
-          tone="danger"
-          title={strings.closedTitle}
-          message={strings.closed}
-          action={conditionsAction}
-        />
-      );
-    case 'snowCoveredSection':
-      return (
-        <Notice
-          tone="warning"
-          icon="snowflake"
-          title={strings.snowCoveredTitle}
-          message={strings.snowCovered}
-        />
-      );
     case 'mountainVehiclesOnly':
-      return (
-        <Notice
-          tone="danger"
-          title={strings.mountainVehiclesTitle}
-          message={strings.mountainVehicles}
-          action={conditionsAction}
-        />
-      );
+      return <Notice tone="danger" {...strings[warning.type]} action={conditionsAction} />;
+    case 'snowCoveredSection':
+      return <Notice tone="warning" icon="snowflake" {...strings.snowCoveredSection} />;
     case 'glacier':
-      return (
-        <Notice tone="danger" icon="snowflake-alert" title={strings.glacierTitle} message={strings.glacier} />
-      );
+      return <Notice tone="danger" icon="snowflake-alert" {...strings.glacier} />;
     case 'carExcludesFRoads':
       return (
         <Notice
           tone="warning"
-          title={strings.carTitle}
-          message={strings.car}
+          {...strings.carExcludesFRoads}
           action={createOptionsAction({ vehicle: '4x4' })}
         />
       );
     case 'fordsUnavoidable':
-      return <Notice tone="warning" icon="waves" title={strings.fordsTitle} message={strings.fords} />;
-    case 'ferry':
-      return (
-        <Notice
-          icon="ferry"
-          title={[wayTypes.ferry, warning.name].filter(Boolean).join(': ')}
-          message={strings.ferry}
-        />
-      );
+      return <Notice tone="warning" icon="waves" {...strings.fordsUnavoidable} />;
+    case 'ferry': {
+      const title = [wayTypes.ferry, warning.name].filter(Boolean).join(': ');
+      return <Notice icon="ferry" title={title} message={strings.ferry} />;
+    }
     case 'seasonalRoad':
     case 'unreadableRestriction': {
       const title = [warning.roadNumber, warning.name].filter(Boolean).join(' ') || strings.unnamedRoad;
@@ -115,18 +75,17 @@ function WarningNotice({
       );
     }
     case 'noRoadData':
-      // RouteConditions shows it, in place of the data's age.
+      // RouteConditions shows it instead of the data's age.
       return null;
   }
 }
 
-export function RouteWarnings({
-  plannedRoute,
-  severity,
-}: {
+interface RouteWarningsProps {
   plannedRoute: PlannedRoute;
   severity: 'major' | 'minor';
-}): ReactElement[] {
+}
+
+export function RouteWarnings({ plannedRoute, severity }: RouteWarningsProps): ReactElement[] {
   return plannedRoute.route.warnings
     .filter((warning) => isMajorWarning(warning) === (severity === 'major'))
     .map((warning, index) => <WarningNotice key={index} warning={warning} plannedRoute={plannedRoute} />);

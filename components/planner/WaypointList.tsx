@@ -16,7 +16,7 @@ import { useFormatter, useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/hooks/use-theme';
 import { DISC_SIZE, WaypointRow } from './WaypointRow';
 
-function LegRule({ leg }: { leg: RouteLeg | undefined }): ReactElement {
+function LegConnector({ leg }: { leg: RouteLeg | undefined }): ReactElement {
   const { colors } = useTheme();
   const { formatDistance, formatDuration } = useFormatter();
   return (
@@ -48,7 +48,7 @@ export function WaypointList(): ReactElement {
       <View style={styles.rows}>
         {waypoints.map((waypoint, index) => (
           <Fragment key={index}>
-            {index > 0 && <LegRule leg={legs?.[index - 1]} />}
+            {index > 0 && <LegConnector leg={legs?.[index - 1]} />}
             <WaypointRow waypoint={waypoint} index={index} waypointCount={waypoints.length} />
           </Fragment>
         ))}

@@ -26,12 +26,12 @@ export function WaypointRow({ waypoint, index, waypointCount }: WaypointRowProps
   const role = getWaypointRole(index, waypointCount);
   const label = waypoint === 'position' ? strings.myPosition : (waypoint?.label ?? strings.choose[role]);
   const isFirst = index === 0;
-  const rule = { backgroundColor: colors.border };
+  const connectorColor = { backgroundColor: colors.border };
 
   return (
     <View style={styles.row}>
       <View aria-hidden style={styles.discColumn}>
-        <View style={[styles.rule, !isFirst && rule]} />
+        <View style={[styles.connector, !isFirst && connectorColor]} />
         <View
           style={[
             styles.disc,
@@ -42,7 +42,7 @@ export function WaypointRow({ waypoint, index, waypointCount }: WaypointRowProps
             {index + 1}
           </ThemedText>
         </View>
-        <View style={[styles.rule, role !== 'destination' && rule]} />
+        <View style={[styles.connector, role !== 'destination' && connectorColor]} />
       </View>
       <Touchable
         aria-label={waypoint ? `${strings.roles[role]}: ${label}` : label}
@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg + DISC_SIZE + SPACING.md,
   },
   discColumn: { position: 'absolute', top: 0, bottom: 0, left: SPACING.lg, alignItems: 'center' },
-  rule: { flex: 1, width: 2 },
+  connector: { flex: 1, width: 2 },
   disc: {
     width: DISC_SIZE,
     height: DISC_SIZE,

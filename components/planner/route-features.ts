@@ -1,10 +1,10 @@
 import type { Feature, FeatureCollection } from 'geojson';
-import { toCoordinate, type Coordinate, type LatLon } from '@/core/geo/lat-lon';
+import { toCoordinate, type LatLon } from '@/core/geo/lat-lon';
 import { createFeatureCollection, createLineFeatures, createPointFeature } from '@/core/map/overlay-data';
 import { getSpanGeometry } from '@/core/planner/route-summary';
-import type { Route } from '@/core/routing/route';
+import type { Route, RouteSpan } from '@/core/routing/route';
 
-export type RouteFeatureKind = 'route' | 'rough' | 'closed' | 'routeEnd' | 'ford' | 'closure' | 'waypoint';
+export type RouteFeatureKind = 'route' | 'nonRoad' | 'closed' | 'routeEnd' | 'ford' | 'closure' | 'waypoint';
 
 export interface WaypointMarker extends LatLon {
   /** Null draws a flag. */
@@ -13,7 +13,8 @@ export interface WaypointMarker extends LatLon {
 
 const MAX_OVERVIEW_ICON_COUNT = 8;
 
-function createLines(kind: RouteFeatureKind, lines: Coordinate[][]): Feature[] {
+function createSpanLines(route: Route, spans: RouteSpan[], kind: RouteFeatureKind): Feature[] {
+  const lines = spans.map((span) => getSpanGeometry(route, span));
   return createLineFeatures(lines, { kind });
 }
 
@@ -31,20 +32,13 @@ function createHazardPoints({ hazards, distanceM }: Route): Feature[] {
 
 /** Only the router's geometry is drawn: nothing joins the route to a waypoint that it does not reach. */
 export function createRouteLineData(route: Route): FeatureCollection {
-  const roughSections = route.sections.filter(({ wayType }) => wayType !== 'road');
+  const nonRoadSections = route.sections.filter(({ wayType }) => wayType !== 'road');
   const closures = route.hazards.filter(({ type }) => type !== 'ford');
-  const features = [
-    ...createLines('route', [route.geometry]),
-    ...createLines(
-      'rough',
-      roughSections.map((section) => getSpanGeometry(route, section)),
-    ),
-    ...createLines(
-      'closed',
-      closures.map((closure) => getSpanGeometry(route, closure)),
-    ),
-  ];
-  return createFeatureCollection(features);
+  return createFeatureCollection([
+    ...createLineFeatures([route.geometry], { kind: 'route' }),
+    ...createSpanLines(route, nonRoadSections, 'nonRoad'),
+    ...createSpanLines(route, closures, 'closed'),
+  ]);
 }
 
 export function createRouteMarkerData(route: Route | null, waypoints: WaypointMarker[]): FeatureCollection {

@@ -75,9 +75,9 @@ export function createRouteLineLayers(colors: ThemeColors): OverlayLayer[] {
       paint: { 'line-color': colors.danger, 'line-width': scaleWidth(5.5) },
     },
     {
-      id: 'route-rough',
+      id: 'route-non-road',
       type: 'line',
-      filter: filterByKind('rough'),
+      filter: filterByKind('nonRoad'),
       paint: { 'line-color': colors.surface, 'line-width': scaleWidth(1.3), 'line-dasharray': [3, 3] },
     },
   ];

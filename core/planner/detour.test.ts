@@ -29,7 +29,7 @@ test('a route around a closure reports the closed segment and the extra distance
   });
 });
 
-test('a closure that is not on the usual way is no detour', async () => {
+test('a closure that is not on the baseline route is no detour', async () => {
   expect(await findShortCutDetour({ status: 'closed' }, 'car', '0,0 1000,4000')).toBeNull();
 });
 

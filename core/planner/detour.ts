@@ -3,9 +3,9 @@ import type { Router, RoutingContext, SegmentSpan } from '@/core/routing/route';
 import type { PlannedRoute } from './plan-route';
 
 export interface Detour {
-  /** The blocked segments of the usual way. */
+  /** The blocked segments of the route without road statuses. */
   avoidedSpans: SegmentSpan[];
-  /** Negative when the detour is shorter, though slower or on lesser roads. */
+  /** Negative when the detour is shorter, though slower or on minor roads. */
   extraDistanceM: number;
 }
 
@@ -24,9 +24,14 @@ export async function findDetour(
   for (const { segmentId } of route.segmentSpans) blockedIds.delete(segmentId);
   if (blockedIds.size === 0) return null;
 
-  const usualResult = await router.findRouteInSlices({ ...options, waypoints, roadStatuses: null, timeMs });
-  if (usualResult.status !== 'found') return null;
-  const { segmentSpans, distanceM } = usualResult.route;
+  const baselineResult = await router.findRouteInSlices({
+    ...options,
+    waypoints,
+    roadStatuses: null,
+    timeMs,
+  });
+  if (baselineResult.status !== 'found') return null;
+  const { segmentSpans, distanceM } = baselineResult.route;
   const avoidedSpans = segmentSpans.filter(({ segmentId }) => blockedIds.has(segmentId));
   return avoidedSpans.length > 0 ? { avoidedSpans, extraDistanceM: route.distanceM - distanceM } : null;
 }

@@ -14,6 +14,8 @@ export type AlternativeId = 'primary' | 'mainRoad';
 
 export interface PlannerState {
   isOpen: boolean;
+  /** Increases when a plan or an endpoint is set from outside the sheet, which then opens collapsed again. */
+  openCount: number;
   waypoints: WaypointInput[];
   options: RouteOptions;
   /** Belongs to the previous inputs while `isComputing` is true. */
@@ -28,6 +30,7 @@ export interface PlannerState {
 
 export const INITIAL_PLANNER_STATE: PlannerState = {
   isOpen: false,
+  openCount: 0,
   waypoints: INITIAL_WAYPOINTS,
   options: { vehicle: 'car', allowFRoads: false, allowTracks: false, avoidFords: false },
   result: { status: 'incomplete' },

@@ -126,6 +126,14 @@ describe('with F-roads allowed', () => {
     expect(selectPlannedRoute(planner.store.getState())?.options.allowFRoads).toBe(false);
   });
 
+  test('a new plan does not inherit the choice of main roads', async () => {
+    const planner = await planHighlandRoute();
+    planner.selectAlternative('mainRoad');
+    planner.closePlanner();
+    planner.routeTo(destination);
+    expect(planner.store.getState().alternativeId).toBe('primary');
+  });
+
   test('a main-road route that stops short is not offered', async () => {
     const planner = await planHighlandRoute({
       warnings: [{ type: 'waypointNotReached', waypointIndex: 1, distanceM: 5000, requiredOptions: null }],
@@ -133,7 +141,7 @@ describe('with F-roads allowed', () => {
     expect(planner.store.getState().result).toMatchObject({ mainRoad: null, fRoadOutcome: 'onlyWay' });
   });
 
-  test('says when they give no shorter way', async () => {
+  test('reports when they give no shorter way', async () => {
     const { planner } = await planTestRoute();
     planner.updateOptions(UNRESTRICTED_OPTIONS);
     await flushEventLoop();

@@ -16,14 +16,7 @@ import {
 } from './planner-state';
 import { createPositionWaypoint, getFreshFix } from './position-waypoint';
 import type { SavedPlan } from './saved-plan';
-import {
-  INITIAL_WAYPOINTS,
-  reduceWaypoints,
-  resolveWaypoints,
-  type Waypoint,
-  type WaypointAction,
-  type WaypointInput,
-} from './waypoints';
+import { reduceWaypoints, resolveWaypoints, type Waypoint, type WaypointAction } from './waypoints';
 
 /** While it is open, any change of its inputs, the road statuses or the map recomputes the route. */
 export interface Planner {
@@ -130,9 +123,16 @@ export function createPlanner(dependencies: Dependencies): Planner {
     void recomputeRoute();
   }
 
-  function getOpenWaypoints(): WaypointInput[] {
-    const { isOpen, waypoints } = store.getState();
-    return isOpen ? waypoints : INITIAL_WAYPOINTS;
+  /** Edits the open plan, or else starts a new one. */
+  function setEndpoint(role: 'start' | 'destination', waypoint: Waypoint): void {
+    const state = store.getState();
+    const { waypoints, alternativeId } = state.isOpen ? state : INITIAL_PLANNER_STATE;
+    const index = role === 'start' ? 0 : waypoints.length - 1;
+    applyEdit({
+      waypoints: reduceWaypoints(waypoints, { type: 'set', index, waypoint }),
+      alternativeId,
+      openCount: state.openCount + 1,
+    });
   }
 
   function handleLocationChange(): void {
@@ -167,10 +167,11 @@ export function createPlanner(dependencies: Dependencies): Planner {
         options,
         alternativeId: 'primary',
         result: { status: 'incomplete' },
+        openCount: store.getState().openCount + 1,
       });
     },
-    routeTo: (destination) => applyEdit({ waypoints: [...getOpenWaypoints().slice(0, -1), destination] }),
-    routeFrom: (start) => applyEdit({ waypoints: [start, ...getOpenWaypoints().slice(1)] }),
+    routeTo: (destination) => setEndpoint('destination', destination),
+    routeFrom: (start) => setEndpoint('start', start),
     editWaypoints: (action) =>
       applyEdit({ waypoints: reduceWaypoints(store.getState().waypoints, action, position) }),
     updateOptions(changes) {

@@ -11,7 +11,7 @@ const MAJOR_WARNING_TYPES: RouteWarning['type'][] = [
   'glacier',
 ];
 const MAIN_ROAD_COUNT = 3;
-const MIN_MAIN_ROAD_SHARE = 0.1;
+const MIN_MAIN_ROAD_FRACTION = 0.1;
 
 function sumDistancesM<Key>(route: Route, getKey: (section: RouteSection) => Key): Map<Key, number> {
   const distancesM = new Map<Key, number>();
@@ -26,14 +26,14 @@ export function getWayTypeDistancesM(route: Route): Map<WayType, number> {
   return sumDistancesM(route, (section) => section.wayType);
 }
 
-/** The numbers of the roads that carry most of the route, in route order. */
+/** The numbers of the roads that make up most of the route, in route order. */
 export function getMainRoadNumbers(route: Route): string[] {
   const distancesM = sumDistancesM(route, (section) => section.roadNumber ?? '');
   distancesM.delete('');
   const longestDistancesM = [...distancesM.values()].sort((first, second) => second - first);
   const minDistanceM = Math.max(
     longestDistancesM[MAIN_ROAD_COUNT - 1] ?? 0,
-    route.distanceM * MIN_MAIN_ROAD_SHARE,
+    route.distanceM * MIN_MAIN_ROAD_FRACTION,
   );
   return [...distancesM]
     .filter(([, distanceM]) => distanceM >= minDistanceM)
@@ -67,7 +67,7 @@ export function isMajorWarning(warning: RouteWarning): boolean {
 
 type RoadCaution = 'mountainVehiclesOnly' | 'difficult' | 'seasonal' | 'noRoadData' | 'unknown';
 
-/** The most serious doubt about the route's roads, short of a closure. */
+/** The most severe caution for the route's roads, closures excluded. */
 export function getRoadCaution({ warnings, segmentSpans }: Route): RoadCaution | null {
   const warningTypes = warnings.map(({ type }) => type);
   const statuses = segmentSpans.map(({ status }) => status);

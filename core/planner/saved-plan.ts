@@ -9,7 +9,7 @@ type PlanChange = 'none' | 'newClosure' | 'newFord' | 'distance';
 
 const DISTANCE_TOLERANCE_M = 200;
 
-/** The most serious difference between a saved plan and its route by the current map and road statuses. */
+/** The most severe difference between a saved plan and its route by the current map and road statuses. */
 export function getPlanChange(savedPlan: SavedPlan, route: Route): PlanChange {
   const knownClosureIds = savedPlan.hazards.flatMap(({ type, segmentId }) =>
     type === 'ford' ? [] : [segmentId],
