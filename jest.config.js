@@ -9,6 +9,7 @@ const nodeProject = {
   ...sharedOptions,
   displayName: 'node',
   testEnvironment: 'node',
+  setupFiles: ['<rootDir>/test/support/timer-scheduler.ts'],
   testMatch: ['<rootDir>/{core,locales,constants,map-builder,dev,test}/**/*.test.ts'],
   transform: { '\\.(m?js|ts)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   transformIgnorePatterns: ['/node_modules/(node-sqlite3-wasm|esbuild|typescript|fontnik|piscina)/'],

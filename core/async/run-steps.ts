@@ -3,7 +3,7 @@ import { yieldToEventLoop } from './yield-to-event-loop';
 /** Work that can pause at each `yield`. */
 export type Steps<Result> = Generator<void, Result, void>;
 
-/** Short enough that the slices of several jobs together stay within a few frames. */
+/** The slice that React's own scheduler uses. */
 const SLICE_DURATION_MS = 5;
 
 export function runSteps<Result>(steps: Steps<Result>): Result {

@@ -1,7 +1,12 @@
+import {
+  unstable_LowPriority as LOW_PRIORITY,
+  unstable_scheduleCallback as scheduleCallback,
+} from 'scheduler';
+
 /**
- * Lets pending input and rendering run between slices of long work. Android suspends timers in the background,
- * so code that the background task runs must not call it.
+ * Lets pending input and rendering run between slices of long work. On a phone `setTimeout` would wait for the next
+ * frame, and Android suspends it in the background; `setImmediate` is a microtask there.
  */
 export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
+  return new Promise((resolve) => scheduleCallback(LOW_PRIORITY, () => resolve()));
 }
