@@ -1,15 +1,35 @@
 import { join } from 'node:path';
-import { Database } from 'node-sqlite3-wasm';
+import { Database, type Statement } from 'node-sqlite3-wasm';
 import type { SqlConnection, SqlDriver, SqlValue } from '@/core/adapters';
 
 function createNodeSqlConnection(database: Database): SqlConnection {
+  // As on a phone, each query is compiled once.
+  const statementsBySql = new Map<string, Statement>();
+
+  async function queryRows<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]> {
+    const statement = statementsBySql.get(sql) ?? database.prepare(sql);
+    statementsBySql.set(sql, statement);
+    try {
+      return statement.all(parameters) as Row[];
+    } catch (error) {
+      // The library cannot reuse a statement that has failed.
+      statementsBySql.delete(sql);
+      statement.finalize();
+      throw error;
+    }
+  }
+
   return {
     executeScript: async (sql) => database.exec(sql),
     async runStatement(sql, parameters) {
       database.run(sql, parameters);
     },
-    queryRows: async <Row>(sql: string, parameters?: SqlValue[]) => database.all(sql, parameters) as Row[],
-    close: async () => database.close(),
+    queryRows,
+    async close() {
+      for (const statement of statementsBySql.values()) statement.finalize();
+      statementsBySql.clear();
+      database.close();
+    },
   };
 }
 
