@@ -39,13 +39,13 @@ describe('the notification', () => {
 
 test('adds no gain when the altitude datum changes with the screen', async () => {
   const { emitFixes, getTotals } = await launchAndRecord();
-  const backgroundFixes = createWalk(21, 60).map((fix) => ({
+  const backgroundFixes = createWalk(150, 190).map((fix) => ({
     ...fix,
     altitudeM: fix.altitudeM! + getGeoidHeightM(fix)!,
     altitudeDatum: 'ellipsoid' as const,
   }));
 
-  await emitFixes([...backgroundFixes, ...createWalk(61, 90)]);
+  await emitFixes([...createWalk(21, 149), ...backgroundFixes, ...createWalk(191, 220)]);
 
   expect(getTotals()).toMatchObject({ gainM: 0, lossM: 0 });
 });
@@ -91,10 +91,15 @@ describe('on a full disk', () => {
     return { ...app, disk };
   }
 
-  test('reports the failure and vibrates once', async () => {
-    const { recorder, phone } = await launchAndFillDisk();
+  test('reports the failure', async () => {
+    const { recorder } = await launchAndFillDisk();
 
     expect(recorder.store.getState().hasWriteFailed).toBe(true);
+  });
+
+  test('vibrates once', async () => {
+    const { phone } = await launchAndFillDisk();
+
     expect(phone.store.getState().haptics).toEqual(['warning']);
   });
 

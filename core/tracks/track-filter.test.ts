@@ -71,6 +71,13 @@ describe('distance', () => {
 });
 
 describe('gain', () => {
+  function createHillWalk(durationS: number, getAltitudeM: (elapsedS: number) => number) {
+    return createFixes(0, durationS, (elapsedS) => ({
+      northM: elapsedS * 1.25,
+      altitudeM: getAltitudeM(elapsedS),
+    }));
+  }
+
   test.each([3, 20, 600])('is zero on a lake shore with ±4 m of noise of period %i s', (periodS) => {
     const fixes = createFixes(0, 3600, (elapsedS) => ({
       northM: elapsedS * 1.25,
@@ -80,10 +87,28 @@ describe('gain', () => {
     expect(getTotals(fixes).gainM).toBe(0);
   });
 
-  test.each([200, -200])('is not added by one altitude that is wrong by %i m', (errorM) => {
-    const spike = createWalk(60, 60, { altitudeM: 600 + errorM });
+  describe.each([0, 20, 60, 120, 200])('at second %i', (spikeS) => {
+    test.each([200, -200])('is not added by one altitude that is wrong by %i m', (errorM) => {
+      const fixes = createHillWalk(300, (elapsedS) => 600 + (elapsedS === spikeS ? errorM : 0));
 
-    expect(getTotals([...createWalk(0, 59), ...spike, ...createWalk(61, 120)]).gainM).toBe(0);
+      expect(getTotals(fixes).gainM).toBe(0);
+    });
+  });
+
+  test.each<[string, (elapsedS: number) => number]>([
+    ['converges from 60 m too low', (elapsedS) => 600 - 60 * Math.exp(-elapsedS / 15)],
+    ['converges from 60 m too high', (elapsedS) => 600 + 60 * Math.exp(-elapsedS / 15)],
+    ['drifts up by 30 m in the first minute', (elapsedS) => 570 + Math.min(30, elapsedS / 2)],
+    ['steps up by 40 m after 45 s', (elapsedS) => (elapsedS < 45 ? 560 : 600)],
+    ['is 0 for the first 15 s', (elapsedS) => (elapsedS < 15 ? 0 : 600)],
+  ])('and loss are zero on level ground when the altitude %s', (_description, getAltitudeM) => {
+    expect(getTotals(createHillWalk(300, getAltitudeM))).toMatchObject({ gainM: 0, lossM: 0 });
+  });
+
+  test('counts only the real climb while the altitude converges', () => {
+    const fixes = createHillWalk(1000, (elapsedS) => 600 + elapsedS / 5 - 60 * Math.exp(-elapsedS / 15));
+
+    expect(getTotals(fixes).gainM).toBeCloseTo(200, -1);
   });
 
   test.each([600, 5400])('is 500 ± 10 m after a noisy climb of 500 m in %i s', (durationS) => {
@@ -101,6 +126,6 @@ describe('gain', () => {
   });
 
   test('does not count the first altitude after fixes without one', () => {
-    expect(getTotals([...createWalk(0, 59, { altitudeM: null }), ...createWalk(60, 120)]).gainM).toBe(0);
+    expect(getTotals([...createWalk(0, 59, { altitudeM: null }), ...createWalk(60, 300)]).gainM).toBe(0);
   });
 });
