@@ -16,8 +16,9 @@ export const packagesStrings = defineStrings({
       failed: 'Download failed',
       updateAvailable: 'Update available',
     },
-    needsRepair: 'Needs repair',
+    damaged: 'Damaged',
     networks: { wifi: 'On Wi-Fi', cellular: 'On mobile data', none: 'No connection' },
+    freeSpace: (size: string) => `${size} free`,
     progress: (done: string, total: string) => `${done} of ${total}`,
     speed: (bytesPerSecond: string, timeLeft: string) => `${bytesPerSecond}/s · ${timeLeft} left`,
     actions: {
@@ -31,8 +32,7 @@ export const packagesStrings = defineStrings({
     },
     mobileDataWarning: (size: string) => `This will use up to ${size} of your data plan. Wi-Fi is advised.`,
     mobileDataQuestion: 'Continue on mobile data?',
-    mobileDataPause: (size: string) =>
-      `${size} is left. Otherwise the download continues when you are on Wi-Fi.`,
+    mobileDataPause: (size: string) => `${size} is left. If you wait, the download continues on Wi-Fi.`,
     offlinePause: 'The download continues automatically when you are back online.',
     offlineCatalog: 'Connect to the internet to download or update maps.',
     updateOffer: (size: string) => `The update is ${size}. Your map keeps working while it downloads.`,
@@ -42,7 +42,7 @@ export const packagesStrings = defineStrings({
     failures: {
       network: {
         title: 'The map server cannot be reached',
-        hint: 'Check your connection, or try again in a while.',
+        hint: 'Check your connection, or try again later.',
       },
       captivePortal: {
         title: 'This network wants you to sign in',
@@ -97,31 +97,32 @@ export const packagesStrings = defineStrings({
       dataDate: 'Data from',
       installedAt: 'Downloaded',
       resolution: 'Elevation resolution',
+      roadLength: 'Roads and paths',
     },
     statistics: {
       placeCount: 'Searchable places',
       hutCount: 'Huts',
       trailCount: 'Hiking trails',
-      roadLengthKm: 'Roads and paths (km)',
     },
   },
   is: {
     names: { base: 'Grunnkort', detailed: 'Nákvæmt kort' },
     descriptions: {
-      base: 'Allt Ísland, með leit, leiðsögn og gönguleiðum',
+      base: 'Allt Ísland, leit, leiðsögn og gönguleiðir',
       detailed: 'Þrívídd, klettar, skarpari skygging og hæðarsnið leiða',
     },
     states: {
       notInstalled: 'Ekki uppsett',
       downloading: 'Í niðurhali',
       paused: 'Í bið',
-      verifying: 'Í yfirferð',
+      verifying: 'Farið yfir skrárnar',
       installed: 'Uppsett',
       failed: 'Niðurhal mistókst',
       updateAvailable: 'Uppfærsla í boði',
     },
-    needsRepair: 'Þarfnast viðgerðar',
+    damaged: 'Skemmt',
     networks: { wifi: 'Á þráðlausu neti', cellular: 'Á farsímaneti', none: 'Engin nettenging' },
+    freeSpace: (size) => `Laust: ${size}`,
     progress: (done, total) => `${done} af ${total}`,
     speed: (bytesPerSecond, timeLeft) => `${bytesPerSecond}/s · ${timeLeft} eftir`,
     actions: {
@@ -137,7 +138,7 @@ export const packagesStrings = defineStrings({
       `Þetta notar allt að ${size} af gagnamagninu þínu. Mælt er með þráðlausu neti.`,
     mobileDataQuestion: 'Halda áfram á farsímaneti?',
     mobileDataPause: (size) =>
-      `Eftir er að sækja ${size}. Annars heldur niðurhalið áfram þegar þú tengist þráðlausu neti.`,
+      `Eftir er að sækja ${size}. Ef þú bíður heldur niðurhalið áfram á þráðlausu neti.`,
     offlinePause: 'Niðurhalið heldur sjálfkrafa áfram þegar samband kemst á.',
     offlineCatalog: 'Tengstu netinu til að sækja eða uppfæra kort.',
     updateOffer: (size) => `Uppfærslan er ${size}. Kortið virkar áfram á meðan hún er sótt.`,
@@ -202,12 +203,12 @@ export const packagesStrings = defineStrings({
       dataDate: 'Gögn frá',
       installedAt: 'Sótt',
       resolution: 'Upplausn hæðargagna',
+      roadLength: 'Vegir og stígar',
     },
     statistics: {
       placeCount: 'Staðir í leit',
       hutCount: 'Skálar',
       trailCount: 'Gönguleiðir',
-      roadLengthKm: 'Vegir og stígar (km)',
     },
   },
 });

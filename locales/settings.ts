@@ -155,7 +155,7 @@ export const settingsStrings = defineStrings({
       },
       privacy: 'Persónuvernd',
       locationTitle: 'Staðsetningin er þitt einkamál',
-      noTrackingTitle: 'Hvorki innskráning, auglýsingar né mælingar',
+      noTrackingTitle: 'Hvorki innskráning, auglýsingar né notkunarmælingar',
       noTracking: 'Varða notar netið aðeins til að sækja kort, færð, vefmyndir og veður.',
     },
   },

@@ -1,35 +1,29 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmergencyButton } from '@/components/emergency/EmergencyButton';
 import { FirstDownloadCard } from '@/components/packages/FirstDownloadCard';
+import { AppTitle } from '@/components/settings/AppTitle';
 import { DisclaimerCard } from '@/components/settings/DisclaimerCard';
 import { Landscape } from '@/components/settings/Landscape';
 import { LanguagePicker } from '@/components/settings/LanguagePicker';
-import { ThemedText } from '@/components/ui/ThemedText';
 import { LANDSCAPE_COLORS } from '@/constants/landscape';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useCatalogRefresh } from '@/hooks/use-map-package';
 import { useSetting } from '@/hooks/use-settings';
-import { useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/hooks/use-theme';
-import { APP_NAME } from '@/locales/settings';
-
-const TAGLINE_WIDTH = 210;
 
 export function FirstLaunchScreen(): ReactElement {
   const { name, colors } = useTheme();
-  const { settings } = useStrings();
   const insets = useSafeAreaInsets();
-  const { fontScale } = useWindowDimensions();
   const isDisclaimerAccepted = useSetting('disclaimerAccepted');
   const isShortWindow = useIsShortWindow();
   const scrollViewRef = useRef<ScrollView>(null);
   const [contentHeight, setContentHeight] = useState(0);
   useCatalogRefresh();
 
-  // On a small screen the download's buttons start below the fold, and each notice pushes them further down.
+  // In a short window the download's buttons are outside the viewport, and each notice moves them further down.
   useEffect(() => {
     if (isShortWindow && isDisclaimerAccepted) scrollViewRef.current?.scrollToEnd();
   }, [isShortWindow, isDisclaimerAccepted, contentHeight]);
@@ -49,12 +43,7 @@ export function FirstLaunchScreen(): ReactElement {
         contentContainerStyle={styles.content}
       >
         <Landscape>
-          <View style={styles.titles}>
-            <ThemedText role="heading" variant="display" style={styles.appName}>
-              {APP_NAME}
-            </ThemedText>
-            <ThemedText style={{ maxWidth: TAGLINE_WIDTH * fontScale }}>{settings.tagline}</ThemedText>
-          </View>
+          <AppTitle />
         </Landscape>
         <View
           style={[
@@ -81,8 +70,6 @@ const styles = StyleSheet.create({
   },
   languagePicker: { minWidth: 176, flexShrink: 1 },
   content: { flexGrow: 1 },
-  titles: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.xl },
-  appName: { fontSize: 56, lineHeight: 64, letterSpacing: -1 },
   cards: {
     marginTop: -RADIUS.lg,
     padding: SPACING.lg,

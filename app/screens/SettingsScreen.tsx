@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { AppVersion } from '@/components/settings/AppVersion';
 import { LanguageRow, MapStorageRow, NightModeRow } from '@/components/settings/SettingRows';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
@@ -40,7 +39,6 @@ export function SettingsScreen(): ReactElement {
           onPress={() => navigation.navigate('Disclaimer')}
         />
       </ListSection>
-      <AppVersion />
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ export function DeviceStatus(): ReactElement {
     <SplitRow>
       <StatusLine icon={NETWORK_ICONS[networkType]} label={packages.networks[networkType]} />
       {freeBytes !== null && (
-        <StatusLine icon="cellphone" label={`${packages.storage.free}: ${formatBytes(freeBytes)}`} />
+        <StatusLine icon="cellphone" label={packages.freeSpace(formatBytes(freeBytes))} />
       )}
     </SplitRow>
   );

@@ -6,7 +6,7 @@ import { SplitRow } from '@/components/ui/SplitRow';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
-import { getProgressFraction, isAwaitingMobileDataConsent } from '@/core/packages/map-package';
+import { getPauseReason, getProgressFraction, isIncomplete } from '@/core/packages/map-package';
 import { PACKAGE_IDS, type PackageId } from '@/core/packages/package-files';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useMapPackage } from '@/hooks/use-map-package';
@@ -18,9 +18,9 @@ function PackagePill({ packageId }: { packageId: PackageId }): ReactElement | nu
   const { packages } = useStrings();
   const navigation = useAppNavigation();
   const mapPackage = useMapPackage(packageId);
-  const { downloadStatus, isDamaged } = mapPackage;
-  if (!downloadStatus && !isDamaged) return null;
+  if (!isIncomplete(mapPackage)) return null;
 
+  const { downloadStatus } = mapPackage;
   const name = packages.names[packageId];
   const status = getPackageStatus(mapPackage, packages);
   return (
@@ -32,10 +32,16 @@ function PackagePill({ packageId }: { packageId: PackageId }): ReactElement | nu
       <Card isFloating style={styles.pill}>
         <SplitRow>
           <StatusLine {...status} label={`${name} · ${status.label}`} />
-          {downloadStatus && <ThemedText variant="captionStrong">{formatPercent(mapPackage)}</ThemedText>}
+          {downloadStatus ? (
+            <ThemedText variant="captionStrong">{formatPercent(mapPackage)}</ThemedText>
+          ) : (
+            <ThemedText variant="captionStrong" color="tint">
+              {packages.actions.repair}
+            </ThemedText>
+          )}
         </SplitRow>
         {downloadStatus && <ProgressBar label={name} fraction={getProgressFraction(mapPackage)} />}
-        {isAwaitingMobileDataConsent(mapPackage) && (
+        {getPauseReason(mapPackage) === 'mobileData' && (
           <ThemedText variant="captionStrong" color="tint">
             {packages.mobileDataQuestion}
           </ThemedText>

@@ -6,6 +6,7 @@ import type { PackageId } from '@/core/packages/package-files';
 import { useInstalledPackage } from '@/hooks/use-installed-package';
 import { useMapPackage } from '@/hooks/use-map-package';
 import { useStrings } from '@/hooks/use-strings';
+import { DeletePackageButton } from './DiscardButtons';
 import { getPackageStatus } from './package-status';
 import { PackageControls } from './PackageControls';
 import { PackageDetails } from './PackageDetails';
@@ -21,11 +22,16 @@ export function PackageCard({ packageId }: { packageId: PackageId }): ReactEleme
   return (
     <Card role="group" aria-label={packages.names[packageId]}>
       <PackageHeader mapPackage={mapPackage} />
-      <Divider />
       {!downloadStatus && <StatusLine {...getPackageStatus(mapPackage, packages)} />}
-      {entry && <PackageDetails entry={entry} updateEntry={updateEntry} installedAtMs={installedAtMs} />}
       {needsBase && <Notice message={packages.needsBase} />}
-      {entry && <PackageControls mapPackage={mapPackage} isStartDisabled={needsBase} />}
+      {entry && (
+        <>
+          <PackageControls mapPackage={mapPackage} isStartDisabled={needsBase} />
+          <Divider />
+          <PackageDetails entry={entry} updateEntry={updateEntry} installedAtMs={installedAtMs} />
+        </>
+      )}
+      {!downloadStatus && installedAtMs !== null && <DeletePackageButton packageId={packageId} />}
     </Card>
   );
 }

@@ -2,14 +2,19 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import type { IconName } from '@/components/ui/Icon';
-import { getStartAction, type MapPackage, type StartAction } from '@/core/packages/map-package';
+import {
+  getPauseReason,
+  getStartAction,
+  type MapPackage,
+  type StartAction,
+} from '@/core/packages/map-package';
 import { isRunning } from '@/core/packages/package-state';
 import { useCatalogStatus } from '@/hooks/use-map-package';
 import { useNetworkType } from '@/hooks/use-network-type';
 import { useServices } from '@/hooks/use-services';
 import { useStrings } from '@/hooks/use-strings';
 import { useToast } from '@/hooks/use-toast';
-import { CancelDownloadButton, DeletePackageButton } from './DiscardButtons';
+import { CancelDownloadButton } from './DiscardButtons';
 import { DownloadProgress } from './DownloadProgress';
 import { PackageNotices } from './PackageNotices';
 
@@ -26,18 +31,22 @@ interface PackageControlsProps {
   isStartDisabled?: boolean;
 }
 
-/** A package's progress, notices and buttons. */
-export function PackageControls({ mapPackage, isStartDisabled = false }: PackageControlsProps): ReactElement {
+/** The progress, notices and buttons of a download that has started or is on offer. */
+export function PackageControls({
+  mapPackage,
+  isStartDisabled = false,
+}: PackageControlsProps): ReactElement | null {
   const { packages } = useServices();
   const strings = useStrings();
   const showToast = useToast();
   const isOnMobileData = useNetworkType() === 'cellular';
   const isCatalogLoading = useCatalogStatus().type === 'loading';
-  const { id, downloadStatus, installedAtMs } = mapPackage;
+  const { id, downloadStatus } = mapPackage;
   const { actions } = strings.packages;
   const startAction = getStartAction(mapPackage);
+  if (!downloadStatus && !startAction) return null;
 
-  // On mobile data the button stands under the warning and is worded as consent.
+  // On mobile data the button follows the warning, and its label asks for consent.
   function startDownload(): void {
     packages
       .startDownload(id, { allowMobileData: isOnMobileData })
@@ -50,7 +59,6 @@ export function PackageControls({ mapPackage, isStartDisabled = false }: Package
       <PackageNotices mapPackage={mapPackage} />
       <ButtonRow>
         {downloadStatus && <CancelDownloadButton packageId={id} />}
-        {!downloadStatus && installedAtMs !== null && <DeletePackageButton packageId={id} />}
         {isRunning(downloadStatus) && (
           <Button label={actions.pause} icon="pause" onPress={() => packages.pauseDownload(id)} />
         )}
@@ -58,7 +66,7 @@ export function PackageControls({ mapPackage, isStartDisabled = false }: Package
           <Button
             label={isOnMobileData ? actions.useMobileData : actions[startAction]}
             icon={ACTION_ICONS[startAction]}
-            isDisabled={isStartDisabled}
+            isDisabled={isStartDisabled || getPauseReason(mapPackage) === 'offline'}
             isBusy={startAction === 'retry' && isCatalogLoading}
             onPress={startDownload}
           />

@@ -27,6 +27,7 @@ interface PackageDetailsProps extends Pick<MapPackage, 'updateEntry' | 'installe
 export function PackageDetails({ entry, updateEntry, installedAtMs }: PackageDetailsProps): ReactElement {
   const { details, statistics } = useStrings().packages;
   const formatter = useFormatter();
+  const { roadLengthKm } = entry.statistics;
   return (
     <View style={styles.rows}>
       <DetailRow label={details.version} value={entry.version} />
@@ -42,6 +43,9 @@ export function PackageDetails({ entry, updateEntry, installedAtMs }: PackageDet
         const value = entry.statistics[name];
         return value ? <DetailRow key={name} label={label} value={formatter.formatNumber(value)} /> : null;
       })}
+      {roadLengthKm !== undefined && (
+        <DetailRow label={details.roadLength} value={formatter.formatQuantity(roadLengthKm, 'km')} />
+      )}
     </View>
   );
 }

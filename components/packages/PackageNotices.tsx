@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { getRequiredFreeBytes } from '@/core/packages/download-plan';
-import { getStartAction, isAwaitingMobileDataConsent, type MapPackage } from '@/core/packages/map-package';
+import { getPauseReason, getStartAction, type MapPackage } from '@/core/packages/map-package';
 import { useFreeBytes } from '@/hooks/use-map-package';
 import { useNetworkType } from '@/hooks/use-network-type';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
@@ -12,9 +12,11 @@ function InsufficientSpaceNotice({ remainingBytes }: { remainingBytes: number })
   const { formatBytes } = useFormatter();
   const freeBytes = useFreeBytes();
   const { title, hint } = packages.failures.insufficientSpace;
-  const required = formatBytes(getRequiredFreeBytes(remainingBytes));
+  const requiredBytes = getRequiredFreeBytes(remainingBytes);
   const message =
-    freeBytes === null ? hint : `${packages.spaceNeeded(required, formatBytes(freeBytes))} ${hint}`;
+    freeBytes !== null && freeBytes < requiredBytes
+      ? `${packages.spaceNeeded(formatBytes(requiredBytes), formatBytes(freeBytes))} ${hint}`
+      : hint;
   return <Notice tone="warning" title={title} message={message} />;
 }
 
@@ -27,7 +29,7 @@ function StateNotice({ mapPackage }: { mapPackage: MapPackage }): ReactElement |
   if (action === 'repair')
     return <Notice tone="warning" message={packages.damage(formatBytes(downloadBytes))} />;
   if (action === 'update') return <Notice message={packages.updateOffer(formatBytes(downloadBytes))} />;
-  if (downloadStatus?.type === 'paused' && downloadStatus.reason === 'offline')
+  if (getPauseReason(mapPackage) === 'offline')
     return <Notice icon={NETWORK_ICONS.none} message={packages.offlinePause} />;
   if (downloadStatus?.type !== 'failed') return null;
   if (downloadStatus.reason === 'insufficientSpace')
@@ -39,13 +41,14 @@ function StateNotice({ mapPackage }: { mapPackage: MapPackage }): ReactElement |
 function MobileDataNotice({ mapPackage }: { mapPackage: MapPackage }): ReactElement {
   const { packages } = useStrings();
   const remainingSize = useFormatter().formatBytes(mapPackage.downloadBytes - mapPackage.bytesDone);
-  const text = isAwaitingMobileDataConsent(mapPackage)
-    ? { title: packages.mobileDataQuestion, message: packages.mobileDataPause(remainingSize) }
-    : { message: packages.mobileDataWarning(remainingSize) };
+  const text =
+    getPauseReason(mapPackage) === 'mobileData'
+      ? { title: packages.mobileDataQuestion, message: packages.mobileDataPause(remainingSize) }
+      : { message: packages.mobileDataWarning(remainingSize) };
   return <Notice tone="warning" icon={NETWORK_ICONS.cellular} {...text} />;
 }
 
-/** Says what is holding a package up, and what its next download will cost. */
+/** States why a download is paused or has failed, and the size of the next one. */
 export function PackageNotices({ mapPackage }: { mapPackage: MapPackage }): ReactElement {
   const isOnMobileData = useNetworkType() === 'cellular';
   return (

@@ -20,6 +20,9 @@ export function StorageSummary(): ReactElement {
   const base = useMapPackage('base');
   const detailed = useMapPackage('detailed');
   const freeBytes = useFreeBytes();
+  const isUpToDate =
+    base.state === 'installed' &&
+    ![base, detailed].some(({ updateEntry, isDamaged }) => updateEntry || isDamaged);
   const stats = [
     { label: storage.used, value: formatBytes(getStoredBytes(base) + getStoredBytes(detailed)) },
     { label: storage.free, value: freeBytes === null ? MISSING_VALUE : formatBytes(freeBytes) },
@@ -27,9 +30,7 @@ export function StorageSummary(): ReactElement {
   return (
     <Card>
       <StatGrid variant="figure" stats={stats} />
-      <CatalogNotice
-        fallback={<UpdateCheckStatus isUpToDate={base.state === 'installed' && !detailed.updateEntry} />}
-      />
+      <CatalogNotice fallback={<UpdateCheckStatus isUpToDate={isUpToDate} />} />
     </Card>
   );
 }

@@ -23,7 +23,7 @@ const STATE_APPEARANCES: Record<MapPackage['state'], Omit<PackageStatus, 'label'
 export function getPackageStatus(mapPackage: MapPackage, strings: Strings['packages']): PackageStatus {
   const { state, isDamaged, downloadStatus } = mapPackage;
   if (isDamaged && !downloadStatus)
-    return { label: strings.needsRepair, icon: 'wrench-outline', color: 'warning' };
+    return { label: strings.damaged, icon: 'wrench-outline', color: 'warning' };
   return { label: strings.states[state], ...STATE_APPEARANCES[state] };
 }
 

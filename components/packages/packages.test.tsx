@@ -5,6 +5,7 @@ import type { PackageId } from '@/core/packages/package-files';
 import type { PhoneInputs } from '@/dev/fakes/fake-phone';
 import { FakeMapHost } from '@/test/fakes/fake-map-host';
 import { createBytes } from '@/test/support/package-harness';
+import { pressButton } from '@/test/support/press-button';
 import { renderApp } from '@/test/support/render-app';
 import { createTestAdapters } from '@/test/support/test-adapters';
 
@@ -27,10 +28,6 @@ function renderWithHost(phone: Partial<PhoneInputs> = {}, installedIds: PackageI
       for (const packageId of installedIds) await packages.startDownload(packageId);
     },
   });
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
 }
 
 async function acceptDisclaimer() {
@@ -77,6 +74,14 @@ describe('first launch', () => {
     expect(await screen.findByRole('button', { name: 'Download' })).toBeOnTheScreen();
   });
 
+  test('disables Resume while the phone is offline', async () => {
+    const { phone } = await renderWithHost();
+    await acceptDisclaimer();
+    await act(async () => phone.store.setState({ networkType: 'none' }));
+    await pressButton('Download');
+    expect(await screen.findByRole('button', { name: 'Resume' })).toBeDisabled();
+  });
+
   test('explains a login page from the network', async () => {
     host.createCatalogResponse = () => new Response(host.loginPage);
     await renderWithHost();
@@ -110,12 +115,23 @@ describe('Settings', () => {
     expect(await screen.findByText(/is deleted too\. Your tracks and saved plans stay\./)).toBeOnTheScreen();
   });
 
-  test('offers to repair a damaged map', async () => {
+  test('offers to repair a damaged map, and does not call it up to date', async () => {
     const { services } = await renderWithHost({}, ['base']);
     await services.fileSystem.deletePath('maps/base');
     await act(() => services.packages.verifyPackage('base'));
     await openSettingsRow(/Map storage/);
+    await act(services.packages.refreshCatalog);
     expect(await screen.findByRole('button', { name: 'Repair' })).toBeEnabled();
+    expect(screen.queryByText('Your maps are up to date')).not.toBeOnTheScreen();
+  });
+
+  test('lists the Detailed map first when its pill opens map storage', async () => {
+    const { services, phone } = await renderWithHost({}, ['base']);
+    await act(async () => phone.store.setState({ networkType: 'cellular' }));
+    await act(() => services.packages.startDownload('detailed'));
+    await pressButton(/Continue on mobile data/);
+    const headings = await screen.findAllByRole('heading', { name: /^(Base|Detailed) map$/ });
+    expect(headings[0]).toHaveTextContent('Detailed map');
   });
 
   test("credits the catalog's sources in About", async () => {

@@ -12,7 +12,7 @@ import { useSetting } from '@/hooks/use-settings';
 import { useStrings } from '@/hooks/use-strings';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
 
-/** Asks for acceptance, and makes room for the download once that has started. */
+/** Asks for acceptance, and renders nothing once the download has started. */
 export function DisclaimerCard(): ReactElement | null {
   const { disclaimer } = useStrings().settings;
   const navigation = useAppNavigation();

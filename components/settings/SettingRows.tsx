@@ -5,12 +5,11 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SPACING } from '@/constants/theme';
-import { getStoredBytes } from '@/core/packages/map-package';
 import type { NightMode } from '@/core/settings/settings';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useMapPackage } from '@/hooks/use-map-package';
 import { useSetting } from '@/hooks/use-settings';
-import { useFormatter, useStrings } from '@/hooks/use-strings';
+import { useStrings } from '@/hooks/use-strings';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
 import { LanguagePicker } from './LanguagePicker';
 
@@ -56,11 +55,9 @@ export function NightModeRow(): ReactElement {
 
 export function MapStorageRow(): ReactElement {
   const { packages } = useStrings();
-  const { formatBytes } = useFormatter();
   const navigation = useAppNavigation();
   const base = useMapPackage('base');
   const detailed = useMapPackage('detailed');
-  const storedBytes = getStoredBytes(base) + getStoredBytes(detailed);
   const statusLines = [base, detailed].map(
     (mapPackage) =>
       `${packages.names[mapPackage.id]}: ${getPackageStatus(mapPackage, packages).label.toLowerCase()}`,
@@ -69,7 +66,6 @@ export function MapStorageRow(): ReactElement {
     <ListRow
       title={packages.storage.title}
       subtitle={statusLines.join('\n')}
-      value={storedBytes > 0 ? formatBytes(storedBytes) : null}
       leading={<IconTile icon="download" color="teal" />}
       onPress={() => navigation.navigate('MapStorage')}
     />

@@ -1,7 +1,7 @@
 import { sumSizes, type CatalogEntry } from './catalog';
 import { getPlannedBytes, getVerifiedBytes, listMissingFiles } from './download-plan';
 import type { PackageId } from './package-files';
-import type { DownloadStatus, PackageState } from './package-state';
+import type { DownloadStatus, PackageState, PauseReason } from './package-state';
 
 /** A package as the screens present it. */
 export interface MapPackage {
@@ -102,6 +102,11 @@ export function getStartAction({ state, isDamaged }: MapPackage): StartAction | 
   }
 }
 
-export function isAwaitingMobileDataConsent({ downloadStatus }: MapPackage): boolean {
-  return downloadStatus?.type === 'paused' && downloadStatus.reason === 'mobileData';
+/** Whether the package has an unfinished download or damaged files. */
+export function isIncomplete({ downloadStatus, isDamaged }: MapPackage): boolean {
+  return downloadStatus !== null || isDamaged;
+}
+
+export function getPauseReason({ downloadStatus }: MapPackage): PauseReason | null {
+  return downloadStatus?.type === 'paused' ? downloadStatus.reason : null;
 }

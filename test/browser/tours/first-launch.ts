@@ -1,4 +1,8 @@
+import type { StoreApi } from 'zustand';
+import { getPlannedBytes, listUnverifiedChunks } from '@/core/packages/download-plan';
+import type { CatalogStatus } from '@/core/packages/package-manager';
 import { GRANTED_PERMISSIONS } from '@/dev/fakes/fake-phone';
+import { dispatchBaseEvents, getBaseDownload } from '@/test/browser/support/package-driver';
 import { LANDMANNALAUGAR } from '@/test/browser/support/planner-driver';
 import { setPermissions, type Tour } from './tour';
 
@@ -33,11 +37,32 @@ export const FIRST_LAUNCH_TOUR: Tour = [
     },
   },
   {
-    name: 'welcome',
-    expectedText: /^Download$/,
-    async enterState({ app }) {
+    name: 'catalog-failed',
+    expectedText: 'The map server cannot be reached',
+    async enterState({ app, page, mapServer }) {
+      mapServer.setFault('serverError');
       await app.pressButton('Back');
       await app.setPhoneState({ networkType: 'wifi' });
+      await page.getByRole('button', { name: 'Retry' }).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'catalog-loading',
+    expectedText: 'Loading',
+    isLoading: true,
+    enterState: ({ page }) =>
+      page.evaluate(() => {
+        const catalogStatus = window.preview.services.packages.catalogStatus as StoreApi<CatalogStatus>;
+        catalogStatus.setState({ type: 'loading' });
+      }),
+  },
+  {
+    name: 'welcome',
+    expectedText: /^Download$/,
+    async enterState({ page, mapServer }) {
+      mapServer.setFault('none');
+      await page.evaluate(() => window.preview.services.packages.refreshCatalog());
+      await page.getByRole('heading', { name: 'Varða', exact: true }).scrollIntoViewIfNeeded();
     },
   },
   {
@@ -50,7 +75,7 @@ export const FIRST_LAUNCH_TOUR: Tour = [
   },
   {
     name: 'no-space',
-    expectedText: 'Not enough space',
+    expectedText: /the phone has 2\.0\sMB/,
     async enterState({ app }) {
       await app.setPhoneState({ networkType: 'wifi', freeBytes: 2e6 });
       await app.pressButton('Download');
@@ -68,8 +93,45 @@ export const FIRST_LAUNCH_TOUR: Tour = [
     },
   },
   {
+    name: 'downloading',
+    expectedText: /\/s · .* left/,
+    async enterState({ page }) {
+      const plan = await getBaseDownload(page);
+      await dispatchBaseEvents(page, [
+        { type: 'started', plan, isMobileDataAllowed: false },
+        {
+          type: 'progressed',
+          transfer: { unverifiedBytes: getPlannedBytes(plan) / 2, bytesPerSecond: 48_000 },
+        },
+      ]);
+    },
+  },
+  {
+    name: 'paused-offline',
+    expectedText: 'continues automatically',
+    enterState: ({ app }) => app.setPhoneState({ networkType: 'none' }),
+  },
+  {
+    name: 'paused-mobile-data',
+    expectedText: 'Continue on mobile data?',
+    enterState: ({ app }) => app.setPhoneState({ networkType: 'cellular' }),
+  },
+  {
     name: 'cancel-dialog',
     expectedText: 'Cancel the download?',
     enterState: ({ app }) => app.pressButton('Cancel'),
+  },
+  {
+    name: 'verifying',
+    expectedText: 'Checking the files',
+    async enterState({ app, page }) {
+      await app.pressButton('Keep it');
+      const plan = await getBaseDownload(page);
+      await dispatchBaseEvents(page, [
+        { type: 'started', plan, isMobileDataAllowed: true },
+        ...listUnverifiedChunks(plan).map((chunk) => ({ type: 'chunkVerified' as const, chunk })),
+        { type: 'verificationStarted' },
+      ]);
+    },
   },
 ];
