@@ -36,49 +36,63 @@ export interface EdgeClass {
 }
 
 const WAY_TYPES: WayType[] = ['road', 'fRoad', 'track', 'path', 'ferry'];
-
-const INTEGER_FIELDS = [
-  'importance',
-  'speedKmh',
-  'vehicleMask',
-  'destinationOnlyMask',
-  'unreadableRestrictionMask',
-  'scheduleIndex',
-  'seasonalLengthM',
-  'segmentIndex',
-  'twinSegmentIndex',
-  'fordBankCount',
-  'riverNameIndex',
-] as const;
-
-const BOOLEAN_FIELDS = [
-  'isFord',
-  'isOneWay',
-  'isRoundabout',
-  'isRamp',
-  'isBridge',
-  'isTunnel',
-  'isNumbered',
-  'isTrail',
-  'isOnGlacier',
-] as const;
+const FIELD_COUNT = 21;
 
 export function encodeEdgeClass(edgeClass: EdgeClass): number[] {
   return [
     WAY_TYPES.indexOf(edgeClass.wayType),
-    ...INTEGER_FIELDS.map((field) => edgeClass[field]),
-    ...BOOLEAN_FIELDS.map((field) => Number(edgeClass[field])),
+    edgeClass.importance,
+    edgeClass.speedKmh,
+    edgeClass.vehicleMask,
+    edgeClass.destinationOnlyMask,
+    edgeClass.unreadableRestrictionMask,
+    edgeClass.scheduleIndex,
+    edgeClass.seasonalLengthM,
+    edgeClass.segmentIndex,
+    edgeClass.twinSegmentIndex,
+    edgeClass.fordBankCount,
+    edgeClass.riverNameIndex,
+    Number(edgeClass.isFord),
+    Number(edgeClass.isOneWay),
+    Number(edgeClass.isRoundabout),
+    Number(edgeClass.isRamp),
+    Number(edgeClass.isBridge),
+    Number(edgeClass.isTunnel),
+    Number(edgeClass.isNumbered),
+    Number(edgeClass.isTrail),
+    Number(edgeClass.isOnGlacier),
   ];
+}
+
+function decodeEdgeClass(fields: Int32Array): EdgeClass {
+  return {
+    wayType: WAY_TYPES[fields[0]!]!,
+    importance: fields[1]!,
+    speedKmh: fields[2]!,
+    vehicleMask: fields[3]!,
+    destinationOnlyMask: fields[4]!,
+    unreadableRestrictionMask: fields[5]!,
+    scheduleIndex: fields[6]!,
+    seasonalLengthM: fields[7]!,
+    segmentIndex: fields[8]!,
+    twinSegmentIndex: fields[9]!,
+    fordBankCount: fields[10]!,
+    riverNameIndex: fields[11]!,
+    isFord: fields[12] === 1,
+    isOneWay: fields[13] === 1,
+    isRoundabout: fields[14] === 1,
+    isRamp: fields[15] === 1,
+    isBridge: fields[16] === 1,
+    isTunnel: fields[17] === 1,
+    isNumbered: fields[18] === 1,
+    isTrail: fields[19] === 1,
+    isOnGlacier: fields[20] === 1,
+  };
 }
 
 export function decodeEdgeClasses(classFields: Int32Array): EdgeClass[] {
   const edgeClasses: EdgeClass[] = [];
-  let offset = 0;
-  while (offset < classFields.length) {
-    const entries: unknown[][] = [['wayType', WAY_TYPES[classFields[offset++]!]]];
-    for (const field of INTEGER_FIELDS) entries.push([field, classFields[offset++]]);
-    for (const field of BOOLEAN_FIELDS) entries.push([field, classFields[offset++] === 1]);
-    edgeClasses.push(Object.fromEntries(entries));
-  }
+  for (let offset = 0; offset < classFields.length; offset += FIELD_COUNT)
+    edgeClasses.push(decodeEdgeClass(classFields.subarray(offset, offset + FIELD_COUNT)));
   return edgeClasses;
 }

@@ -2,11 +2,12 @@ import Flatbush from 'flatbush';
 import type { Coordinate } from '@/core/geo/lat-lon';
 import { decodeEdgeClasses, type EdgeClass } from './edge-class';
 import { COORDINATE_SCALE, decodeGraphArrays, NONE, type GraphArrays } from './graph-format';
+import { countDeadEndVertices } from './hierarchy/dead-ends';
 
 export interface Graph extends GraphArrays {
   edgeClasses: EdgeClass[];
   edgeTree: Flatbush;
-  /** The lowest ranks are the vertices of dead ends. Their arcs are in no triangle, so no other arc depends on them. */
+  /** The lowest ranks are the vertices of dead ends. No arc outside a dead end depends on the arcs in it. */
   deadEndVertexCount: number;
   /** Decodes a string on first use; null for NONE. */
   getString(stringIndex: number): string | null;
@@ -15,13 +16,6 @@ export interface Graph extends GraphArrays {
 export interface RoadLabel {
   name: string | null;
   roadNumber: string | null;
-}
-
-function countDeadEndVertices({ vertexFirstArcs }: GraphArrays): number {
-  const vertexCount = vertexFirstArcs.length - 1;
-  let vertex = 0;
-  while (vertex < vertexCount && vertexFirstArcs[vertex + 1]! - vertexFirstArcs[vertex]! <= 1) vertex++;
-  return vertex;
 }
 
 export function openGraph(bytes: Uint8Array): Graph {

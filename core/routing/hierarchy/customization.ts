@@ -1,6 +1,7 @@
 import type { EdgeCosts } from '@/core/routing/edge-costs';
 import type { Graph } from '@/core/routing/graph';
 import { NONE } from '@/core/routing/graph-format';
+import { findDeadEndStart } from './dead-ends';
 
 /** The weights of a customizable contraction hierarchy (Dibbelt, Strasser and Wagner), by directed arc. */
 export interface Metric {
@@ -27,45 +28,52 @@ function customizeArcs(graph: Graph, metric: Metric, startArc: number, endArc: n
     const downArc = upArc + 1;
     const upEdge = arcEdges[upArc]!;
     const downEdge = arcEdges[downArc]!;
-    const directedEdge = upEdge < 0 ? downEdge : upEdge;
+    const edge = (upEdge < 0 ? downEdge : upEdge) >> 1;
     let upWeight = infinity;
     let downWeight = infinity;
-    if (directedEdge >= 0) {
+    if (edge >= 0) {
       // Driving costs the same in each direction that the arc has an edge for.
-      const index = edgeClassIndexes[directedEdge >> 1]! * 2;
-      const cost = edgeLengthsM[directedEdge >> 1]! * costsPerM[index]! + fixedCosts[index]!;
+      const index = edgeClassIndexes[edge]! * 2;
+      const cost = edgeLengthsM[edge]! * costsPerM[index]! + fixedCosts[index]!;
       if (upEdge >= 0 && upEdge !== blockedEdge) upWeight = cost;
       if (downEdge >= 0 && downEdge !== blockedEdge) downWeight = cost;
     }
 
-    let upNumber = 0;
-    let downNumber = 0;
     const endTriangle = arcFirstTriangles[arc + 1]!;
-    for (let number = 1; triangle < endTriangle; triangle++, number++) {
-      const tailArc = triangleTailArcs[triangle]!;
-      const headArc = triangleHeadArcs[triangle]!;
-      const upCandidate = weights[tailArc + 1]! + weights[headArc]!;
-      if (upCandidate < upWeight) {
-        upWeight = upCandidate;
-        upNumber = number;
+    if (triangle < endTriangle) {
+      let upNumber = 0;
+      let downNumber = 0;
+      for (let number = 1; triangle < endTriangle; triangle++, number++) {
+        const tailArc = triangleTailArcs[triangle]!;
+        const headArc = triangleHeadArcs[triangle]!;
+        const upCandidate = weights[tailArc + 1]! + weights[headArc]!;
+        if (upCandidate < upWeight) {
+          upWeight = upCandidate;
+          upNumber = number;
+        }
+        const downCandidate = weights[headArc + 1]! + weights[tailArc]!;
+        if (downCandidate < downWeight) {
+          downWeight = downCandidate;
+          downNumber = number;
+        }
       }
-      const downCandidate = weights[headArc + 1]! + weights[tailArc]!;
-      if (downCandidate < downWeight) {
-        downWeight = downCandidate;
-        downNumber = number;
-      }
+      triangleNumbers[upArc] = upNumber;
+      triangleNumbers[downArc] = downNumber;
     }
     weights[upArc] = upWeight;
     weights[downArc] = downWeight;
-    triangleNumbers[upArc] = upNumber;
-    triangleNumbers[downArc] = downNumber;
   }
 }
 
-/** Dead ends are a quarter of all arcs. Only a query that starts or ends in one needs its weights. */
+/** Dead ends are a third of all arcs. Only a query that starts or ends in one needs its weights. */
 export function customizeDeadEnd(graph: Graph, metric: Metric, vertex: number): void {
-  if (vertex < graph.deadEndVertexCount)
-    customizeArcs(graph, metric, graph.vertexFirstArcs[vertex]!, graph.vertexFirstArcs[vertex + 1]!);
+  const { vertexFirstArcs } = graph;
+  customizeArcs(
+    graph,
+    metric,
+    vertexFirstArcs[findDeadEndStart(graph, vertex)]!,
+    vertexFirstArcs[vertex + 1]!,
+  );
 }
 
 export function customizeMetric(graph: Graph, costs: EdgeCosts): Metric {

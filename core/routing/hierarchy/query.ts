@@ -58,7 +58,7 @@ function collectSearchSpace({ vertexFirstArcs, arcHeads }: Graph, seeds: Seed[])
 }
 
 function relaxSearchSpace(graph: Graph, metric: Metric, side: SearchSide, seeds: Seed[]): Int32Array {
-  const { vertexFirstArcs, arcHeads } = graph;
+  const { vertexFirstArcs, arcHeads, deadEndVertexCount } = graph;
   const { weights } = metric;
   const { direction, costs, parentVertices } = side;
   for (const { vertex, cost } of seeds) {
@@ -70,7 +70,7 @@ function relaxSearchSpace(graph: Graph, metric: Metric, side: SearchSide, seeds:
     const vertex = vertices[index]!;
     const vertexCost = costs[vertex]!;
     if (vertexCost === Infinity) continue;
-    customizeDeadEnd(graph, metric, vertex);
+    if (vertex < deadEndVertexCount) customizeDeadEnd(graph, metric, vertex);
     const endArc = vertexFirstArcs[vertex + 1]!;
     for (let arc = vertexFirstArcs[vertex]!; arc < endArc; arc++) {
       const head = arcHeads[arc]!;

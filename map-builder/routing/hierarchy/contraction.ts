@@ -7,8 +7,8 @@ export type ArcArrays = Pick<
   'vertexFirstArcs' | 'arcHeads' | 'arcEdges' | 'arcFirstTriangles' | 'triangleTailArcs' | 'triangleHeadArcs'
 >;
 
-/** Contracting a vertex joins its higher neighbours. It is enough to hand them on to the lowest of them. */
-function computeUpwardNeighbors(vertexCount: number, links: Link[]): number[][] {
+/** Contracting a vertex joins its higher neighbours. It is enough to add them to the lowest of them. */
+export function computeUpwardNeighbors(vertexCount: number, links: Link[]): number[][] {
   const neighborSets = Array.from({ length: vertexCount }, () => new Set<number>());
   for (const { tail, head } of links) neighborSets[Math.min(tail, head)]!.add(Math.max(tail, head));
   return neighborSets.map((neighborSet) => {

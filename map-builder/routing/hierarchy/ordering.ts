@@ -1,10 +1,12 @@
-import { least } from 'd3-array';
+import { least, max } from 'd3-array';
 import type { Coordinate } from '@/core/geo/lat-lon';
 import type { Link } from '@/map-builder/routing/link-graph';
 import { findMinVertexCut } from './min-vertex-cut';
 
-/** The share of a cell's vertices at each end of a direction that a separator must divide. */
-const TERMINAL_SHARE = 0.25;
+/** Eliminating a vertex with up to three neighbours adds no more arcs than it removes. */
+const MAX_LOW_DEGREE = 3;
+/** The shares of a cell's vertices, at each end of a direction, that the candidate separators divide. */
+const TERMINAL_SHARES = [0.1, 0.25, 0.4];
 /** East, north and both diagonals, as weights of longitude and latitude at Iceland's latitude. */
 const DIRECTIONS: Coordinate[] = [
   [1, 0],
@@ -14,8 +16,8 @@ const DIRECTIONS: Coordinate[] = [
 ];
 
 /**
- * Removes dead ends and chains, which are most of a road network and add at most one shortcut for each vertex.
- * Each round takes every other vertex of a chain, which keeps the elimination tree shallow.
+ * Removes dead ends, then chains, then three-way junctions, which together are most of a road network.
+ * Each round takes an independent set of vertices, which keeps the elimination tree shallow.
  */
 function eliminateLowDegreeVertices(neighbors: Set<number>[]): { order: number[]; coreVertices: number[] } {
   const order: number[] = [];
@@ -32,18 +34,24 @@ function eliminateLowDegreeVertices(neighbors: Set<number>[]): { order: number[]
     return adjacentVertices;
   }
 
-  for (let previousCount = -1; order.length > previousCount;) {
-    previousCount = order.length;
+  /** Returns whether any vertex was eliminated. */
+  function runEliminationRound(maxDegree: number): boolean {
+    const previousCount = order.length;
     const queue = [...remainingVertices];
     for (const vertex of queue)
       if (remainingVertices.has(vertex) && neighbors[vertex]!.size <= 1)
         queue.push(...eliminateVertex(vertex));
 
     const deferredVertices = new Set<number>();
-    for (const vertex of remainingVertices)
-      if (neighbors[vertex]!.size === 2 && !deferredVertices.has(vertex))
-        for (const neighbor of eliminateVertex(vertex)) deferredVertices.add(neighbor);
+    for (let degree = 2; degree <= maxDegree; degree++)
+      for (const vertex of remainingVertices)
+        if (neighbors[vertex]!.size === degree && !deferredVertices.has(vertex))
+          for (const neighbor of eliminateVertex(vertex)) deferredVertices.add(neighbor);
+    return order.length > previousCount;
   }
+
+  let maxDegree = 2;
+  while (maxDegree <= MAX_LOW_DEGREE) if (!runEliminationRound(maxDegree)) maxDegree++;
   return { order, coreVertices: [...remainingVertices] };
 }
 
@@ -60,7 +68,11 @@ function findConnectedCells(neighbors: Set<number>[], vertices: number[]): numbe
   return cells;
 }
 
-/** Inertial flow (Schild and Sommer): the smallest cut between the two ends of the cell along any direction. */
+function removeVertices(cell: number[], vertices: Set<number>): number[] {
+  return cell.filter((vertex) => !vertices.has(vertex));
+}
+
+/** Inertial flow (Schild and Sommer): the sparsest cut between the two ends of the cell along any direction. */
 function findSeparator(neighbors: Set<number>[], coordinates: Coordinate[], cell: number[]): Set<number> {
   const cellIndexes = new Map(cell.map((vertex, index) => [vertex, index]));
   const cellNeighbors = cell.map((vertex) =>
@@ -68,16 +80,20 @@ function findSeparator(neighbors: Set<number>[], coordinates: Coordinate[], cell
       .map((neighbor) => cellIndexes.get(neighbor))
       .filter((index) => index !== undefined),
   );
-  const terminalCount = Math.ceil(cell.length * TERMINAL_SHARE);
-  const cuts = DIRECTIONS.map(([lonWeight, latWeight]) => {
+  const terminalCounts = TERMINAL_SHARES.map((share) => Math.ceil(cell.length * share));
+  const separators = DIRECTIONS.flatMap(([lonWeight, latWeight]) => {
     const positions = cell.map(
       (vertex) => coordinates[vertex]![0] * lonWeight + coordinates[vertex]![1] * latWeight,
     );
     const sorted = [...cell.keys()].sort((first, second) => positions[first]! - positions[second]!);
-    return findMinVertexCut(cellNeighbors, sorted.slice(0, terminalCount), sorted.slice(-terminalCount));
+    return terminalCounts
+      .map((count) => findMinVertexCut(cellNeighbors, sorted.slice(0, count), sorted.slice(-count)))
+      .map((cut) => new Set(cut.map((index) => cell[index]!)));
   });
-  const smallestCut = least(cuts, (cut) => cut.length)!;
-  return new Set(smallestCut.map((index) => cell[index]!));
+  return least(separators, (separator) => {
+    const subcells = findConnectedCells(neighbors, removeVertices(cell, separator));
+    return separator.size / (cell.length - (max(subcells, ({ length }) => length) ?? 0));
+  })!;
 }
 
 /** Nested dissection: each separator follows the cells that it divides. */
@@ -89,8 +105,7 @@ function orderByDissection(
   return findConnectedCells(neighbors, vertices).flatMap((cell) => {
     if (cell.length <= 2) return cell;
     const separator = findSeparator(neighbors, coordinates, cell);
-    const otherVertices = cell.filter((vertex) => !separator.has(vertex));
-    return [...orderByDissection(neighbors, coordinates, otherVertices), ...separator];
+    return [...orderByDissection(neighbors, coordinates, removeVertices(cell, separator)), ...separator];
   });
 }
 
