@@ -1,16 +1,14 @@
 import type { Steps } from '@/core/async/run-steps';
-import FlatQueue from 'flatqueue';
+import { BucketQueue } from './bucket-queue';
 import type { EdgeCosts } from './edge-costs';
 import type { Graph } from './graph';
 import { LANDMARK_COST_UNIT_S, NONE } from './graph-format';
 import { createPotential } from './landmark-potential';
 import type { SearchResult, Terminal } from './path-search';
 
-/** Landmark costs are rounded for storage, and the two queues' keys because integers compare faster. */
-const ROUNDING_MARGIN_S = LANDMARK_COST_UNIT_S + 2;
-/** The stopping rule is tested once a batch. Scanning past it cannot make the result worse. */
-const SCANS_PER_BATCH = 32;
-const BATCHES_PER_STEP = 128;
+/** Nodes whose keys are this close are scanned together, as in delta-stepping (Meyer and Sanders). */
+const BUCKET_WIDTH_S = 15;
+const BUCKETS_PER_STEP = 100;
 
 /** The labels of one direction of the search, by node. */
 interface SearchSide {
@@ -20,8 +18,8 @@ interface SearchSide {
   costs: Float64Array;
   /** The directed edge by which the search reached the node; NONE where it started. */
   parentEdges: Int32Array;
-  isSettled: Uint8Array;
-  queue: FlatQueue<number>;
+  isScanned: Uint8Array;
+  queue: BucketQueue;
 }
 
 type WalkingSearch = (
@@ -41,15 +39,15 @@ function createSearchSide(graph: Graph, direction: 0 | 1): SearchSide {
     terminals: [],
     costs: new Float64Array(nodeCount),
     parentEdges: new Int32Array(nodeCount),
-    isSettled: new Uint8Array(nodeCount),
-    queue: new FlatQueue<number>(),
+    isScanned: new Uint8Array(nodeCount),
+    queue: new BucketQueue(),
   };
 }
 
 function resetSearchSide(side: SearchSide, terminals: Terminal[]): void {
   side.terminals = terminals;
   side.costs.fill(Infinity);
-  side.queue.clear();
+  side.queue = new BucketQueue();
 }
 
 /** The edges from `meetingNode` back to the terminal that reached it, each in its direction of travel. */
@@ -76,8 +74,6 @@ function* searchBothSides(
   forward: SearchSide,
   backward: SearchSide,
 ): Steps<SearchResult | null> {
-  const { nodeFirstEdges, nodeEdges, tailNodes, walkingTimesS, edgeClassIndexes, edgeLengthsM } = graph;
-  const { costsPerM, walkingFactors, fixedCosts } = edgeCosts;
   const getPotential = createPotential(
     graph,
     getTerminalNode(graph, forward.terminals[0]!, 0),
@@ -86,72 +82,88 @@ function* searchBothSides(
   let bestCost = Infinity;
   let meetingNode = NONE;
 
-  function labelNode(side: SearchSide, node: number, cost: number, parentEdge: number): void {
-    side.costs[node] = cost;
-    side.parentEdges[node] = parentEdge;
-    // Keys are rounded, so a settled node can improve and must then be scanned again.
-    side.isSettled[node] = 0;
-    side.queue.push(
-      node,
-      Math.floor(side === forward ? cost + getPotential(node) : cost - getPotential(node)),
-    );
-    const totalCost = cost + (side === forward ? backward : forward).costs[node]!;
-    if (totalCost < bestCost) {
-      bestCost = totalCost;
-      meetingNode = node;
+  function enqueueNode({ queue, direction }: SearchSide, node: number, cost: number): void {
+    const key = direction === 0 ? cost + getPotential(node) : cost - getPotential(node);
+    queue.pushNode(node, Math.floor(key / BUCKET_WIDTH_S) * BUCKET_WIDTH_S);
+  }
+
+  function updateMeetingNode(node: number): void {
+    const cost = forward.costs[node]! + backward.costs[node]!;
+    if (cost >= bestCost) return;
+    bestCost = cost;
+    meetingNode = node;
+  }
+
+  /**
+   * Nodes of degree two, and every other node of degree three, bypass the queue (Strasser and Zeitz).
+   * The order of scans is then not exact, so a node whose cost improves is scanned again.
+   */
+  function scanBucket(side: SearchSide, { costs: oppositeCosts }: SearchSide): void {
+    const { nodeFirstEdges, nodeEdges, tailNodes, walkingTimesS, edgeClassIndexes, edgeLengthsM } = graph;
+    const { costsPerM, walkingFactors, fixedCosts } = edgeCosts;
+    const { costs, direction, isScanned, parentEdges } = side;
+    const infinity = Infinity;
+    const nodes = side.queue.popBucket();
+    const queuedCount = nodes.length;
+    for (let nodeIndex = 0; nodeIndex < nodes.length; nodeIndex++) {
+      const node = nodes[nodeIndex]!;
+      if (isScanned[node]) continue;
+      isScanned[node] = 1;
+      const maxUnqueuedDegree = nodeIndex < queuedCount ? 3 : 2;
+      const nodeCost = costs[node]!;
+      const returnEdge = parentEdges[node]! ^ 1;
+      const endIndex = nodeFirstEdges[node + 1]!;
+      for (let index = nodeFirstEdges[node]!; index < endIndex; index++) {
+        const directedEdge = nodeEdges[index]!;
+        if (directedEdge === returnEdge) continue;
+        const neighbor = tailNodes[directedEdge ^ 1]!;
+        const degree = nodeFirstEdges[neighbor + 1]! - nodeFirstEdges[neighbor]!;
+        if (degree === 1 && oppositeCosts[neighbor] === infinity) continue;
+        const neighborCost = costs[neighbor]!;
+        if (neighborCost <= nodeCost) continue;
+
+        // This is getEdgeCost, inlined because a call is slow without a JIT.
+        const edge = directedEdge >> 1;
+        const travelledEdge = directedEdge ^ direction;
+        const costIndex = edgeClassIndexes[edge]! * 2 + (travelledEdge & 1);
+        const edgeCost =
+          edgeLengthsM[edge]! * costsPerM[costIndex]! +
+          walkingTimesS[travelledEdge]! * walkingFactors[costIndex]! +
+          fixedCosts[costIndex]!;
+        const cost = nodeCost + edgeCost;
+        if (cost >= neighborCost) continue;
+
+        costs[neighbor] = cost;
+        parentEdges[neighbor] = directedEdge;
+        isScanned[neighbor] = 0;
+        if (oppositeCosts[neighbor]! < infinity) updateMeetingNode(neighbor);
+        if (degree <= maxUnqueuedDegree) nodes.push(neighbor);
+        else enqueueNode(side, neighbor, cost);
+      }
     }
   }
 
-  function scanNextNode(side: SearchSide, oppositeCosts: Float64Array): void {
-    const { costs, direction, isSettled } = side;
-    const node = side.queue.pop()!;
-    if (isSettled[node]) return;
-    isSettled[node] = 1;
-    const nodeCost = costs[node]!;
-    const endIndex = nodeFirstEdges[node + 1]!;
-    for (let index = nodeFirstEdges[node]!; index < endIndex; index++) {
-      const directedEdge = nodeEdges[index]!;
-      const neighbor = tailNodes[directedEdge ^ 1]!;
-      const neighborCost = costs[neighbor]!;
-      const timeS = walkingTimesS[directedEdge ^ direction]!;
-      // No edge costs less than its walking time, which is quicker to read than its cost.
-      if (neighborCost <= nodeCost + timeS) continue;
-      const isDeadEnd = nodeFirstEdges[neighbor + 1]! - nodeFirstEdges[neighbor]! === 1;
-      if (isDeadEnd && oppositeCosts[neighbor] === Infinity) continue;
-      // This is getEdgeCost, inlined because a call is slow without a JIT.
-      const edge = directedEdge >> 1;
-      const costIndex = 2 * edgeClassIndexes[edge]! + ((directedEdge ^ direction) & 1);
-      const edgeCost =
-        edgeLengthsM[edge]! * costsPerM[costIndex]! +
-        timeS * walkingFactors[costIndex]! +
-        fixedCosts[costIndex]!;
-      const cost = nodeCost + edgeCost;
-      if (cost < neighborCost) labelNode(side, neighbor, cost, directedEdge);
-    }
-  }
-
-  /** Scans one step's share of nodes, and returns whether the search is complete. */
-  function scanNodes(): boolean {
-    const forwardQueue = forward.queue;
-    const backwardQueue = backward.queue;
-    for (let batch = 0; batch < BATCHES_PER_STEP; batch++) {
-      if (forwardQueue.length === 0 || backwardQueue.length === 0) return true;
-      if (forwardQueue.peekValue()! + backwardQueue.peekValue()! >= bestCost + ROUNDING_MARGIN_S) return true;
-      const side = forwardQueue.length <= backwardQueue.length ? forward : backward;
-      const oppositeCosts = (side === forward ? backward : forward).costs;
-      for (let scan = 0; scan < SCANS_PER_BATCH && side.queue.length > 0; scan++)
-        scanNextNode(side, oppositeCosts);
-    }
-    return false;
+  /** The margin is the rounding error of the stored landmark costs. */
+  function isSearchComplete(): boolean {
+    return forward.queue.getMinKey() + backward.queue.getMinKey() >= bestCost + LANDMARK_COST_UNIT_S;
   }
 
   for (const side of [forward, backward]) {
     for (const terminal of side.terminals) {
       const node = getTerminalNode(graph, terminal, side.direction);
-      if (terminal.cost < side.costs[node]!) labelNode(side, node, terminal.cost, NONE);
+      if (terminal.cost >= side.costs[node]!) continue;
+      side.costs[node] = terminal.cost;
+      side.parentEdges[node] = NONE;
+      side.isScanned[node] = 0;
+      updateMeetingNode(node);
+      enqueueNode(side, node, terminal.cost);
     }
   }
-  while (!scanNodes()) yield;
+  for (let bucketCount = 1; !isSearchComplete(); bucketCount++) {
+    if (forward.queue.nodeCount <= backward.queue.nodeCount) scanBucket(forward, backward);
+    else scanBucket(backward, forward);
+    if (bucketCount % BUCKETS_PER_STEP === 0) yield;
+  }
   if (meetingNode === NONE) return null;
 
   const start = traceToTerminal(graph, forward, meetingNode);

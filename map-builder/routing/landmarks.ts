@@ -35,7 +35,7 @@ function getLowerBound({ costsFrom, costsTo }: Landmark, fromNode: number, toNod
 }
 
 /** The nodes of the largest component that any of a few roots lies in. */
-function findMainlandNodes(graph: WeightedGraph): number[] {
+function findLargestComponentNodes(graph: WeightedGraph): number[] {
   const rootNodes = sampleNodes([...graph.topology.nodeKeys.keys()], LANDMARK_COUNT);
   const components = rootNodes.map((rootNode) => buildShortestPathTree(graph, rootNode, 0).nodes);
   return sort(greatest(components, (nodes) => nodes.length)!);
@@ -79,7 +79,7 @@ function selectBestCandidates(candidates: Landmark[], trips: Trip[]): Landmark[]
 }
 
 function selectLandmarks(graph: WeightedGraph): Landmark[] {
-  const nodes = findMainlandNodes(graph);
+  const nodes = findLargestComponentNodes(graph);
   const candidates: Landmark[] = [];
   const trips: Trip[] = [];
   for (const fromNode of sampleNodes(nodes, CANDIDATE_COUNT)) {
