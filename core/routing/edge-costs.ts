@@ -4,7 +4,14 @@ import type { Graph } from './graph';
 import { NONE } from './graph-format';
 import { getRestriction, getStatusRestriction, isClosureFor, isTooRoughFor } from './restrictions';
 import type { RoutingContext, Vehicle } from './route';
-import { canTravelBackward, canUseEdgeClass, getSpeedKmh, getVehicleBit, VEHICLE_RULES } from './vehicles';
+import {
+  canTravelBackward,
+  canUseEdgeClass,
+  getSpeedKmh,
+  getVehicleBit,
+  getWayType,
+  VEHICLE_RULES,
+} from './vehicles';
 
 export const SECONDS_PER_M_AT_1_KMH = 3.6;
 /** A motor vehicle slows down at each bank of a ford. */
@@ -17,8 +24,10 @@ const DESTINATION_ONLY_FACTOR = 5;
 const ROAD_PREFERENCE_FACTORS = [1, 1.5, 1.5, 1.3, 1, 1, 1];
 const MAIN_ROAD_IMPORTANCE = 5;
 const MAIN_ROAD_WALKING_FACTOR = 1.25;
+/** A ford for vehicles can be too deep to wade, so a walker goes this much farther for a footbridge. */
+const WADING_PENALTY_S = 20 * 60;
 
-// Each of these outweighs any detour, and the ones above it.
+// Each of these exceeds the cost of any detour, and the penalties before it.
 const FERRY_PENALTY_S = 1e6;
 const AVOIDED_FORD_PENALTY_S = 4e6;
 const TOO_ROUGH_PENALTY_S_PER_M = 1e5;
@@ -96,13 +105,24 @@ function getCostPerM(graph: Graph, edgeClass: EdgeClass, context: CostContext): 
     : travelCost + penalty;
 }
 
-function getFixedCost(edgeClass: EdgeClass, { vehicle, avoidFords }: CostContext): number {
+/** The road authority's main roads are bridged, so a ford that is mapped on one is a culvert. It is still listed. */
+function isOnMainRoad({ wayType, importance, segmentIndex }: EdgeClass): boolean {
+  return wayType === 'road' && importance >= MAIN_ROAD_IMPORTANCE && segmentIndex !== NONE;
+}
+
+function getFordPenaltyS(edgeClass: EdgeClass, { vehicle, avoidFords }: CostContext): number {
+  if (avoidFords) return AVOIDED_FORD_PENALTY_S;
+  if (isOnMainRoad(edgeClass)) return 0;
+  if (vehicle === 'foot' && getWayType(edgeClass, vehicle) !== 'path') return WADING_PENALTY_S;
+  return VEHICLE_RULES[vehicle].obstaclePenaltyS;
+}
+
+function getFixedCost(edgeClass: EdgeClass, context: CostContext): number {
   if (edgeClass.wayType === 'ferry') return FERRY_PENALTY_S;
   if (!edgeClass.isFord) return 0;
   // The costing speed of a numbered F-road stands for its whole time, fords included.
   const bankDelayS = isNumberedFRoad(edgeClass) ? 0 : FORD_BANK_DELAY_S;
-  const fordPenaltyS = avoidFords ? AVOIDED_FORD_PENALTY_S : VEHICLE_RULES[vehicle].obstaclePenaltyS;
-  return edgeClass.fordBankCount * (bankDelayS + fordPenaltyS / 2);
+  return edgeClass.fordBankCount * (bankDelayS + getFordPenaltyS(edgeClass, context) / 2);
 }
 
 export function computeEdgeCosts(graph: Graph, context: CostContext): EdgeCosts {
@@ -138,7 +158,7 @@ export function getCostKey(context: CostContext): string {
   const { vehicle, allowFRoads, allowTracks, avoidFords, relaxRestrictions, blockedEdge, timeMs } = context;
   const usesFRoads = allowFRoads && VEHICLE_RULES[vehicle].canUseFRoads;
   const day = Math.floor(timeMs / millisecondsInDay);
-  const parts = [
+  const parts: unknown[] = [
     vehicle,
     usesFRoads,
     allowTracks,
@@ -146,7 +166,7 @@ export function getCostKey(context: CostContext): string {
     relaxRestrictions,
     blockedEdge,
     day,
-  ] as unknown[];
+  ];
   context.roadStatuses?.forEach((roadStatus, segmentId) => {
     const restriction = getStatusRestriction(roadStatus);
     if (restriction) parts.push(segmentId, restriction);

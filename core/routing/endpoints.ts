@@ -1,9 +1,8 @@
-import { toLatLon, type LatLon } from '@/core/geo/lat-lon';
+import type { LatLon } from '@/core/geo/lat-lon';
 import { getBearingDeltaDeg } from '@/core/geo/measure';
-import { findApproachEndpoints } from './approach';
-import { getEdgeClass, getOutgoingEdges, getTailCoordinate, type Graph } from './graph';
+import { getEdgeClass, getOutgoingEdges, type Graph } from './graph';
 import { findNearbySnaps, snapToEdge, type EdgeFilter, type Endpoint, type Snap } from './snapping';
-import { canTravelBackward, getNetworkBit, UNRESTRICTED_NETWORK_BIT, type AccessOptions } from './vehicles';
+import { canTravelBackward, getNetworkBit, type AccessOptions } from './vehicles';
 
 /** A route that ends this close to a waypoint has reached it. */
 export const REACHED_RADIUS_M = 150;
@@ -14,8 +13,6 @@ export const MAX_WAY_DISTANCE_M = 50_000;
 export const APPROACH_DISTANCE_RATIO = 3;
 const COURSE_SNAP_RADIUS_M = 35;
 const MAX_COURSE_DEVIATION_DEG = 60;
-
-const DRIVABLE_NETWORK_BIT = getNetworkBit({ vehicle: '4x4', allowFRoads: true, allowTracks: true });
 
 export function toEndpoint({ edge, offsetM }: Snap): Endpoint {
   return { edge, offsetM, cost: 0 };
@@ -40,55 +37,6 @@ export function collectConnectedEdges(graph: Graph, firstEdge: number, isAccepte
       for (const directedEdge of getOutgoingEdges(graph, node))
         if (isAccepted(directedEdge >> 1)) edges.add(directedEdge >> 1);
   return edges;
-}
-
-/**
- * A path to a sight often starts across a car park, so it is joined to no road. If such a way is within `radiusM`
- * of `point`, this gives the network's position beside one of its ends.
- */
-function findTrailheadSnap(
-  graph: Graph,
-  point: LatLon,
-  radiusM: number,
-  isInNetwork: EdgeFilter,
-): Snap | undefined {
-  const isIsolated: EdgeFilter = (edge) =>
-    graph.edgeNetworkMasks[edge] === 0 && getEdgeClass(graph, edge).wayType !== 'ferry';
-  const isolatedSnap = snapToEdge(graph, point, radiusM, isIsolated);
-  if (!isolatedSnap) return undefined;
-  return [...collectConnectedEdges(graph, isolatedSnap.edge, isIsolated)]
-    .flatMap((edge) => [2 * edge, 2 * edge + 1])
-    .filter((directedEdge) => getOutgoingEdges(graph, graph.tailNodes[directedEdge]!).length === 1)
-    .map((directedEdge) => toLatLon(getTailCoordinate(graph, directedEdge)))
-    .flatMap((wayEnd) => snapToEdge(graph, wayEnd, REACHED_RADIUS_M, isInNetwork) ?? [])
-    .sort((first, second) => first.distanceM - second.distanceM)[0];
-}
-
-/**
- * For a point that the vehicle's network does not reach: the junctions at which the excluded ways that lead to
- * it leave the network or, if none does, the network's nearest position. Empty when no way is near.
- */
-export function findDistantEndpoints(graph: Graph, point: LatLon, options: AccessOptions): Endpoint[] {
-  const isInAnyNetwork = createNetworkFilter(graph, UNRESTRICTED_NETWORK_BIT | getNetworkBit(options));
-  const nearestSnap = snapToEdge(graph, point, MAX_WAY_DISTANCE_M, isInAnyNetwork);
-  const isInNetwork = createNetworkFilter(graph, getNetworkBit(options));
-  // A tunnel is no way to the mountain above it.
-  const isAboveGround: EdgeFilter = (edge) => isInNetwork(edge) && !getEdgeClass(graph, edge).isTunnel;
-  const snap = nearestSnap && snapToEdge(graph, point, Infinity, isAboveGround);
-  if (!snap) return [];
-
-  const approachRadiusM = snap.distanceM / APPROACH_DISTANCE_RATIO;
-  if (nearestSnap.distanceM > approachRadiusM)
-    return [toEndpoint(findTrailheadSnap(graph, point, approachRadiusM, isAboveGround) ?? snap)];
-  const drivableSnap = snapToEdge(
-    graph,
-    point,
-    approachRadiusM,
-    createNetworkFilter(graph, DRIVABLE_NETWORK_BIT),
-  );
-  const approachSnaps = drivableSnap ? [nearestSnap, drivableSnap] : [nearestSnap];
-  const endpoints = findApproachEndpoints(graph, approachSnaps, isInNetwork, options.vehicle === 'foot');
-  return endpoints.length > 0 ? endpoints : [toEndpoint(snap)];
 }
 
 /** The edge that a moving vehicle is on: the nearest that it can travel in the direction of `courseDeg`. */

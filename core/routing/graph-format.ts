@@ -1,6 +1,6 @@
 /** "VRTG" as a little-endian integer. */
 const MARKER = 0x47545256;
-/** Raise it also when `canUseEdgeClass` or the walking costs change: network masks and landmarks depend on them. */
+/** Also increment it if `canUseEdgeClass` changes or a walking cost falls: the masks and landmarks depend on them. */
 const VERSION = 1;
 const ALIGNMENT_BYTES = 8;
 

@@ -37,16 +37,16 @@ export function findIsolatedEndpoints(
       ISOLATED_NETWORK_RADIUS_M,
   );
 
-  const triedEdges = new Set<number>();
+  const visitedEdges = new Set<number>();
   const isIsolated = createIsolatedFilter(graph, options);
   for (const { edge: firstEdge } of findNearbySnaps(graph, points[0]!, radiiM[0]!, isIsolated)) {
-    if (triedEdges.has(firstEdge)) continue;
+    if (visitedEdges.has(firstEdge)) continue;
     const edges = collectConnectedEdges(graph, firstEdge, isIsolated);
     const snaps = points.map((point, index) =>
       snapToEdge(graph, point, radiiM[index]!, (edge) => edges.has(edge)),
     );
     if (snaps.every((snap) => snap !== null)) return snaps.map((snap) => [toEndpoint(snap)]);
-    edges.forEach((edge) => triedEdges.add(edge));
+    edges.forEach((edge) => visitedEdges.add(edge));
   }
   return options.vehicle === 'foot' ? findRemoteWalkEndpoints(graph, points, options) : null;
 }

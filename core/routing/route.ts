@@ -106,6 +106,8 @@ export type RouteWarning =
   | { type: 'glacier' }
   | { type: 'ferry'; name: string | null }
   | { type: 'seasonalRoad' | 'unreadableRestriction'; roadNumber: string | null; name: string | null }
+  /** With `requiredOptions`, the walk would be only `distanceM` long. */
+  | { type: 'shorterWalk'; distanceM: number; requiredOptions: Partial<RouteOptions> }
   /** The route stops `distanceM` from a waypoint; `requiredOptions` are the changes that would reach it. */
   | {
       type: 'waypointNotReached';

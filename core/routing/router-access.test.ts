@@ -6,7 +6,7 @@ import {
   createWay,
   type RelationFixture,
 } from '@/test/support/synthetic-network';
-import { VEHICLES, type RouteRequest } from './route';
+import { VEHICLES, type RouteRequest, type Vehicle } from './route';
 
 const EASTWARD = '0,0 12000,0';
 const WESTWARD = '12000,0 0,0';
@@ -93,8 +93,61 @@ describe('way tags', () => {
   });
 });
 
+describe('tunnels', () => {
+  test.each<[OsmTags, Vehicle, string]>([
+    [{}, 'foot', 'Detour'],
+    [{}, 'snowmobile', 'Detour'],
+    [{}, 'snowbike', 'Detour'],
+    [{}, 'motorcycle', 'Short cut'],
+    [{ foot: 'yes' }, 'foot', 'Short cut'],
+    [{ highway: 'footway' }, 'foot', 'Short cut'],
+  ])('at a long tunnel with %j, %s takes the %s', async (tags, vehicle, expected) => {
+    expect(listRoads(await findShortCutRoute({ tunnel: 'yes', ...tags }, { vehicle }))).toContain(expected);
+  });
+
+  async function walkThroughTunnel(wayLengthM: number) {
+    const findRoute = await createRouteFinder({
+      ways: [
+        createWay('West', '-5000,0 0,0'),
+        createWay('Tunnel', `0,0 ${wayLengthM},0`, { tunnel: 'yes' }),
+        createWay('Tunnel', `${wayLengthM},0 ${2 * wayLengthM},0`, { tunnel: 'yes' }),
+        createWay('East', `${2 * wayLengthM},0 1000,0`),
+      ],
+    });
+    return listRoads(findRoute('-1000,0 1000,0', { vehicle: 'foot' }));
+  }
+
+  test('an underpass of 200 m can be walked', async () => {
+    expect(await walkThroughTunnel(100)).toEqual(['West', 'Tunnel', 'East']);
+  });
+
+  test('a walk stops at a tunnel that consists of two ways of 200 m', async () => {
+    expect(await walkThroughTunnel(200)).toEqual(['West']);
+  });
+});
+
+describe('a walk around an excluded way', () => {
+  test.each<[OsmTags, Partial<RouteRequest>]>([
+    [{ highway: 'track' }, { allowTracks: true }],
+    [{ ref: 'F249' }, { allowFRoads: true }],
+  ])('names the toggle that %j needs for a much shorter walk', async (tags, requiredOptions) => {
+    expect((await findShortCutRoute(tags, { vehicle: 'foot' })).warnings).toEqual([
+      { type: 'shorterWalk', distanceM: expect.closeTo(12_000, -1), requiredOptions },
+    ]);
+  });
+
+  test('has no warning when no toggle allows the way', async () => {
+    expect((await findShortCutRoute({ access: 'private' }, { vehicle: 'foot' })).warnings).toEqual([]);
+  });
+
+  test('has no warning when the detour is small', async () => {
+    const findRoute = await createRouteFinder({ ways: createShortCutWays({ highway: 'track' }, 2000) });
+    expect(findRoute(EASTWARD, { vehicle: 'foot' }).warnings).toEqual([]);
+  });
+});
+
 describe('barriers', () => {
-  test.each<[OsmTags, RouteRequest['vehicle'], string]>([
+  test.each<[OsmTags, Vehicle, string]>([
     [{ barrier: 'bollard' }, 'car', 'Detour'],
     [{ barrier: 'gate', access: 'private' }, '4x4', 'Detour'],
     [{ barrier: 'gate', locked: 'yes' }, '4x4', 'Detour'],

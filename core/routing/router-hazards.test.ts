@@ -83,6 +83,29 @@ describe('fords', () => {
     },
   );
 
+  test('a ford on one of the road authority’s main roads is listed, but does not divert a car', async () => {
+    const findRoute = await createRouteFinder({
+      ways: createShortCutWays(),
+      nodes: [createFordNode([6000, 0])],
+      segments: [SHORT_CUT_SEGMENT],
+    });
+    expect(findRoute(EASTWARD).hazards).toMatchObject([{ type: 'ford' }]);
+  });
+
+  test.each<[OsmTags, string]>([
+    [{ ref: 'F249' }, 'Footbridge'],
+    [{ highway: 'path' }, 'Ford'],
+  ])('at a ford on %j with a footbridge 400 m upstream, a walker takes the %s', async (tags, expected) => {
+    const findRoute = await createRouteFinder({
+      ways: [
+        createWay('Ford', '0,0 100,0 200,0', tags),
+        createWay('Footbridge', '0,0 0,400 200,400 200,0', { highway: 'path' }),
+      ],
+      nodes: [createFordNode([100, 0])],
+    });
+    expect(listRoads(findRoute('0,0 200,0', { vehicle: 'foot', allowFRoads: true }))).toEqual([expected]);
+  });
+
   test('"Avoid fords" says when every way has one, and gives the route with its fords', async () => {
     const findRoute = await createRouteFinder(TWO_FORDS);
     const route = findRoute(EASTWARD, { avoidFords: true });

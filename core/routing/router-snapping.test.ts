@@ -8,6 +8,7 @@ import {
   createWay,
   parseWaypoints,
   toPoint,
+  type WayFixture,
 } from '@/test/support/synthetic-network';
 import type { Route, RouteOptions } from './route';
 import { openRouter } from './router';
@@ -83,6 +84,70 @@ describe('snapping', () => {
   });
 });
 
+describe('a point far from every way', () => {
+  const LAKESIDE_WAYS = [
+    createWay('Main', '0,0 5000,0 9000,0', { ref: '848' }),
+    createWay('Farm road', '5000,0 5000,500', { highway: 'tertiary', ref: '8812' }),
+  ];
+
+  async function findLastRoad(ways: WayFixture[], destination: string, options: Partial<RouteOptions> = {}) {
+    const findRoute = await createRouteFinder({ ways });
+    return listRoads(findRoute(`0,0 ${destination}`, options)).at(-1);
+  }
+
+  test('a drive ends on a public road that is nearly as close as a farm road', async () => {
+    expect(await findLastRoad(LAKESIDE_WAYS, '5000,2000')).toBe('848');
+  });
+
+  test('a drive ends on a farm road that is much closer', async () => {
+    expect(await findLastRoad(LAKESIDE_WAYS, '5000,1200')).toBe('8812');
+  });
+
+  test('a drive ends on a minor road at which a path starts', async () => {
+    const ways = [...LAKESIDE_WAYS, createWay('Viewpoint path', '5000,500 5200,450', { highway: 'path' })];
+    expect(await findLastRoad(ways, '5000,2000')).toBe('8812');
+  });
+
+  test('a walk ends on the nearest way', async () => {
+    expect(await findLastRoad(LAKESIDE_WAYS, '5000,2000', { vehicle: 'foot' })).toBe('8812');
+  });
+});
+
+describe('a trip whose waypoints are all far from the network', () => {
+  async function findHighlandResult(waypoints: string) {
+    const ways = [
+      createWay('Lowland', '0,0 10000,0'),
+      createWay('Highland', '10000,0 40000,0', { ref: 'F208' }),
+    ];
+    const router = openRouter(await buildGraphBytes({ ways }));
+    return router.findRoute({ ...DEFAULT_CONTEXT, waypoints: parseWaypoints(waypoints) });
+  }
+
+  test.each([
+    ['30000,0 40000,0', 1],
+    ['30000,0 40000,0 20000,0', 2],
+  ])('%s fails with the options that reach its destination', async (waypoints, waypointIndex) => {
+    expect(await findHighlandResult(waypoints)).toEqual({
+      status: 'notFound',
+      reason: 'unreachable',
+      waypointIndex,
+      requiredOptions: HIGHLAND_OPTIONS,
+    });
+  });
+
+  test('fails when the route is shorter than the distance to each waypoint', async () => {
+    expect(await findHighlandResult('2000,5000 3000,5000')).toEqual({
+      status: 'notFound',
+      reason: 'unreachable',
+      waypointIndex: 1,
+    });
+  });
+
+  test('is found when the route covers most of it', async () => {
+    expect((await findHighlandResult('1000,2000 9000,2000')).status).toBe('found');
+  });
+});
+
 describe('a point that only an excluded way leads to', () => {
   /** The road across the river passes nearer to the point `20000,0` than the road's end at `10000,0`. */
   function createValleyFinder(tags: OsmTags) {
@@ -132,6 +197,17 @@ describe('a point that only an excluded way leads to', () => {
       ],
     });
     expect(formatGeometry(findRoute('0,0 3000,3000'))).toBe('0,0 3000,0 5000,0');
+  });
+
+  test('a drive to a point on a path ends where the walk is shortest, not at an excluded road', async () => {
+    const findRoute = await createRouteFinder({
+      ways: [
+        createWay('Main', '0,0 1000,0 6000,0'),
+        createWay('Track', '1000,0 1000,3000 5200,3000', { highway: 'track' }),
+        createWay('Valley path', '6000,0 6000,3000 5200,3000', { highway: 'path' }),
+      ],
+    });
+    expect(formatGeometry(findRoute('0,0 6000,3000'))).toBe('0,0 1000,0 6000,0');
   });
 
   test('a route stops at a locked gate in the middle of a way', async () => {

@@ -1,11 +1,13 @@
 import { runSteps, runStepsInSlices, type Steps } from '@/core/async/run-steps';
 import { describeRoute } from './description/describe-route';
-import { findDistantEndpoints, findEndpointOnCourse, findReachedEndpoint } from './endpoints';
+import { findDistantEndpoints } from './distant-endpoints';
+import { findEndpointOnCourse, findReachedEndpoint } from './endpoints';
 import { openGraph } from './graph';
 import { findIsolatedEndpoints } from './isolated-endpoints';
 import { createLegFinder } from './leg-finder';
 import type { LegPath } from './leg-path';
-import { MAX_VIA_POINT_COUNT, type Router, type RouteRequest, type RouteResult } from './route';
+import { MAX_VIA_POINT_COUNT, type Route, type Router, type RouteRequest, type RouteResult } from './route';
+import { createShorterWalkWarning, isWalkingDetour } from './shorter-walk';
 import type { Endpoint } from './snapping';
 
 const MAX_WAYPOINT_COUNT = MAX_VIA_POINT_COUNT + 2;
@@ -17,6 +19,25 @@ function assertValidWaypoints({ waypoints }: RouteRequest): void {
     if (!(Math.abs(lat) <= 90 && Math.abs(lon) <= 180))
       throw new RangeError(`Waypoint ${index} is not a valid position: lat ${lat}, lon ${lon}`);
   });
+}
+
+/**
+ * Waypoints deep in the Highlands can all snap to the same distant road. A route that is shorter than its distance
+ * from every waypoint serves none of them, and is reported as a failure.
+ */
+function toRouteResult(route: Route): RouteResult {
+  const distantWaypoints = route.warnings
+    .filter((warning) => warning.type === 'waypointNotReached')
+    .filter(({ distanceM }) => distanceM > route.distanceM);
+  const waypointCount = route.legs.length + 1;
+  if (distantWaypoints.length < waypointCount) return { status: 'found', route };
+  const { waypointIndex, requiredOptions } = distantWaypoints[waypointCount - 1]!;
+  return {
+    status: 'notFound',
+    reason: 'unreachable',
+    waypointIndex,
+    requiredOptions: requiredOptions ?? undefined,
+  };
 }
 
 /** Opens the bytes of a `routing.graph` file, which the router keeps and reads in place. */
@@ -42,11 +63,10 @@ export function openRouter(graphBytes: Uint8Array): Router {
       paths.push(path);
       yield;
     }
-    return { status: 'found', route: describeRoute(graph, paths, request, courseEdge) };
+    return toRouteResult(describeRoute(graph, paths, request, courseEdge));
   }
 
-  function* searchRoute(request: RouteRequest): Steps<RouteResult> {
-    assertValidWaypoints(request);
+  function* connectWaypoints(request: RouteRequest): Steps<RouteResult> {
     legFinder.prepareMetric(request);
     yield;
 
@@ -70,6 +90,18 @@ export function openRouter(graphBytes: Uint8Array): Router {
         : findEndpointOnCourse(graph, waypoints[0]!, startCourseDeg, request);
     if (start) endpoints[0] = [start.endpoint];
     return yield* connectEndpoints(request, endpoints, start?.directedEdge);
+  }
+
+  function* searchRoute(request: RouteRequest): Steps<RouteResult> {
+    assertValidWaypoints(request);
+    const result = yield* connectWaypoints(request);
+    if (result.status === 'notFound' || !isWalkingDetour(result.route, request)) return result;
+
+    const alternative = yield* connectWaypoints({ ...request, allowFRoads: true, allowTracks: true });
+    if (alternative.status === 'notFound') return result;
+    const warning = createShorterWalkWarning(result.route, alternative.route, request);
+    if (warning) result.route.warnings.push(warning);
+    return result;
   }
 
   return {

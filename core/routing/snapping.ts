@@ -1,6 +1,6 @@
 import { toLatLon, type LatLon } from '@/core/geo/lat-lon';
 import { getBearingDeg } from '@/core/geo/measure';
-import { measureLine } from '@/core/geo/measured-line';
+import { getCoordinateAt, measureLine } from '@/core/geo/measured-line';
 import { getEdgeCoordinates, type Graph } from './graph';
 import { COORDINATE_SCALE } from './graph-format';
 
@@ -22,6 +22,7 @@ export interface Endpoint extends EdgePosition {
 }
 
 export interface Snap extends EdgePosition {
+  point: LatLon;
   /** From the snapped point to the edge. */
   distanceM: number;
   /** The edge's forward bearing at the position. */
@@ -82,9 +83,8 @@ function projectOnEdge({ points, edgeFirstPoints }: Graph, origin: LocalOrigin, 
 }
 
 function toSnap(graph: Graph, { edge, squaredDistance, pointIndex, fraction }: Projection): Snap {
-  const { coordinates, distancesM } = measureLine(
-    getEdgeCoordinates(graph, 2 * edge).slice(0, pointIndex + 2),
-  );
+  const line = measureLine(getEdgeCoordinates(graph, 2 * edge).slice(0, pointIndex + 2));
+  const { coordinates, distancesM } = line;
   const lengthM = graph.edgeLengthsM[edge]!;
   let offsetM = distancesM[pointIndex]! + fraction * (distancesM[pointIndex + 1]! - distancesM[pointIndex]!);
   if (offsetM < JUNCTION_RADIUS_M) offsetM = 0;
@@ -92,6 +92,7 @@ function toSnap(graph: Graph, { edge, squaredDistance, pointIndex, fraction }: P
   return {
     edge,
     offsetM,
+    point: toLatLon(getCoordinateAt(line, offsetM)),
     distanceM: Math.sqrt(squaredDistance) * METERS_PER_UNIT,
     bearingDeg: getBearingDeg(toLatLon(coordinates[pointIndex]!), toLatLon(coordinates[pointIndex + 1]!)),
   };

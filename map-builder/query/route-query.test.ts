@@ -11,7 +11,11 @@ import {
 } from '@/test/support/synthetic-network';
 import { answerQueryLine } from './answer-query-line';
 
-const ROUTE = parseWaypoints('0,0 12000,0').map(({ lat, lon }) => [lat, lon]);
+function parseRoute(waypoints: string): number[][] {
+  return parseWaypoints(waypoints).map(({ lat, lon }) => [lat, lon]);
+}
+
+const ROUTE = parseRoute('0,0 12000,0');
 const HIGHLAND_QUERY = { route: ROUTE, vehicle: '4x4', allowFRoads: true, date: '2027-07-20' };
 
 function createResource<Resource>(resource: Resource | null): PackageResource<Resource> {
@@ -67,12 +71,18 @@ test('a car with F-roads allowed gets a warning', async () => {
 });
 
 test('a destination on an excluded way says how far short the route ends and what would get there', async () => {
-  const route = parseWaypoints('0,0 4000,0').map(({ lat, lon }) => [lat, lon]);
+  const route = parseRoute('0,0 4000,0');
   expect(await answerQuery({ route, vehicle: 'car' })).toMatchObject({
     distanceToDestinationM: 3000,
     warnings: expect.arrayContaining([
       'The route ends 3.0 km short of the destination. To get there, use a 4x4 and allow F-roads.',
     ]),
+  });
+});
+
+test('a trip that stays on an excluded way is an error that says what would get there', async () => {
+  expect(await answerQuery({ route: parseRoute('3000,0 4000,0'), vehicle: 'car' })).toEqual({
+    error: expect.stringMatching(/^No route leads to route\[1\].* use a 4x4 and allow F-roads\.$/),
   });
 });
 

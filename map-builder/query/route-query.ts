@@ -5,7 +5,7 @@ import type { MapData } from '@/core/map-data';
 import { MAX_VIA_POINT_COUNT, VEHICLES, type Route, type RouteSection } from '@/core/routing/route';
 import { getElapsedMs } from './elapsed-time';
 import { pointSchema } from './point-schema';
-import { describeRouteWarning } from './route-warnings';
+import { describeRequiredOptions, describeRouteWarning } from './route-warnings';
 
 /** An `IdButur` has a base id followed by four digits of version. */
 const MIN_ID_BUTUR = 10_000_000;
@@ -82,7 +82,8 @@ export async function answerRouteQuery(mapData: MapData, query: unknown): Promis
   if (result.status === 'notFound') {
     const { lat, lon } = waypoints[result.waypointIndex]!;
     const problem = result.reason === 'noWayNearby' ? 'No road or path is near' : 'No route leads to';
-    throw new Error(`${problem} route[${result.waypointIndex}] (lat ${lat}, lon ${lon})`);
+    const advice = result.requiredOptions ? ` ${describeRequiredOptions(result.requiredOptions)}` : '';
+    throw new Error(`${problem} route[${result.waypointIndex}] (lat ${lat}, lon ${lon}).${advice}`);
   }
 
   const { route } = result;

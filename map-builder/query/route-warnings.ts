@@ -6,18 +6,27 @@ function describeRoad({ name, roadNumber }: RoadLabel): string {
   return name === null ? `Road ${roadNumber}` : `${name} (${roadNumber})`;
 }
 
-function describeRequiredOptions(options: Partial<RouteOptions> | null): string {
-  if (!options) return 'No usable way leads there. Driving off-road is illegal in Iceland.';
+function formatKm(distanceM: number): string {
+  return `${(distanceM / 1000).toFixed(1)} km`;
+}
+
+function describeOptionChanges({ vehicle, allowFRoads, allowTracks }: Partial<RouteOptions>): string {
   const changes = [
-    options.vehicle && (options.vehicle === 'foot' ? 'go on foot' : `use a ${options.vehicle}`),
-    options.allowFRoads && 'allow F-roads',
-    options.allowTracks && 'allow tracks',
+    vehicle && (vehicle === 'foot' ? 'go on foot' : `use a ${vehicle}`),
+    allowFRoads && 'allow F-roads',
+    allowTracks && 'allow tracks',
   ];
-  return `To get there, ${changes.filter(Boolean).join(' and ')}.`;
+  return changes.filter(Boolean).join(' and ');
+}
+
+export function describeRequiredOptions(options: Partial<RouteOptions> | null): string {
+  return options
+    ? `To get there, ${describeOptionChanges(options)}.`
+    : 'No usable way leads there. Driving off-road is illegal in Iceland.';
 }
 
 function describeGap(waypointIndex: number, waypointCount: number, distanceM: number): string {
-  const distance = `${(distanceM / 1000).toFixed(1)} km`;
+  const distance = formatKm(distanceM);
   if (waypointIndex === 0) return `The route begins ${distance} from the start.`;
   return waypointIndex === waypointCount - 1
     ? `The route ends ${distance} short of the destination.`
@@ -46,6 +55,8 @@ export function describeRouteWarning(warning: RouteWarning, waypointCount: numbe
       return `${describeRoad(warning)}: mountain road, seasonal.`;
     case 'unreadableRestriction':
       return `${describeRoad(warning)} has a conditional restriction that could not be read.`;
+    case 'shorterWalk':
+      return `The walk is only ${formatKm(warning.distanceM)} long if you ${describeOptionChanges(warning.requiredOptions)}.`;
     case 'waypointNotReached': {
       const gap = describeGap(warning.waypointIndex, waypointCount, warning.distanceM);
       return `${gap} ${describeRequiredOptions(warning.requiredOptions)}`;

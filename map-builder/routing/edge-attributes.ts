@@ -2,7 +2,7 @@ import { encodeEdgeClass, type EdgeClass } from '@/core/routing/edge-class';
 import type { GraphArrays } from '@/core/routing/graph-format';
 import type { SourceRoadSegment } from '@/map-builder/road-segments/read-road-segments';
 import type { OsmData, OsmTags } from '@/map-builder/sources/osm';
-import { isolateNodes, removeLoopsAndParallels } from './edge-cuts';
+import { cutLoopsAndParallels, isolateNodes } from './edge-cuts';
 import { findFords, isFord } from './fords';
 import { findGlacierEdges } from './glaciers';
 import { SEASONAL_SEGMENT_IDS } from './highland-sections';
@@ -16,6 +16,8 @@ import { getWaySpeedKmh } from './way-speeds';
 import { getDrivingDirection, getHighwayClass, isRoundabout, isTagSet } from './way-tags';
 
 const MAX_CLASS_COUNT = 2 ** 16;
+/** Iceland's longest underpass is about 180 m long, and its shortest road tunnel in use 800 m. */
+const MAX_UNDERPASS_LENGTH_M = 300;
 
 export interface GraphEdge extends ClassifiedEdge {
   edgeClass: EdgeClass;
@@ -53,6 +55,16 @@ function measureSeasonalRoads(edges: ClassifiedEdge[]): Map<ClassifiedEdge, numb
   );
 }
 
+/** A tunnel is measured whole, because it can consist of several short ways. */
+function findRoadTunnelEdges(edges: ClassifiedEdge[]): Set<ClassifiedEdge> {
+  const tunnelEdges = edges.filter(({ way, wayType }) => wayType !== 'path' && way.tags.tunnel === 'yes');
+  return new Set(
+    groupTouchingEdges(tunnelEdges)
+      .filter((tunnel) => sumLengthsM(tunnel) > MAX_UNDERPASS_LENGTH_M)
+      .flat(),
+  );
+}
+
 /** Cuts the edges into their final form, and orders them by class. */
 export function buildEdgeAttributes(
   osm: OsmData,
@@ -60,11 +72,12 @@ export function buildEdgeAttributes(
 ): { edges: GraphEdge[]; arrays: AttributeArrays } {
   const fordNodes = findNodeTags(osm, isFord);
   const barrierNodes = findNodeTags(osm, isRestrictiveBarrier);
-  const cutEdges = removeLoopsAndParallels(
+  const cutEdges = cutLoopsAndParallels(
     isolateNodes(classifiedEdges, (key) => fordNodes.has(key) || barrierNodes.has(key)),
   );
   const fords = findFords(osm, cutEdges, fordNodes);
   const glacierEdges = findGlacierEdges(osm, cutEdges);
+  const roadTunnelEdges = findRoadTunnelEdges(cutEdges);
   const seasonalLengthsM = measureSeasonalRoads(cutEdges);
   const trailWayIds = findHikingWayIds(osm);
 
@@ -79,8 +92,12 @@ export function buildEdgeAttributes(
     const barriers = edge.nodeKeys
       .map((key) => barrierNodes.get(key))
       .filter((barrier) => barrier !== undefined);
-    const accessTags = edge.isHighlandTrack ? { ...tags, '4wd_only': 'yes' } : tags;
-    const { closedDayMasks, ...masks } = getWayAccess(accessTags, barriers);
+    const { closedDayMasks, ...masks } = getWayAccess({
+      tags,
+      barriers,
+      isHighlandTrack: edge.isHighlandTrack,
+      isInRoadTunnel: roadTunnelEdges.has(edge),
+    });
     const ford = fords.get(edge);
     const isNumbered = edge.roadNumber !== null;
     return {

@@ -21,7 +21,7 @@ export function isolateNodes<Edge extends WayEdge>(
 }
 
 /** Cuts loops and parallel edges, so that an arc of the hierarchy stands for at most one edge. */
-export function removeLoopsAndParallels<Edge extends WayEdge>(edges: Edge[]): Edge[] {
+export function cutLoopsAndParallels<Edge extends WayEdge>(edges: Edge[]): Edge[] {
   const nodePairs = new Set<string>();
   return edges.flatMap((edge) => {
     const [firstKey, lastKey] = getEndKeys(edge);

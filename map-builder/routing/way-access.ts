@@ -5,6 +5,7 @@ import { ALL_DAYS, NO_DAYS, parseDateRanges, type DayMasks } from './date-ranges
 import { getHighwayClass, isSnowmobileRoute, isTagSet } from './way-tags';
 
 const DENIED_ACCESS = /^(no|private|agricultural|forestry|delivery|permit|military|emergency|psv|bus)$/;
+const EXPLICIT_ACCESS = /^(yes|designated|permissive)$/;
 const DESTINATION_ACCESS = /^(destination|customers)$/;
 const TOO_ROUGH_FOR_CARS = /^(very_bad|horrible|very_horrible|grade4|grade5)$/;
 const OPEN_BARRIER =
@@ -12,6 +13,16 @@ const OPEN_BARRIER =
 /** A semicolon outside parentheses. */
 const RULE_SEPARATOR = /;(?![^(]*\))/;
 const RULE_PATTERN = /^\s*(\w+)\s*@\s*\(?([^()]*)\)?\s*$/;
+
+/** What decides the access to a part of a way. */
+interface AccessInputs {
+  tags: OsmTags;
+  /** The tags of each barrier node on the part. */
+  barriers: OsmTags[];
+  isHighlandTrack: boolean;
+  /** False in an underpass. */
+  isInRoadTunnel: boolean;
+}
 
 interface WayAccess {
   vehicleMask: number;
@@ -35,14 +46,22 @@ function toVehicleMask(isIncluded: (vehicle: Vehicle, index: number) => boolean)
   return VEHICLES.filter(isIncluded).reduce((mask, vehicle) => mask | getVehicleBit(vehicle), 0);
 }
 
-/** Whether the vehicle can physically use the way, whatever its access tags permit. */
-function isWaySuitable(tags: OsmTags, vehicle: Vehicle): boolean {
-  if (vehicle === 'foot') return tags.highway ? tags.highway !== 'motorway' : !isSnowmobileRoute(tags);
+function isWalkable({ tags, isInRoadTunnel }: AccessInputs): boolean {
+  if (isInRoadTunnel) return EXPLICIT_ACCESS.test(tags.foot ?? '');
+  return tags.highway ? tags.highway !== 'motorway' : !isSnowmobileRoute(tags);
+}
+
+/** Whether the vehicle can safely use the way. Its access tags can still deny it. */
+function isWaySuitable(inputs: AccessInputs, vehicle: Vehicle): boolean {
+  if (vehicle === 'foot') return isWalkable(inputs);
+  const { tags, isHighlandTrack, isInRoadTunnel } = inputs;
   const { canUseFRoads, travelsOnSnow } = VEHICLE_RULES[vehicle];
+  if (travelsOnSnow && isInRoadTunnel) return false;
   if (getHighwayClass(tags)!.wayType === 'path')
     return travelsOnSnow && (isSnowmobileRoute(tags) || isTagSet(tags.snowmobile));
   if (tags.smoothness === 'impassable') return travelsOnSnow;
   const isRough =
+    isHighlandTrack ||
     isTagSet(tags['4wd_only']) ||
     [tags.smoothness, tags.tracktype].some((value) => TOO_ROUGH_FOR_CARS.test(value ?? ''));
   return canUseFRoads || !isRough;
@@ -99,14 +118,15 @@ function intersectAccess(first: VehicleAccess, second: VehicleAccess): VehicleAc
   };
 }
 
-/** Who may use a part of a way, and when, given the tags of the barrier nodes on that part. */
-export function getWayAccess(tags: OsmTags, barriers: OsmTags[]): WayAccess {
+/** Which vehicles may use a part of a way, and on which days. */
+export function getWayAccess(inputs: AccessInputs): WayAccess {
+  const { tags, barriers } = inputs;
   const accessByVehicle = VEHICLES.map((vehicle) => {
     const access = barriers
       .map((barrierTags) => getBarrierAccess(barrierTags, vehicle))
       .reduce(intersectAccess, getVehicleAccess(tags, vehicle, true));
     const isEverOpen = access.closedDays.some((mask, month) => mask !== ALL_DAYS[month]);
-    return isEverOpen && isWaySuitable(tags, vehicle) ? access : null;
+    return isEverOpen && isWaySuitable(inputs, vehicle) ? access : null;
   });
   const dependsOnDate = accessByVehicle.some((access) => access?.closedDays.some(Boolean));
   return {

@@ -11,6 +11,7 @@ const TURN_SIDES: ManeuverType[][] = [
   ['straight', 'slightLeft', 'left', 'sharpLeft'],
   ['straight', 'slightRight', 'right', 'sharpRight'],
 ];
+const FULL_TURN_INDEX = 2;
 
 /** A roundabout or a ramp is announced by the road that it leads to. */
 function findAnnouncedEdge(graph: Graph, directedEdges: number[], startIndex: number): number {
@@ -54,20 +55,27 @@ function findRoundaboutExit(
   return null;
 }
 
-/** Two full turns stay separate, since one instruction for them would describe only half of the maneuver. */
+/** Null for turns to opposite sides, and for two full turns, of which one instruction would describe only half. */
+function combineTurnTypes(first: ManeuverType, second: ManeuverType): ManeuverType | null {
+  const side = TURN_SIDES.find((types) => types.includes(first) && types.includes(second));
+  if (!side) return null;
+  const indexes = [side.indexOf(first), side.indexOf(second)];
+  return Math.min(...indexes) < FULL_TURN_INDEX ? side[Math.max(...indexes)]! : null;
+}
+
 function appendTurn(maneuvers: Maneuver[], turn: Maneuver): void {
   const previous = maneuvers[maneuvers.length - 1];
-  const side =
-    previous && turn.distanceFromStartM - previous.distanceFromStartM <= MAX_COMPOUND_TURN_LENGTH_M
-      ? TURN_SIDES.find((types) => types.includes(previous.type) && types.includes(turn.type))
-      : undefined;
-  const levels = side && [side.indexOf(previous!.type), side.indexOf(turn.type)];
-  if (!side || !levels || Math.min(...levels) > 1) {
-    maneuvers.push(turn);
-    return;
-  }
-  const { roadName, roadNumber } = turn;
-  maneuvers[maneuvers.length - 1] = { ...previous!, type: side[Math.max(...levels)]!, roadName, roadNumber };
+  const isAdjacent =
+    previous && turn.distanceFromStartM - previous.distanceFromStartM <= MAX_COMPOUND_TURN_LENGTH_M;
+  const type = isAdjacent && combineTurnTypes(previous.type, turn.type);
+  if (type)
+    maneuvers[maneuvers.length - 1] = {
+      ...previous,
+      type,
+      roadName: turn.roadName,
+      roadNumber: turn.roadNumber,
+    };
+  else maneuvers.push(turn);
 }
 
 function buildLegManeuvers(graph: Graph, leg: LegTrace, vehicle: Vehicle): Maneuver[] {
