@@ -1,13 +1,8 @@
-import type { ReactElement } from 'react';
-import {
-  ActivityIndicator,
-  StyleSheet,
-  useWindowDimensions,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { use, type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
+import { IsInButtonRowContext } from './ButtonRow';
 import { Icon, type IconName } from './Icon';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
@@ -28,8 +23,6 @@ interface ButtonProps extends ButtonAction {
 }
 
 const OUTLINE_WIDTH = 1.5;
-/** In a narrower window, two buttons fit side by side only with less padding. */
-const MIN_REGULAR_WIDTH = 360;
 const FILLED_COLORS = {
   tint: { background: 'tintSolid', content: 'onTint' },
   danger: { background: 'dangerSolid', content: 'onDanger' },
@@ -49,7 +42,7 @@ export function Button({
   const { colors } = useTheme();
   const contentColor = variant === 'filled' ? FILLED_COLORS[tone].content : tone;
   const isLarge = size === 'large';
-  const isNarrowWindow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const isInRow = use(IsInButtonRowContext);
   return (
     <Touchable
       aria-label={label}
@@ -59,7 +52,7 @@ export function Button({
       style={[
         styles.button,
         isLarge && styles.large,
-        isNarrowWindow && styles.narrow,
+        isInRow && styles.inRow,
         variant === 'filled' && { backgroundColor: colors[FILLED_COLORS[tone].background] },
         variant === 'outlined' && [styles.outlined, { borderColor: colors[tone] }],
         style,
@@ -87,6 +80,7 @@ const styles = StyleSheet.create({
   },
   outlined: { borderWidth: OUTLINE_WIDTH, paddingVertical: SPACING.sm - OUTLINE_WIDTH },
   large: { minHeight: 64 },
-  narrow: { paddingHorizontal: SPACING.md },
+  // A row stretches its buttons, so their padding only decides when it wraps.
+  inRow: { paddingHorizontal: SPACING.md },
   label: { flexShrink: 1, textAlign: 'center' },
 });
