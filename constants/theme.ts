@@ -22,6 +22,8 @@ const LIGHT_COLORS = {
   onTile: '#FFFFFF',
   switchThumb: '#FFFFFF',
   switchTrack: '#859196',
+  /** Behind `onTint`, in a toast. */
+  toast: '#263135',
   backdrop: 'rgba(9, 14, 16, 0.5)',
   /** Behind small text that lies directly on the map. */
   mapLabelFill: 'rgba(255, 255, 255, 0.75)',
@@ -52,6 +54,7 @@ const DARK_COLORS: ThemeColors = {
   onTile: '#E6EBEC',
   switchThumb: '#DDE3E4',
   switchTrack: '#657278',
+  toast: '#424E53',
   backdrop: 'rgba(0, 0, 0, 0.65)',
   mapLabelFill: 'rgba(18, 21, 22, 0.75)',
 };

@@ -1,15 +1,29 @@
 import { useCallback, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING } from '@/constants/theme';
+import { FLOATING_SHADOW, MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
 import { ToastContext } from '@/hooks/use-toast';
-import { Card } from './Card';
 import { ThemedText } from './ThemedText';
 
 const TOAST_DURATION_MS = 4000;
 
-export function ToastProvider({ children }: PropsWithChildren): ReactElement {
+function Toast({ message }: { message: string }): ReactElement {
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  return (
+    <View
+      testID="toast"
+      style={[styles.toast, { top: insets.top + SPACING.md, backgroundColor: colors.toast }]}
+    >
+      <ThemedText variant="bodyStrong" color="onTint" maxFontSizeMultiplier={1.5} style={styles.message}>
+        {message}
+      </ThemedText>
+    </View>
+  );
+}
+
+export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [toast, setToast] = useState<{ message: string } | null>(null);
   const showToast = useCallback((message: string) => setToast({ message }), []);
 
@@ -23,18 +37,24 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <ToastContext value={showToast}>
       {children}
-      {toast && (
-        <View style={[styles.container, { top: insets.top + SPACING.md }]}>
-          <Card testID="toast" isFloating style={styles.toast}>
-            <ThemedText variant="bodyStrong">{toast.message}</ThemedText>
-          </Card>
-        </View>
-      )}
+      {toast && <Toast message={toast.message} />}
     </ToastContext>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', left: SPACING.md, right: SPACING.md, pointerEvents: 'none' },
-  toast: { paddingVertical: SPACING.md, alignItems: 'center' },
+  // With one line of text, it covers the map's search bar exactly.
+  toast: {
+    ...FLOATING_SHADOW,
+    position: 'absolute',
+    left: SPACING.md,
+    right: SPACING.md,
+    minHeight: MIN_TARGET_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: MIN_TARGET_SIZE / 2,
+    pointerEvents: 'none',
+  },
+  message: { textAlign: 'center' },
 });
