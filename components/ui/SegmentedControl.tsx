@@ -5,6 +5,9 @@ import { useTheme } from '@/hooks/use-theme';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
 
+/** Keeps the segments in one row. Tabs stand in a fixed header, which must leave room for the content. */
+const MAX_FONT_SCALES = { radio: 1.6, tab: 1.2 };
+
 interface SegmentedControlProps<Value extends string> {
   label: string;
   options: readonly { value: Value; label: string }[];
@@ -41,7 +44,11 @@ export function SegmentedControl<Value extends string>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: colors.tintSolid }]}>
-              <ThemedText variant="detailStrong" color={isSelected ? 'onTint' : 'text'}>
+              <ThemedText
+                variant="detailStrong"
+                color={isSelected ? 'onTint' : 'text'}
+                maxFontSizeMultiplier={MAX_FONT_SCALES[role]}
+              >
                 {option.label}
               </ThemedText>
             </View>
