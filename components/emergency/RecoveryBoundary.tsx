@@ -1,4 +1,5 @@
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -16,11 +17,15 @@ function RecoveryView({ resetErrorBoundary }: FallbackProps): ReactElement {
   const { common, emergency } = useStrings();
   const { location } = useServices();
   const fix = useFix();
+  const isTab = use(BottomTabBarHeightContext) !== undefined;
   // The outermost boundary has no navigator, so this cannot depend on screen focus.
   useEffect(() => location.subscribe({}), [location]);
 
   return (
-    <SafeAreaView style={[styles.view, { backgroundColor: colors.background }]}>
+    <SafeAreaView
+      edges={isTab ? ['top', 'left', 'right'] : undefined}
+      style={[styles.view, { backgroundColor: colors.background }]}
+    >
       <ScrollView contentContainerStyle={styles.content}>
         <Notice
           tone="warning"
@@ -37,7 +42,13 @@ function RecoveryView({ resetErrorBoundary }: FallbackProps): ReactElement {
 
 /** Replaces a subtree that has thrown. Services run outside React, so recording and navigation continue. */
 export function RecoveryBoundary({ children }: PropsWithChildren): ReactElement {
-  return <ErrorBoundary FallbackComponent={RecoveryView}>{children}</ErrorBoundary>;
+  const { mapController } = useServices();
+  // A detail sheet that has thrown would throw again on each retry.
+  return (
+    <ErrorBoundary FallbackComponent={RecoveryView} onReset={mapController.closeSheet}>
+      {children}
+    </ErrorBoundary>
+  );
 }
 
 const styles = StyleSheet.create({
