@@ -136,6 +136,31 @@ test('computes the walking time from length, ascent and descent', async () => {
   expect(trails).toMatchObject([{ lengthM: 4000, ascentM: 600, descentM: 0, walkMinutes: 150 }]);
 });
 
+describe('the name of an end', () => {
+  async function buildEndName(hutName: string, regionDistanceM: number) {
+    const [trail] = await buildFixture({
+      ways: [createPath('0,0 3000,0')],
+      nodes: [
+        { point: [3000, 50], tags: { tourism: 'alpine_hut', name: hutName } },
+        { point: [3000, regionDistanceM], tags: { place: 'region', name: 'Mörkin' } },
+      ],
+    });
+    return trail!.endName;
+  }
+
+  test('is that of a hut that is named after its site', async () => {
+    expect(await buildEndName('Hvanngil', 500)).toBe('Hvanngil');
+  });
+
+  test("is that of the area when the hut has a building's name", async () => {
+    expect(await buildEndName('Jónsskáli', 500)).toBe('Mörkin');
+  });
+
+  test("is a building's name when no other place is near", async () => {
+    expect(await buildEndName('Jónsskáli', 2000)).toBe('Jónsskáli');
+  });
+});
+
 describe('waypoints', () => {
   test('lists fords and nearby huts in walking order', async () => {
     const [trail] = await buildFixture({

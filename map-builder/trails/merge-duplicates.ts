@@ -2,14 +2,14 @@ import { group, sort } from 'd3-array';
 import { foldName } from '@/core/places/fold-name';
 import { createLineIndex, type LineIndex } from '@/map-builder/geometry/line-index';
 import { computeGapM, createLineShape, type Shape } from '@/map-builder/geometry/shapes';
-import { computeNearShare, isLoop, TRAIL_SOURCES, type TrailLine } from './trail-line';
+import { computeNearFraction, isLoop, TRAIL_SOURCES, type TrailLine } from './trail-line';
 
 /** Allows for a GPS recording of the same path. */
 const OVERLAP_RADIUS_M = 50;
-const MIN_DUPLICATE_SHARE = 0.85;
-const MIN_NAMESAKE_SHARE = 0.5;
-/** A line that touches a namesake, and has less than this share of its length, is a side branch. */
-const MAX_BRANCH_SHARE = 0.25;
+const MIN_DUPLICATE_FRACTION = 0.85;
+const MIN_NAMESAKE_FRACTION = 0.5;
+/** A line that touches a namesake, and has less than this fraction of its length, is a side branch. */
+const MAX_BRANCH_FRACTION = 0.25;
 /** Lines of one name that are farther apart are different trails. */
 const MAX_SECTION_GAP_M = 5000;
 
@@ -31,14 +31,15 @@ function indexLine(line: TrailLine): IndexedLine {
 
 function isDuplicate(candidate: IndexedLine, original: IndexedLine): boolean {
   if (computeGapM(candidate.shape, original.shape) > OVERLAP_RADIUS_M) return false;
-  const coveredShare = computeNearShare(candidate.line, original.index, OVERLAP_RADIUS_M);
+  const coveredFraction = computeNearFraction(candidate.line, original.index, OVERLAP_RADIUS_M);
   // Computed only when needed, because `original` can be far longer than `candidate`.
-  const computeCoveringShare = (): number =>
-    computeNearShare(original.line, candidate.index, OVERLAP_RADIUS_M);
+  const computeCoveringFraction = (): number =>
+    computeNearFraction(original.line, candidate.index, OVERLAP_RADIUS_M);
   if (candidate.foldedName !== original.foldedName)
-    return coveredShare >= MIN_DUPLICATE_SHARE && computeCoveringShare() >= MIN_DUPLICATE_SHARE;
-  const isBranch = coveredShare > 0 && candidate.line.distanceM < original.line.distanceM * MAX_BRANCH_SHARE;
-  return isBranch || Math.max(coveredShare, computeCoveringShare()) >= MIN_NAMESAKE_SHARE;
+    return coveredFraction >= MIN_DUPLICATE_FRACTION && computeCoveringFraction() >= MIN_DUPLICATE_FRACTION;
+  const isBranch =
+    coveredFraction > 0 && candidate.line.distanceM < original.line.distanceM * MAX_BRANCH_FRACTION;
+  return isBranch || Math.max(coveredFraction, computeCoveringFraction()) >= MIN_NAMESAKE_FRACTION;
 }
 
 function markSections(namesakes: IndexedLine[]): TrailLine[] {

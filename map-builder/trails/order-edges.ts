@@ -6,7 +6,7 @@ import { buildPathTree, getOppositeKey, tracePath, type PathTree } from './short
 /** A round trip must cover this much more than the end-to-end line. A small loop at one end does not. */
 const MIN_ROUND_TRIP_COVERAGE_RATIO = 1.2;
 /** A round trip must get this close to the farthest node, so that a loop below a summit does not replace the climb. */
-const MIN_ROUND_TRIP_REACH_SHARE = 0.75;
+const MIN_ROUND_TRIP_REACH_FRACTION = 0.75;
 /** Makes the return leg repeat an edge only where there is no reasonable alternative. */
 const REPEATED_EDGE_COST_FACTOR = 1000;
 
@@ -37,7 +37,7 @@ function listRoundTrips(edges: WayEdge[], startKey: NodeKey): Walk[] {
   const edgesByKey = groupByEndKey(edges);
   const tree = buildPathTree(edgesByKey, [startKey]);
   const treeEdges = new Set([...tree.values()].map(({ edge }) => edge));
-  const minReachM = tree.get(findFarthestKey(tree))!.cost * MIN_ROUND_TRIP_REACH_SHARE;
+  const minReachM = tree.get(findFarthestKey(tree))!.cost * MIN_ROUND_TRIP_REACH_FRACTION;
   const measureReachM = (edge: WayEdge): number =>
     (sum(getEndKeys(edge), (key) => tree.get(key)!.cost) + edge.distanceM) / 2;
   return edges

@@ -5,13 +5,13 @@ import { listOsmNames } from '@/map-builder/places/osm-records';
 import { isHikingRoute } from '@/map-builder/routing/hiking-routes';
 import type { WayEdge } from '@/map-builder/routing/way-edges';
 import type { OsmData, OsmRelation, OsmTags } from '@/map-builder/sources/osm';
-import { closeLoops, connectPieces } from './connect-pieces';
+import { closeLoops, connectComponents } from './connect-components';
 import { orderEdges } from './order-edges';
 import type { TrailLine } from './trail-line';
 import type { WalkingNetwork } from './walking-network';
 
-/** A piece with less than this share of its route's length is marked as partial. */
-const MIN_COMPLETE_SHARE = 0.9;
+/** A component with less than this fraction of its route's length is marked as partial. */
+const MIN_COMPLETE_FRACTION = 0.9;
 const PATH_HIGHWAYS = ['path', 'footway', 'bridleway', 'steps'];
 const SIDE_ROLE_PATTERN = /^(alternat|excursion|approach|connection|link|shortcut|variant)/;
 
@@ -29,16 +29,16 @@ function isNamedPath({ way: { tags } }: WayEdge): boolean {
 }
 
 function createNamedLine(
-  piece: WayEdge[],
+  component: WayEdge[],
   tags: OsmTags,
   network: WalkingNetwork,
 ): Omit<TrailLine, 'source' | 'isPartial'> {
   const [name, ...otherNames] = listOsmNames(tags);
-  return { ...measureLine(orderEdges(piece, network.getRoadDistanceM)), name: name!, otherNames };
+  return { ...measureLine(orderEdges(component, network.getRoadDistanceM)), name: name!, otherNames };
 }
 
 /**
- * One line for each connected piece of each named route, and for each connected run of paths that have one name.
+ * One line for each connected component of each named route, and for each connected run of paths that have one name.
  * The stages of a long route are routes themselves.
  */
 export function listOsmLines(osm: OsmData, network: WalkingNetwork): TrailLine[] {
@@ -50,21 +50,22 @@ export function listOsmLines(osm: OsmData, network: WalkingNetwork): TrailLine[]
     const memberEdges = new Set(wayMembers.flatMap(({ ref }) => network.edgesByWayId.get(ref) ?? []));
     // A relation can stop short of paths that carry its name.
     const edges = new Set([...memberEdges, ...(pathEdgesByName.get(getFoldedName(tags)) ?? [])]);
-    const pieces = connectPieces([...edges], network).filter((piece) =>
-      piece.some((edge) => memberEdges.has(edge)),
+    const components = connectComponents([...edges], network).filter((component) =>
+      component.some((edge) => memberEdges.has(edge)),
     );
-    const minCompleteLengthM = sum(pieces.flat(), (edge) => edge.distanceM) * MIN_COMPLETE_SHARE;
-    return pieces.map((piece) => ({
-      ...createNamedLine(closeLoops(piece, network), tags, network),
+    const minCompleteLengthM = sum(components.flat(), (edge) => edge.distanceM) * MIN_COMPLETE_FRACTION;
+    return components.map((component) => ({
+      ...createNamedLine(closeLoops(component, network), tags, network),
       source: 'route',
       isPartial:
-        wayMembers.length < mainMembers.length || sum(piece, (edge) => edge.distanceM) < minCompleteLengthM,
+        wayMembers.length < mainMembers.length ||
+        sum(component, (edge) => edge.distanceM) < minCompleteLengthM,
     }));
   }
 
   function listPathLines(edges: WayEdge[]): TrailLine[] {
-    return connectPieces(edges, network).map((piece) => ({
-      ...createNamedLine(piece, piece[0]!.way.tags, network),
+    return connectComponents(edges, network).map((component) => ({
+      ...createNamedLine(component, component[0]!.way.tags, network),
       source: 'path',
       isPartial: false,
     }));

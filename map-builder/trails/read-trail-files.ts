@@ -36,25 +36,25 @@ function assertInIceland([lon, lat]: Coordinate): void {
 }
 
 function joinSegments(segments: Coordinate[][]): Coordinate[][] {
-  const pieces: Coordinate[][] = [];
+  const sections: Coordinate[][] = [];
   for (const chain of joinNodeChains(segments, String)) {
-    const previousEnd = pieces.at(-1)?.at(-1);
+    const previousEnd = sections.at(-1)?.at(-1);
     const isContinuation =
       previousEnd && getDistanceM(toLatLon(previousEnd), toLatLon(chain[0]!)) <= MAX_SEGMENT_GAP_M;
-    pieces.push(isContinuation ? [...pieces.pop()!, ...chain] : chain);
+    sections.push(isContinuation ? [...sections.pop()!, ...chain] : chain);
   }
-  return pieces;
+  return sections;
 }
 
 function toLines(name: string, trails: FileTrail[]): TrailLine[] {
-  const pieces = joinSegments(trails.flatMap(({ segments }) => segments));
-  pieces.flat().forEach(assertInIceland);
-  return pieces.map((piece) => ({
-    ...measureLine(piece),
+  const sections = joinSegments(trails.flatMap(({ segments }) => segments));
+  sections.flat().forEach(assertInIceland);
+  return sections.map((section) => ({
+    ...measureLine(section),
     name,
     otherNames: [],
     source: 'file',
-    isPartial: pieces.length > 1,
+    isPartial: sections.length > 1,
   }));
 }
 

@@ -9,7 +9,7 @@ export const TRAIL_SOURCES = ['file', 'route', 'path'] as const;
 const SAMPLE_STEP_M = 50;
 /** A loop can end at the other side of its car park or village. */
 const MAX_LOOP_OPENING_M = 400;
-const MAX_LOOP_OPENING_SHARE = 0.1;
+const MAX_LOOP_OPENING_FRACTION = 0.1;
 
 /** A named, uninterrupted line that may become a trail. */
 export interface TrailLine extends MeasuredLine {
@@ -20,7 +20,7 @@ export interface TrailLine extends MeasuredLine {
 }
 
 export function getMaxLoopOpeningM(lengthM: number): number {
-  return Math.min(MAX_LOOP_OPENING_M, lengthM * MAX_LOOP_OPENING_SHARE);
+  return Math.min(MAX_LOOP_OPENING_M, lengthM * MAX_LOOP_OPENING_FRACTION);
 }
 
 export function isLoop({ coordinates, distanceM }: MeasuredLine): boolean {
@@ -28,8 +28,8 @@ export function isLoop({ coordinates, distanceM }: MeasuredLine): boolean {
   return openingM <= getMaxLoopOpeningM(distanceM);
 }
 
-/** The share of `line`, from 0 to 1, that is within `radiusM` of a line in `index`. */
-export function computeNearShare(line: MeasuredLine, index: LineIndex<unknown>, radiusM: number): number {
+/** The fraction of `line`, from 0 to 1, that is within `radiusM` of a line in `index`. */
+export function computeNearFraction(line: MeasuredLine, index: LineIndex<unknown>, radiusM: number): number {
   const samples = sampleLine(line, SAMPLE_STEP_M);
   return samples.filter((sample) => index.projectPoint(sample, radiusM).length > 0).length / samples.length;
 }

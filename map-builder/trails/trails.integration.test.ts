@@ -9,7 +9,7 @@ import { createLineIndex } from '@/map-builder/geometry/line-index';
 import { openBuiltPackages, type BuiltPackages } from '@/map-builder/query/open-built-packages';
 import { getWayCoordinates, parseOsmFile, type OsmData } from '@/map-builder/sources/osm';
 import { buildTrails } from './build-trails';
-import { computeNearShare } from './trail-line';
+import { computeNearFraction } from './trail-line';
 
 const LANDMANNALAUGAR = { lat: 63.991, lon: -19.061 };
 
@@ -32,6 +32,15 @@ describe('the national map', () => {
 
   test('Laugavegur starts at Landmannalaugar', () => {
     expect(getDistanceM(laugavegur.trailhead, LANDMANNALAUGAR)).toBeLessThan(500);
+  });
+
+  test('Laugavegur ends in Þórsmörk', () => {
+    expect(laugavegur.endName).toBe('Þórsmörk');
+  });
+
+  test("Látrabjarg's ascent is within 30 % of the 441 m of its cliff", async () => {
+    const { ascentM } = (await trailGuide.getTrail('latrabjarg'))!;
+    expect(Math.abs(ascentM / 441 - 1)).toBeLessThan(0.3);
   });
 
   test('Laugavegur passes its huts and fords in order', () => {
@@ -91,7 +100,7 @@ describe("Andorra's untouched extract", () => {
     const highways = [...osm.ways.values()].filter(({ tags }) => tags.highway);
     const wayIndex = createLineIndex(highways.map((way) => ({ coordinates: getWayCoordinates(osm, way) })));
     const offNetworkTrails = trails.filter(
-      ({ geometry }) => computeNearShare(measureLine(geometry), wayIndex, 2) < 1,
+      ({ geometry }) => computeNearFraction(measureLine(geometry), wayIndex, 2) < 1,
     );
     expect(trails.length).toBeGreaterThan(50);
     expect(offNetworkTrails.map(({ name }) => name)).toEqual([]);

@@ -20,27 +20,27 @@ function traceConnector(tree: PathTree, keys: NodeKey[]): WayEdge[] {
   return nearestKey === undefined ? [] : tracePath(tree, nearestKey);
 }
 
-/** Groups `edges` into connected pieces. Pieces are joined only along mapped ways, never by a straight line. */
-export function connectPieces(edges: WayEdge[], network: WalkingNetwork): WayEdge[][] {
-  const pieces = groupTouchingEdges(edges);
-  for (const piece of pieces.slice(1)) {
-    const tree = buildPathTree(network.edgesByKey, piece.flatMap(getEndKeys), {
+/** Groups `edges` into connected components. Components are joined only along mapped ways, never by a straight line. */
+export function connectComponents(edges: WayEdge[], network: WalkingNetwork): WayEdge[][] {
+  const components = groupTouchingEdges(edges);
+  for (const component of components.slice(1)) {
+    const tree = buildPathTree(network.edgesByKey, component.flatMap(getEndKeys), {
       maxCost: MAX_CONNECTOR_LENGTH_M,
     });
     const connector = traceConnector(tree, edges.flatMap(getEndKeys));
-    if (connector.length > 0) return connectPieces([...edges, ...connector], network);
+    if (connector.length > 0) return connectComponents([...edges, ...connector], network);
   }
-  return pieces;
+  return components;
 }
 
-/** Adds the mapped ways that join two dangling ends of `piece` across the short opening of a loop. */
-export function closeLoops(piece: WayEdge[], network: WalkingNetwork): WayEdge[] {
-  const danglingEndKeys = [...groupByEndKey(piece)]
+/** Adds the mapped ways that join two dangling ends of `component` across the short opening of a loop. */
+export function closeLoops(component: WayEdge[], network: WalkingNetwork): WayEdge[] {
+  const danglingEndKeys = [...groupByEndKey(component)]
     .filter(([, edges]) => edges.length === 1)
     .map(([key]) => key);
-  const maxCost = getMaxLoopOpeningM(sum(piece, (edge) => edge.distanceM));
+  const maxCost = getMaxLoopOpeningM(sum(component, (edge) => edge.distanceM));
   const connectors = danglingEndKeys.flatMap((key) =>
     traceConnector(buildPathTree(network.edgesByKey, [key], { maxCost }), danglingEndKeys),
   );
-  return [...new Set([...piece, ...connectors])];
+  return [...new Set([...component, ...connectors])];
 }
