@@ -20,6 +20,9 @@ function PositionSection(): ReactElement {
       {!fix && permission !== 'denied' && (
         <EmptyState icon="satellite-variant" title={emergency.waitingTitle} hint={emergency.waitingHint} />
       )}
+      {!fix && permission === 'denied' && (
+        <EmptyState icon="phone" title={emergency.noPositionTitle} hint={emergency.noPositionHint} />
+      )}
     </>
   );
 }

@@ -31,14 +31,15 @@ export function PositionCard({ fix }: { fix: Fix }): ReactElement {
   const { emergency } = useStrings();
   const formatter = useFormatter();
   const nowMs = useCurrentTime(5000);
+  const age = formatter.formatAge(fix.timeMs, nowMs);
   const stats = [
     { label: emergency.accuracy, value: formatAccuracy(fix, formatter) },
     { label: emergency.altitude, value: formatter.formatElevation(fix.altitudeM) },
-    { label: emergency.fixAge, value: formatter.formatAge(fix.timeMs, nowMs) },
+    { label: emergency.fixAge, value: age },
   ];
   return (
     <Card>
-      {isFixStale(fix, nowMs) && <Notice tone="warning" message={emergency.staleFix} />}
+      {isFixStale(fix, nowMs) && <Notice tone="warning" message={emergency.staleFix(age)} />}
       {!isFixAccurate(fix) && <Notice tone="warning" message={emergency.inaccurateFix} />}
       <CoordinateBlock label={emergency.degreesMinutes} text={formatDegreesMinutes(fix)} />
       <CoordinateBlock label={emergency.decimalDegrees} text={formatDecimalDegrees(fix)} />

@@ -10,6 +10,7 @@ import { getBearingDeg, getCompassPoint, getDistanceM } from '@/core/geo/measure
 import type { Fix } from '@/core/location/fix';
 import type { Place } from '@/core/places/place';
 import { useCopyText } from '@/hooks/use-copy-text';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { usePackageQuery } from '@/hooks/use-package-query';
 import { useServices } from '@/hooks/use-services';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
@@ -22,6 +23,7 @@ export function PositionReport({ fix }: { fix: Fix }): ReactElement {
   const { common, emergency } = useStrings();
   const formatter = useFormatter();
   const copyText = useCopyText();
+  const isLargeText = useIsLargeText();
   const { data: nearest } = usePackageQuery(mapData.placeIndex, {
     queryKey: ['nearestProminentPlace', fix.lat.toFixed(3), fix.lon.toFixed(3)],
     readData: (placeIndex) => placeIndex.findNearestPlace(fix, { isProminentOnly: true }),
@@ -54,7 +56,7 @@ export function PositionReport({ fix }: { fix: Fix }): ReactElement {
       {place && (
         <ListSection>
           <ListRow
-            leading={<IconTile {...PLACE_SYMBOLS[place.type]} />}
+            leading={!isLargeText && <IconTile {...PLACE_SYMBOLS[place.type]} />}
             title={`${emergency.nearestPlace}: ${place.name}`}
             subtitle={describeOffset(place)}
           />
