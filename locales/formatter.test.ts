@@ -26,6 +26,15 @@ test.each([
   expect(replaceNoBreakSpaces(english.formatDuration(durationS))).toBe(expected);
 });
 
+test.each([
+  [0, '0 MB'],
+  [2_840_000, '2.8 MB'],
+  [560e6, '560 MB'],
+  [3.4e9, '3.4 GB'],
+])('formats %d bytes as %s', (sizeBytes, expected) => {
+  expect(replaceNoBreakSpaces(english.formatBytes(sizeBytes))).toBe(expected);
+});
+
 test('uses Icelandic separators', () => {
   expect(icelandic.formatNumber(1682.5, 1)).toBe('1.682,5');
 });

@@ -73,7 +73,7 @@ export function createFormatter(language: Language): Formatter {
     },
     formatBytes(sizeBytes) {
       if (sizeBytes >= 999_500_000) return formatQuantity(sizeBytes / 1e9, 'GB', 1);
-      return formatQuantity(sizeBytes / 1e6, 'MB', sizeBytes < 9_950_000 ? 1 : 0);
+      return formatQuantity(sizeBytes / 1e6, 'MB', sizeBytes > 0 && sizeBytes < 9_950_000 ? 1 : 0);
     },
     formatTime: (timeMs) => formatDatePattern(timeMs, 'HH:mm'),
     formatDate: (timeMs) => formatDatePattern(timeMs, conventions.date),
