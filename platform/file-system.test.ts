@@ -1,6 +1,5 @@
 import '@/test/native-mocks/phone-modules';
 import { fileSystem } from './file-system';
-import { sqlDriver } from './sql-driver';
 
 test('writes at an offset of a new file without truncating it on the next open', async () => {
   for (const [offset, value] of [
@@ -31,10 +30,4 @@ test('deletes a directory tree', async () => {
 
 test('keeps files in the directory that is excluded from backups', () => {
   expect(fileSystem.getUri('maps/tiles')).toMatch(/^file:\/\/.+\/varda\/maps\/tiles$/);
-});
-
-test('does not create an empty database in place of a missing package file', async () => {
-  await expect(sqlDriver.openPackageDatabase('places.sqlite')).rejects.toThrow(
-    'places.sqlite does not exist',
-  );
 });

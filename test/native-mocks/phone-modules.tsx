@@ -33,7 +33,9 @@ jest.mock('expo-sqlite', () => {
       return {
         execAsync: async (sql) => database.exec(sql),
         runAsync: async (sql, parameters) => database.run(sql, parameters),
-        getAllAsync: async (sql, parameters) => database.all(sql, parameters),
+        prepareAsync: async (sql) => ({
+          executeAsync: async (parameters) => ({ getAllAsync: async () => database.all(sql, parameters) }),
+        }),
         closeAsync: async () => database.close(),
       };
     },
