@@ -2,25 +2,13 @@ import { registerRootComponent } from 'expo';
 import { createRoot } from 'react-dom/client';
 import { App } from '@/app/App';
 import { createFileByteSource } from '@/components/map/gl/file-byte-source';
-import { GlMapView } from '@/components/map/gl/GlMapView';
 import { registerByteSource } from '@/components/map/gl/local-protocols';
-import type { MapViewComponent } from '@/hooks/use-map-renderers';
+import { PreviewMapView, PreviewTerrainMapView } from './browser/map-views';
 import { createPreview } from './browser/preview';
 import { DevPanel } from './panel/DevPanel';
 
-/** Also logs renderer errors, which fails a browser test. */
-const PreviewMapView: MapViewComponent = (props) => (
-  <GlMapView
-    {...props}
-    onError={(error) => {
-      console.error(error);
-      props.onError?.(error);
-    }}
-  />
-);
-
 const preview = createPreview();
-const mapRenderers = { MapView: PreviewMapView, TerrainMapView: PreviewMapView };
+const mapRenderers = { MapView: PreviewMapView, TerrainMapView: PreviewTerrainMapView };
 window.preview = preview;
 registerByteSource(createFileByteSource(preview.services.fileSystem));
 registerRootComponent(() => <App services={preview.services} mapRenderers={mapRenderers} />);

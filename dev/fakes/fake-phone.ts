@@ -28,6 +28,8 @@ export interface PhoneInputs {
   accuracyM: number;
   altitudeM: number | null;
   headingDeg: number;
+  /** Makes the preview's 3D renderer report an error when it mounts. */
+  isWebViewFailing: boolean;
 }
 
 /** What the app has done to the phone. */
@@ -58,6 +60,7 @@ export const DEFAULT_PHONE_INPUTS: PhoneInputs = {
   accuracyM: 6,
   altitudeM: 10,
   headingDeg: 40,
+  isWebViewFailing: false,
 };
 
 export const GRANTED_PERMISSIONS: PhoneInputs['permissions'] = {

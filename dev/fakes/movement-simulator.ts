@@ -3,7 +3,7 @@ import { toLatLon, type Coordinate } from '@/core/geo/lat-lon';
 import { getBearingDeg } from '@/core/geo/measure';
 import type { FakePhone } from './fake-phone';
 
-interface Journey {
+interface Traversal {
   line: Coordinate[];
   speedMs: number;
   travelledM: number;
@@ -20,7 +20,7 @@ export interface MovementSimulator {
 
 /** Emits a fix each second from the fake phone's position, and moves that position along a line. */
 export function startMovementSimulator(phone: FakePhone): MovementSimulator {
-  let journey: Journey | null = null;
+  let traversal: Traversal | null = null;
   let timeScale = 1;
   let isSignalLost = false;
 
@@ -28,17 +28,17 @@ export function startMovementSimulator(phone: FakePhone): MovementSimulator {
     const previousPosition = phone.store.getState().position;
     if (!previousPosition) return;
     let position = previousPosition;
-    if (journey) {
-      journey.travelledM += journey.speedMs;
+    if (traversal) {
+      traversal.travelledM += traversal.speedMs;
       position = toLatLon(
-        new CheapRuler(journey.line[0]![1], 'meters').along(journey.line, journey.travelledM),
+        new CheapRuler(traversal.line[0]![1], 'meters').along(traversal.line, traversal.travelledM),
       );
       phone.store.setState({ position });
     }
     if (isSignalLost) return;
     const hasMoved = position.lat !== previousPosition.lat || position.lon !== previousPosition.lon;
     const motion = hasMoved
-      ? { speedMs: journey?.speedMs, courseDeg: getBearingDeg(previousPosition, position) }
+      ? { speedMs: traversal?.speedMs, courseDeg: getBearingDeg(previousPosition, position) }
       : { speedMs: 0 };
     await phone.emitFix({ ...position, ...motion });
   }
@@ -57,11 +57,11 @@ export function startMovementSimulator(phone: FakePhone): MovementSimulator {
     advanceSeconds,
     followLine(line, options) {
       phone.store.setState({ position: toLatLon(line[0]!) });
-      journey = { line, speedMs: options.speedMs, travelledM: 0 };
+      traversal = { line, speedMs: options.speedMs, travelledM: 0 };
       timeScale = options.timeScale ?? 1;
     },
     stopMoving() {
-      journey = null;
+      traversal = null;
       timeScale = 1;
     },
     setSignalLost(isLost) {

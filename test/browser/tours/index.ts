@@ -1,4 +1,5 @@
 import { ROADS_TOUR, WEATHER_TOUR } from './conditions';
+import { EMERGENCY_TOUR } from './emergency';
 import { FIRST_LAUNCH_TOUR } from './first-launch';
 import { MAP_TOUR } from './map';
 import { NAVIGATION_TOUR } from './navigation';
@@ -13,6 +14,7 @@ import { TRAILS_TOUR } from './trails';
 export const TOURS: Record<string, Tour> = {
   'first-launch': FIRST_LAUNCH_TOUR,
   map: MAP_TOUR,
+  emergency: EMERGENCY_TOUR,
   search: SEARCH_TOUR,
   planner: PLANNER_TOUR,
   navigation: NAVIGATION_TOUR,

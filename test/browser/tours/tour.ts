@@ -35,6 +35,7 @@ export type Tour = ScreenState[];
 /** Inactive tabs and screens stay mounted, and only the accessibility tree leaves them out. */
 export const ACTIVE_SELECTOR = ':visible:not([aria-hidden="true"] *)';
 
+const MAX_EXPANDED_TITLE_Y = 160;
 const SEA_OFF_REYKJAVIK = { lat: 64.17, lon: -21.97 };
 
 function getActiveText(page: Page, text: string | RegExp) {
@@ -67,9 +68,9 @@ export async function launchWithFrozenClock(
 ) {
   await app.launchWithMap(options);
   await app.page.evaluate(async () => {
-    const { movement, phone, services } = window.preview;
+    const { movement, phone } = window.preview;
     const frozenTimeMs = Date.now();
-    services.clock.getTimeMs = () => frozenTimeMs + phone.store.getState().clockOffsetMs;
+    phone.adapters.clock.getTimeMs = () => frozenTimeMs + phone.store.getState().clockOffsetMs;
     await movement.advanceSeconds(1);
     movement.setSignalLost(true);
   });
@@ -78,7 +79,7 @@ export async function launchWithFrozenClock(
 /** Advances the frozen clock while moving from the start of `line`. */
 export async function moveAlongLine(
   page: Page,
-  journey: { line: Coordinate[]; speedMs: number; durationS: number },
+  traversal: { line: Coordinate[]; speedMs: number; durationS: number },
 ) {
   await page.evaluate(async ({ line, speedMs, durationS }) => {
     const { movement } = window.preview;
@@ -87,7 +88,7 @@ export async function moveAlongLine(
     await movement.advanceSeconds(durationS);
     movement.stopMoving();
     movement.setSignalLost(true);
-  }, journey);
+  }, traversal);
 }
 
 /** A covered home map still redraws on each change of theme, and open sea is the cheapest view to draw. */
@@ -106,6 +107,17 @@ export async function setPermissions(app: AppDriver, permissions: Partial<PhoneI
     permissions: { ...GRANTED_PERMISSIONS, ...permissions },
   });
   await app.setPhoneState({ appState: 'active' });
+}
+
+/** Drags the open sheet to its full height by its title. */
+export async function expandSheet(page: Page, title: string) {
+  const heading = page.getByRole('heading', { name: title, exact: true });
+  const { x, y } = (await heading.boundingBox())!;
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x, 0, { steps: 5 });
+  await page.mouse.up();
+  await expect.poll(async () => (await heading.boundingBox())!.y).toBeLessThan(MAX_EXPANDED_TITLE_Y);
 }
 
 export async function scrollToText(page: Page, text: string | RegExp) {
