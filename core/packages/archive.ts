@@ -1,15 +1,15 @@
 import { chunk } from 'es-toolkit/array';
 import { unzipSync, type UnzipFileInfo, type Unzipped } from 'fflate';
-import { settleAll, throwIfAborted, yieldToUi } from '@/core/async/scheduling';
-import type { PackageAdapters } from './package-context';
+import type { FileSystem } from '@/core/adapters';
+import { throwIfAborted } from '@/core/async/abort';
+import { settleAll } from '@/core/async/settle-all';
+import { yieldToEventLoop } from '@/core/async/yield-to-event-loop';
 import { PackageError } from './package-error';
 import { getContentPath } from './package-paths';
 
-type ArchiveAdapters = Pick<PackageAdapters, 'fileSystem' | 'appState'>;
-
 const MAX_EXTRACTED_BYTES = 100_000_000;
 const MAX_ENTRY_COUNT = 5000;
-/** Most entries are empty glyph ranges, and a yield after each one would cost a frame. */
+/** Most entries are empty glyph ranges, and each batch parses the archive's directory again. */
 const ENTRIES_PER_BATCH = 24;
 const SAFE_PATH_SEGMENT = /^[\w@-][\w@. -]*$/;
 
@@ -44,7 +44,7 @@ function listEntryNames(archive: Uint8Array): string[] {
 
 /** Calls `visitEntry` with each entry's extraction path and content, yielding to the UI between batches. */
 async function visitEntries(
-  { fileSystem, appState }: ArchiveAdapters,
+  fileSystem: FileSystem,
   archivePath: string,
   visitEntry: (path: string, bytes: Uint8Array) => Promise<void>,
 ): Promise<void> {
@@ -56,25 +56,25 @@ async function visitEntries(
     await settleAll(
       entries.map(([name, bytes]) => visitEntry(`${getContentPath(archivePath)}/${name}`, bytes)),
     );
-    await yieldToUi(appState);
+    await yieldToEventLoop();
   }
 }
 
 export function extractArchive(
-  adapters: ArchiveAdapters,
+  fileSystem: FileSystem,
   archivePath: string,
   signal: AbortSignal,
 ): Promise<void> {
-  return visitEntries(adapters, archivePath, async (path, bytes) => {
+  return visitEntries(fileSystem, archivePath, async (path, bytes) => {
     throwIfAborted(signal);
-    await adapters.fileSystem.writeFile(path, bytes);
+    await fileSystem.writeFile(path, bytes);
   });
 }
 
-export async function isExtractionIntact(adapters: ArchiveAdapters, archivePath: string): Promise<boolean> {
+export async function isExtractionIntact(fileSystem: FileSystem, archivePath: string): Promise<boolean> {
   let isIntact = true;
-  await visitEntries(adapters, archivePath, async (path, expected) => {
-    const actual = await adapters.fileSystem.readFile(path).catch(() => null);
+  await visitEntries(fileSystem, archivePath, async (path, expected) => {
+    const actual = await fileSystem.readFile(path).catch(() => null);
     isIntact &&=
       actual?.length === expected.length && actual.every((byte, index) => byte === expected[index]);
   });

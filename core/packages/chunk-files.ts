@@ -1,4 +1,4 @@
-import { yieldToUi } from '@/core/async/scheduling';
+import { yieldToEventLoop } from '@/core/async/yield-to-event-loop';
 import type { StoredChunk } from './manifest';
 import type { PackageContext } from './package-context';
 
@@ -26,7 +26,7 @@ export async function copyVerifiedChunk(
   const file = await context.fileSystem.openFile(destination.path);
   try {
     for (let start = 0; start < bytes.length; start += WRITE_SLICE_BYTES) {
-      if (start > 0) await yieldToUi(context.appState);
+      if (start > 0) await yieldToEventLoop();
       await file.write(destination.offset + start, bytes.subarray(start, start + WRITE_SLICE_BYTES));
     }
   } finally {

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
-import { settleAll, throwIfAborted } from '@/core/async/scheduling';
+import { throwIfAborted } from '@/core/async/abort';
+import { settleAll } from '@/core/async/settle-all';
 import { copyVerifiedChunk } from './chunk-files';
 import { createChunkPrefetcher } from './chunk-prefetcher';
 import { listChunks, listFiles, type StoredChunk } from './manifest';

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { sleep, throwIfAborted } from '@/core/async/scheduling';
+import { sleep, throwIfAborted } from '@/core/async/abort';
 import type { CatalogEntry } from './catalog';
 import { hasEveryChunk, planDownload } from './download-plan';
 import { canResumeAutomatically, getNetworkPauseReason, isWaitingForNetwork } from './network-rules';

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { ReadonlyStore } from '@/core/adapters';
-import { settleAll } from '@/core/async/scheduling';
+import { settleAll } from '@/core/async/settle-all';
 import { DEFAULT_DOWNLOAD_POLICY, type DownloadPolicy } from './download-policy';
 import { fetchCatalog } from './fetch-catalog';
 import { toInstalledPackage, type InstalledPackages } from './installed-package';

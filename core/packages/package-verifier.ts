@@ -1,4 +1,4 @@
-import { yieldToUi } from '@/core/async/scheduling';
+import { yieldToEventLoop } from '@/core/async/yield-to-event-loop';
 import { isExtractionIntact } from './archive';
 import { readVerifiedChunk } from './chunk-files';
 import { listChunks, listFiles, type StoredFile } from './manifest';
@@ -21,10 +21,10 @@ async function hasExpectedSize(
 
 async function hasExpectedContent(context: PackageContext, file: StoredFile): Promise<boolean> {
   for (const chunk of listChunks(file)) {
-    await yieldToUi(context.appState);
+    await yieldToEventLoop();
     if (!(await readVerifiedChunk(context, chunk))) return false;
   }
-  return !isArchive(file.path) || isExtractionIntact(context, file.path);
+  return !isArchive(file.path) || isExtractionIntact(context.fileSystem, file.path);
 }
 
 /** Returns a function that applies `checkFile` to an installed version at most once in `intervalMs`. */

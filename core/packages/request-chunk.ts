@@ -1,5 +1,5 @@
 import { strFromU8 } from 'fflate';
-import { sleep, throwIfAborted } from '@/core/async/scheduling';
+import { sleep, throwIfAborted } from '@/core/async/abort';
 import { getChunkPath } from './catalog';
 import type { StoredChunk } from './manifest';
 import type { DownloadContext } from './package-context';

@@ -1,4 +1,5 @@
-import { throwIfAborted, yieldToUi } from '@/core/async/scheduling';
+import { throwIfAborted } from '@/core/async/abort';
+import { yieldToEventLoop } from '@/core/async/yield-to-event-loop';
 import { extractArchive } from './archive';
 import { MAX_CHUNK_BYTES, sumSizes } from './catalog';
 import { readVerifiedChunk } from './chunk-files';
@@ -39,12 +40,12 @@ async function assertFreeSpace(context: PackageContext, chunks: StoredChunk[]): 
 
 /** Reads the written chunks back, because a power loss can discard writes that were already recorded. */
 async function findInvalidChunks(context: DownloadContext, chunks: StoredChunk[]): Promise<StoredChunk[]> {
-  const { store, appState, signal } = context;
+  const { store, signal } = context;
   throwIfAborted(signal);
   store.dispatch({ type: 'verificationStarted' });
   const invalidChunks: StoredChunk[] = [];
   for (const chunk of chunks) {
-    await yieldToUi(appState);
+    await yieldToEventLoop();
     throwIfAborted(signal);
     if (!(await readVerifiedChunk(context, chunk))) invalidChunks.push(chunk);
   }
@@ -67,7 +68,7 @@ export async function writePackageFiles(context: DownloadContext, plan: Download
     throw new PackageError('storage', `Chunk ${unwritableChunk.id}: invalid after two writes`);
 
   for (const { path } of files) {
-    if (isArchive(path)) await extractArchive(context, path, context.signal);
+    if (isArchive(path)) await extractArchive(context.fileSystem, path, context.signal);
   }
 }
 

@@ -1,0 +1,5 @@
+/** Like `Promise.all`, but rejects only after every promise has settled, so no work outlives a failure. */
+export async function settleAll(promises: Promise<void>[]): Promise<void> {
+  await Promise.allSettled(promises);
+  await Promise.all(promises);
+}
