@@ -9,6 +9,7 @@ import { useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/hooks/use-theme';
 import { Divider } from './Divider';
 import { IconButton } from './IconButton';
+import { ResizeHandle, SheetHandle } from './SheetHandle';
 import { ThemedText } from './ThemedText';
 
 /** The strip of map that stays visible above a fully expanded sheet; it holds the Emergency button. */
@@ -27,11 +28,6 @@ interface SheetProps extends PropsWithChildren {
   isDragToCloseEnabled?: boolean;
   onHeaderLayout?: ViewProps['onLayout'];
   ref?: Ref<BottomSheet>;
-}
-
-function SheetHandle(): ReactElement {
-  const { colors } = useTheme();
-  return <View style={[styles.handle, { backgroundColor: colors.border }]} />;
 }
 
 /** A draggable sheet over the map. It is open while mounted. */
@@ -76,7 +72,7 @@ export function Sheet({
       topInset={insets.top + TOP_GAP}
       onChange={resetScrollIfCollapsed}
       onClose={onClose}
-      handleComponent={SheetHandle}
+      handleComponent={snapPoints ? ResizeHandle : SheetHandle}
       backgroundComponent={null}
       style={[styles.sheet, { backgroundColor: colors.background }]}
     >
@@ -114,13 +110,6 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   sheet: { ...FLOATING_SHADOW, borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg },
-  handle: {
-    alignSelf: 'center',
-    width: 40,
-    height: 5,
-    borderRadius: RADIUS.pill,
-    marginVertical: SPACING.sm,
-  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -43,7 +43,7 @@ export const MAP_TOUR: Tour = [
   {
     name: 'layers-expanded',
     expectedText: 'Legend',
-    enterState: ({ page }) => expandSheet(page, 'Layers'),
+    enterState: ({ page }) => expandSheet(page),
   },
   {
     name: 'save-failed',

@@ -35,7 +35,7 @@ export type Tour = ScreenState[];
 /** Inactive tabs and screens stay mounted, and only the accessibility tree leaves them out. */
 export const ACTIVE_SELECTOR = ':visible:not([aria-hidden="true"] *)';
 
-const MAX_EXPANDED_TITLE_Y = 160;
+const MAX_EXPANDED_SHEET_Y = 120;
 const SEA_OFF_REYKJAVIK = { lat: 64.17, lon: -21.97 };
 
 function getActiveText(page: Page, text: string | RegExp) {
@@ -109,15 +109,10 @@ export async function setPermissions(app: AppDriver, permissions: Partial<PhoneI
   await app.setPhoneState({ appState: 'active' });
 }
 
-/** Drags the open sheet to its full height by its title. */
-export async function expandSheet(page: Page, title: string) {
-  const heading = page.getByRole('heading', { name: title, exact: true });
-  const { x, y } = (await heading.boundingBox())!;
-  await page.mouse.move(x, y);
-  await page.mouse.down();
-  await page.mouse.move(x, 0, { steps: 5 });
-  await page.mouse.up();
-  await expect.poll(async () => (await heading.boundingBox())!.y).toBeLessThan(MAX_EXPANDED_TITLE_Y);
+export async function expandSheet(page: Page) {
+  const handle = page.getByRole('button', { name: 'Expand or collapse' });
+  await handle.click();
+  await expect.poll(async () => (await handle.boundingBox())!.y).toBeLessThan(MAX_EXPANDED_SHEET_Y);
 }
 
 export async function scrollToText(page: Page, text: string | RegExp) {
