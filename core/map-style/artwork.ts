@@ -16,7 +16,7 @@ export type ShieldClass = keyof MapPalette['shield'];
 export const SHIELD_CLASSES: ShieldClass[] = ['trunk', 'local', 'fRoad'];
 export const MAX_SHIELD_CHARACTERS = 4;
 
-/** Services are drawn as a glyph on a badge. Sights are a bare glyph, which is quieter. */
+/** Services are drawn as a glyph on a badge. Sights are a bare glyph, which is less prominent. */
 export const BADGE_POI_TYPES: PoiType[] = ['hut', 'shelter', 'campsite', 'pool', 'fuel'];
 
 export function serializeArtwork({ width, height, elements }: Artwork): string {

@@ -9,10 +9,11 @@ import type { PoiType } from '@/core/places/place';
 import { createBuiltLayers } from './layers/built-layers';
 import { createCliffLayer, createContourLabelLayer, createContourLayers } from './layers/contour-layers';
 import { createGroundLayers } from './layers/ground-layers';
-import { createFordLayer, createLineLabelLayers, createShieldLayer } from './layers/line-label-layers';
+import { createLineLabelLayers, createStreetNameLayer } from './layers/line-label-layers';
 import { createPlaceLayers, MAJOR_PLACE_LAYER_IDS, MINOR_PLACE_LAYER_IDS } from './layers/place-layers';
 import { createProtectedAreaBandLayer, createProtectedAreaBorderLayer } from './layers/protected-area-layers';
 import { createRoadLayers } from './layers/road-layers';
+import { createFordLayer, createShieldLayer } from './layers/road-marker-layers';
 import { createWaterLayers } from './layers/water-layers';
 import { MAP_PALETTES } from './palettes';
 import { createSources, SOURCE_IDS, type PackageOptions } from './sources';
@@ -54,6 +55,7 @@ function createLayers({
     ...(showContours ? [createContourLabelLayer(theme)] : []),
     ...createLineLabelLayers(theme),
     ...createPlaceLayers(MINOR_PLACE_LAYER_IDS, theme, hiddenPoiTypes),
+    createStreetNameLayer(theme),
     createShieldLayer(theme),
     createFordLayer(theme),
     ...createPlaceLayers(MAJOR_PLACE_LAYER_IDS, theme, hiddenPoiTypes),

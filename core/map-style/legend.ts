@@ -35,6 +35,7 @@ export const LEGEND_SECTIONS = {
     'protectedArea',
     'builtUp',
     'farm',
+    'runway',
     'powerLine',
   ],
 } as const;
@@ -120,6 +121,7 @@ export function drawLegendEntries(palette: MapPalette): Record<LegendEntryName, 
       drawFill(landCover.builtUp) +
       `<path d="M8 7h12v8H8zM25 7h8v18h-8zM38 12h11v13H38zM10 20h9v5h-9z" fill="${building.fill}" stroke="${building.edge}"/>`,
     farm: drawRow(artwork.farm),
+    runway: drawLine('M10 22L46 10', palette.structure, 5),
     powerLine: drawLine(STRAIGHT_PATH, palette.rock, 0.6),
   };
 }

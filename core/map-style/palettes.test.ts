@@ -14,7 +14,7 @@ test('the night map has no bright area', () => {
   expect(fills.filter((color) => computeLuminance(color) > 0.07)).toEqual([]);
 });
 
-test.each(['day', 'night'] as const)('%s labels meet WCAG AA on their ground', (theme) => {
+test.each(['day', 'night'] as const)('%s labels meet WCAG AA on their background', (theme) => {
   const { label, poi, heightTints, water, ice, shield } = MAP_PALETTES[theme];
   const landTextColors = [
     label.town,

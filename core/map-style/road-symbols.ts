@@ -28,7 +28,7 @@ export function createRoadSymbols({ road, water }: MapPalette): Record<RoadSymbo
   return {
     ferry: { fill: { color: water.line, widths: { 6: 0.6, 13: 1.3 }, dashes: [5, 4] } },
     tunnel: {
-      fill: { color: road.local.casing, widths: { 4: 0.8, 10: 2, 13: 3, 18: 10 }, dashes: [1.5, 1] },
+      fill: { color: road.tunnel, widths: { 4: 0.8, 8: 2, 13: 3.4, 18: 10 }, dashes: [1, 0.8] },
     },
     footway: { fill: { color: road.footway, widths: { 13: 0.6, 18: 2.4 }, dashes: [2, 1.4] } },
     path: { fill: path },
@@ -60,11 +60,11 @@ export function createRoadSymbols({ road, water }: MapPalette): Record<RoadSymbo
       },
     },
     secondary: {
-      casing: { color: road.secondary.casing, widths: { 6: 0.5, 8: 2, 10: 3.2, 13: 5.8, 18: 35 } },
+      casing: { color: road.secondary.casing, widths: { 6: 0.5, 8: 2.2, 10: 3.2, 13: 5.8, 18: 35 } },
       fill: { color: road.secondary.fill, widths: { 6: 0, 8: 1.1, 10: 2, 13: 4.2, 18: 32 } },
     },
     primary: {
-      casing: { color: road.primary.casing, widths: { 4: 0.6, 6: 1.3, 8: 2.8, 10: 3.8, 13: 6.4, 18: 37 } },
+      casing: { color: road.primary.casing, widths: { 4: 0.6, 6: 1.4, 8: 3.1, 10: 3.8, 13: 6.4, 18: 37 } },
       fill: { color: road.primary.fill, widths: { 5: 0, 8: 1.7, 10: 2.5, 13: 4.8, 18: 34 } },
     },
     trunk: {

@@ -47,11 +47,14 @@ export const ROAD_MIN_ZOOMS = {
 };
 export type RoadClass = keyof typeof ROAD_MIN_ZOOMS;
 export const HIKING_ROUTE_MIN_ZOOM = 8;
+/** These classes are dashed and winding, so their names are drawn beside the line, along `routeNames`. */
+export const ROUTE_NAME_CLASSES: RoadClass[] = ['fRoad', 'track', 'path'];
 
 /** Selects the typography of a point label. `poi` and `peak` labels have an icon. */
 export type LabelClass = 'town' | 'farm' | 'land' | 'water' | 'sea' | 'ice' | 'peak' | 'poi';
 
-export type LabelSide = 'north' | 'south' | 'west';
+/** The position of a label's text relative to its point. */
+export type LabelSide = 'center' | 'north' | 'south' | 'east' | 'west';
 
 /** Wherever the icon of one of these is drawn, so is its name. */
 export const ALWAYS_LABELLED_TYPES: PlaceType[] = ['hut', 'shelter'];
@@ -77,6 +80,8 @@ export interface TileLayerProperties {
   /** Lines and polygons. */
   structures: { class: 'runway' | 'taxiway' | 'pier' | 'powerLine' };
   roads: { class: RoadClass; name?: string; isTunnel?: true; isUnpaved?: true; isHikingRoute?: true };
+  /** Smoothed copies of the named roads of ROUTE_NAME_CLASSES. */
+  routeNames: { class: RoadClass; name: string };
   /** Points along numbered roads. */
   roadShields: { class: RoadClass; number: string; minZoom: number };
   /** `isOnRoad` is false on tracks and paths. */
@@ -90,7 +95,7 @@ export interface TileLayerProperties {
     rank: number;
     minZoom: number;
     sortKey: number;
-    /** The side of a town's dot on which its name stands at country zoom. */
+    /** Only labels with an icon have it. The default is `east`. */
     side?: LabelSide;
     elevationM?: number;
   };

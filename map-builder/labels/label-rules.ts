@@ -1,48 +1,69 @@
 import { ICELAND_CENTER, toCoordinate, type LatLon } from '@/core/geo/lat-lon';
+import { BADGE_POI_TYPES } from '@/core/map-style/artwork';
+import { LABEL_TYPOGRAPHY } from '@/core/map-style/label-typography';
 import { ALWAYS_LABELLED_TYPES, type LabelClass, type LabelSide } from '@/core/map-style/tile-schema';
+import type { PlaceType } from '@/core/places/place';
 import type { LabelRecord } from '@/map-builder/places/label-record';
-import type { LabelCandidate, SpacingRule } from './assign-min-zooms';
+import type { LabelCandidate, PlacementRules } from './assign-min-zooms';
+import { estimateLabelBox, estimateTextExtent, type LabelText, type TextExtent } from './label-box';
 import { classifyLabel, computeImportance } from './label-importance';
 
-interface PlaceLabel extends LabelCandidate {
-  record: LabelRecord;
-  labelClass: LabelClass;
-  rank: number;
-  /** Labels with a higher priority get their room first. */
+interface PlaceLabel extends LabelCandidate, LabelText, TextExtent {
+  placeId: string;
+  type: PlaceType;
+  /** Labels with a higher priority are placed first. */
   priority: number;
   isAlwaysLabelled: boolean;
+  isService: boolean;
 }
 
-/** The least importance that justifies a label at each zoom, where there is room for it. */
+/** The minimum importance that justifies a label at each zoom, where there is room for it. */
 const MIN_IMPORTANCE_BY_ZOOM: Record<LabelClass, Record<number, number>> = {
   town: { 3: 95, 4: 76, 5: 66, 6: 60, 7: 50, 8: 0 },
   ice: { 4: 90, 5: 70, 6: 57, 7: 50, 8: 35, 9: 20, 10: 0 },
   sea: { 5: 65, 6: 50, 8: 25, 10: 8, 11: 0 },
   water: { 6: 65, 7: 52, 8: 34, 9: 22, 10: 10, 11: 1, 12: 0 },
-  land: { 6: 62, 7: 50, 8: 25, 9: 12, 10: 5, 11: 0 },
+  land: { 6: 62, 7: 42, 8: 25, 9: 12, 10: 8, 11: 0 },
   peak: { 6: 64, 7: 52, 8: 36, 9: 25, 10: 0 },
-  poi: { 7: 68, 8: 52, 9: 35, 10: 24, 11: 15, 12: 0 },
+  poi: { 6: 76, 7: 66, 8: 52, 9: 35, 10: 24, 11: 15, 12: 0 },
   farm: { 9: 40, 10: 18, 11: 10, 12: 0 },
 };
-const PRIORITY_BONUSES: Partial<Record<LabelClass, number>> = { town: 15, poi: 12 };
+const PRIORITY_BONUSES: Partial<Record<LabelClass, number>> = { town: 100, poi: 12, ice: 15, peak: 8 };
+const HUT_PRIORITY_BONUS = 50;
 
-/** The least importance of ranks 0, 1 and 2. */
+/** The minimum importance of ranks 0, 1 and 2. */
 const RANK_THRESHOLDS = { town: [95, 78, 62], default: [75, 50, 25] };
+const MAX_MAJOR_RANK = 1;
 
-/** Huts compete with other names from their earliest zoom, and yield only to other huts from `guaranteed`. */
+/** Huts compete with other names from their earliest zoom, and collide only with other huts from `guaranteed`. */
 export const HUT_ZOOMS = { hut: 7, shelter: 8, guaranteed: 9 };
 const BUSINESS_MIN_ZOOM = 12;
+const MAX_COUNTRY_ZOOM = 5;
+/** In a town, these would otherwise fill the space that the names of districts and streets need. */
+const URBAN_MIN_ZOOMS = { sight: 11, minorSight: 14, minorBuilding: 15 };
+const MIN_LANDMARK_BUILDING_IMPORTANCE = 30;
 
-const CHARACTER_WIDTH_PT = 5.8;
-const MAX_LINE_CHARACTERS = 18;
-const LINE_HEIGHT_PT = 14;
-const ICON_SIZE_PT = 20;
-const GAPS_PT = { byRank: [6, 12, 18, 23], town: 5, hut: 10, poi: 2, samePoiType: 40 };
+const GAPS_PT = {
+  byRank: [2, 5, 13, 17],
+  townByRank: [2, 4, 9, 9],
+  hut: 8,
+  poi: 2,
+  samePoiType: 28,
+  sameName: 90,
+};
 
+const ICON_LABEL_SIDES: LabelSide[] = ['east', 'west', 'south', 'north'];
 const WEST_COAST_LON = -21.5;
 
-/** At country zoom a town's name points out to sea, where it covers no land. */
-export function getSeawardSide({ lat, lon }: LatLon): LabelSide {
+export function hasIcon(labelClass: LabelClass): boolean {
+  return LABEL_TYPOGRAPHY[labelClass].iconSizePt > 0;
+}
+
+function isServiceType(type: PlaceType): boolean {
+  return (BADGE_POI_TYPES as PlaceType[]).includes(type);
+}
+
+function getSeawardSide({ lat, lon }: LatLon): LabelSide {
   if (lat > ICELAND_CENTER.lat) return 'north';
   return lon < WEST_COAST_LON ? 'west' : 'south';
 }
@@ -54,53 +75,68 @@ function getEarliestZoom(
 ): number {
   if (name && (type === 'hut' || type === 'shelter')) return HUT_ZOOMS[type];
   if (labelClass === 'farm' && theme === 'business') return BUSINESS_MIN_ZOOM;
-  const [zoom] = Object.entries(MIN_IMPORTANCE_BY_ZOOM[labelClass]).find(([, least]) => importance >= least)!;
+  const thresholds = Object.entries(MIN_IMPORTANCE_BY_ZOOM[labelClass]);
+  const [zoom] = thresholds.find(([, minImportance]) => importance >= minImportance)!;
   return Number(zoom);
 }
 
-function estimateBox(
-  record: LabelRecord,
-  labelClass: LabelClass,
-): Pick<LabelCandidate, 'widthPt' | 'heightPt' | 'offsetPt'> {
-  const widthPt = Math.min(record.name.length, MAX_LINE_CHARACTERS) * CHARACTER_WIDTH_PT;
-  const heightPt = Math.ceil(record.name.length / MAX_LINE_CHARACTERS) * LINE_HEIGHT_PT;
-  switch (labelClass) {
-    case 'poi':
-      return { widthPt: widthPt + ICON_SIZE_PT, heightPt: Math.max(heightPt, ICON_SIZE_PT) };
-    case 'peak':
-      return { widthPt, heightPt: heightPt + LINE_HEIGHT_PT };
-    case 'town': {
-      const offsetsPt = { north: { x: 0, y: -8 }, south: { x: 0, y: 8 }, west: { x: -widthPt / 2, y: 0 } };
-      return { widthPt, heightPt: heightPt + 8, offsetPt: offsetsPt[getSeawardSide(record)] };
-    }
-    default:
-      return { widthPt, heightPt };
-  }
+function getUrbanMinZoom({ type }: LabelRecord, { labelClass, rank }: LabelText, importance: number): number {
+  if (labelClass === 'poi' && !isServiceType(type))
+    return rank <= MAX_MAJOR_RANK ? URBAN_MIN_ZOOMS.sight : URBAN_MIN_ZOOMS.minorSight;
+  return labelClass === 'farm' && importance < MIN_LANDMARK_BUILDING_IMPORTANCE
+    ? URBAN_MIN_ZOOMS.minorBuilding
+    : 0;
 }
 
-export function createPlaceLabel(record: LabelRecord): PlaceLabel {
+function listSides(record: LabelRecord, { labelClass, rank }: LabelText, earliestZoom: number): LabelSide[] {
+  // At country zoom a town's name extends over the sea, where it covers no land.
+  if (labelClass === 'town' && earliestZoom <= MAX_COUNTRY_ZOOM)
+    return [getSeawardSide(record), ...ICON_LABEL_SIDES];
+  if (hasIcon(labelClass)) return ICON_LABEL_SIDES;
+  return rank <= MAX_MAJOR_RANK ? ['center', 'north', 'south', 'west', 'east'] : ['center'];
+}
+
+export function createPlaceLabel(record: LabelRecord, { isUrban }: { isUrban: boolean }): PlaceLabel {
+  const { id: placeId, name, type } = record;
   const labelClass = classifyLabel(record);
   const importance = computeImportance(record);
   const thresholds = labelClass === 'town' ? RANK_THRESHOLDS.town : RANK_THRESHOLDS.default;
+  const rank = thresholds.filter((minImportance) => importance < minImportance).length;
+  const text = { name, labelClass, rank, elevationM: labelClass === 'peak' ? record.elevationM : null };
+  const isAlwaysLabelled = ALWAYS_LABELLED_TYPES.includes(type);
+  const earliestZoom = Math.max(
+    getEarliestZoom(record, labelClass, importance),
+    isUrban ? getUrbanMinZoom(record, text, importance) : 0,
+  );
   return {
-    record,
-    labelClass,
-    rank: thresholds.filter((least) => importance < least).length,
-    priority: importance + (PRIORITY_BONUSES[labelClass] ?? 0),
-    isAlwaysLabelled: ALWAYS_LABELLED_TYPES.includes(record.type),
+    placeId,
+    type,
+    ...text,
+    ...estimateTextExtent(text),
+    priority: importance + (isAlwaysLabelled ? HUT_PRIORITY_BONUS : (PRIORITY_BONUSES[labelClass] ?? 0)),
+    isAlwaysLabelled,
+    isService: isServiceType(type),
     coordinate: toCoordinate(record),
-    earliestZoom: getEarliestZoom(record, labelClass, importance),
-    ...estimateBox(record, labelClass),
+    earliestZoom,
+    sides: listSides(record, text, earliestZoom),
+    reservesSpace: rank <= MAX_MAJOR_RANK,
   };
 }
 
-export const PLACE_SPACING: SpacingRule<PlaceLabel> = {
-  getGapPt(label, neighbor, zoom) {
-    if (label.isAlwaysLabelled)
-      return neighbor.isAlwaysLabelled || zoom < HUT_ZOOMS.guaranteed ? GAPS_PT.hut : null;
-    if (label.labelClass === 'poi')
-      return label.record.type === neighbor.record.type ? GAPS_PT.samePoiType : GAPS_PT.poi;
-    return label.labelClass === 'town' ? GAPS_PT.town : GAPS_PT.byRank[label.rank]!;
-  },
-  maxGapPt: GAPS_PT.samePoiType,
+function getGapPt(label: PlaceLabel, neighbor: PlaceLabel, zoom: number): number | null {
+  if (label.isAlwaysLabelled) {
+    if (neighbor.isAlwaysLabelled) return GAPS_PT.hut;
+    return zoom < HUT_ZOOMS.guaranteed ? GAPS_PT.poi : null;
+  }
+  if (label.labelClass === 'town') return GAPS_PT.townByRank[label.rank]!;
+  // A service's icon is informative even where its name is a repetition.
+  if (!label.isService && label.name !== '' && label.name === neighbor.name) return GAPS_PT.sameName;
+  if (label.labelClass === 'poi') return label.type === neighbor.type ? GAPS_PT.samePoiType : GAPS_PT.poi;
+  return GAPS_PT.byRank[label.rank]!;
+}
+
+export const PLACE_RULES: PlacementRules<PlaceLabel> = {
+  getBox: estimateLabelBox,
+  getGapPt,
+  maxGapPt: GAPS_PT.sameName,
 };

@@ -1,7 +1,8 @@
 import { ICELAND_CENTER } from '@/core/geo/lat-lon';
 import { getMetersPerPoint } from '@/core/map/camera';
 
-const TILE_WIDTH_PT = 512;
+/** At an integer zoom. A tile is drawn up to twice as wide before the next zoom replaces it. */
+export const TILE_WIDTH_PT = 512;
 
 export function getTileWidthM(zoom: number, lat = ICELAND_CENTER.lat): number {
   return TILE_WIDTH_PT * getMetersPerPoint({ center: { ...ICELAND_CENTER, lat }, zoom });

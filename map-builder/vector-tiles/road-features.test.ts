@@ -53,6 +53,18 @@ test('a long track appears before a short one', async () => {
   expect(await createFeatures('roads', { ways })).toMatchObject([{ minZoom: 8 }, { minZoom: 12 }]);
 });
 
+test('F-roads, tracks and paths get a line for their name, and other roads do not', async () => {
+  const ways = [
+    createWay('Sprengisandsleið', POINTS, { ref: 'F26' }),
+    createWay('Laugavegur', '0,500 5000,500', { highway: 'path' }),
+    createWay('Hringvegur', '0,900 5000,900', { highway: 'trunk' }),
+  ];
+  expect((await createFeatures('routeNames', { ways })).map(({ properties }) => properties)).toEqual([
+    { class: 'fRoad', name: 'Sprengisandsleið' },
+    { class: 'path', name: 'Laugavegur' },
+  ]);
+});
+
 test('shields carry the normalized road number', async () => {
   const shields = await createFeatures('roadShields', {
     ways: [createWay('Road', POINTS, { ref: 'f 208' })],
@@ -62,14 +74,14 @@ test('shields carry the normalized road number', async () => {
 
 test('a ford moves the first shield along the road without delaying it', async () => {
   const ways = [createWay('Road', POINTS, { ref: 'F208' })];
-  const [dry, forded] = await Promise.all(
+  const [withoutFord, withFord] = await Promise.all(
     [[], [FORD_NODE]].map(async (nodes) => {
       const shields = await createFeatures('roadShields', { ways, nodes });
       return shields.sort((first, second) => first.minZoom - second.minZoom)[0];
     }),
   );
-  expect(forded.geometry).not.toEqual(dry.geometry);
-  expect(forded.minZoom).toBe(dry.minZoom);
+  expect(withFord.geometry).not.toEqual(withoutFord.geometry);
+  expect(withFord.minZoom).toBe(withoutFord.minZoom);
 });
 
 test.each([

@@ -4,6 +4,7 @@ import {
   FORD_MIN_ZOOM,
   HIKING_ROUTE_MIN_ZOOM,
   ROAD_MIN_ZOOMS,
+  ROUTE_NAME_CLASSES,
   type RoadClass,
   type TileLayerProperties,
 } from '@/core/map-style/tile-schema';
@@ -35,6 +36,7 @@ const CLASSES_BY_HIGHWAY = new Map<string, RoadClass>([
 const LENGTH_RANKED_CLASSES: RoadClass[] = ['track', 'path', 'ferry'];
 const MIN_LINE_LENGTH_PT = 24;
 const ALL_LINES_ZOOM = 12;
+const ROUTE_NAME_MIN_ZOOMS = { fRoad: 8, hikingRoute: 9, default: 11 };
 
 interface Road extends WayPart {
   roadClass: RoadClass;
@@ -84,6 +86,21 @@ function createLineFeatures(roads: Road[], hikingWayIds: Set<number>): TileFeatu
   }));
 }
 
+function createRouteNameFeatures(roads: Road[], hikingWayIds: Set<number>): TileFeature[] {
+  const lines = roads.flatMap(({ way: { id, tags }, roadClass, coordinates }) => {
+    if (!tags.name || !ROUTE_NAME_CLASSES.includes(roadClass)) return [];
+    const offRoadKind = hikingWayIds.has(id) ? 'hikingRoute' : 'default';
+    const minZoom = ROUTE_NAME_MIN_ZOOMS[roadClass === 'fRoad' ? roadClass : offRoadKind];
+    return [{ properties: { class: roadClass, name: tags.name, minZoom }, coordinates }];
+  });
+  return joinLines(lines).map(({ properties: { minZoom, ...properties }, coordinates }) => ({
+    layer: 'routeNames',
+    properties,
+    minZoom,
+    geometry: { type: 'LineString', coordinates },
+  }));
+}
+
 /** One ford for each crossing, whether it is mapped as a node, as a way or as both. */
 function findFords(roads: Road[], osm: OsmData): Ford[] {
   const fordNodeIds = new Set(osm.taggedNodes.filter(({ tags }) => isTagSet(tags.ford)).map(({ id }) => id));
@@ -115,7 +132,7 @@ function createFordFeature({ coordinates, isOnRoad }: Ford): TileFeature {
   };
 }
 
-/** Road lines with their number shields and fords. */
+/** Road lines with their names, number shields and fords. */
 export function createRoadFeatures(osm: OsmData, wayParts: WayPart[]): TileFeature[] {
   const roads = wayParts
     .filter(({ way: { tags }, wayType }) => (tags.highway || wayType === 'ferry') && tags.area !== 'yes')
@@ -125,10 +142,12 @@ export function createRoadFeatures(osm: OsmData, wayParts: WayPart[]): TileFeatu
       ? [{ properties: { class: roadClass, number: roadNumber }, coordinates }]
       : [],
   );
+  const hikingWayIds = findHikingWayIds(osm);
   const fords = findFords(roads, osm);
   const roadFordCoordinates = fords.filter(({ isOnRoad }) => isOnRoad).map(({ coordinates }) => coordinates);
   return [
-    ...createLineFeatures(roads, findHikingWayIds(osm)),
+    ...createLineFeatures(roads, hikingWayIds),
+    ...createRouteNameFeatures(roads, hikingWayIds),
     ...createShieldFeatures(numberedRoads, roadFordCoordinates),
     ...fords.map(createFordFeature),
   ];

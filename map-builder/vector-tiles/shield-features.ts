@@ -8,7 +8,7 @@ import {
   assignMinZooms,
   LAST_LABEL_ZOOM,
   type LabelCandidate,
-  type SpacingRule,
+  type PlacementRules,
 } from '@/map-builder/labels/assign-min-zooms';
 import type { TileFeature } from '@/map-builder/tiles/encode-vector-tiles';
 import { findZoomForSize } from '@/map-builder/tiles/tile-scale';
@@ -24,7 +24,8 @@ const EARLIEST_ZOOMS: Partial<Record<RoadClass, number>> = {
 const CANDIDATE_SPACING_M = 400;
 /** A road gets a shield at this zoom when it is this long, and one zoom later for each halving. */
 const LONG_ROAD = { zoom: 6, lengthM: 30_000 };
-const GAP_PT = { sameNumber: 150, otherNumber: 26, ford: 26 };
+const GAP_PT = { sameNumber: 120, otherNumber: 18, ford: 26 };
+const SHIELD_BOX = { left: -14, top: -8, right: 14, bottom: 8 };
 
 type NumberedRoad = Line<{ class: RoadClass; number: string }>;
 
@@ -33,7 +34,8 @@ interface ShieldCandidate extends LabelCandidate, Pick<NumberedRoad, 'properties
   clearanceM: number;
 }
 
-const SPACING_RULE: SpacingRule<ShieldCandidate> = {
+const SHIELD_RULES: PlacementRules<ShieldCandidate> = {
+  getBox: () => SHIELD_BOX,
   getGapPt: (shield, neighbor) =>
     shield.properties.number === neighbor.properties.number ? GAP_PT.sameNumber : GAP_PT.otherNumber,
   maxGapPt: GAP_PT.sameNumber,
@@ -54,8 +56,8 @@ function listCandidates({ properties, coordinates }: NumberedRoad): ShieldCandid
       coordinate: getCoordinateAt(line, distanceM),
       earliestZoom,
       clearanceM,
-      widthPt: 30,
-      heightPt: 16,
+      sides: ['center'],
+      reservesSpace: false,
     };
   });
 }
@@ -76,9 +78,9 @@ export function createShieldFeatures(roads: NumberedRoad[], fords: Coordinate[])
     .flatMap(listCandidates)
     .map((candidate) => deferShieldNearFords(candidate, fords))
     .sort((first, second) => second.clearanceM - first.clearanceM);
-  return [...assignMinZooms(candidates, SPACING_RULE)]
-    .filter(([, minZoom]) => minZoom < LAST_LABEL_ZOOM)
-    .map(([{ properties, coordinate }, minZoom]) => ({
+  return assignMinZooms(candidates, SHIELD_RULES)
+    .filter(({ minZoom }) => minZoom < LAST_LABEL_ZOOM)
+    .map(({ candidate: { properties, coordinate }, minZoom }) => ({
       layer: 'roadShields',
       properties: { ...properties, minZoom },
       minZoom,

@@ -1,3 +1,4 @@
+import type { Feature as SlicedFeature } from '@maplibre/vt-pbf';
 import { mean, pairs } from 'd3-array';
 import simplify from 'simplify-js';
 import type { SlicedTile } from '@/map-builder/tiles/encode-vector-tiles';
@@ -9,10 +10,12 @@ import {
   type TilePoint,
 } from '@/map-builder/tiles/tile-geometry';
 
+const NAME_LAYERS = ['waterwayNames', 'routeNames'] as const;
+
 /** In tile units, of which 16 make a point. */
 const SAMPLE_SPACING = 64;
 const SIMPLIFICATION_TOLERANCE = 4;
-/** The samples that are averaged on each side. The highest zoom is overzoomed, so it must stay nearer the river. */
+/** The samples that are averaged on each side. The highest zoom is overzoomed, so it must stay nearer the original. */
 const WINDOW_RADIUS = { default: 7, atMaxZoom: 3 };
 
 function resampleLine(points: TilePoint[]): TilePoint[] {
@@ -36,13 +39,16 @@ function smoothLine(points: TilePoint[], windowRadius: number): TilePoint[] {
   return simplify(averages, SIMPLIFICATION_TOLERANCE);
 }
 
-/** Applies a moving average to the lines that river names follow. Renderers place no text on a sharp bend. */
+/** Applies a moving average to the lines that names follow. Renderers place no text on a sharp bend. */
 export function smoothNameLines(tile: SlicedTile, isMaxZoom: boolean): SlicedTile {
-  if (!tile.layers.waterwayNames) return tile;
   const windowRadius = isMaxZoom ? WINDOW_RADIUS.atMaxZoom : WINDOW_RADIUS.default;
-  const waterwayNames = tile.layers.waterwayNames.map((feature) => {
+
+  function smoothFeature(feature: SlicedFeature): SlicedFeature {
     const lines = listFeatureLines(feature).map((line) => smoothLine(line, windowRadius));
     return createSlicedFeature('line', lines, feature.tags);
-  });
-  return { ...tile, layers: { ...tile.layers, waterwayNames } };
+  }
+
+  const layers = { ...tile.layers };
+  for (const layerName of NAME_LAYERS) layers[layerName] = (layers[layerName] ?? []).map(smoothFeature);
+  return { ...tile, layers };
 }

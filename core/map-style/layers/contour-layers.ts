@@ -14,7 +14,7 @@ const CONTOUR_STROKES: { intervalM: ContourIntervalM; width: number; opacity: nu
 ];
 
 const INDEX_LABEL_MIN_ZOOM = 11;
-const INTERMEDIATE_LABEL_MIN_ZOOM = 14;
+const INTERMEDIATE_LABEL_MIN_ZOOM = 13;
 
 function selectBySurface(landColor: string, iceColor: string): ExpressionSpecification {
   return ['case', hasValue('isOnIce', true), iceColor, landColor];
@@ -49,12 +49,12 @@ export function createContourLabelLayer(theme: MapTheme): LayerSpecification {
     filter: ['>=', ['get', 'intervalM'], ['step', ['zoom'], 100, INTERMEDIATE_LABEL_MIN_ZOOM, 20]],
     layout: {
       'symbol-placement': 'line',
-      'symbol-spacing': 320,
+      'symbol-spacing': 200,
       'text-field': ['to-string', ['get', 'elevationM']],
       'text-font': [MAP_FONTS.italic],
       'text-size': 10.5,
-      'text-max-angle': 30,
-      'text-padding': 14,
+      'text-max-angle': 45,
+      'text-padding': interpolateByZoom({ [INDEX_LABEL_MIN_ZOOM]: 6, [INTERMEDIATE_LABEL_MIN_ZOOM]: 24 }),
     },
     paint: createTextPaint(selectBySurface(label.contour, label.water), label.halo),
   };

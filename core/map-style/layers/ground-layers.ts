@@ -62,12 +62,13 @@ export function createGroundLayers(theme: MapTheme, hasDetailedTerrain: boolean)
         'hillshade-illumination-direction': 315,
         'hillshade-shadow-color': relief.shadow,
         'hillshade-highlight-color': relief.highlight,
-        // The Base terrain fades at close zoom, where its cells would show.
+        // At close zoom one shaded slope fills the view and would obscure the contours. The Base terrain fades
+        // further, because its cells would show.
         'hillshade-exaggeration': interpolateByZoom({
           4: 0.85,
           8: 0.52,
-          11: 0.45,
-          15: hasDetailedTerrain ? 0.5 : 0.25,
+          11: 0.42,
+          15: hasDetailedTerrain ? 0.33 : 0.25,
         }),
       },
     },

@@ -4,7 +4,7 @@ import { MAP_PALETTES } from '@/core/map-style/palettes';
 import { selectTileLayer } from '@/core/map-style/sources';
 import type { MapTheme } from '@/core/map/map-view';
 
-/** A tint along the inside of the border. It belongs below the water, where it would blot an intricate shore. */
+/** A tint along the inside of the border. It is drawn below the water, so that it does not obscure a shoreline. */
 export function createProtectedAreaBandLayer(theme: MapTheme): LayerSpecification {
   return {
     id: 'protected-area-bands',

@@ -4,5 +4,5 @@ export function createTextPaint(
   color: string | ExpressionSpecification,
   haloColor: string,
 ): SymbolLayerSpecification['paint'] {
-  return { 'text-color': color, 'text-halo-color': haloColor, 'text-halo-width': 1.3, 'text-halo-blur': 0.3 };
+  return { 'text-color': color, 'text-halo-color': haloColor, 'text-halo-width': 1.6, 'text-halo-blur': 0.3 };
 }
