@@ -1,3 +1,4 @@
+import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { useCallback, useEffect, useEffectEvent } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +11,8 @@ import { useServices } from './use-services';
 /** Clears the search bar, the compass and layers buttons, and a waypoint's disc. */
 const CLEARANCE = { top: 80, right: 76, bottom: 20, left: 32 };
 const SAMPLE_LABEL_CLEARANCE = 30;
+/** A cross-country route is about this tall at the lowest zoom, and a fit to less would be off centre. */
+const MIN_FIT_HEIGHT = 90;
 /** The sheet is measured after a new result has rendered, and the fit depends on its height. */
 const FIT_DEBOUNCE_MS = 120;
 
@@ -17,22 +20,19 @@ const FIT_DEBOUNCE_MS = 120;
 export function usePlannerCamera(sheetHeight: number): (lines: Coordinate[][]) => void {
   const { mapController, planner } = useServices();
   const insets = useSafeAreaInsets();
-  const { height: windowHeight } = useWindowDimensions();
+  const mapHeight = useWindowDimensions().height - useBottomTabBarHeight();
   const isSample = useInstalledPackage('base')?.entry.isSample;
   const resultToFit = usePlannerState(({ result, shouldFitCamera, isComputing }) =>
     shouldFitCamera && !isComputing && result.status === 'found' ? result : null,
   );
 
+  const bottom = CLEARANCE.bottom + sheetHeight;
+  const topClearance = CLEARANCE.top + insets.top + (isSample ? SAMPLE_LABEL_CLEARANCE : 0);
+  const top = Math.min(topClearance, mapHeight - bottom - MIN_FIT_HEIGHT);
   const fitLines = useCallback(
-    (lines: Coordinate[][]) => {
-      const padding = {
-        ...CLEARANCE,
-        top: CLEARANCE.top + insets.top + (isSample ? SAMPLE_LABEL_CLEARANCE : 0),
-        bottom: CLEARANCE.bottom + sheetHeight,
-      };
-      mapController.moveCamera({ bounds: getViewBounds(lines), padding });
-    },
-    [mapController, insets.top, isSample, sheetHeight],
+    (lines: Coordinate[][]) =>
+      mapController.moveCamera({ bounds: getViewBounds(lines), padding: { ...CLEARANCE, top, bottom } }),
+    [mapController, top, bottom],
   );
 
   const fitResult = useEffectEvent(() => {
@@ -44,7 +44,7 @@ export function usePlannerCamera(sheetHeight: number): (lines: Coordinate[][]) =
   useEffect(() => {
     const timer = setTimeout(fitResult, FIT_DEBOUNCE_MS);
     return () => clearTimeout(timer);
-  }, [resultToFit, sheetHeight, windowHeight]);
+  }, [resultToFit, sheetHeight, mapHeight]);
 
   // Returning from another sheet keeps the view that the user had.
   useEffect(() => planner.clearCameraFit, [planner]);

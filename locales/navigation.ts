@@ -37,11 +37,12 @@ export const navigationStrings = defineStrings({
     showMap: 'Show map',
     nextStop: (label: string) => `Next: ${label}`,
     skipStop: 'Skip',
-    hazardAhead: {
+    hazardAtDistance: {
       ford: (distance: string) => `Ford in ${distance}`,
       closed: (distance: string) => `Road closed in ${distance}`,
       impassable: (distance: string) => `Impassable in ${distance}`,
     },
+    hazardAhead: { ford: 'Ford ahead', closed: 'Road closed ahead', impassable: 'Impassable ahead' },
     hazardHere: { ford: 'Ford here', closed: 'This road is closed', impassable: 'This road is impassable' },
     hazardAdvice: { ford: 'Stop and check it', closed: 'Turn back', impassable: 'Turn back' },
     snowAdvice: 'Ride on only if the snow is safe',
@@ -110,11 +111,12 @@ export const navigationStrings = defineStrings({
     showMap: 'Sýna kort',
     nextStop: (label) => `Næst: ${label}`,
     skipStop: 'Sleppa',
-    hazardAhead: {
+    hazardAtDistance: {
       ford: (distance) => `Vað eftir ${distance}`,
       closed: (distance) => `Lokað eftir ${distance}`,
       impassable: (distance) => `Ófært eftir ${distance}`,
     },
+    hazardAhead: { ford: 'Vað fram undan', closed: 'Lokað fram undan', impassable: 'Ófært fram undan' },
     hazardHere: { ford: 'Vað hér', closed: 'Vegurinn er lokaður', impassable: 'Vegurinn er ófær' },
     hazardAdvice: {
       ford: 'Kannaðu vaðið',

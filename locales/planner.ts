@@ -50,6 +50,7 @@ export const plannerStrings = defineStrings({
     activeOptions: { allowFRoads: 'F-roads', allowTracks: 'Tracks' },
     badges: {
       stopsShort: 'Stops short',
+      shorterWalk: 'Shorter way exists',
       glacier: 'Glacier',
       ferry: 'Ferry',
       mountainVehiclesOnly: 'Mountain vehicles',
@@ -102,6 +103,8 @@ export const plannerStrings = defineStrings({
         message:
           'Crevasses can lie hidden under snow, and the map does not show them. Go only with a guide and glacier equipment.',
       },
+      shorterWalkTitle: (distance: string) => `A much shorter way: ${distance}`,
+      shorterWalk: 'It follows a track or an F-road, which your settings rule out.',
       ferry: 'Check the timetable and book ahead. Waiting time is not included.',
       seasonalRoad:
         'This road is seasonal and can be closed outside summer. Check that it is open before you go.',
@@ -133,7 +136,7 @@ export const plannerStrings = defineStrings({
         'The route could not be worked out. If it happens again, repair or update the Base map in Settings.',
     },
     recheck: {
-      none: 'Checked again: the route is the same as when you saved it.',
+      none: 'Checked again: same route.',
       newClosure: 'Checked again: part of the route has closed since you saved it.',
       newFord: 'Checked again: the route has more fords than when you saved it.',
       distance: (savedDistance: string) =>
@@ -189,6 +192,7 @@ export const plannerStrings = defineStrings({
     activeOptions: { allowFRoads: 'F-vegir', allowTracks: 'Slóðar' },
     badges: {
       stopsShort: 'Ekki alla leið',
+      shorterWalk: 'Styttri leið í boði',
       glacier: 'Jökull',
       ferry: 'Ferja',
       mountainVehiclesOnly: 'Fært fjallabílum',
@@ -242,6 +246,8 @@ export const plannerStrings = defineStrings({
         message:
           'Sprungur geta leynst undir snjó og kortið sýnir þær ekki. Farðu aðeins með leiðsögumanni og hafðu jöklabúnað meðferðis.',
       },
+      shorterWalkTitle: (distance) => `Mun styttri leið: ${distance}`,
+      shorterWalk: 'Hún liggur um slóða eða F-veg sem stillingarnar þínar útiloka.',
       ferry: 'Skoðaðu áætlunina og bókaðu fyrir fram. Biðtími er ekki talinn með.',
       seasonalRoad:
         'Vegurinn getur verið lokaður utan sumartíma. Athugaðu hvort hann er opinn áður en þú leggur af stað.',
@@ -273,7 +279,7 @@ export const plannerStrings = defineStrings({
         'Ekki tókst að reikna leiðina. Ef það gerist aftur skaltu gera við grunnkortið eða uppfæra það í stillingum.',
     },
     recheck: {
-      none: 'Yfirfarið: leiðin er sú sama og þegar þú vistaðir hana.',
+      none: 'Yfirfarið: leiðin er óbreytt.',
       newClosure: 'Yfirfarið: hluti leiðarinnar hefur lokast síðan þú vistaðir hana.',
       newFord: 'Yfirfarið: fleiri vöð eru á leiðinni en þegar þú vistaðir hana.',
       distance: (savedDistance) =>

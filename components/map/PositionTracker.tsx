@@ -1,8 +1,6 @@
 import { useEffect, useMemo, type RefObject } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { getReliableCourseDeg, isFixStale } from '@/core/location/fix';
 import { canReceiveFixes } from '@/core/location/location-permission';
-import { NO_PADDING } from '@/core/map/camera';
 import type { MapViewHandle } from '@/core/map/map-view';
 import { getRouteBearingDeg } from '@/core/navigation/guidance';
 import { useCompassHeading } from '@/hooks/use-compass-heading';
@@ -20,10 +18,10 @@ const FOLLOW_DURATION_MS = 950;
 /** Draws the position on the home map, and moves the camera with it in the follow modes. */
 export function PositionTracker({ mapRef }: { mapRef: RefObject<MapViewHandle | null> }): null {
   const { colors } = useTheme();
-  const { height } = useWindowDimensions();
   const isNavigating = useIsNavigating();
   const followMode = useMapState((state) => state.followMode);
   const zoom = useMapState((state) => state.followZoom);
+  const padding = useMapState((state) => state.followPadding);
   const nowMs = useCurrentTime(10_000);
   const latestFix = useFix();
   // Guidance drops outliers and inaccurate fixes, which must not move the marker or the camera either.
@@ -48,11 +46,8 @@ export function PositionTracker({ mapRef }: { mapRef: RefObject<MapViewHandle | 
   // A vehicle that stands still has no course.
   const routeBearingDeg = useGuidance(getRouteBearingDeg);
   const bearingDeg = followMode === 'headingUp' ? (headingDeg ?? routeBearingDeg ?? undefined) : 0;
-  // Navigation places the position below the centre, to show more of the road ahead.
-  const topPadding = isNavigating ? Math.round(height / 5) : 0;
   useEffect(() => {
     if (followMode === 'off' || lat === undefined || lon === undefined) return;
-    const padding = { ...NO_PADDING, top: topPadding };
     mapRef.current?.moveCamera({
       center: { lat, lon },
       zoom,
@@ -61,7 +56,7 @@ export function PositionTracker({ mapRef }: { mapRef: RefObject<MapViewHandle | 
       durationMs: FOLLOW_DURATION_MS,
       easing: 'linear',
     });
-  }, [mapRef, followMode, lat, lon, zoom, bearingDeg, topPadding]);
+  }, [mapRef, followMode, lat, lon, zoom, bearingDeg, padding]);
 
   return null;
 }

@@ -8,11 +8,13 @@ import { useMapState } from '@/hooks/use-map-state';
 import { useServices } from '@/hooks/use-services';
 import { useStrings } from '@/hooks/use-strings';
 
-/** The banner above and the panel below each cover about this fraction of the window. */
-const COVERED_WINDOW_FRACTION = 0.27;
+/** The turn banner covers at most this fraction of the map above the controls. */
+const BANNER_FRACTION = 0.5;
+const SIDE_PADDING = 40;
+const MARKER_RADIUS = 20;
 
 /** Shows the rest of the route while the camera follows the position, and re-centres when it does not. */
-export function CameraButton(): ReactElement {
+export function CameraButton({ controlsY }: { controlsY: number }): ReactElement {
   const services = useServices();
   const { mapController } = services;
   const strings = useStrings().navigation;
@@ -22,10 +24,14 @@ export function CameraButton(): ReactElement {
   function showOverview(): void {
     const state = services.navigator.store.getState();
     if (state.status !== 'guiding') return;
-    const coveredHeight = Math.round(height * COVERED_WINDOW_FRACTION);
     mapController.moveCamera({
       bounds: getViewBounds([getRemainingGeometry(state.trip, state.progressM)]),
-      padding: { top: coveredHeight, right: 40, bottom: coveredHeight, left: 40 },
+      padding: {
+        top: Math.round(controlsY * BANNER_FRACTION),
+        right: SIDE_PADDING,
+        bottom: Math.round(height - controlsY) + MARKER_RADIUS,
+        left: SIDE_PADDING,
+      },
     });
   }
 

@@ -5,7 +5,8 @@ import { Icon } from '@/components/ui/Icon';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { getWarnedHazards } from '@/core/navigation/guidance';
 import { isClosureFor } from '@/core/routing/restrictions';
-import { useGuidance } from '@/hooks/use-navigator';
+import type { Hazard } from '@/core/routing/route';
+import { useGuidance, useSignalStatus } from '@/hooks/use-navigator';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/hooks/use-theme';
 import { BANNER_STYLE } from './banner-style';
@@ -20,15 +21,19 @@ function HazardBanner({ isFord }: { isFord: boolean }): ReactElement | null {
   const { colors, name: themeName } = useTheme();
   const strings = useStrings().navigation;
   const { formatDistance } = useFormatter();
+  const hasSignal = useSignalStatus() === 'available';
+
+  function formatTitle(type: Hazard['type'], distanceM: number): string {
+    if (distanceM < IMMEDIATE_DISTANCE_M) return strings.hazardHere[type];
+    // Without fixes the distance would stay constant while the hazard gets nearer.
+    return hasSignal ? strings.hazardAtDistance[type](formatDistance(distanceM)) : strings.hazardAhead[type];
+  }
+
   const warning = useGuidance((state) => {
     const hazard = getWarnedHazards(state).find(({ type }) => (type === 'ford') === isFord);
     if (!hazard) return null;
     const { type, name } = hazard;
-    const distanceM = hazard.distanceFromStartM - state.progressM;
-    const title =
-      distanceM < IMMEDIATE_DISTANCE_M
-        ? strings.hazardHere[type]
-        : strings.hazardAhead[type](formatDistance(distanceM));
+    const title = formatTitle(type, hazard.distanceFromStartM - state.progressM);
     const isSnowCovered = type === 'impassable' && !isClosureFor(type, state.trip.options.vehicle);
     return { type, name, title, advice: isSnowCovered ? strings.snowAdvice : strings.hazardAdvice[type] };
   });

@@ -5,6 +5,7 @@ import { RoadShield } from '@/components/ui/RoadShield';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { SPACING, type ColorName } from '@/constants/theme';
 import type { Instruction, Interruption } from '@/hooks/use-instruction';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { ManeuverIcon } from './ManeuverIcon';
 
@@ -29,6 +30,7 @@ export function InstructionIcon({ instruction, color, size }: PartProps & { size
 /** The road after a maneuver, or the stop at which it ends. */
 export function InstructionTarget({ instruction, color }: PartProps): ReactElement | null {
   const isShortWindow = useIsShortWindow();
+  const shieldVariant = useIsLargeText() ? 'captionStrong' : 'bodyStrong';
   if (instruction.type !== 'maneuver') return null;
   const { stopLabel, maneuver } = instruction;
   const roadNumber = stopLabel ? null : maneuver.roadNumber;
@@ -36,7 +38,7 @@ export function InstructionTarget({ instruction, color }: PartProps): ReactEleme
   if (!roadNumber && !name) return null;
   return (
     <View style={styles.target}>
-      {roadNumber ? <RoadShield roadNumber={roadNumber} variant="bodyStrong" color={color} /> : null}
+      {roadNumber ? <RoadShield roadNumber={roadNumber} variant={shieldVariant} color={color} /> : null}
       <ThemedText
         variant={isShortWindow ? 'bodyStrong' : 'subtitle'}
         color={color}

@@ -5,31 +5,33 @@ import { RecordButton } from '@/components/tracks/RecordButton';
 import { MapButton } from '@/components/ui/MapButton';
 import { MAP_CONTROL, SPACING } from '@/constants/theme';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
-import { useRecorderState } from '@/hooks/use-recorder';
 import { useServices } from '@/hooks/use-services';
 import { useStrings } from '@/hooks/use-strings';
 import { CameraButton } from './CameraButton';
 import { Speedometer } from './Speedometer';
 
+interface NavigationControlsProps {
+  isGuiding: boolean;
+  /** The distance from the window's top to the controls. */
+  controlsY: number;
+}
+
 /** Two columns along the edges, or one row in a short window, where columns would cover the hazard banners. */
-export function NavigationControls({ isGuiding }: { isGuiding: boolean }): ReactElement {
+export function NavigationControls({ isGuiding, controlsY }: NavigationControlsProps): ReactElement {
   const { setLowPower } = useServices().navigator;
   const strings = useStrings().navigation;
   const isRow = useIsShortWindow();
-  const isRecording = useRecorderState((state) => state.recording !== null);
-  // The recording panel lifts the row to the position marker, which needs the gap.
-  const hasRecordButton = !(isRow && isRecording);
   return (
     <View style={styles.controls}>
       <View style={isRow ? styles.row : [styles.column, styles.reversedColumn]}>
         {isGuiding && <Speedometer />}
-        {isGuiding && <CameraButton />}
+        {isGuiding && <CameraButton controlsY={controlsY} />}
       </View>
       <View style={isRow ? styles.row : styles.column}>
         {isGuiding && (
           <MapButton icon="battery-50" label={strings.lowPower} onPress={() => setLowPower(true)} />
         )}
-        {hasRecordButton && <RecordButton />}
+        <RecordButton />
         <EmergencyButton />
       </View>
     </View>

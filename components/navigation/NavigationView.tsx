@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SampleMapLabel } from '@/components/map/SampleMapLabel';
 import { RecordingPanel } from '@/components/tracks/RecordingPanel';
@@ -7,6 +7,7 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { MAP_CONTROL } from '@/constants/theme';
 import { getWarnedHazards } from '@/core/navigation/guidance';
 import { useBackButton } from '@/hooks/use-back-button';
+import { useFollowPadding } from '@/hooks/use-follow-padding';
 import { useGuidance, useIsLowPower, useNavigatorState } from '@/hooks/use-navigator';
 import { useServices } from '@/hooks/use-services';
 import { useStrings } from '@/hooks/use-strings';
@@ -30,6 +31,13 @@ export function NavigationView(): ReactElement {
   const hasHazardWarning = useGuidance((state) => getWarnedHazards(state).length > 0);
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
   const [isLockNoticeDismissed, setIsLockNoticeDismissed] = useState(false);
+  const { height } = useWindowDimensions();
+  const [controlsY, setControlsY] = useState(height / 2);
+  useFollowPadding(controlsY);
+
+  function measureControlsY({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setControlsY(insets.top + layout.y + layout.height + MAP_CONTROL.gap);
+  }
 
   useBackButton(() => {
     if (arrivedTrip) endNavigation();
@@ -40,7 +48,7 @@ export function NavigationView(): ReactElement {
   if (isLowPower) return <LowPowerView />;
   return (
     <View style={[styles.container, insets]}>
-      <View style={styles.banners}>
+      <View style={styles.banners} onLayout={measureControlsY}>
         {!arrivedTrip && (
           <>
             <ManeuverArrow />
@@ -54,7 +62,7 @@ export function NavigationView(): ReactElement {
         )}
         <SampleMapLabel />
       </View>
-      <NavigationControls isGuiding={!arrivedTrip} />
+      <NavigationControls isGuiding={!arrivedTrip} controlsY={controlsY} />
       <RecordingPanel isCompact />
       {arrivedTrip ? <ArrivalCard trip={arrivedTrip} /> : <TripPanel />}
       {isConfirmingEnd && (

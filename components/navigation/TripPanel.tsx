@@ -7,6 +7,7 @@ import { ThemedText } from '@/components/ui/ThemedText';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { getNextViaPoint, getRemainingHazards } from '@/core/navigation/guidance';
 import { countHazards } from '@/core/planner/route-summary';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useGuidance } from '@/hooks/use-navigator';
 import { useServices } from '@/hooks/use-services';
 import { useStrings } from '@/hooks/use-strings';
@@ -36,12 +37,15 @@ function RemainingHazards(): ReactElement | null {
 function TripFigures(): ReactElement | null {
   const strings = useStrings().navigation;
   const figures = useTripFigures();
+  const isLargeText = useIsLargeText();
   if (!figures) return null;
   return (
     <View accessible style={styles.flexible}>
-      <ThemedText variant="figure">{strings.arrivalAt(figures.arrivalTime)}</ThemedText>
-      <ThemedText variant="bodyStrong" color="textMuted" maxFontSizeMultiplier={1.3}>
-        {`${figures.remainingDistance} · ${figures.remainingTime}`}
+      <ThemedText variant="figure" maxFontSizeMultiplier={1.2}>
+        {strings.arrivalAt(figures.arrivalTime)}
+      </ThemedText>
+      <ThemedText variant="bodyStrong" color="textMuted" maxFontSizeMultiplier={1.2}>
+        {[figures.remainingDistance, figures.remainingTime].join(isLargeText ? '\n' : ' · ')}
       </ThemedText>
     </View>
   );

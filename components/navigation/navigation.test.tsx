@@ -3,7 +3,7 @@ import { BackHandler, Platform } from 'react-native';
 import { GRANTED_PERMISSIONS } from '@/dev/fakes/fake-phone';
 import { pressButton } from '@/test/support/press-button';
 import { renderPlanner, START } from '@/test/support/render-planner';
-import { createManeuver, createWaypoint } from '@/test/support/synthetic-route';
+import { createHazard, createManeuver, createWaypoint } from '@/test/support/synthetic-route';
 
 test('the turn banner gives the roundabout exit and the road', async () => {
   const roundabout = createManeuver('roundabout', 400, {
@@ -15,6 +15,12 @@ test('the turn banner gives the roundabout exit and the road', async () => {
   await pressButton('Navigate');
   await act(() => phone.emitFix(START));
   expect(screen.getByRole('banner')).toHaveTextContent(/400 m.*Roundabout, exit 3.*249.*Þórsmerkurvegur/);
+});
+
+test('a ford warning has no distance without a signal', async () => {
+  await renderPlanner(() => ({ hazards: [createHazard('ford', 500)] }));
+  await pressButton('Navigate');
+  expect(screen.getByRole('alert')).toHaveTextContent(/Ford ahead/);
 });
 
 test('the map follows the GPS course while the compass is 30° off', async () => {

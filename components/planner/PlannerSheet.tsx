@@ -11,6 +11,7 @@ import { getSpanGeometry } from '@/core/planner/route-summary';
 import { getDefaultPlanName } from '@/core/planner/waypoints';
 import type { Hazard, Route } from '@/core/routing/route';
 import { VEHICLE_RULES } from '@/core/routing/vehicles';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { usePlannerState } from '@/hooks/use-planner';
 import { usePlannerCamera } from '@/hooks/use-planner-camera';
 import { useServices } from '@/hooks/use-services';
@@ -34,6 +35,7 @@ export function PlannerSheet(): ReactElement {
   const { planner } = useServices();
   const strings = useStrings().planner;
   const { height: windowHeight } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const sheetRef = useRef<BottomSheet>(null);
   const openCount = usePlannerState((state) => state.openCount);
   const plannedRoute = usePlannerState(selectPlannedRoute);
@@ -70,7 +72,7 @@ export function PlannerSheet(): ReactElement {
       ref={sheetRef}
       title={title}
       subtitle={plannedRoute ? optionLabels.filter(Boolean).join(' · ') : strings.waypoints.hint}
-      leading={<IconTile icon={VEHICLE_ICONS[options.vehicle]} color="teal" size={40} />}
+      leading={!isShortWindow && <IconTile icon={VEHICLE_ICONS[options.vehicle]} color="teal" size={40} />}
       collapsedHeight={collapsedHeight}
       isDragToCloseEnabled={false}
       onClose={planner.closePlanner}

@@ -30,6 +30,7 @@ export function RouteBadges({ route }: { route: Route }): ReactElement {
   const weatherLevel = useRouteWeatherWarnings(route)[0]?.level;
   const isRoadDataOutdated = useIsFeedOutdated('roadReports') && route.segmentSpans.length > 0;
   const selectedRoute = usePlannerState(selectPlannedRoute);
+  const warningTypes = route.warnings.map(({ type }) => type);
   const roadCaution = getRoadCaution(route);
   return (
     <>
@@ -37,14 +38,13 @@ export function RouteBadges({ route }: { route: Route }): ReactElement {
       {weatherLevel && (
         <RouteBadge icon="weather-windy" label={levels[weatherLevel]} tone={WARNING_TONES[weatherLevel]} />
       )}
-      {route.warnings.some(({ type }) => type === 'glacier') && (
-        <RouteBadge icon="snowflake-alert" label={badges.glacier} />
-      )}
+      {warningTypes.includes('glacier') && <RouteBadge icon="snowflake-alert" label={badges.glacier} />}
       {getUnreachedWaypoints(route).some(isMajorWarning) && (
         <RouteBadge icon="map-marker-alert-outline" label={badges.stopsShort} tone="warning" />
       )}
-      {route.warnings.some(({ type }) => type === 'ferry') && (
-        <RouteBadge icon="ferry" label={badges.ferry} tone="warning" />
+      {warningTypes.includes('ferry') && <RouteBadge icon="ferry" label={badges.ferry} tone="warning" />}
+      {warningTypes.includes('shorterWalk') && (
+        <RouteBadge icon="walk" label={badges.shorterWalk} tone="warning" />
       )}
       {selectedRoute?.route === route && <DetourBadge plannedRoute={selectedRoute} />}
       {roadCaution && <RouteBadge icon="alert-outline" label={badges[roadCaution]} tone="warning" />}

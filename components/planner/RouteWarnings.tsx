@@ -36,6 +36,7 @@ function UnreachedWaypointNotice({
 
 function WarningNotice({ warning, plannedRoute }: WarningNoticeProps<RouteWarning>): ReactElement | null {
   const { warnings: strings, wayTypes } = useStrings().planner;
+  const { formatDistance } = useFormatter();
   const createOptionsAction = useOptionsAction();
   const navigation = useAppNavigation();
   const conditionsAction = {
@@ -63,6 +64,15 @@ function WarningNotice({ warning, plannedRoute }: WarningNoticeProps<RouteWarnin
       );
     case 'fordsUnavoidable':
       return <Notice tone="warning" icon="waves" {...strings.fordsUnavoidable} />;
+    case 'shorterWalk':
+      return (
+        <Notice
+          icon="walk"
+          title={strings.shorterWalkTitle(formatDistance(warning.distanceM))}
+          message={strings.shorterWalk}
+          action={createOptionsAction(warning.requiredOptions)}
+        />
+      );
     case 'ferry': {
       const title = [wayTypes.ferry, warning.name].filter(Boolean).join(': ');
       return <Notice icon="ferry" title={title} message={strings.ferry} />;

@@ -3,11 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useStrings } from '@/hooks/use-strings';
 
 /** Expands and collapses the enclosing sheet, for users who cannot drag it. */
 export function SheetToggleButton(): ReactElement {
   const strings = useStrings().planner;
+  const isLargeText = useIsLargeText();
   const { animatedIndex, collapse, expand } = useBottomSheet();
   const [isExpanded, setIsExpanded] = useState(false);
 
@@ -18,11 +21,17 @@ export function SheetToggleButton(): ReactElement {
     },
   );
 
-  return (
-    <Button
-      label={isExpanded ? strings.showMap : strings.details}
-      variant="outlined"
-      onPress={isExpanded ? collapse : expand}
-    />
-  );
+  const label = isExpanded ? strings.showMap : strings.details;
+  const toggleSheet = isExpanded ? collapse : expand;
+  // A label would take a second row from the collapsed sheet.
+  if (isLargeText)
+    return (
+      <IconButton
+        icon={isExpanded ? 'chevron-down' : 'chevron-up'}
+        label={label}
+        color="tint"
+        onPress={toggleSheet}
+      />
+    );
+  return <Button label={label} variant="outlined" onPress={toggleSheet} />;
 }

@@ -55,33 +55,30 @@ export function WaypointList(): ReactElement {
       </View>
       <Divider />
       <View style={styles.actions}>
-        <View style={styles.flexible}>
-          <Button
-            label={canAddVia ? strings.addVia : strings.limit(MAX_VIA_POINT_COUNT)}
-            icon="plus"
-            variant="text"
-            isDisabled={!canAddVia}
-            onPress={() =>
-              navigation.navigate('WaypointSearch', {
-                waypointIndex: waypoints.length - 1,
-                isInsertion: true,
-              })
-            }
-            style={styles.addButton}
+        <Button
+          label={canAddVia ? strings.addVia : strings.limit(MAX_VIA_POINT_COUNT)}
+          icon="plus"
+          variant="text"
+          isDisabled={!canAddVia}
+          onPress={() =>
+            navigation.navigate('WaypointSearch', { waypointIndex: waypoints.length - 1, isInsertion: true })
+          }
+          style={styles.addButton}
+        />
+        <View style={styles.listActions}>
+          <IconButton
+            icon="swap-vertical"
+            label={strings.reverse}
+            color="tint"
+            onPress={() => planner.editWaypoints({ type: 'reverse' })}
+          />
+          <IconButton
+            icon="eraser"
+            label={strings.clear}
+            color="tint"
+            onPress={() => planner.editWaypoints({ type: 'clear' })}
           />
         </View>
-        <IconButton
-          icon="swap-vertical"
-          label={strings.reverse}
-          color="tint"
-          onPress={() => planner.editWaypoints({ type: 'reverse' })}
-        />
-        <IconButton
-          icon="eraser"
-          label={strings.clear}
-          color="tint"
-          onPress={() => planner.editWaypoints({ type: 'clear' })}
-        />
       </View>
     </Card>
   );
@@ -101,7 +98,8 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     pointerEvents: 'none',
   },
-  actions: { flexDirection: 'row', alignItems: 'center' },
-  addButton: { alignSelf: 'flex-start', gap: 14, paddingRight: 0, maxWidth: '100%' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  listActions: { flexDirection: 'row', marginLeft: 'auto' },
+  addButton: { gap: 14, paddingRight: 0, maxWidth: '100%' },
   flexible: { flex: 1 },
 });

@@ -25,6 +25,7 @@ export function WaypointRow({ waypoint, index, waypointCount }: WaypointRowProps
   const navigation = useAppNavigation();
   const role = getWaypointRole(index, waypointCount);
   const label = waypoint === 'position' ? strings.myPosition : (waypoint?.label ?? strings.choose[role]);
+  const hasEditButtons = waypointCount > 2;
   const isFirst = index === 0;
   const connectorColor = { backgroundColor: colors.border };
 
@@ -52,13 +53,17 @@ export function WaypointRow({ waypoint, index, waypointCount }: WaypointRowProps
         <ThemedText
           variant="bodyStrong"
           color={waypoint ? 'text' : 'tint'}
-          numberOfLines={2}
+          // A single word shrinks instead of breaking.
+          numberOfLines={label.includes(' ') ? 2 : 1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.8}
+          maxFontSizeMultiplier={hasEditButtons ? 1.3 : 1.7}
           style={styles.label}
         >
           {label}
         </ThemedText>
       </Touchable>
-      {waypointCount > 2 && (
+      {hasEditButtons && (
         <>
           <IconButton
             icon={isFirst ? 'arrow-down' : 'arrow-up'}

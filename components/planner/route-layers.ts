@@ -125,12 +125,13 @@ export function createRouteMarkerLayers(colors: ThemeColors): OverlayLayer[] {
       id: 'route-waypoint-number',
       type: 'symbol',
       filter: ['has', 'text'],
-      // Collision detection leaves one legible number where a round trip starts and ends.
+      // Where discs overlap, collision detection keeps the highest number, whose disc is on top.
       layout: {
         'text-field': ['get', 'text'],
         'text-font': [MAP_FONTS.semiBold],
         'text-size': 14,
         'text-padding': 0,
+        'symbol-sort-key': ['-', ['to-number', ['get', 'text']]],
       },
       paint: { 'text-color': colors.onTint },
     },

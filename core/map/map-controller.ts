@@ -4,7 +4,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Adapters, ReadonlyStore } from '@/core/adapters';
 import type { LatLon } from '@/core/geo/lat-lon';
 import { createStoredValue } from '@/core/storage/stored-value';
-import type { Camera, CameraMove, MapOverlay } from './map-view';
+import { NO_PADDING } from './camera';
+import type { Camera, CameraMove, MapOverlay, Padding } from './map-view';
 
 export type FollowMode = 'off' | 'follow' | 'headingUp';
 
@@ -27,6 +28,8 @@ export interface MapState {
   followMode: FollowMode;
   /** The zoom that the camera holds while it follows the position. */
   followZoom: number;
+  /** Offsets the followed position from the centre of the view. */
+  followPadding: Padding;
   sheet: MapSheet | null;
   overlays: HomeOverlay[];
 }
@@ -44,6 +47,7 @@ export interface MapController {
   /** A gesture on the map turns it off. */
   setFollowMode(followMode: FollowMode): void;
   setFollowZoom(followZoom: number): void;
+  setFollowPadding(followPadding: Padding): void;
   /** Follows the position north-up, zoomed in to at least `DEFAULT_FOLLOW_ZOOM`. */
   startFollowing(): void;
   openSheet(sheet: MapSheet): void;
@@ -68,6 +72,7 @@ export function createMapController({ keyValueStore }: Pick<Adapters, 'keyValueS
     pendingMove: null,
     followMode: 'off',
     followZoom: DEFAULT_FOLLOW_ZOOM,
+    followPadding: NO_PADDING,
     sheet: null,
     overlays: [],
   }));
@@ -89,6 +94,7 @@ export function createMapController({ keyValueStore }: Pick<Adapters, 'keyValueS
     },
     setFollowMode: (followMode) => store.setState({ followMode }),
     setFollowZoom: (followZoom) => store.setState({ followZoom }),
+    setFollowPadding: (followPadding) => store.setState({ followPadding }),
     startFollowing() {
       const followZoom = Math.max(DEFAULT_FOLLOW_ZOOM, store.getState().camera?.zoom ?? 0);
       store.setState({ followMode: 'follow', followZoom });

@@ -9,6 +9,7 @@ const MAJOR_WARNING_TYPES: RouteWarning['type'][] = [
   'snowCoveredSection',
   'mountainVehiclesOnly',
   'glacier',
+  'shorterWalk',
 ];
 const MAIN_ROAD_COUNT = 3;
 const MIN_MAIN_ROAD_FRACTION = 0.1;
