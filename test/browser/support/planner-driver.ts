@@ -19,14 +19,17 @@ export async function getPlannedRoute({ page }: AppDriver) {
 /** Fills the planner without going through search. */
 export async function openPlannedRoute(
   app: AppDriver,
-  waypoints: [Waypoint, Waypoint],
+  waypoints: Waypoint[],
   options: Partial<RouteOptions> = {},
 ) {
   await app.page.evaluate(
     (inputs) => {
       const { planner } = window.preview.services;
-      planner.routeFrom(inputs.waypoints[0]);
-      planner.routeTo(inputs.waypoints[1]);
+      planner.editWaypoints({ type: 'clear' });
+      planner.routeFrom(inputs.waypoints[0]!);
+      planner.routeTo(inputs.waypoints.at(-1)!);
+      for (const waypoint of inputs.waypoints.slice(1, -1))
+        planner.editWaypoints({ type: 'addVia', waypoint });
       planner.updateOptions(inputs.options);
     },
     { waypoints, options },

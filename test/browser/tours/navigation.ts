@@ -1,63 +1,111 @@
-import type { Page } from '@playwright/test';
-import type { GuidingState } from '@/core/navigation/navigation-state';
 import { getRemainingGeometry } from '@/core/navigation/trip';
-import type { Route } from '@/core/routing/route';
+import type { Maneuver, Route } from '@/core/routing/route';
+import type { AppDriver } from '@/test/browser/support/app-driver';
+import { getGuidingState } from '@/test/browser/support/locked-drive';
 import { HELLA, LANDMANNALAUGAR, openPlannedRoute } from '@/test/browser/support/planner-driver';
-import { launchWithFrozenClock, moveAlongLine, setPermissions, type Tour } from './tour';
+import { launchWithFrozenClock, moveAlongLine, setPermissions, simulateReadFailure, type Tour } from './tour';
 
 const SPEED_MS = 20;
-const APPROACH_DISTANCE_M = 600;
+const APPROACH_DISTANCE_M = 400;
+const HIGHLAND_OPTIONS = { vehicle: '4x4', allowFRoads: true } as const;
+const LEIRUBAKKI = { label: 'Leirubakki', lat: 63.9945, lon: -20.015 };
+const BLAHNUKUR = { label: 'Bláhnúkur', lat: 63.9765, lon: -19.069 };
 
 /** Jumps to a point shortly before the target, and drives from there. */
-async function driveTo(page: Page, getTargetM: (route: Route) => number) {
-  const trip = await page.evaluate(
-    () => (window.preview.services.navigator.store.getState() as GuidingState).trip,
-  );
+async function driveTo(app: AppDriver, getTargetM: (route: Route) => number) {
+  const { trip } = await getGuidingState(app);
   const line = getRemainingGeometry(trip, getTargetM(trip.route) - APPROACH_DISTANCE_M);
-  await moveAlongLine(page, { line, speedMs: SPEED_MS, durationS: APPROACH_DISTANCE_M / SPEED_MS });
+  await moveAlongLine(app.page, { line, speedMs: SPEED_MS, durationS: APPROACH_DISTANCE_M / SPEED_MS });
+}
+
+async function driveSouth(app: AppDriver, durationS: number) {
+  const { lat, lon } = (await app.getPhoneState()).position!;
+  await moveAlongLine(app.page, {
+    line: [
+      [lon, lat],
+      [lon, lat - 0.01],
+    ],
+    speedMs: SPEED_MS,
+    durationS,
+  });
+}
+
+function findFirstTurn({ maneuvers }: Route) {
+  return maneuvers.find(({ distanceFromStartM }) => distanceFromStartM > 1000)!;
+}
+
+function findFordM({ hazards }: Route) {
+  return hazards.find(({ type }) => type === 'ford')!.distanceFromStartM;
 }
 
 export const NAVIGATION_TOUR: Tour = [
   {
-    name: 'turn',
-    expectedText: 'Guidance pauses while the screen is locked',
+    name: 'waiting',
+    expectedText: 'Waiting for GPS',
     async enterState({ app, page }) {
       await launchWithFrozenClock(app, { phone: { position: HELLA } });
       await setPermissions(app, { backgroundLocation: 'denied' });
-      await openPlannedRoute(app, [HELLA, LANDMANNALAUGAR], { vehicle: '4x4', allowFRoads: true });
+      await page.evaluate(() => window.preview.movement.advanceSeconds(90));
+      await openPlannedRoute(app, [HELLA, LEIRUBAKKI, LANDMANNALAUGAR], HIGHLAND_OPTIONS);
       await app.pressButton('Navigate');
-      await driveTo(
-        page,
-        ({ maneuvers }) =>
-          maneuvers.find(({ distanceFromStartM }) => distanceFromStartM > 1000)!.distanceFromStartM - 200,
-      );
     },
   },
   {
-    name: 'off-route',
-    expectedText: 'Off route',
+    name: 'turn',
+    expectedText: 'Turn right',
+    enterState: ({ app }) => driveTo(app, (route) => findFirstTurn(route).distanceFromStartM - 100),
+  },
+  {
+    name: 'screen-lock-dialog',
+    expectedText: 'To keep it going',
+    enterState: ({ app }) => app.pressButton(/^Guidance pauses/),
+  },
+  {
+    name: 'screen-lock-denied',
+    expectedText: 'Open settings',
+    enterState: ({ app }) => app.pressButton('Continue'),
+  },
+  {
+    name: 'roundabout',
+    expectedText: 'Roundabout, exit 1',
     async enterState({ app, page }) {
-      const { lat, lon } = (await app.getPhoneState()).position!;
-      // A re-route would follow after 10 s.
-      await moveAlongLine(page, {
-        line: [
-          [lon, lat],
-          [lon, lat - 0.01],
-        ],
-        speedMs: SPEED_MS,
-        durationS: 9,
+      await app.pressButton('Cancel');
+      await setPermissions(app, { backgroundLocation: 'granted' });
+      // The sample map has no roundabout.
+      const { route, options, start, stops } = (await getGuidingState(app)).trip;
+      const turn = findFirstTurn(route);
+      const maneuvers: Maneuver[] = route.maneuvers.toSpliced(
+        route.maneuvers.indexOf(turn),
+        1,
+        { ...turn, type: 'roundabout', exitNumber: 1 },
+        { ...turn, type: 'left', distanceFromStartM: turn.distanceFromStartM + 100 },
+      );
+      await page.evaluate((plannedRoute) => window.preview.services.navigator.startNavigation(plannedRoute), {
+        route: { ...route, maneuvers },
+        options,
+        waypoints: [start!, ...stops],
       });
+    },
+  },
+  { name: 'off-route', expectedText: 'Off route', enterState: ({ app }) => driveSouth(app, 9) },
+  { name: 'rerouted', expectedText: 'New route from here.', enterState: ({ app }) => driveSouth(app, 9) },
+  {
+    name: 'overview',
+    expectedText: 'Via point',
+    async enterState({ app }) {
+      await driveTo(app, ({ legs }) => legs[0]!.distanceM - 300);
+      await app.pressButton('Show the whole route');
     },
   },
   {
     name: 'ford-while-recording',
     expectedText: /^Ford in/,
     async enterState({ app, page }) {
-      await setPermissions(app, { backgroundLocation: 'granted' });
-      await driveTo(page, ({ hazards }) => hazards[0]!.distanceFromStartM - 1000);
+      await app.pressButton('Re-centre');
+      await driveTo(app, (route) => findFordM(route) - 1200);
       await app.pressButton('Record');
       await page.getByRole('button', { name: 'Stop' }).waitFor();
-      await driveTo(page, ({ hazards }) => hazards[0]!.distanceFromStartM - 400);
+      await driveTo(app, (route) => findFordM(route) - 800);
     },
   },
   { name: 'low-power', expectedText: 'Show map', enterState: ({ app }) => app.pressButton('Low-power view') },
@@ -70,27 +118,58 @@ export const NAVIGATION_TOUR: Tour = [
     },
   },
   {
+    name: 'location-denied',
+    expectedText: 'Location off',
+    enterState: ({ app }) => app.pressButton('Show map'),
+  },
+  {
     name: 'signal-lost',
     expectedText: 'GPS lost',
     async enterState({ app, page }) {
       await setPermissions(app, { foregroundLocation: 'granted' });
-      await app.pressButton('Show map');
-      await page.evaluate(() => window.preview.movement.advanceSeconds(300));
+      await page.evaluate(() => window.preview.movement.advanceSeconds(30));
+    },
+  },
+  {
+    name: 'closed-road',
+    expectedText: 'This road is closed',
+    async enterState({ app, page, providerServer }) {
+      await driveTo(app, (route) => findFordM(route) - 400);
+      const { segmentSpans } = (await getGuidingState(app)).trip.route;
+      providerServer.configure({ closedSegmentIds: segmentSpans.map(({ segmentId }) => segmentId) });
+      await page.evaluate(() => window.preview.services.conditions.refresh('roads'));
     },
   },
   {
     name: 'arrival',
-    expectedText: /^(You have arrived|The route ends here)$/,
-    enterState: ({ page }) => driveTo(page, ({ distanceM }) => distanceM + 100),
+    expectedText: 'You have arrived',
+    enterState: ({ app }) => driveTo(app, ({ distanceM }) => distanceM + 100),
+  },
+  {
+    name: 'route-end',
+    expectedText: 'The route ends here',
+    async enterState({ app }) {
+      await app.pressButton('Done');
+      await openPlannedRoute(app, [HELLA, BLAHNUKUR], HIGHLAND_OPTIONS);
+      await app.pressButton('Navigate');
+    },
   },
   {
     name: 'interrupted',
     expectedText: 'Continue navigating?',
     async enterState({ app }) {
       await app.pressButton('Done');
-      await openPlannedRoute(app, [LANDMANNALAUGAR, HELLA], { vehicle: '4x4', allowFRoads: true });
+      await openPlannedRoute(app, [LANDMANNALAUGAR, HELLA], HIGHLAND_OPTIONS);
       await app.pressButton('Navigate');
       await app.restart();
+    },
+  },
+  {
+    name: 'resume-failed',
+    expectedText: 'No route was found from here',
+    async enterState({ app, page }) {
+      await simulateReadFailure(page, 'router');
+      await app.pressButton('Continue');
     },
   },
 ];

@@ -1,7 +1,52 @@
-import { AKUREYRI, HELLA, LANDMANNALAUGAR, openPlannedRoute } from '@/test/browser/support/planner-driver';
+import { expect, type Page } from '@playwright/test';
+import type { RouteWarning } from '@/core/routing/route';
+import type { AppDriver } from '@/test/browser/support/app-driver';
+import {
+  AKUREYRI,
+  getPlannedRoute,
+  HELLA,
+  LANDMANNALAUGAR,
+  openPlannedRoute,
+} from '@/test/browser/support/planner-driver';
 import { launchWithFrozenClock, scrollToText, setPermissions, simulateReadFailure, type Tour } from './tour';
 
 const KOLBEINSEY = { label: 'Kolbeinsey', lat: 67.149, lon: -18.684 };
+const KIRKJUBAEJARKLAUSTUR = { label: 'Kirkjubæjarklaustur', lat: 63.789, lon: -18.054 };
+const FROSTASTADAVATN = { label: 'Frostastaðavatn', lat: 64.02, lon: -19.045 };
+/** No single route of the sample map has these. */
+const RARE_WARNINGS: RouteWarning[] = [
+  { type: 'glacier' },
+  { type: 'snowCoveredSection' },
+  { type: 'mountainVehiclesOnly' },
+  { type: 'shorterWalk', distanceM: 6200, requiredOptions: { allowTracks: true } },
+  { type: 'fordsUnavoidable' },
+  { type: 'ferry', name: 'Herjólfur' },
+  { type: 'seasonalRoad', roadNumber: '939', name: 'Axarvegur' },
+  { type: 'unreadableRestriction', roadNumber: null, name: null },
+  { type: 'waypointNotReached', waypointIndex: 0, distanceM: 400, requiredOptions: { vehicle: 'foot' } },
+];
+
+async function expandSheet(app: AppDriver) {
+  // A click on a sheet that is still opening would scroll the page.
+  await expect(app.page.getByRole('button', { name: 'Details' })).toBeInViewport({ ratio: 1 });
+  await app.pressButton('Details');
+  await app.page.getByRole('button', { name: 'Map', exact: true }).waitFor();
+}
+
+/** Replaces the warnings of the planner's route, until it is computed again. */
+async function injectWarnings(page: Page, routeWarnings: RouteWarning[]) {
+  await page.evaluate(async (warnings) => {
+    const { mapData, planner } = window.preview.services;
+    const router = (await mapData.router.load())!;
+    const { findRouteInSlices } = router;
+    router.findRouteInSlices = async (request) => {
+      const result = await findRouteInSlices(request);
+      return result.status === 'found' ? { ...result, route: { ...result.route, warnings } } : result;
+    };
+    await planner.recomputeRoute();
+    router.findRouteInSlices = findRouteInSlices;
+  }, routeWarnings);
+}
 
 export const PLANNER_TOUR: Tour = [
   {
@@ -29,8 +74,7 @@ export const PLANNER_TOUR: Tour = [
     name: 'options',
     expectedText: 'Allow F-roads',
     async enterState({ app, page }) {
-      await app.pressButton('Details');
-      await page.getByRole('button', { name: 'Map', exact: true }).waitFor();
+      await expandSheet(app);
       await scrollToText(page, /^Hella$/);
     },
   },
@@ -42,13 +86,24 @@ export const PLANNER_TOUR: Tour = [
   },
   { name: 'save-dialog', expectedText: /^Name$/, enterState: ({ app }) => app.pressButton('Save plan') },
   {
+    name: 'saved-toast',
+    expectedText: 'Share GPX',
+    enterState: ({ app }) => app.pressButton('Cancel'),
+    toast: {
+      getText: ({ planner }) => planner.planSaved,
+      async trigger({ app, page }, { common, planner }) {
+        await app.pressButton(planner.savePlan);
+        await app.pressButton(common.save);
+        await page.getByRole('textbox').waitFor({ state: 'hidden' });
+      },
+    },
+  },
+  {
     name: 'saved-plan',
     expectedText: 'Open in planner',
-    async enterState({ app, page }) {
-      await app.pressButton('Save');
+    async enterState({ app }) {
       await app.openTab('Tracks');
       await app.pressButton(/^Hella → Akureyri/);
-      await page.getByText('Saved under').waitFor({ state: 'hidden' });
     },
   },
   {
@@ -57,23 +112,81 @@ export const PLANNER_TOUR: Tour = [
     enterState: ({ page }) => scrollToText(page, 'Open in planner'),
   },
   {
-    name: 'closed-road',
-    expectedText: 'Part of this route is closed or impassable',
+    name: 'saved-plan-unchanged',
+    expectedText: 'same route',
+    enterState: ({ app }) => app.pressButton('Open in planner'),
+  },
+  {
+    name: 'saved-plan-detour',
+    expectedText: 'The usual way is closed',
     async enterState({ app, page, providerServer }) {
-      await app.pressButton('Back');
-      await app.openTab('Map');
-      await app.pressButton('Close');
-      providerServer.configure({ scenario: 'winterStorm' });
+      const { segmentSpans } = await getPlannedRoute(app);
+      const { segmentId } = segmentSpans.find(({ roadNumber }) => roadNumber === 'F26')!;
+      providerServer.configure({ closedSegmentIds: [segmentId] });
       await page.evaluate(() => window.preview.services.conditions.refresh('roads'));
-      await openPlannedRoute(app, [HELLA, LANDMANNALAUGAR], { vehicle: '4x4', allowFRoads: true });
+      await expandSheet(app);
     },
   },
   {
+    name: 'via-points',
+    expectedText: 'Add via point',
+    async enterState({ app, page }) {
+      await openPlannedRoute(app, [HELLA, LANDMANNALAUGAR, KIRKJUBAEJARKLAUSTUR], {
+        allowTracks: true,
+        avoidFords: true,
+      });
+      await expandSheet(app);
+      await scrollToText(page, /^Hella$/);
+    },
+  },
+  {
+    name: 'minor-warnings',
+    expectedText: 'Herjólfur',
+    async enterState({ page }) {
+      await injectWarnings(page, RARE_WARNINGS);
+      await scrollToText(page, 'Herjólfur');
+    },
+  },
+  { name: 'badges', expectedText: /^Glacier$/, enterState: ({ app }) => app.pressButton('Map') },
+  {
+    name: 'major-warnings',
+    expectedText: 'crosses a glacier',
+    async enterState({ app, page }) {
+      await expandSheet(app);
+      await scrollToText(page, 'crosses a glacier');
+    },
+  },
+  {
+    name: 'without-detailed-map',
+    expectedText: 'need the Detailed map',
+    async enterState({ app, page }) {
+      await page.evaluate(() => window.preview.services.packages.deletePackage('detailed'));
+      await openPlannedRoute(app, [HELLA, LANDMANNALAUGAR], { allowTracks: false, avoidFords: false });
+      await expandSheet(app);
+      await scrollToText(page, /^Ascent$/);
+    },
+  },
+  {
+    name: 'closed-road',
+    expectedText: 'Part of this route is closed or impassable',
+    async enterState({ app, page, providerServer }) {
+      await app.pressButton('Map');
+      providerServer.configure({ scenario: 'winterStorm' });
+      await page.evaluate(() => window.preview.services.conditions.refresh('roads'));
+    },
+  },
+  { name: 'closed-road-details', expectedText: 'Road conditions', enterState: ({ app }) => expandSheet(app) },
+  {
     name: 'stops-short',
     expectedText: 'A car may not use F-roads',
-    async enterState({ app, page }) {
-      await app.pressButton('Details');
-      await page.evaluate(() => window.preview.services.planner.updateOptions({ vehicle: 'car' }));
+    enterState: ({ page }) =>
+      page.evaluate(() => window.preview.services.planner.updateOptions({ vehicle: 'car' })),
+  },
+  {
+    name: 'no-route-for-vehicle',
+    expectedText: 'rule out the way there',
+    async enterState({ page }) {
+      await page.evaluate((start) => window.preview.services.planner.routeFrom(start), FROSTASTADAVATN);
     },
   },
   {
@@ -85,13 +198,17 @@ export const PLANNER_TOUR: Tour = [
     },
   },
   {
-    name: 'location-denied',
-    expectedText: 'Location off',
-    async enterState({ app, page }) {
-      await app.pressButton('Close');
-      await setPermissions(app, { foregroundLocation: 'denied' });
+    name: 'waiting-for-fix',
+    expectedText: 'Waiting for a GPS fix',
+    async enterState({ page }) {
+      await page.evaluate(() => window.preview.movement.advanceSeconds(90));
       await page.evaluate((destination) => window.preview.services.planner.routeTo(destination), AKUREYRI);
     },
+  },
+  {
+    name: 'location-denied',
+    expectedText: 'Location off',
+    enterState: ({ app }) => setPermissions(app, { foregroundLocation: 'denied' }),
   },
   {
     name: 'failed',
