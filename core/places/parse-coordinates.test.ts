@@ -29,6 +29,13 @@ test.each([
   `63°59'36.0"N 19°03'39.6"W`,
   '63º 59’ 36’’ N, 19º 3’ 39,6’’ V',
   '63 59 36 N 19 03 39.6 W',
+  '6359.600,N,01903.660,W',
+  '6359.600N 01903.660W',
+  '6359.600, -1903.660',
+  'N6359.600 W01903.660',
+  '$GPGGA,123519.00,6359.6000,N,01903.6600,W,1,08,0.9,595.4,M,66.9,M,,*47',
+  '$GPRMC,123519,A,6359.600,N,01903.660,W,022.4,084.4,230326,011.1,W*6A',
+  '63,99333N 19,06100W',
   'geo:63.99333,-19.061?z=14',
   'https://maps.example/@63.99333,-19.061,15z',
   'https://maps.example/#map=15/63.99333/-19.061',
@@ -54,6 +61,10 @@ test.each([
   '163.9, -219.1',
 ])('finds no coordinates in %j', (text) => {
   expect(parseCoordinates(text)).toBeNull();
+});
+
+test('reads degrees, minutes and seconds without separators', () => {
+  expect(parseCoordinates('640900N 0215700W')).toEqual({ lat: 64.15, lon: -21.95 });
 });
 
 test('a longitude marked as east stays east', () => {

@@ -5,7 +5,7 @@ const MAX_TEXT_LENGTH = 400;
 const DEGREES = String.raw`\d{1,3}`;
 const SIXTIETHS = String.raw`\d{1,2}(?:[.,]\d+)?`;
 
-/** Both angles of a pair use one notation. Earlier notations win when several match at the same position. */
+/** Both angles of a pair use one notation. Earlier notations take precedence when several match at the same position. */
 const ANGLE_NOTATIONS = [
   String.raw`${DEGREES} ?° ?${SIXTIETHS}(?: ?' ?${SIXTIETHS}(?: ?")?| ?')?`,
   String.raw`${DEGREES}[ :]\d{1,2}[ :]${SIXTIETHS}`,
@@ -32,7 +32,6 @@ export function isInMapRegion({ lat, lon }: LatLon): boolean {
 
 function normalizeSymbols(text: string): string {
   return text
-    .toUpperCase()
     .replace(/[º˚]/g, '°')
     .replace(/[′’‘´`]/g, "'")
     .replace(/[″”“]|''/g, '"')
@@ -40,6 +39,14 @@ function normalizeSymbols(text: string): string {
     .replace(/%2C/g, ',')
     .replace(/\bM?(LAT(ITUDE)?|LON(G|GITUDE)?|LNG)\b[.:=]?|#MAP=\d+|\+/g, ' ')
     .replace(/\s+/g, ' ');
+}
+
+/** Separates the digits of NMEA's `6408.123,N` and of aviation's `640807N` into degrees, minutes and seconds. */
+function unpackAngles(text: string): string {
+  return text
+    .replace(/(\d), ?([NSEW])(?=,|$)/g, '$1$2')
+    .replace(/(?<![\d.])(-?\d{2,3})(\d\d\.\d+)/g, ' $1°$2')
+    .replace(/(?<![\d.,])(\d{2,3})(\d\d)(\d\d)?(?=[NSEW](?![A-Z]))/g, "$1°$2'$3");
 }
 
 /** NaN when the minutes or seconds are 60 or more. */
@@ -64,16 +71,16 @@ function parsePair(latText: string, lonText: string): LatLon | null {
 export function parseCoordinates(text: string): LatLon | null {
   const head = text.slice(0, MAX_TEXT_LENGTH);
   if (!/\d\D+\d/.test(head)) return null;
-  const normalizedText = normalizeSymbols(head);
+  const normalizedText = normalizeSymbols(unpackAngles(head.trim().toUpperCase()));
   const [match] = PAIR_PATTERNS.map((pattern) => pattern.exec(normalizedText))
     .filter((candidate) => candidate !== null)
     .sort((first, second) => first.index - second.index);
   if (!match) return null;
 
-  const readings = [parsePair(match[1]!, match[2]!), parsePair(match[2]!, match[1]!)].filter(
+  const candidates = [parsePair(match[1]!, match[2]!), parsePair(match[2]!, match[1]!)].filter(
     (point) => point !== null,
   );
   // Two plain integers outside the region are more likely house numbers or a name, such as 10-11.
-  const isUnmistakable = /°|\d[.,]\d.*\d[.,]\d/.test(match[0]);
-  return readings.find(isInMapRegion) ?? (isUnmistakable ? (readings[0] ?? null) : null);
+  const isUnambiguous = /°|\d[.,]\d.*\d[.,]\d/.test(match[0]);
+  return candidates.find(isInMapRegion) ?? (isUnambiguous ? (candidates[0] ?? null) : null);
 }
