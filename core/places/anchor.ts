@@ -31,16 +31,19 @@ function findNamedPlace(word: QueryTerm, rows: PlaceRow[]): Anchor | undefined {
     row && {
       word,
       row,
-      peers: namesakes.filter(({ prominence }) => prominence >= row.prominence - MAX_PEER_PROMINENCE_GAP),
+      candidates: namesakes.filter(
+        ({ prominence }) => prominence >= row.prominence - MAX_PEER_PROMINENCE_GAP,
+      ),
     }
   );
 }
 
-/** Decides which of several words says where to look: the last, unless the query starts with a town. */
+/** Selects the word that gives the location: the last, unless the first is a town or a more prominent area. */
 export function selectAnchor(words: QueryTerm[], rows: PlaceRow[]): Anchor | undefined {
   if (words.length < 2) return undefined;
   const first = findNamedPlace(words[0]!, rows);
   const last = findNamedPlace(words.at(-1)!, rows);
   if (last && AREA_CATEGORIES.includes(last.row.category)) return last;
-  return first?.row.category === 'town' ? first : last;
+  if (!first || !AREA_CATEGORIES.includes(first.row.category)) return last;
+  return first.row.category === 'town' || first.row.prominence > (last?.row.prominence ?? 0) ? first : last;
 }

@@ -4,7 +4,7 @@ import type { LatLon } from '@/core/geo/lat-lon';
 import { getDistanceM } from '@/core/geo/measure';
 import { getPlaneDistanceM, projectToPlane } from '@/core/geo/plane';
 import type { LayerName } from './index-format';
-import { buildPlaceRowQuery, type PlaceRow } from './place-row';
+import { queryPlaceRows, type PlaceRow } from './place-row';
 
 /** Enough that a second statement is rarely needed. */
 const INITIAL_BUCKET_COUNT = 6;
@@ -12,9 +12,9 @@ const INITIAL_BUCKET_COUNT = 6;
 const LAYER_QUERY =
   'SELECT first_bucket_id AS firstBucketId, bucket_tree AS bytes FROM layers WHERE name = ?';
 
-const NEAREST_QUERY = buildPlaceRowQuery(`
+const NEAREST_QUERY = `
   SELECT place_id FROM json_each(?3) CROSS JOIN bucket_points ON bucket_id = value
-  ORDER BY (x - ?1) * (x - ?1) + (y - ?2) * (y - ?2), place_id LIMIT ?4`);
+  ORDER BY (x - ?1) * (x - ?1) + (y - ?2) * (y - ?2), place_id LIMIT ?4`;
 
 /** A layer's points are stored in buckets. Only the R-tree of the buckets' bounds is held in memory. */
 interface Layer {
@@ -51,7 +51,12 @@ export function createNearestFinder(connection: SqlConnection): FindNearestRows 
 
     function readNearestRows(bucketIndexes: number[]): Promise<PlaceRow[]> {
       const bucketIds = bucketIndexes.map((bucketIndex) => firstBucketId + bucketIndex);
-      return connection.queryRows(NEAREST_QUERY, [origin.x, origin.y, JSON.stringify(bucketIds), count]);
+      return queryPlaceRows(connection, NEAREST_QUERY, [
+        origin.x,
+        origin.y,
+        JSON.stringify(bucketIds),
+        count,
+      ]);
     }
 
     const initialRows = await readNearestRows(bucketTree.neighbors(origin.x, origin.y, INITIAL_BUCKET_COUNT));

@@ -8,10 +8,8 @@ import { createNearestFinder } from './nearest';
 import { isInMapRegion, parseCoordinates } from './parse-coordinates';
 import { parseQuery } from './parse-query';
 import type { PlaceIndex } from './place';
-import { buildPlaceRowQuery, toPlace, type PlaceRow } from './place-row';
+import { queryPlaceRows, toPlace, type PlaceRow } from './place-row';
 import { searchPlaceRows, type SearchDependencies } from './search-places';
-
-const PLACE_QUERY = buildPlaceRowQuery('SELECT ? AS place_id');
 
 /** The file never changes, so one read lock can last for the connection. The page cache is 8 MB. */
 const CONNECTION_SETTINGS = 'PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -8000';
@@ -28,13 +26,13 @@ async function verifyFormatVersion(connection: SqlConnection): Promise<void> {
 async function readPlaceRow(connection: SqlConnection, placeId: string): Promise<PlaceRow | undefined> {
   const parsedId = parsePlaceId(placeId);
   if (!parsedId) return undefined;
-  const rows = await connection.queryRows<PlaceRow>(PLACE_QUERY, [parsedId.rowId]);
+  const rows = await queryPlaceRows(connection, 'SELECT ? AS place_id', [parsedId.rowId]);
   if (parsedId.houseNumber === null) return rows[0];
   const addresses = await findAddresses(connection, rows, parsedId.houseNumber);
   return addresses.find(({ row }) => row.id === placeId)?.row;
 }
 
-/** Loads the schema and the upper pages of each table while the keyboard opens, and exposes a damaged file. */
+/** Loads the schema and the upper pages of each table while the keyboard opens, and detects a damaged file. */
 async function warmUpIndex(dependencies: SearchDependencies): Promise<void> {
   for (const text of WARM_UP_TEXTS) await searchPlaceRows(dependencies, parseQuery(text)!, ICELAND_CENTER);
   await dependencies.findNearestRows('named', ICELAND_CENTER, 1);

@@ -14,7 +14,7 @@ export const MATCH_SCORES = {
 
 /** Added to a prefix in proportion to how much of the name it covers. */
 const COMPLETION_BONUS = 14;
-/** A genitive is more often the start of a compound: `snæfells` is on its way to Snæfellsjökull. */
+/** A genitive is more often the start of a compound: `snæfells` is a prefix of Snæfellsjökull. */
 const GENITIVE_PENALTY = 20;
 const FURTHER_TYPO_PENALTY = 16;
 const MIN_DECLINED_LENGTH = 3;

@@ -10,7 +10,7 @@ import { isStopWord } from './vocabulary';
 export const PROMINENCE_WEIGHT = 0.8;
 export const NEARNESS = { maxScore: 14, halfScoreDistanceM: 20_000 };
 
-/** Outweighs any prominence, so a place that explains every word beats one that does not. */
+/** Outweighs any prominence, so a place that matches every word outranks one that does not. */
 const UNMATCHED_QUERY_WORD_PENALTY = 85;
 export const UNMATCHED_NAME_WORD_PENALTY = 20;
 const FURTHER_NAME_WORD_PENALTY = 3;
@@ -26,7 +26,7 @@ export interface Anchor {
   word: QueryTerm;
   row: PlaceRow;
   /** `row` and its namesakes of similar prominence, any of which the word can mean. */
-  peers: PlaceRow[];
+  candidates: PlaceRow[];
 }
 
 export interface RankingContext {
@@ -46,10 +46,10 @@ export interface RankedPlace {
 /** Scores `word` as a description of where the place is. */
 function scoreLocation(word: QueryTerm, row: PlaceRow, anchor?: Anchor): number {
   const scores = (row.localityWords?.split(' ') ?? []).map(word.scoreMatch);
-  if (anchor?.word === word && !anchor.peers.some(({ id }) => id === row.id)) {
+  if (anchor?.word === word && !anchor.candidates.some(({ id }) => id === row.id)) {
     const position = projectToPlane(row);
     const distanceM = Math.min(
-      ...anchor.peers.map((peer) => getPlaneDistanceM(projectToPlane(peer), position)),
+      ...anchor.candidates.map((candidate) => getPlaneDistanceM(projectToPlane(candidate), position)),
     );
     const relativeDistance = distanceM / (ANCHOR_RADIUS_M + anchor.row.extentM / 2);
     if (relativeDistance < 1)
@@ -97,7 +97,10 @@ function scoreName(foldedName: string, row: PlaceRow, context: RankingContext): 
     // The first phrase contains the category words, so the name has already matched them.
     return score === 0 ? -Infinity : score - (phraseIndex === 0 ? 0 : categoryPenalty);
   });
-  const score = Math.max(...phraseScores, scoreWords(foldedName, row, context) - categoryPenalty);
+  // One word against one word is the usual case, and the phrase has already covered it.
+  const isSingleWordPair = query.phrases[0] === query.words[0] && !foldedName.includes(' ');
+  const wordScore = isSingleWordPair ? -Infinity : scoreWords(foldedName, row, context) - categoryPenalty;
+  const score = Math.max(...phraseScores, wordScore);
   return foldedName === query.foldedText && query.categories.length === 0 ? score + FOLDED_TEXT_BONUS : score;
 }
 
@@ -110,7 +113,7 @@ function rankPlace(row: PlaceRow, context: RankingContext): RankedPlace {
   const nameScores = row.foldedNames
     .split(NAME_SEPARATOR)
     .map((name, nameIndex) => scoreName(name, row, context) - (nameIndex === 0 ? 0 : OTHER_NAME_PENALTY));
-  // Someone who types accents means them. Someone who types none may just lack the keys.
+  // Typed accents are significant. Missing ones are not, because the keyboard may lack them.
   const isLiteral =
     query.literalText !== query.foldedText && row.name.toLowerCase().startsWith(query.literalText);
   const matchScore = Math.max(...nameScores) + (isLiteral ? LITERAL_TEXT_BONUS : 0);

@@ -14,7 +14,7 @@ import { planTypoLookup, promoteCorrections } from './typo-policy';
 import { PREPOSITIONS } from './vocabulary';
 
 const MAX_RESULT_COUNT = 20;
-/** Results this far behind the best one are noise. */
+/** Results that score this much less than the best one are dropped. */
 const MAX_SCORE_GAP = 85;
 const ADDRESS_BONUS = { sameLetter: 30, otherLetter: 24 };
 const NEARBY = { count: 5, radiusM: 8000, maxBonus: 20, maxOriginCount: 3 };
@@ -27,7 +27,7 @@ export interface SearchDependencies {
 
 type Search = SearchDependencies & RankingContext;
 
-/** A single letter among other words would only fetch noise; the phrase covers it. */
+/** A single letter among other words matches too many names to look up; the phrase covers it. */
 function listLookupTerms({ phrases, words }: ParsedQuery): QueryTerm[] {
   return [...new Set([...phrases, ...words.filter((word) => word.key.length > 1)])];
 }
@@ -105,13 +105,13 @@ async function findRankedMatches(search: Search): Promise<RankedPlace[]> {
   return ranked;
 }
 
-/** `Víti Askja`: when a category word leads nowhere, it may be a name. */
+/** `Víti Askja`: when a category word gives no good match, it is retried as a name. */
 async function addCategoryWordNames(search: Search, ranked: RankedPlace[]): Promise<RankedPlace[]> {
   const { categories, literalText } = search.query;
   const [best] = ranked;
-  const isAnswered =
+  const hasGoodMatch =
     best && (best.matchScore >= MATCH_SCORES.prefix || categories.includes(best.row.category));
-  if (categories.length === 0 || isAnswered) return ranked;
+  if (categories.length === 0 || hasGoodMatch) return ranked;
   const query = parseQuery(literalText, { prefersNames: true });
   if (!query || query.categories.length === categories.length) return ranked;
   return sortRankedPlaces([...ranked, ...(await findRankedMatches({ ...search, query }))]);

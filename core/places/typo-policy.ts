@@ -4,13 +4,13 @@ import { MATCH_SCORES, type QueryTerm } from './query-term';
 import type { RankedPlace } from './ranking';
 import { getMaxEditCount } from './typos';
 
-/** A whole-name match with this score beats every correction. */
+/** A whole-name match with this score outranks every correction. */
 const CONFIDENT_SCORE = 150;
 /** Text that starts a name this prominent, or this many names, is taken to be unfinished and not mistyped. */
 const CONFIDENT_COMPLETION = { prominence: 45, count: 10 };
 const MAX_EDITED_KEY_COUNT = 2;
 const MAX_EDITED_KEY_LENGTH = 20;
-/** One typo can spoil most trigrams of a key this short. */
+/** One typo can change most trigrams of a key this short. */
 const MAX_SHORT_KEY_LENGTH = 7;
 const PROMOTED_CORRECTIONS = { count: 2, minProminence: 45, maxDisplacedProminence: 30 };
 
@@ -34,8 +34,8 @@ function isConfident(query: ParsedQuery, matches: RankedPlace[]): boolean {
 export function planTypoLookup(query: ParsedQuery, ranked: RankedPlace[]): TypoLookup | null {
   const matches = ranked.filter(({ matchScore }) => matchScore >= MATCH_SCORES.prefix);
   if (isConfident(query, matches)) return null;
-  const suspectWords = query.words.filter((word) => query.words.length === 1 || !isWordFound(word, ranked));
-  const keys = [...new Set([...suspectWords, query.phrases.at(-1)!])]
+  const unmatchedWords = query.words.filter((word) => query.words.length === 1 || !isWordFound(word, ranked));
+  const keys = [...new Set([...unmatchedWords, query.phrases.at(-1)!])]
     .map(({ key }) => key)
     .filter((key) => getMaxEditCount(key) > 0);
   if (keys[0] === undefined) return null;

@@ -7,25 +7,20 @@ export function getMaxEditCount(key: string): number {
   return key.length < 13 ? 2 : 3;
 }
 
-interface SingleEdits {
-  /** The keys that one deletion or transposition gives. */
-  keys: string[];
-  /** Any letter between a head and its tail gives one substitution or insertion. */
-  gaps: [head: string, tail: string][];
+/** The keys that one deletion or transposition turns `key` into. */
+export function listDeletionsAndTranspositions(key: string): string[] {
+  return [...key].flatMap((letter, index) => {
+    const head = key.slice(0, index);
+    const tail = key.slice(index + 1);
+    // Deleting a letter can bring two equal letters together, which a key holds as one.
+    const deletion = tail[0] === key[index - 1] ? head + tail.slice(1) : head + tail;
+    return tail ? [deletion, toSearchKey(head + tail[0] + letter + tail.slice(1))] : deletion;
+  });
 }
 
-export function listSingleEdits(key: string): SingleEdits {
-  const edits: SingleEdits = { keys: [], gaps: [] };
-  for (let index = 0; index < key.length; index++) {
-    const head = key.slice(0, index);
-    const letter = key[index];
-    const tail = key.slice(index + 1);
-    edits.gaps.push([head, letter + tail], [head, tail]);
-    // Deleting a letter can bring two equal letters together, which a key holds as one.
-    edits.keys.push(tail[0] === key[index - 1] ? head + tail.slice(1) : head + tail);
-    if (tail) edits.keys.push(toSearchKey(head + tail[0] + letter + tail.slice(1)));
-  }
-  return edits;
+/** Maps each proper prefix of `key` to the remaining suffix. */
+export function getSuffixesByPrefix(key: string): Record<string, string> {
+  return Object.fromEntries([...key].map((_, index) => [key.slice(0, index), key.slice(index)]));
 }
 
 /** The three-letter substrings of `key`, in order. The first one marks the start of the key. */
