@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ThemeColors } from '@/constants/theme';
 import { toCoordinate, type LatLon } from '@/core/geo/lat-lon';
 import { getBearingDeg, getBearingDeltaDeg } from '@/core/geo/measure';
-import { OVERLAY_SPRITES } from '@/core/map-style/style-assets';
+import { MAP_FONTS, OVERLAY_SPRITES } from '@/core/map-style/style-assets';
 import type { MapOverlay, Padding } from '@/core/map/map-view';
 import { createFeatureCollection, createPointFeature } from '@/core/map/overlay-data';
 import { useMapOverlay } from './use-map-overlay';
@@ -15,11 +15,12 @@ const SEARCH_BAR_CLEARANCE = 72;
 /** Shows the actions and the coordinates. The forecast below them is one drag away. */
 const COLLAPSED_SHEET_HEIGHT = 320;
 
-function createMarkerOverlay(point: LatLon, colors: ThemeColors): MapOverlay {
+/** The pin takes part in label placement, so the map hides the labels that it would otherwise cover. */
+function createMarkerOverlay(point: LatLon, label: string, colors: ThemeColors): MapOverlay {
   return {
     id: 'selection',
     slot: 'slot-marker',
-    data: createFeatureCollection([createPointFeature(toCoordinate(point), {})]),
+    data: createFeatureCollection([createPointFeature(toCoordinate(point), { label })]),
     layers: [
       {
         id: 'selection-pin',
@@ -29,9 +30,21 @@ function createMarkerOverlay(point: LatLon, colors: ThemeColors): MapOverlay {
           'icon-size': 1.75,
           'icon-offset': [0, -10],
           'icon-allow-overlap': true,
-          'icon-ignore-placement': true,
+          'text-field': ['get', 'label'],
+          'text-font': [MAP_FONTS.semiBold],
+          'text-size': 15,
+          'text-anchor': 'top',
+          'text-offset': [0, 0.2],
+          'text-allow-overlap': true,
         },
-        paint: { 'icon-color': colors.tint, 'icon-halo-color': colors.surface, 'icon-halo-width': 1.5 },
+        paint: {
+          'icon-color': colors.tint,
+          'icon-halo-color': colors.surface,
+          'icon-halo-width': 1.5,
+          'text-color': colors.tint,
+          'text-halo-color': colors.surface,
+          'text-halo-width': 2,
+        },
       },
     ],
   };
@@ -48,17 +61,18 @@ export function useSheetPadding(): Padding {
   return { top: insets.top + SEARCH_BAR_CLEARANCE, right: 0, bottom, left: 0 };
 }
 
-/** Draws a pin at `point`, and pans to it when it lies in the lower part of the map, where the sheet opens. */
-export function useSelectionMarker(point: LatLon | null): void {
+/** Draws a pin with `label` at `point`, and pans to it when it lies in the lower part of the map, under the sheet. */
+export function useSelectionMarker(point: LatLon | null, label = ''): void {
   const { mapController } = useServices();
   const { colors } = useTheme();
   const padding = useSheetPadding();
-  const [isFramedByOpener] = useState(() => mapController.store.getState().pendingMove !== null);
-  useMapOverlay(useMemo(() => point && createMarkerOverlay(point, colors), [point, colors]));
+  // A screen that opens the sheet together with a camera move has already framed the point.
+  const [hadPendingMove] = useState(() => mapController.store.getState().pendingMove !== null);
+  useMapOverlay(useMemo(() => point && createMarkerOverlay(point, label, colors), [point, label, colors]));
 
   const revealPoint = useEffectEvent(({ lat, lon }: LatLon) => {
     const { camera } = mapController.store.getState();
-    if (!camera || isFramedByOpener) return;
+    if (!camera || hadPendingMove) return;
     const screenAngleDeg = getBearingDeltaDeg(camera.bearingDeg, getBearingDeg(camera.center, { lat, lon }));
     if (Math.abs(screenAngleDeg) > 90) mapController.moveCamera({ center: { lat, lon }, padding });
   });

@@ -4,6 +4,7 @@ import { defineStrings } from './define-strings';
 export const searchStrings = defineStrings({
   en: {
     fieldLabel: 'Place, road or coordinates',
+    shortPlaceholder: 'Search',
     clearQuery: 'Clear the search',
     nearby: 'Find the nearest',
     recent: 'Recent',
@@ -13,8 +14,8 @@ export const searchStrings = defineStrings({
       'No Icelandic letters needed: “Thorsmork” finds Þórsmörk. Addresses and roads such as F208 work too.',
     noResultsTitle: 'No places found',
     noResultsHint: 'Try just the first letters of the name, a road number such as F208, or one of these.',
-    outsideMapHint:
-      'These coordinates are outside Iceland. Check the digits: latitude comes first, as in 64.146, -21.942.',
+    outsideMapTitle: 'These coordinates are outside Iceland',
+    outsideMapHint: 'Check the digits. Latitude comes first, as in 64.146, -21.942.',
     failedTitle: 'The search did not work',
     failedHint: 'Try again. If it keeps failing, check the map in Settings, under Map storage.',
     showMore: (count: number) => `Show ${count} more`,
@@ -27,6 +28,7 @@ export const searchStrings = defineStrings({
     nearestPlace: 'Nearest place',
     trailDetails: 'Trail details',
     trailDetailsHint: 'Length, walking time and elevation profile',
+    placeFailedTitle: 'The place could not be opened',
     missingPlace: 'This place is not in the installed map.',
     groups: {
       place: 'Places',
@@ -92,6 +94,7 @@ export const searchStrings = defineStrings({
       police: 'Police',
       toilets: 'Toilets',
       ferry: 'Ferry terminal',
+      charger: 'Charging station',
       service: 'Shop or service',
       address: 'Address',
       coordinates: 'Coordinates',
@@ -99,6 +102,7 @@ export const searchStrings = defineStrings({
   },
   is: {
     fieldLabel: 'Staður, vegur eða hnit',
+    shortPlaceholder: 'Leita',
     clearQuery: 'Hreinsa leitina',
     nearby: 'Finna í nágrenninu',
     recent: 'Nýlegt',
@@ -107,8 +111,8 @@ export const searchStrings = defineStrings({
     introHint: 'Leitaðu að örnefni, heimilisfangi eða vegnúmeri eins og F208, eða límdu inn hnit.',
     noResultsTitle: 'Enginn staður fannst',
     noResultsHint: 'Prófaðu fyrstu stafina í nafninu, vegnúmer eins og F208 eða einn af þessum flokkum.',
-    outsideMapHint:
-      'Þessi hnit eru utan Íslands. Athugaðu tölurnar: breiddin kemur á undan, t.d. 64.146, -21.942.',
+    outsideMapTitle: 'Hnitin eru utan Íslands',
+    outsideMapHint: 'Athugaðu tölurnar. Breiddin kemur á undan, t.d. 64.146, -21.942.',
     failedTitle: 'Leitin mistókst',
     failedHint: 'Reyndu aftur. Ef það dugar ekki skaltu athuga kortið í stillingum.',
     showMore: (count) => `Sýna ${count} í viðbót`,
@@ -121,6 +125,7 @@ export const searchStrings = defineStrings({
     nearestPlace: 'Næsti staður',
     trailDetails: 'Nánar um gönguleiðina',
     trailDetailsHint: 'Lengd, göngutími og hæðarsnið',
+    placeFailedTitle: 'Ekki tókst að sækja upplýsingar um staðinn',
     missingPlace: 'Þessi staður er ekki á uppsetta kortinu.',
     groups: {
       place: 'Staðir',
@@ -186,6 +191,7 @@ export const searchStrings = defineStrings({
       police: 'Lögregla',
       toilets: 'Salerni',
       ferry: 'Ferjuhöfn',
+      charger: 'Hleðslustöð',
       service: 'Verslun eða þjónusta',
       address: 'Heimilisfang',
       coordinates: 'Hnit',

@@ -29,6 +29,7 @@ const SUBTYPE_SYMBOLS: Record<PlaceSubtype, { icon: IconName; color: TileColorNa
   police: { icon: 'police-badge', color: 'indigo' },
   toilets: { icon: 'human-male-female', color: 'grey' },
   ferry: { icon: 'ferry', color: 'indigo' },
+  charger: { icon: 'ev-station', color: 'green' },
   service: { icon: 'storefront', color: 'grey' },
   address: { icon: 'home-map-marker', color: 'grey' },
   coordinates: { icon: 'crosshairs', color: 'teal' },

@@ -92,12 +92,20 @@ export function PlaceSearch({ label, shortcuts, onSelect }: PlaceSearchProps): R
     if (results === undefined) return <LoadingState />;
     if (results === null) return <MissingMapState />;
     if (results.query === '') return renderSuggestions();
+    if (parseCoordinates(results.query))
+      return (
+        <EmptyState
+          icon="map-marker-off-outline"
+          title={search.outsideMapTitle}
+          hint={search.outsideMapHint}
+        />
+      );
     return (
       <>
         <EmptyState
           icon="map-marker-question-outline"
           title={search.noResultsTitle}
-          hint={parseCoordinates(results.query) ? search.outsideMapHint : search.noResultsHint}
+          hint={search.noResultsHint}
         />
         <CategoryChips onSearch={setQuery} />
       </>

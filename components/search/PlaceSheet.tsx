@@ -3,6 +3,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { ALWAYS_LABELLED_TYPES } from '@/core/map-style/tile-schema';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { usePackageQuery } from '@/hooks/use-package-query';
 import { useCollapsedSheetHeight, useSelectionMarker } from '@/hooks/use-selection-marker';
@@ -30,7 +31,9 @@ function SelectedPlaceSheet({ placeId }: { placeId: string }): ReactElement {
   });
   const title = place ? getPlaceTitle(place, strings) : search.categories.place;
   const trailId = place?.trailId;
-  useSelectionMarker(place ?? null);
+  // The pin hides the place's map label and shows the name itself, except where the map never hides a label.
+  const markerLabel = place && !ALWAYS_LABELLED_TYPES.includes(place.type) ? place.name : '';
+  useSelectionMarker(place ?? null, markerLabel);
 
   // After a map update, `placeId` identifies another place.
   useEffect(
@@ -53,7 +56,7 @@ function SelectedPlaceSheet({ placeId }: { placeId: string }): ReactElement {
       {isError && (
         <Notice
           tone="warning"
-          title={search.failedTitle}
+          title={search.placeFailedTitle}
           message={search.failedHint}
           action={{ label: common.retry, onPress: () => void refetch() }}
         />

@@ -10,7 +10,7 @@ import { useFormatter, useStrings } from '@/hooks/use-strings';
 import { PlaceIcon } from './PlaceIcon';
 import { PointDetails } from './PointDetails';
 
-export function PointSheet({ point }: { point: LatLon }): ReactElement {
+function SelectedPointSheet({ point }: { point: LatLon }): ReactElement {
   const { mapController, mapData } = useServices();
   const { search } = useStrings();
   const formatter = useFormatter();
@@ -40,4 +40,8 @@ export function PointSheet({ point }: { point: LatLon }): ReactElement {
       </PointDetails>
     </Sheet>
   );
+}
+
+export function PointSheet({ point }: { point: LatLon }): ReactElement {
+  return <SelectedPointSheet key={formatDecimalDegrees(point)} point={point} />;
 }

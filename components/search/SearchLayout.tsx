@@ -5,6 +5,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -27,6 +28,7 @@ export function SearchLayout({
   const { common, search } = useStrings();
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const inputRef = useRef<TextInput>(null);
   const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
 
@@ -47,6 +49,7 @@ export function SearchLayout({
           <TextField
             ref={inputRef}
             label={label}
+            placeholder={isLargeText ? search.shortPlaceholder : label}
             icon="magnify"
             value={query}
             onChangeText={onChangeQuery}

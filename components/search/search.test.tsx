@@ -54,6 +54,22 @@ test('a tap on a result centres the map and marks the place', async () => {
   expect(map.getProps().overlays.map(({ id }) => id)).toContain('selection');
 });
 
+test.each([
+  ['names a peak, whose map label it hides', 'Hekla', 'Hekla'],
+  ['does not repeat the name of a hut, which the map always shows', 'Hvanngil', ''],
+])('the pin %s', async (_description, name, label) => {
+  const { map } = await renderMap();
+  await pressButton('Search Iceland');
+  await enterQuery(name);
+
+  await pressButton(new RegExp(name));
+
+  await screen.findByRole('heading', { name });
+  expect(map.getProps().overlays.find(({ id }) => id === 'selection')).toMatchObject({
+    data: { features: [{ properties: { label } }] },
+  });
+});
+
 test('a slow answer to an earlier query does not replace the newer results', async () => {
   const { services } = await renderMap();
   const placeIndex = (await services.mapData.placeIndex.load())!;

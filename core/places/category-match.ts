@@ -3,6 +3,7 @@ import type { PlaceCategory } from './place';
 
 export const BUSINESS_CATEGORIES: PlaceCategory[] = [
   'fuel',
+  'charger',
   'lodging',
   'food',
   'groceries',

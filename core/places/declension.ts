@@ -65,9 +65,11 @@ const ADJECTIVE_PATTERN = new RegExp(`^(?:(${ADJECTIVE_STEMS.join('|')})[aiu]|(h
 
 const MIN_STEM_LENGTH = 2;
 
+/** Null when `key` lacks the ending, or when what remains is too short or has no vowel. */
 function removeEnding(key: string, ending: string): string | null {
-  const stemLength = key.length - ending.length;
-  return stemLength >= MIN_STEM_LENGTH && key.endsWith(ending) ? key.slice(0, stemLength) : null;
+  if (!key.endsWith(ending)) return null;
+  const stem = key.slice(0, key.length - ending.length);
+  return stem.length >= MIN_STEM_LENGTH && /[aeiou]/.test(stem) ? stem : null;
 }
 
 function listIndefiniteForms(key: string): string[] {

@@ -54,6 +54,7 @@ const TYPES_BY_SUBTYPE = {
   police: 'place',
   toilets: 'place',
   ferry: 'place',
+  charger: 'place',
   service: 'place',
   address: 'street',
   coordinates: 'place',

@@ -68,6 +68,10 @@ test.each([
   expect(listBaseForms(getKey(text))).toContain(getKey(name));
 });
 
+test('a stem without a vowel is rejected, so Granni is no form of the airport code GRY', () => {
+  expect(listBaseForms(getKey('Granni'))).not.toContain(getKey('GRY'));
+});
+
 test.each([
   ['hekla', 'hekla', 0],
   ['hkela', 'hekla', 1],

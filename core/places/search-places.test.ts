@@ -1,5 +1,5 @@
 import { openIndexFile, writeFixtureIndex, type PlaceFixture } from '@/test/support/place-fixtures';
-import type { PlaceIndex } from './place';
+import type { PlaceCategory, PlaceIndex } from './place';
 
 const WEST = { locality: 'Vesturland', lat: 64.9, lon: -23 };
 const NORTH = { locality: 'Norðurland', lat: 66, lon: -18 };
@@ -22,7 +22,11 @@ const FIXTURES: PlaceFixture[] = [
   { name: 'Langidalur', category: 'valley', prominence: 52, ...NORTH },
   { name: 'Langidalur', category: 'valley', prominence: 48, ...SOUTH },
   { name: 'Skagfjörðsskáli', category: 'hut', ...SOUTH },
+  { name: 'Þórsmörk', category: 'district', prominence: 75, ...SOUTH },
+  { name: 'Básar', prominence: 50, ...SOUTH },
   { name: 'Hamrar', category: 'campsite', ...SOUTH },
+  { name: 'Orkan', category: 'charger', ...WEST },
+  { name: 'Vörðubraut', category: 'skiLift' as PlaceCategory, ...NORTH },
   { name: 'Landspítali', category: 'hospital', ...SOUTH },
   { name: 'Læknastofan', category: 'health', ...NORTH },
   { name: 'Grímsey', category: 'town', prominence: 60, ...NORTH },
@@ -52,6 +56,7 @@ test.each([
   ['a name that is only a description', 'turf houses', 'Turf Houses, Suðurland'],
   ['a category word as a name beside a landmark', 'viti askja', 'Víti, Norðurland'],
   ['an area that has a namesake', 'Reykholt í Borgarfirði', 'Reykholt, Vesturland'],
+  ['an area followed by a name', 'thorsmork basar', 'Básar, Suðurland'],
   ['a facility that only one namesake has', 'langidalur hut', 'Skagfjörðsskáli, Suðurland'],
   ['an unfinished category word', 'reykholt campsi', 'Hamrar, Suðurland'],
   ['a name with the country in Icelandic', 'Laugavegur, Ísland', 'Laugavegur, Suðurland'],
@@ -59,8 +64,16 @@ test.each([
   expect((await searchLabels(query))[0]).toBe(expected);
 });
 
-test('a search for a hospital leaves out surgeries', async () => {
+test('a search for a hospital excludes clinics', async () => {
   expect(await searchLabels('hospital')).toEqual(['Landspítali, Suðurland']);
+});
+
+test.each(['EV charging', 'hleðslustöð'])('%s finds chargers', async (query) => {
+  expect(await searchLabels(query)).toEqual(['Orkan, Vesturland']);
+});
+
+test('a category from a newer map is read as a plain place', async () => {
+  expect(await placeIndex.searchPlaces('Vörðubraut')).toMatchObject([{ type: 'place', category: 'place' }]);
 });
 
 test('a search for a doctor includes hospitals', async () => {

@@ -32,6 +32,10 @@ const CATEGORY_WORDS: Partial<Record<PlaceCategory, { en: string; is: string }>>
     en: 'fuel, gas, petrol, diesel, gasoline, gas station, gas stations, petrol station, petrol stations, fuel station',
     is: 'eldsneyti, bensín, bensínstöð, bensínstöðvar, dísil',
   },
+  charger: {
+    en: 'charger, chargers, charging, charging station, charging stations, charging point, ev charger, ev chargers, ev charging, ev charging station',
+    is: 'hleðslustöð, hleðslustöðvar, hraðhleðsla, hraðhleðslustöð, hraðhleðslustöðvar, rafhleðsla',
+  },
   peak: {
     en: 'peak, peaks, summit, mountain, mountains, mount, mt',
     is: 'fjall, fjöll, tindur, tindar',

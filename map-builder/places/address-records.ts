@@ -20,6 +20,7 @@ const SUFFIX_CATEGORIES: [pattern: RegExp, category: PlaceCategory][] = [
   [/neyðarskýli|björgunarskýli|skipbrotsmanna/i, 'shelter'],
   [/sæluhús|fjallaskáli|gönguskáli|(gangna|leitar)manna(skáli|hús|kofi)/i, 'hut'],
   [/^viti$/i, 'lighthouse'],
+  [/hleðslustöð/i, 'charger'],
 ];
 
 function toBuildingRecord(name: string, category: PlaceCategory | null, address: Address): PlaceRecord {
@@ -32,7 +33,7 @@ function toBuildingRecord(name: string, category: PlaceCategory | null, address:
   });
 }
 
-/** Buildings that have their own name, and huts and lighthouses that are registered as parts of a farm. */
+/** Buildings that have their own name, and huts, lighthouses and chargers that are registered as parts of a plot. */
 function listBuildingRecords(address: Address): PlaceRecord[] {
   const { name, buildingName, suffix } = address;
   const suffixCategory = SUFFIX_CATEGORIES.find(([pattern]) => pattern.test(suffix))?.[1];

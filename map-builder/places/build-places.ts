@@ -20,7 +20,7 @@ import { indexSurroundings, type Surroundings } from './surroundings';
 import { addVisitorNames } from './visitor-names';
 import { listNamedWays, listWayRecords, type NamedWay } from './way-records';
 
-/** Stands in for the size of a feature that the sources give only as a point. */
+/** The default extent of a feature that the sources give only as a point. */
 const SIZE_CLASS_EXTENTS_M = { small: 0, medium: 3000, large: 15_000 };
 
 interface OsmContent {

@@ -1,4 +1,6 @@
+import { foldName } from '@/core/places/fold-name';
 import type { PlaceCategory } from '@/core/places/place';
+import { tokenizeWords } from '@/core/places/vocabulary';
 import type { PlaceRecord } from './place-record';
 
 type Theme = NonNullable<PlaceRecord['theme']>;
@@ -25,6 +27,13 @@ export function removeQualifier(name: string): string {
   return name.replace(/ (á|í|við|hjá|undir|-) .*| (eystri|vestri|syðri|nyrðri|efri|neðri)$/, '');
 }
 
+/** Folds a name and removes its English category words, unless it has no others: `Kerið Crater` to `kerid`. */
+export function foldProperName(name: string): string {
+  const words = foldName(name).split(' ');
+  const properWords = tokenizeWords(words).flatMap((token) => (token.isEnglish ? [] : token.words));
+  return (properWords.length > 0 ? properWords : words).join(' ');
+}
+
 /** Derives a category from an Icelandic ending. */
 export function classifyName(name: string, theme: Theme | null): PlaceCategory {
   const head = removeQualifier(name.toLowerCase());
@@ -35,6 +44,7 @@ export function classifyName(name: string, theme: Theme | null): PlaceCategory {
 /** For buildings and addresses, where -viti is a lighthouse. Among land names it is often a hill. */
 export function classifyBuildingName(name: string): PlaceCategory | null {
   if (/.viti$/i.test(name)) return 'lighthouse';
+  if (/hleðslustöð$/i.test(name)) return 'charger';
   return /\Skirkja$/i.test(name) ? 'church' : null;
 }
 

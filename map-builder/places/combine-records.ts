@@ -8,7 +8,7 @@ function describesPlace({ role, category }: PlaceRecord): boolean {
   return role !== 'evidence' && role !== 'approach' && category !== 'service';
 }
 
-/** A specific category beats a generic one. Among generic ones, the later in the list says more. */
+/** Highest for a specific category. Among generic ones, it increases with the index in the list. */
 function getSpecificity({ category }: PlaceRecord): number {
   const genericIndex = GENERIC_CATEGORIES.indexOf(category);
   return genericIndex < 0 ? GENERIC_CATEGORIES.length : genericIndex;

@@ -1,27 +1,15 @@
-import { createLineShape, createPointShape } from '@/map-builder/geometry/shapes';
+import { toCoordinate } from '@/core/geo/lat-lon';
+import { createLineShape } from '@/map-builder/geometry/shapes';
+import { createRecord, getFixturePoint } from '@/test/support/place-fixtures';
 import { mergeRecords } from './merge-records';
-import { createPlaceRecord, type PlaceRecord } from './place-record';
-
-const DEGREES_PER_KM = 1 / 111.2;
-
-function createRecord(northKm: number, fields: Partial<PlaceRecord>): PlaceRecord {
-  const shape = createPointShape({ lat: 64 + northKm * DEGREES_PER_KM, lon: -19 });
-  return createPlaceRecord({
-    source: 'osm',
-    name: 'Varða',
-    category: 'place',
-    role: 'feature',
-    shape,
-    ...fields,
-  });
-}
+import type { PlaceRecord } from './place-record';
 
 function createOfficialName(northKm: number, fields: Partial<PlaceRecord> = {}): PlaceRecord {
   return createRecord(northKm, { source: 'placeNames', theme: 'land', sizeClass: 'small', ...fields });
 }
 
 function createStreetPart(startKm: number, endKm: number): PlaceRecord {
-  const shape = createLineShape([startKm, endKm].map((northKm) => [-19, 64 + northKm * DEGREES_PER_KM]));
+  const shape = createLineShape([startKm, endKm].map(getFixturePoint).map(toCoordinate));
   return createRecord(0, { category: 'street', role: 'way', shape });
 }
 

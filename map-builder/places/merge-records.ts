@@ -1,11 +1,9 @@
 import { group, least, min, sort } from 'd3-array';
-import { foldName } from '@/core/places/fold-name';
 import { toSearchKey } from '@/core/places/search-key';
-import { tokenizeWords } from '@/core/places/vocabulary';
 import { computeGapM } from '@/map-builder/geometry/shapes';
-import { removeQualifier } from './classify-name';
+import { foldProperName, removeQualifier } from './classify-name';
 import { combineRecords } from './combine-records';
-import { GENERIC_CATEGORIES, getMergeReachM, isLinear } from './merge-rules';
+import { GENERIC_CATEGORIES, getMergeRadiusM, isLinear } from './merge-rules';
 import { MERGE_ROLES, type PlaceRecord } from './place-record';
 
 const SOURCE_ORDER: PlaceRecord['source'][] = ['trails', 'osm', 'placeNames', 'addresses', 'municipalities'];
@@ -17,9 +15,7 @@ type Cluster = PlaceRecord[];
 /** Equal for spellings of one name: Hvannadalshnjúkur and Hvannadalshnúkur; Álftavatn and Alftavatn Hut. */
 function computeMergeKey({ name, category, role }: PlaceRecord): string {
   const isQualified = role === 'sight' || role === 'evidence' || category === 'hut';
-  const words = foldName(isQualified ? removeQualifier(name) : name).split(' ');
-  const properWords = tokenizeWords(words).flatMap((token) => (token.isEnglish ? [] : token.words));
-  const key = toSearchKey((properWords.length > 0 ? properWords : words).join(''));
+  const key = toSearchKey(foldProperName(isQualified ? removeQualifier(name) : name));
   return key.replace('hnjuk', 'hnuk') || `${category} ${name}`;
 }
 
@@ -36,7 +32,7 @@ function sortForMerging(records: PlaceRecord[]): PlaceRecord[] {
   );
 }
 
-/** Infinity when out of reach. Only records with the seed's role, or the parts of one approach, extend the reach. */
+/** Infinity beyond the merge radius. Only records with the seed's role, or the parts of one approach, extend a cluster. */
 function computeClusterGapM(cluster: Cluster, record: PlaceRecord): number {
   let minGapM = Infinity;
   for (const member of cluster) {
@@ -44,7 +40,7 @@ function computeClusterGapM(cluster: Cluster, record: PlaceRecord): number {
       member.role === cluster[0]!.role || (member.role === 'approach' && record.role === 'approach');
     if (!isLink || member.source === 'municipalities') continue;
     const gapM = computeGapM(member.shape, record.shape);
-    if (gapM < minGapM && gapM <= getMergeReachM(member, record)) minGapM = gapM;
+    if (gapM < minGapM && gapM <= getMergeRadiusM(member, record)) minGapM = gapM;
   }
   return minGapM;
 }
@@ -59,7 +55,7 @@ function selectCluster(clusters: Cluster[], record: PlaceRecord): Cluster | unde
   });
 }
 
-/** A signboard or a plot is the only trace of a name that no source has elsewhere. */
+/** A signboard or a plot becomes a place only when no other record has its name. */
 function canSeedCluster({ role, name }: PlaceRecord, clusters: Cluster[]): boolean {
   return role !== 'evidence' || (clusters.length === 0 && /^\p{Lu}\p{Ll}{5,}$/u.test(name));
 }

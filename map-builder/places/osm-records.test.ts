@@ -17,6 +17,7 @@ test.each([
   [{ man_made: 'lighthouse' }, 'lighthouse'],
   [{ waterway: 'waterfall', tourism: 'attraction' }, 'waterfall'],
   [{ leisure: 'sports_centre', sport: 'swimming' }, 'pool'],
+  [{ amenity: 'charging_station' }, 'charger'],
   [{ natural: 'spring' }, 'place'],
 ])('%j is a %s', (tags, category) => {
   expect(convertNode({ ...tags, name: 'Varða' })).toMatchObject([{ category }]);
@@ -39,6 +40,12 @@ test.each([
   ['3000 ft', null],
 ])('the height %s is read as %s', (ele, elevationM) => {
   expect(convertNode({ natural: 'peak', name: 'Varða', ele })).toMatchObject([{ elevationM }]);
+});
+
+test('an attraction is also known without its English category words', () => {
+  expect(convertNode({ tourism: 'attraction', name: 'Vörðuhellir Lava Cave' })).toMatchObject([
+    { otherNames: ['vorduhellir'] },
+  ]);
 });
 
 test('a hut without a name is kept', () => {

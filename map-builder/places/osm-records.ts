@@ -4,7 +4,7 @@ import { createLineShape, createPointShape, createShape, type Shape } from '@/ma
 import { getWayCoordinates, type OsmData, type OsmTags } from '@/map-builder/sources/osm';
 import { assembleOsmAreas } from '@/map-builder/sources/osm-areas';
 import { moveAirportsToTerminals } from './airport-terminals';
-import { classifyBuildingName, removeQualifier } from './classify-name';
+import { classifyBuildingName, foldProperName, removeQualifier } from './classify-name';
 import { classifyOsmTags, createTagMatcher, listPopularitySignals } from './classify-osm-tags';
 import { createPlaceRecord, normalizeName, type PlaceRecord, type SettlementRank } from './place-record';
 
@@ -33,6 +33,7 @@ const UNNAMED_CATEGORIES: PlaceCategory[] = [
   'lighthouse',
   'viewpoint',
   'fuel',
+  'charger',
   'hospital',
   'police',
   'toilets',
@@ -86,6 +87,12 @@ function refineClassification(tags: OsmTags, name: string): Pick<PlaceRecord, 'c
   return buildingCategory ? { category: buildingCategory, role: 'facility' } : classification;
 }
 
+/** `Básar` for the hut `Básar á Goðalandi`, and `lofthellir` for the attraction `Lofthellir Lava Cave`. */
+function listShortNames(name: string, category: PlaceCategory): string[] {
+  if (category === 'hut') return [removeQualifier(name)];
+  return category === 'attraction' && name.includes(' ') ? [foldProperName(name)] : [];
+}
+
 function toRecord(tags: OsmTags, shape: Shape): PlaceRecord {
   const [name = '', ...otherNames] = listOsmNames(tags);
   const { category, role } = refineClassification(tags, name);
@@ -94,7 +101,7 @@ function toRecord(tags: OsmTags, shape: Shape): PlaceRecord {
     name,
     otherNames: [
       ...otherNames,
-      ...(category === 'hut' ? [removeQualifier(name)] : []),
+      ...listShortNames(name, category),
       ...CODE_KEYS.flatMap((key) => tags[key] ?? []),
     ],
     category,

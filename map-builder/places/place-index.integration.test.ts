@@ -9,6 +9,7 @@ import { describeSearchCases } from '@/test/support/search-cases';
 import {
   addTypos,
   listMissedCases,
+  readMixedCases,
   readWellKnownPlaces,
   type SearchCase,
 } from '@/test/support/search-evaluation';
@@ -28,10 +29,14 @@ beforeAll(async () => {
 });
 afterAll(() => packages.close());
 
-async function measureSuccessRate(queries: string[], resultCount: number): Promise<number> {
-  const cases = queries
-    .map((query, index): SearchCase => ({ query, expected: WELL_KNOWN_PLACES[index]! }))
+/** `queries` has one entry for each well-known place. An empty one is skipped. */
+function createCases(queries: string[]): SearchCase[] {
+  return queries
+    .map((query, index) => ({ query, expected: WELL_KNOWN_PLACES[index]! }))
     .filter(({ query }) => query !== '');
+}
+
+async function measureSuccessRate(cases: SearchCase[], resultCount: number): Promise<number> {
   const missedCases = await listMissedCases(placeIndex, cases, { resultCount, proximity: REYKJAVIK });
   return 1 - missedCases.length / cases.length;
 }
@@ -39,16 +44,20 @@ async function measureSuccessRate(queries: string[], resultCount: number): Promi
 describeSearchCases(() => placeIndex);
 
 test('at least 95 % of well-known places come first when typed without Icelandic letters', async () => {
-  expect(await measureSuccessRate(TYPED_NAMES, 1)).toBeGreaterThanOrEqual(0.95);
+  expect(await measureSuccessRate(createCases(TYPED_NAMES), 1)).toBeGreaterThanOrEqual(0.95);
 });
 
 test('at least 90 % of well-known places are in the top three with a typo', async () => {
-  expect(await measureSuccessRate(addTypos(TYPED_NAMES, 7), 3)).toBeGreaterThanOrEqual(0.9);
+  expect(await measureSuccessRate(createCases(addTypos(TYPED_NAMES, 7)), 3)).toBeGreaterThanOrEqual(0.9);
 });
 
 test('at least 90 % of well-known places are in the top three when declined', async () => {
   const queries = WELL_KNOWN_PLACES.map(({ declinedName }) => declinedName);
-  expect(await measureSuccessRate(queries, 3)).toBeGreaterThanOrEqual(0.9);
+  expect(await measureSuccessRate(createCases(queries), 3)).toBeGreaterThanOrEqual(0.9);
+});
+
+test('at least 90 % of the mixed queries have the expected place first', async () => {
+  expect(await measureSuccessRate(readMixedCases(), 1)).toBeGreaterThanOrEqual(0.9);
 });
 
 test('at least 90 % of the datives in the address register have their nominative in the top three', async () => {

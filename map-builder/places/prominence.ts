@@ -42,6 +42,7 @@ const CATEGORY_BASES: Partial<Record<PlaceCategory, number>> = {
   trail: 14,
   lake: 12,
   mountain: 12,
+  charger: 12,
   ferry: 10,
   service: 10,
   bay: 8,
@@ -49,7 +50,7 @@ const CATEGORY_BASES: Partial<Record<PlaceCategory, number>> = {
   building: 6,
 };
 
-/** Summer cottages have house numbers too, so a village counts only the addresses that its businesses bear out. */
+/** Summer cottages have house numbers too, so a village's address count is capped by its business count. */
 const MAX_VILLAGE_ADDRESSES_PER_BUSINESS = 10;
 
 interface TownSize {
@@ -63,7 +64,7 @@ function scoreSettlement(rank: SettlementRank, { townAddressCount, townBusinessC
   return SETTLEMENT_BASES[rank] + 6 * Math.log10(1 + Math.min(townAddressCount, maxAddressCount));
 }
 
-/** What the place's measured size alone earns. Each tenfold increase adds a fixed amount. */
+/** The score for the place's measured size. Each tenfold increase adds a fixed amount. */
 function scoreSize(
   { name, category, shape, elevationM, houses, trailId, settlementRank }: PlaceRecord,
   townSize: TownSize,
@@ -96,7 +97,7 @@ function scoreSize(
   }
 }
 
-/** From 0 to 100: the highest of what the kind, the size class and the measured size earn, raised by popularity. */
+/** From 0 to 100: the highest score for the category, the size class or the measured size, raised by popularity. */
 export function computeProminence(
   record: PlaceRecord,
   { popularityPoints, ...townSize }: { popularityPoints: number } & TownSize,

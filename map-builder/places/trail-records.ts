@@ -5,12 +5,12 @@ import { TRAIL_SUMMARIES_FILE, type TrailSummary } from '@/map-builder/trails/tr
 import { createPlaceRecord, type PlaceRecord } from './place-record';
 
 /** A summary has only the midpoint. The ends of a typical trail lie within this share of its length from it. */
-const REACH_PER_LENGTH = 0.4;
+const RADIUS_PER_LENGTH = 0.4;
 
 function toRecord(summary: TrailSummary): PlaceRecord {
   const position = toPosition(summary);
   const { x, y } = position;
-  const reachM = summary.lengthM * REACH_PER_LENGTH;
+  const radiusM = summary.lengthM * RADIUS_PER_LENGTH;
   return createPlaceRecord({
     source: 'trails',
     name: summary.name,
@@ -18,7 +18,7 @@ function toRecord(summary: TrailSummary): PlaceRecord {
     role: 'way',
     shape: {
       position,
-      boxes: [[x - reachM, y - reachM, x + reachM, y + reachM]],
+      boxes: [[x - radiusM, y - radiusM, x + radiusM, y + radiusM]],
       lengthM: summary.lengthM,
       areaM2: 0,
     },

@@ -3,11 +3,30 @@ import type { LatLon } from '@/core/geo/lat-lon';
 import { BASE_FILES } from '@/core/packages/package-files';
 import type { PlaceCategory, PlaceIndex } from '@/core/places/place';
 import { openPlaceIndex } from '@/core/places/place-index';
-import { createPointShape, toPosition } from '@/map-builder/geometry/shapes';
+import { createPointShape, toPosition, type Position } from '@/map-builder/geometry/shapes';
 import { createNodeSqlDriver } from '@/map-builder/node-adapters/node-sql-driver';
-import { createPlaceRecord, type IndexedPlace } from '@/map-builder/places/place-record';
+import { createPlaceRecord, type IndexedPlace, type PlaceRecord } from '@/map-builder/places/place-record';
 import { writePlaceIndex } from '@/map-builder/places/write-place-index';
 import { createTemporaryDirectory } from './temporary-directory';
+
+const KM_PER_DEGREE = 111.2;
+
+/** A point that lies `northKm` north of a fixed origin. */
+export function getFixturePoint(northKm: number): Position {
+  return toPosition({ lat: 64 + northKm / KM_PER_DEGREE, lon: -19 });
+}
+
+export function createRecord(northKm: number, fields: Partial<PlaceRecord>): PlaceRecord {
+  const shape = createPointShape(getFixturePoint(northKm));
+  return createPlaceRecord({
+    source: 'osm',
+    name: 'Varða',
+    category: 'place',
+    role: 'feature',
+    shape,
+    ...fields,
+  });
+}
 
 export interface PlaceFixture extends LatLon {
   name: string;

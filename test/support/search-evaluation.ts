@@ -4,27 +4,38 @@ import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 import type { LatLon } from '@/core/geo/lat-lon';
 import { getDistanceM } from '@/core/geo/measure';
+import { foldName } from '@/core/places/fold-name';
 import type { PlaceIndex } from '@/core/places/place';
 
 const KEYBOARD_ROWS = ['qwertyuiop', 'asdfghjkl', 'zxcvbnm'];
 
-export interface WellKnownPlace extends LatLon {
+interface ExpectedPosition extends LatLon {
+  toleranceKm: number;
+}
+
+interface WellKnownPlace extends ExpectedPosition {
   name: string;
   declinedName: string;
-  toleranceKm: number;
-  /** Every third place. Do not change ranking rules in response to these. */
-  isHeldOut: boolean;
 }
 
 export interface SearchCase {
   query: string;
-  expected: WellKnownPlace;
+  expected: ExpectedPosition;
+}
+
+function readFixtureRows<Row>(fileName: string): Row[] {
+  const text = readFileSync(join(__dirname, '../fixtures', fileName));
+  return parse(text, { columns: true, comment: '#', cast: true }) as Row[];
 }
 
 export function readWellKnownPlaces(): WellKnownPlace[] {
-  const text = readFileSync(join(__dirname, '../fixtures/well-known-places.csv'));
-  const rows = parse<Omit<WellKnownPlace, 'isHeldOut'>>(text, { columns: true, comment: '#', cast: true });
-  return rows.map((row, rowIndex) => ({ ...row, isHeldOut: rowIndex % 3 === 2 }));
+  return readFixtureRows('well-known-places.csv');
+}
+
+/** Every second case is held out: do not change ranking rules in response to those. */
+export function readMixedCases(): SearchCase[] {
+  const rows = readFixtureRows<ExpectedPosition & { query: string }>('mixed-queries.csv');
+  return rows.map(({ query, ...expected }) => ({ query: foldName(query), expected }));
 }
 
 function getAdjacentLetter(letter: string): string {
