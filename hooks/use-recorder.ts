@@ -1,13 +1,21 @@
 import { useStore } from 'zustand';
 import type { RecorderState } from '@/core/tracks/recorder';
 import { getRecordingSegments, type Recording } from '@/core/tracks/recording';
-import { isSignalLost } from '@/core/tracks/recording-warnings';
+import {
+  getBackgroundLimitation,
+  isSignalLost,
+  type BackgroundLimitation,
+} from '@/core/tracks/recording-warnings';
 import { suggestTrackName } from '@/core/tracks/track-name';
 import { useCurrentTime } from './use-current-time';
+import { usePermission } from './use-location';
 import { usePackageQuery } from './use-package-query';
 import { useStoreWhileVisible } from './use-screen-visibility';
 import { useServices } from './use-services';
 import { useFormatter, useStrings } from './use-strings';
+
+type RecordingFault = 'writeFailed' | 'noFix';
+export type RecordingProblem = RecordingFault | 'locationOff' | BackgroundLimitation;
 
 export function useRecorderState<Value>(selectValue: (state: RecorderState) => Value): Value {
   return useStore(useServices().recorder.store, selectValue);
@@ -21,13 +29,25 @@ export function useVisibleRecording<Value>(selectValue: (recording: Recording) =
   );
 }
 
-/** The key of the message about what currently keeps the track from being recorded or stored. */
-export function useRecordingFault(): 'writeFailed' | 'noFix' | null {
+/** What currently keeps the track from being recorded or stored. */
+export function useRecordingFault(): RecordingFault | null {
   const nowMs = useCurrentTime(5000);
   return useRecorderState(({ recording, hasWriteFailed }) => {
     if (hasWriteFailed) return 'writeFailed';
     return recording && isSignalLost(recording, nowMs) ? 'noFix' : null;
   });
+}
+
+/** The most serious of the open track's current problems. */
+export function useRecordingProblem(recording: Recording | null, nowMs: number): RecordingProblem | null {
+  const fault = useRecordingFault();
+  const isLocationOff = usePermission('foregroundLocation') !== 'granted';
+  const limitation = useStore(
+    useServices().location.store,
+    (state) => recording && getBackgroundLimitation(recording, state, nowMs),
+  );
+  if (fault === 'writeFailed') return fault;
+  return isLocationOff ? 'locationOff' : (fault ?? limitation);
 }
 
 /** A name for the open track from the places it passed, or else from its date. Null while loading. */

@@ -13,7 +13,7 @@ const SIDE_PADDING = 40;
 const TOP_PADDING = { searchBar: 100, withLineCard: 190 };
 const BOTTOM_PADDING = { buttons: 120, withRecordingPanel: 260 };
 /** Leaves room for the line on a small screen. */
-const MAX_PADDING_FRACTION = 0.33;
+const MAX_PADDING_FRACTION = 0.38;
 
 /** Returns a function that fits the home map to a line, clear of the controls. */
 export function useFitLine(): (segments: Coordinate[][]) => void {

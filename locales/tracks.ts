@@ -11,7 +11,8 @@ export const tracksStrings = defineStrings({
     deleteTitles: { track: 'Delete this track?', plan: 'Delete this plan?' },
     deleteMessage: (name: string) => `“${name}” will be removed from this phone. This cannot be undone.`,
     shareFailed: 'Could not share the GPX file. Check that the phone has free space, and try again.',
-    notFound: 'This is no longer on the phone',
+    notFoundTitle: 'This is no longer on the phone',
+    notFoundHint: 'It has been deleted.',
     databaseError: {
       title: 'Your tracks and plans cannot be opened',
       unreadable:
@@ -40,11 +41,12 @@ export const tracksStrings = defineStrings({
       showTrack: 'Show the recorded track',
       statuses: { recording: 'Recording', waiting: 'Waiting for GPS', paused: 'Paused' },
       notification: { title: 'Recording your track', body: 'Varða keeps recording with the screen off.' },
-      noFix: 'No usable GPS signal. Recording continues when it returns.',
-      writeFailed:
-        'The track cannot be saved. Free some space on the phone and keep Varða running: nothing is lost yet.',
+      faultTitles: { noFix: 'No usable GPS signal', writeFailed: 'The track cannot be saved' },
       screenOnOnly: 'Recording only with the screen on',
-      limitations: {
+      problems: {
+        writeFailed: 'Free some space on the phone and keep Varða running: nothing is lost yet.',
+        locationOff: 'Nothing is recorded until Varða can use your location.',
+        noFix: 'Recording continues when it returns.',
         backgroundLocation: 'To record with the screen off, allow location all the time.',
         notifications:
           'Varða does not record in the background without a notification that shows it. Allow notifications.',
@@ -79,6 +81,7 @@ export const tracksStrings = defineStrings({
       title: 'Elevation profile',
       range: (lowest: string, highest: string) => `${lowest} – ${highest}`,
       position: (elevation: string, distance: string) => `${elevation} at ${distance}`,
+      approximate: 'The elevation data is too coarse for the cliffs here, so some heights are far off.',
       map: (name: string) => `Map: ${name}`,
     },
   },
@@ -92,7 +95,8 @@ export const tracksStrings = defineStrings({
     deleteTitles: { track: 'Eyða þessum ferli?', plan: 'Eyða þessari leið?' },
     deleteMessage: (name) => `„${name}“ hverfur úr símanum. Ekki er hægt að afturkalla það.`,
     shareFailed: 'Ekki tókst að deila GPX-skránni. Athugaðu hvort pláss er í símanum og reyndu aftur.',
-    notFound: 'Þetta er ekki lengur í símanum',
+    notFoundTitle: 'Þetta er ekki lengur í símanum',
+    notFoundHint: 'Því hefur verið eytt.',
     databaseError: {
       title: 'Ekki er hægt að opna ferla og leiðir',
       unreadable:
@@ -124,11 +128,12 @@ export const tracksStrings = defineStrings({
         title: 'Upptaka ferils í gangi',
         body: 'Varða tekur áfram upp þótt slökkt sé á skjánum.',
       },
-      noFix: 'Ekkert nothæft GPS-merki. Upptakan heldur áfram þegar það næst aftur.',
-      writeFailed:
-        'Ekki er hægt að vista ferilinn. Losaðu pláss í símanum og hafðu Vörðu í gangi: ekkert hefur enn glatast.',
+      faultTitles: { noFix: 'Ekkert nothæft GPS-merki', writeFailed: 'Ekki er hægt að vista ferilinn' },
       screenOnOnly: 'Kveikt þarf að vera á skjánum',
-      limitations: {
+      problems: {
+        writeFailed: 'Losaðu pláss í símanum og hafðu Vörðu í gangi: ekkert hefur enn glatast.',
+        locationOff: 'Ekkert er tekið upp fyrr en Varða fær aðgang að staðsetningunni.',
+        noFix: 'Upptakan heldur áfram þegar það næst aftur.',
         backgroundLocation: 'Til að taka upp með slökkt á skjánum þarf staðsetning alltaf að vera leyfð.',
         notifications: 'Varða tekur ekki upp í bakgrunni nema tilkynning sýni það. Leyfðu tilkynningar.',
         backgroundTask: 'Síminn leyfði Vörðu ekki að keyra í bakgrunni.',
@@ -161,7 +166,8 @@ export const tracksStrings = defineStrings({
     profile: {
       title: 'Hæðarsnið',
       range: (lowest, highest) => `${lowest} – ${highest}`,
-      position: (elevation, distance) => `${elevation} eftir ${distance}`,
+      position: (elevation, distance) => `${elevation} hæð eftir ${distance}`,
+      approximate: 'Hæðargögnin eru of gróf fyrir hamrana hér og því skeikar sums staðar miklu.',
       map: (name) => `Kort: ${name}`,
     },
   },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { PlanDetail } from '@/components/tracks/PlanDetail';
-import { SavedItemPlaceholder } from '@/components/tracks/SavedItemScreen';
+import { SavedItemPlaceholder } from '@/components/tracks/SavedItemPlaceholder';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { usePlan } from '@/hooks/use-saved-items';
 

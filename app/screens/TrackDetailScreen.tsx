@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { LinePreview } from '@/components/profile/LinePreview';
-import { SavedItemPlaceholder, SavedItemScreen } from '@/components/tracks/SavedItemScreen';
+import { SavedItemPlaceholder } from '@/components/tracks/SavedItemPlaceholder';
+import { SavedItemScreen } from '@/components/tracks/SavedItemScreen';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { StatGrid } from '@/components/ui/StatGrid';

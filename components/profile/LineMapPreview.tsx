@@ -61,8 +61,8 @@ export function LineMapPreview({
 
   const overlays = useMemo((): MapOverlay[] => {
     const scale = line.distanceM / (distanceM || 1);
-    const features = (markers ?? []).map(({ distanceFromStartM, color }) =>
-      createPointFeature(getCoordinateAt(line, distanceFromStartM * scale), { color, radius: 4.5 }),
+    const features = (markers ?? []).map(({ distanceFromStartM, color, radius }) =>
+      createPointFeature(getCoordinateAt(line, distanceFromStartM * scale), { color, radius }),
     );
     if (cursorDistanceM !== null)
       features.push(

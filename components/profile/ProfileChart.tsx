@@ -67,6 +67,7 @@ export function ProfileChart({ profile, markers, onScrub }: ProfileChartProps): 
       aria-valuemax={100}
       aria-valuenow={Math.round((cursorFraction ?? 0) * 100)}
       aria-valuetext={readout}
+      accessibilityHint={profile.isApproximate ? strings.approximate : undefined}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={handleAccessibilityAction}
       style={styles.chart}
@@ -93,6 +94,11 @@ export function ProfileChart({ profile, markers, onScrub }: ProfileChartProps): 
           )}
         </View>
       </GestureDetector>
+      {profile.isApproximate && (
+        <ThemedText variant="caption" color="textMuted">
+          {strings.approximate}
+        </ThemedText>
+      )}
     </View>
   );
 }

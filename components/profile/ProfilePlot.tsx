@@ -15,6 +15,7 @@ export interface ProfileMarker {
   distanceFromStartM: number;
   /** A value from the theme. */
   color: string;
+  radius: number;
 }
 
 interface ProfilePlotProps {
@@ -95,11 +96,11 @@ export const ProfilePlot = memo(function ProfilePlot({
       </G>
       <Path d={`${outline}V${bottom}H${left}Z`} fill={`url(#${gradientId})`} />
       <Path d={outline} fill="none" stroke={colors.tint} strokeWidth={2} strokeLinejoin="round" />
-      {markers.map(({ distanceFromStartM, color }, index) => (
+      {markers.map(({ distanceFromStartM, color, radius }, index) => (
         <Circle
           key={index}
           {...getCenter(distanceFromStartM)}
-          r={4.5}
+          r={radius}
           fill={color}
           stroke={colors.surface}
           strokeWidth={1.5}

@@ -28,7 +28,8 @@ export function PlanDetail({ plan }: { plan: RoutePlan }): ReactElement {
   const { id, name, distanceM, geometry, hazards, waypoints, legs } = plan;
   const segments = useMemo(() => [geometry], [geometry]);
   const markers = useMemo(
-    () => hazards.map(({ distanceFromStartM }) => ({ distanceFromStartM, color: colors.danger })),
+    () =>
+      hazards.map(({ distanceFromStartM }) => ({ distanceFromStartM, color: colors.danger, radius: 4.5 })),
     [hazards, colors],
   );
   const toggleLabels = TOGGLE_NAMES.filter((toggle) => plan[toggle]).map(

@@ -4,6 +4,7 @@ import { Button, type ButtonAction } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { RADIUS } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useIsNavigating } from '@/hooks/use-navigator';
 import { useServices } from '@/hooks/use-services';
 import { useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/hooks/use-theme';
@@ -27,6 +28,7 @@ export const RecordingControls = memo(function RecordingControls({
   const strings = useStrings().tracks.recording;
   const { colors } = useTheme();
   const navigation = useAppNavigation();
+  const isNavigating = useIsNavigating();
   const showToast = useToast();
   const { width, fontScale } = useWindowDimensions();
   const [stopRequest, setStopRequest] = useState<{ wasPaused: boolean } | null>(null);
@@ -43,7 +45,7 @@ export const RecordingControls = memo(function RecordingControls({
 
   function handleSaved(): void {
     // A driver keeps the turn banner in view.
-    if (isCompact) showToast(strings.savedToast);
+    if (isNavigating) showToast(strings.savedToast);
     else navigation.navigate('Tabs', { screen: 'Tracks' });
   }
 

@@ -36,7 +36,7 @@ function FaultAlert(): null {
   const showToast = useToast();
   const fault = useRecordingFault();
   const announceFault = useEffectEvent(() => {
-    if (fault) showToast(strings[fault]);
+    if (fault) showToast(strings.faultTitles[fault]);
     // The recorder itself vibrates after a failed write, which can happen with the screen off.
     if (fault === 'noFix') device.playHaptic('warning');
   });
@@ -49,13 +49,13 @@ export function RecordingOverlay(): ReactElement | null {
   const [selectLiveLine] = useState(createLiveLineSelector);
   const isOpen = useRecorderState((state) => state.recording !== null);
   const isActive = useStore(useServices().appState) === 'active';
-  if (!isOpen || !isActive) return null;
+  if (!isOpen) return null;
   return (
     <>
       {PART_NAMES.map((partName) => (
         <LiveLinePart key={partName} partName={partName} selectLiveLine={selectLiveLine} />
       ))}
-      <FaultAlert />
+      {isActive && <FaultAlert />}
     </>
   );
 }

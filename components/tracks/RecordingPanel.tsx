@@ -8,11 +8,15 @@ import { SPACING } from '@/constants/theme';
 import { getRecordingTotals } from '@/core/tracks/recording';
 import { formatStopwatch } from '@/core/tracks/stopwatch';
 import { useCurrentTime } from '@/hooks/use-current-time';
-import { useVisibleRecording, useRecorderState } from '@/hooks/use-recorder';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
+import { useRecorderState, useRecordingProblem, useVisibleRecording } from '@/hooks/use-recorder';
 import { useIsScreenVisible } from '@/hooks/use-screen-visibility';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
 import { RecordingControls } from './RecordingControls';
-import { RecordingNotices } from './RecordingNotices';
+import { RecordingProblemNotice } from './RecordingProblemNotice';
+
+const MAX_FONT_SCALE = 1.6;
 
 const STATUS_SYMBOLS = {
   recording: { icon: 'record-circle', color: 'success' },
@@ -25,49 +29,66 @@ function OpenRecordingPanel({ isCompact }: { isCompact: boolean }): ReactElement
   const { formatQuantity, formatElevation } = useFormatter();
   const recording = useVisibleRecording((openTrack) => openTrack);
   const nowMs = useCurrentTime(useIsScreenVisible() ? 1000 : 60_000);
+  const problem = useRecordingProblem(recording, nowMs);
+  const isShortWindow = useIsShortWindow();
+  const isLargeText = useIsLargeText();
   if (!recording) return null;
 
   const { distanceM, durationS, gainM, pointCount } = getRecordingTotals(recording, nowMs);
-  const status = recording.status === 'recording' && pointCount === 0 ? 'waiting' : recording.status;
+  const isWaiting = pointCount === 0 || problem === 'noFix' || problem === 'locationOff';
+  const status = recording.status === 'recording' && isWaiting ? 'waiting' : recording.status;
   const { icon, color } = STATUS_SYMBOLS[status];
-  const stats = [
-    { label: common.distance, value: formatQuantity(distanceM / 1000, 'km', distanceM < 100_000 ? 2 : 1) },
-    { label: tracks.duration, value: formatStopwatch(durationS) },
-    { label: tracks.gain, value: formatElevation(gainM) },
-  ];
+  const distance = formatQuantity(distanceM / 1000, 'km', distanceM < 100_000 ? 2 : 1);
+  const duration = formatStopwatch(durationS);
+  const gain = formatElevation(gainM);
+  // A taller panel would cover the position at the centre of the map.
+  const isSingleRow = isCompact || isLargeText || (isShortWindow && problem !== null);
 
   return (
-    <Card isFloating style={[styles.card, isCompact && styles.compactCard]}>
-      <RecordingNotices recording={recording} nowMs={nowMs} isCompact={isCompact} />
-      {!isCompact && (
+    <Card isFloating style={[styles.card, isSingleRow && styles.compactCard]}>
+      {problem && <RecordingProblemNotice problem={problem} isCompact={isSingleRow} />}
+      {!isSingleRow && (
         <View style={styles.inset}>
-          <StatGrid variant="figure" stats={stats} />
+          <StatGrid
+            variant={isShortWindow ? 'subtitle' : 'figure'}
+            stats={[
+              { label: common.distance, value: distance },
+              { label: tracks.duration, value: duration },
+              { label: tracks.gain, value: gain },
+            ]}
+          />
         </View>
       )}
       <View style={styles.row}>
         <View style={[styles.summary, styles.inset]}>
           <View aria-live="polite" style={styles.status}>
             <Icon name={icon} color={color} size={18} />
-            <ThemedText variant="detailStrong" color={color} style={styles.summary}>
+            <ThemedText
+              variant="detailStrong"
+              color={color}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.summary}
+            >
               {tracks.recording.statuses[status]}
             </ThemedText>
           </View>
-          {isCompact && (
-            <ThemedText variant="detail">
-              {stats
-                .slice(0, 2)
-                .map(({ value }) => value)
-                .join(' · ')}
-            </ThemedText>
+          {isSingleRow && (
+            <View style={styles.figures}>
+              {(isCompact ? [distance, duration] : [distance, duration, `↑${gain}`]).map((figure, index) => (
+                <ThemedText key={index} variant="detail" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                  {figure}
+                </ThemedText>
+              ))}
+            </View>
           )}
         </View>
-        <RecordingControls isPaused={recording.status === 'paused'} isCompact={isCompact} />
+        <RecordingControls isPaused={recording.status === 'paused'} isCompact={isSingleRow} />
       </View>
     </Card>
   );
 }
 
-/** The open track's live figures and controls. The compact form is one row, for navigation. */
+/** The open track's live figures and controls. The compact form is one row without the gain, for navigation. */
 export function RecordingPanel({ isCompact = false }: { isCompact?: boolean }): ReactElement | null {
   const isOpen = useRecorderState((state) => state.recording !== null);
   return isOpen ? <OpenRecordingPanel isCompact={isCompact} /> : null;
@@ -80,4 +101,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   summary: { flex: 1 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

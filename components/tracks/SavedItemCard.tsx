@@ -8,7 +8,9 @@ import type { SavedItem } from '@/core/tracks/saved-items';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
 import { LINE_ICONS } from './line-icons';
 import { LineCard } from './LineCard';
+import { LineFigures } from './LineFigures';
 import { LineThumbnail } from './LineThumbnail';
+import { MAX_NAME_FONT_SCALE } from './name-font-scale';
 
 interface SavedItemCardProps {
   item: SavedItem;
@@ -19,8 +21,8 @@ export const SavedItemCard = memo(function SavedItemCard({
   item,
   onOpenMenu,
 }: SavedItemCardProps): ReactElement {
-  const { common, tracks } = useStrings();
-  const { formatDate, formatDistance, formatDuration, formatElevation } = useFormatter();
+  const { tracks } = useStrings();
+  const { formatDate } = useFormatter();
 
   return (
     <LineCard
@@ -32,18 +34,10 @@ export const SavedItemCard = memo(function SavedItemCard({
         onPress: () => onOpenMenu(item),
       }}
     >
-      <ThemedText variant="bodyStrong" numberOfLines={2}>
+      <ThemedText variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
         {item.name}
       </ThemedText>
-      <View style={styles.figures}>
-        <ThemedText variant="detail">{formatDistance(item.distanceM)}</ThemedText>
-        <ThemedText variant="detail">{formatDuration(item.durationS)}</ThemedText>
-        {item.ascentM !== null && (
-          <ThemedText variant="detail" aria-label={`${common.ascent} ${formatElevation(item.ascentM)}`}>
-            ↑{formatElevation(item.ascentM)}
-          </ThemedText>
-        )}
-      </View>
+      <LineFigures distanceM={item.distanceM} durationS={item.durationS} ascentM={item.ascentM} />
       <View style={styles.caption}>
         <Icon
           name={item.vehicle ? VEHICLE_ICONS[item.vehicle] : LINE_ICONS.track}
@@ -59,7 +53,6 @@ export const SavedItemCard = memo(function SavedItemCard({
 });
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
   caption: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   text: { flex: 1 },
 });

@@ -1,10 +1,7 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
-import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import type { SelectedLine } from '@/core/tracks/line-selection';
 import type { SavedItemReference } from '@/core/tracks/saved-items';
@@ -12,26 +9,7 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useShareGpx } from '@/hooks/use-share-gpx';
 import { useShowLine } from '@/hooks/use-show-line';
 import { useStrings } from '@/hooks/use-strings';
-import { DatabaseErrorState } from './DatabaseErrorState';
 import { DeleteItemDialog, RenameItemDialog } from './SavedItemDialogs';
-
-/** A detail screen whose track or plan is loading, unreadable or deleted. */
-export function SavedItemPlaceholder({
-  type,
-  query,
-}: {
-  type: SavedItemReference['type'];
-  query: UseQueryResult;
-}): ReactElement {
-  const { tracks } = useStrings();
-  return (
-    <Screen title={tracks.types[type]}>
-      {query.isPending && <LoadingState />}
-      {query.isError && <DatabaseErrorState error={query.error} onRetry={query.refetch} />}
-      {query.isSuccess && <EmptyState icon="map-marker-path" title={tracks.notFound} />}
-    </Screen>
-  );
-}
 
 /** The frame of a track's or a plan's detail screen, with the actions that both have. */
 export function SavedItemScreen({

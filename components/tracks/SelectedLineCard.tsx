@@ -12,6 +12,7 @@ import { LINE_ICONS } from './line-icons';
 import { LineCard } from './LineCard';
 
 const ARRIVAL_DISTANCE_M = 25;
+const MAX_FONT_SCALE = 1.3;
 
 function LineCaption({ line }: { line: SelectedLine }): ReactElement {
   const { tracks } = useStrings();
@@ -27,11 +28,11 @@ function LineCaption({ line }: { line: SelectedLine }): ReactElement {
     ({ progress }) => progress && describeProgress(progress),
   );
   return progressText ? (
-    <ThemedText variant="detailStrong" color="tint">
+    <ThemedText variant="detailStrong" color="tint" maxFontSizeMultiplier={MAX_FONT_SCALE}>
       {progressText}
     </ThemedText>
   ) : (
-    <ThemedText variant="detail" color="textMuted">
+    <ThemedText variant="detail" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
       {tracks.types[line.type]} · {formatDistance(line.distanceM)}
     </ThemedText>
   );
@@ -56,7 +57,7 @@ export function SelectedLineCard(): ReactElement | null {
         onPress: () => lineSelection.selectLine(null).catch(() => showToast(common.actionFailed)),
       }}
     >
-      <ThemedText variant="detailStrong" numberOfLines={1}>
+      <ThemedText variant="detailStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {line.name}
       </ThemedText>
       <LineCaption line={line} />

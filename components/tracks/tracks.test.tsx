@@ -4,6 +4,7 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import { savePlan } from '@/core/plans/plan-repository';
 import { USER_DATABASE_FILE_NAME } from '@/core/user-database/user-database';
 import { DEFAULT_PHONE_INPUTS, GRANTED_PERMISSIONS } from '@/dev/fakes/fake-phone';
+import { STRINGS } from '@/locales';
 import { createEnvironmentWithMap } from '@/test/support/placeholder-map';
 import { PLAN_DRAFT } from '@/test/support/plan-fixture';
 import { pressButton } from '@/test/support/press-button';
@@ -86,6 +87,7 @@ test('says why it does not record in the background without notifications', asyn
   await renderApp({ environment: await createEnvironmentWithMap({ permissions }) });
 
   await pressButton('Record');
+  await pressButton(/Recording only with the screen on/);
 
   expect(
     await screen.findByText(/does not record in the background without a notification/),
@@ -99,6 +101,15 @@ test('warns on unlock after two minutes without a fix', async () => {
   await act(async () => phone.store.setState({ appState: 'active' }));
 
   expect(await screen.findAllByText(/No usable GPS signal/)).not.toHaveLength(0);
+});
+
+test('shows that it waits for GPS while the signal is lost', async () => {
+  const { phone } = await renderRecording();
+
+  await act(async () => phone.store.setState({ appState: 'background', clockOffsetMs: 120_000 }));
+  await act(async () => phone.store.setState({ appState: 'active' }));
+
+  expect(await screen.findByText('Waiting for GPS')).toBeOnTheScreen();
 });
 
 test('continues recording when Stop is cancelled', async () => {
@@ -148,6 +159,8 @@ test('reopens a plan in the planner', async () => {
   await renderPlanDetail();
 
   await pressButton(/Open in planner/);
+  // The placeholder map has no routing graph.
+  await screen.findByText(STRINGS.en.planner.problems.failed);
 
   expect(await screen.findByRole('button', { name: 'Destination: Básar' })).toBeOnTheScreen();
 });

@@ -8,6 +8,7 @@ import { SPACING } from '@/constants/theme';
 import type { TrailGuide } from '@/core/trails/trail-guide';
 import { summarizeRegions } from '@/core/trails/trail-list';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
 import { RegionMap } from './RegionMap';
 
@@ -18,6 +19,7 @@ export function RegionOverview({
 }): ReactElement {
   const strings = useStrings().trails;
   const { formatQuantity } = useFormatter();
+  const isLargeText = useIsLargeText();
   const navigation = useAppNavigation();
 
   if (trails.length === 0)
@@ -50,9 +52,11 @@ export function RegionOverview({
             title={strings.regions[region]}
             subtitle={`${strings.trailCount(trailCount)} · ${formatQuantity(lengthM / 1000, 'km')}`}
             leading={
-              <View style={styles.rowMap}>
-                <RegionMap outlines={outlines} highlightedRegion={region} />
-              </View>
+              !isLargeText && (
+                <View style={styles.rowMap}>
+                  <RegionMap outlines={outlines} highlightedRegion={region} />
+                </View>
+              )
             }
             onPress={() => navigation.navigate('TrailList', { region })}
           />

@@ -7,7 +7,6 @@ import { ListSection } from '@/components/ui/ListSection';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { PLACE_SYMBOLS } from '@/constants/place-symbols';
-import { hasImplausibleSlopes } from '@/core/elevation/elevation-profile';
 import type { Trail } from '@/core/trails/trail';
 import { selectMarkedWaypoints } from '@/core/trails/trail-stops';
 import { useShowMap } from '@/hooks/use-app-navigation';
@@ -50,6 +49,7 @@ export function TrailDetail({ trail }: { trail: Trail }): ReactElement {
       selectMarkedWaypoints(waypoints).map(({ type, distanceFromStartM }) => ({
         distanceFromStartM,
         color: type === 'ford' ? colors.danger : tileColors[PLACE_SYMBOLS[type].color],
+        radius: type === 'ford' ? 3.5 : 5.5,
       })),
     [waypoints, colors, tileColors],
   );
@@ -58,7 +58,6 @@ export function TrailDetail({ trail }: { trail: Trail }): ReactElement {
     <Screen title={name} footer={<TrailActions trail={trail} />}>
       <SampleMapLabel />
       {trail.isPartial && <Notice tone="warning" message={trails.partial} />}
-      {hasImplausibleSlopes(trail.profile) && <Notice tone="warning" message={trails.unreliableHeights} />}
       <LinePreview
         name={name}
         segments={segments}

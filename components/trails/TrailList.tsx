@@ -67,7 +67,6 @@ export function TrailList({ trails, region }: TrailListProps): ReactElement {
       windowSize={7}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
       contentContainerStyle={styles.list}
     />
   );
@@ -75,5 +74,5 @@ export function TrailList({ trails, region }: TrailListProps): ReactElement {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
-  summary: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -1,16 +1,19 @@
+import { compact } from 'es-toolkit/array';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LineFigures } from '@/components/tracks/LineFigures';
 import { LineThumbnail } from '@/components/tracks/LineThumbnail';
+import { MAX_NAME_FONT_SCALE } from '@/components/tracks/name-font-scale';
 import { Icon } from '@/components/ui/Icon';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
 import type { LatLon } from '@/core/geo/lat-lon';
 import { getDistanceM } from '@/core/geo/measure';
-import type { TrailListItem } from '@/core/trails/trail';
+import { getRoundedWalkingTimeS, type TrailListItem } from '@/core/trails/trail';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
-import { formatWalkingTime, listCourseLabels } from './trail-text';
+import { joinLabels, listCourseLabels } from './trail-text';
 
 interface TrailRowProps {
   trail: TrailListItem;
@@ -22,30 +25,27 @@ export const TrailRow = memo(function TrailRow({ trail, origin }: TrailRowProps)
   const strings = useStrings();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
-  const ascent = formatter.formatElevation(trail.ascentM);
-  const captions = [
+  const captions = compact([
     origin && strings.trails.distanceAway(formatter.formatDistance(getDistanceM(origin, trail.trailhead))),
     ...listCourseLabels(trail, strings),
     trail.hutCount > 0 && strings.trails.hutCount(trail.hutCount),
     trail.fordCount > 0 && strings.planner.hazards.fordCount(trail.fordCount),
-  ].filter(Boolean);
+  ]);
 
   return (
     <Touchable onPress={() => navigation.navigate('TrailDetail', { trailId: trail.id })} style={styles.row}>
       <LineThumbnail path={trail.thumbnailPath} size={62} />
       <View style={styles.text}>
-        <ThemedText variant="bodyStrong" numberOfLines={2}>
+        <ThemedText variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
           {trail.name}
         </ThemedText>
-        <View style={styles.figures}>
-          <ThemedText variant="detail">{formatter.formatDistance(trail.lengthM)}</ThemedText>
-          <ThemedText variant="detail">{formatWalkingTime(trail, formatter)}</ThemedText>
-          <ThemedText variant="detail" aria-label={`${strings.common.ascent} ${ascent}`}>
-            ↑{ascent}
-          </ThemedText>
-        </View>
+        <LineFigures
+          distanceM={trail.lengthM}
+          durationS={getRoundedWalkingTimeS(trail)}
+          ascentM={trail.ascentM}
+        />
         <ThemedText variant="caption" color="textMuted">
-          {captions.join(' · ')}
+          {joinLabels(captions)}
         </ThemedText>
       </View>
       <Icon name="chevron-right" size={20} color="textMuted" />
@@ -54,7 +54,6 @@ export const TrailRow = memo(function TrailRow({ trail, origin }: TrailRowProps)
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
-  text: { flex: 1, gap: 1, marginLeft: SPACING.md },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md, gap: SPACING.md },
+  text: { flex: 1, gap: 1, marginRight: -SPACING.md },
 });

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { StatGrid } from '@/components/ui/StatGrid';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { SPACING } from '@/constants/theme';
-import type { TrailListItem } from '@/core/trails/trail';
+import { getRoundedWalkingTimeS, type TrailListItem } from '@/core/trails/trail';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
-import { describeLocation, formatWalkingTime, listCourseLabels } from './trail-text';
+import { describeLocation, joinLabels, listCourseLabels } from './trail-text';
 
 export function TrailStats({ trail }: { trail: TrailListItem }): ReactElement {
   const strings = useStrings();
@@ -13,7 +13,7 @@ export function TrailStats({ trail }: { trail: TrailListItem }): ReactElement {
   const formatter = useFormatter();
   const stats = [
     { label: trails.length, value: formatter.formatDistance(trail.lengthM) },
-    { label: common.time, value: formatWalkingTime(trail, formatter) },
+    { label: common.time, value: formatter.formatDuration(getRoundedWalkingTimeS(trail)) },
     { label: common.ascent, value: formatter.formatElevation(trail.ascentM) },
     { label: common.descent, value: formatter.formatElevation(trail.descentM) },
   ];
@@ -21,7 +21,7 @@ export function TrailStats({ trail }: { trail: TrailListItem }): ReactElement {
   return (
     <View style={styles.container}>
       <ThemedText variant="detail" color="textMuted">
-        {[describeLocation(trail, strings), ...listCourseLabels(trail, strings)].join(' · ')}
+        {describeLocation(trail, strings)} · {joinLabels(listCourseLabels(trail, strings))}
       </ThemedText>
       <StatGrid stats={stats} />
     </View>

@@ -1,6 +1,8 @@
+import { compact } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HAZARD_ICONS } from '@/components/planner/hazard-icons';
+import { MAX_NAME_FONT_SCALE } from '@/components/tracks/name-font-scale';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { SectionHeading } from '@/components/ui/ListSection';
@@ -12,6 +14,7 @@ import { listTrailStops, type TrailStop } from '@/core/trails/trail-stops';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/hooks/use-theme';
+import { joinLabels } from './trail-text';
 
 /** A hut nearer than this is in plain sight of the trail. */
 const MIN_MENTIONED_OFFSET_M = 100;
@@ -36,14 +39,14 @@ function StopRow({ types, name, distanceFromStartM, distanceFromTrailM }: TrailS
     ford: planner.hazards.types.ford,
     end: trails.end,
   };
-  const typeLabel = types.map((type) => typeLabels[type]).join(' · ');
+  const labels = types.map((type) => typeLabels[type]);
   const isFord = types[0] === 'ford';
   const distance = formatQuantity(distanceFromStartM / 1000, 'km', 1);
-  const captions = [
+  const captions = compact([
     isLargeText && distance,
-    name && typeLabel,
+    ...(name ? labels : []),
     distanceFromTrailM >= MIN_MENTIONED_OFFSET_M && trails.offTrail(formatDistance(distanceFromTrailM)),
-  ].filter(Boolean);
+  ]);
 
   return (
     <View accessible role="listitem" style={styles.row}>
@@ -53,10 +56,12 @@ function StopRow({ types, name, distanceFromStartM, distanceFromTrailM }: TrailS
         <View style={[styles.rule, types[0] !== 'end' && ruleColor]} />
       </View>
       <View style={styles.text}>
-        <ThemedText variant={isFord ? 'detail' : 'bodyStrong'}>{name ?? typeLabel}</ThemedText>
+        <ThemedText variant={isFord ? 'detail' : 'bodyStrong'} maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
+          {name ?? joinLabels(labels)}
+        </ThemedText>
         {captions.length > 0 && (
           <ThemedText variant="caption" color="textMuted">
-            {captions.join(' · ')}
+            {joinLabels(captions)}
           </ThemedText>
         )}
       </View>

@@ -8,7 +8,13 @@ import { renderApp } from '@/test/support/render-app';
 import { createTestAdapters } from '@/test/support/test-adapters';
 import { createTrail, writeFixtureGuide } from '@/test/support/trail-fixtures';
 
-const CLIFF_PROFILE = { distanceM: 100, elevationsM: [300, 0, 300], ascentM: 300, descentM: 300 };
+const CLIFF_PROFILE = {
+  distanceM: 4000,
+  elevationsM: [0, 300],
+  ascentM: 300,
+  descentM: 0,
+  isApproximate: true,
+};
 const TRAILS = [
   createTrail('Látrabjarg', { profile: CLIFF_PROFILE }),
   createTrail('Þórsmörk'),
@@ -50,10 +56,10 @@ test('a section says that it is not the whole trail', async () => {
   expect(await screen.findByText(/cover this section only/)).toBeOnTheScreen();
 });
 
-test('a trail along a cliff says that its heights are unreliable', async () => {
+test('a trail along a cliff says that its heights are approximate', async () => {
   await openHighlands();
   await userEvent.press(await screen.findByText('Látrabjarg'));
-  expect(await screen.findByText(STRINGS.en.trails.unreliableHeights)).toBeOnTheScreen();
+  expect(await screen.findByText(STRINGS.en.tracks.profile.approximate)).toBeOnTheScreen();
 });
 
 test('a map without trails says so', async () => {

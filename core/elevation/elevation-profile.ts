@@ -6,6 +6,8 @@ export interface ElevationProfile {
   elevationsM: number[];
   ascentM: number;
   descentM: number;
+  /** True when the terrain model is too coarse for the cliffs beside the line. */
+  isApproximate?: boolean;
 }
 
 export interface ElevationSample {
@@ -16,9 +18,6 @@ export interface ElevationSample {
 /** About one step for each point of a chart's width on a phone. */
 const MAX_STEP_COUNT = 300;
 const MIN_STEP_M = 25;
-/** 45°, which no path sustains for a whole step. */
-const MAX_WALKABLE_GRADIENT = 1;
-const MAX_UNWALKABLE_FRACTION = 0.15;
 
 /** Fills each run of nulls with a straight line between its neighbours; a run at an end is level. */
 export function interpolateGaps(elevationsM: (number | null)[]): number[] {
@@ -59,20 +58,4 @@ export function getProfileElevationM(
 ): number {
   const fraction = distanceM > 0 ? clamp(distanceFromStartM / distanceM, 0, 1) : 0;
   return elevationsM[Math.round(fraction * (elevationsM.length - 1))]!;
-}
-
-/** True when much of the height change is too steep to walk: the terrain model has misplaced a cliff beside the line. */
-export function hasImplausibleSlopes({
-  distanceM,
-  elevationsM,
-}: Pick<ElevationProfile, 'distanceM' | 'elevationsM'>): boolean {
-  const maxChangeM = (distanceM / (elevationsM.length - 1)) * MAX_WALKABLE_GRADIENT;
-  let totalM = 0;
-  let unwalkableM = 0;
-  for (let index = 1; index < elevationsM.length; index++) {
-    const changeM = Math.abs(elevationsM[index]! - elevationsM[index - 1]!);
-    totalM += changeM;
-    if (changeM > maxChangeM) unwalkableM += changeM;
-  }
-  return unwalkableM > totalM * MAX_UNWALKABLE_FRACTION;
 }

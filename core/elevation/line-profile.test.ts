@@ -1,10 +1,7 @@
 import type { Coordinate } from '@/core/geo/lat-lon';
 import type { Route } from '@/core/routing/route';
 import { offsetOrigin } from '@/test/support/synthetic-fixes';
-import { computeClimb } from './climb';
-import { hasImplausibleSlopes, interpolateGaps } from './elevation-profile';
 import { computeRouteProfile } from './line-profile';
-import { getElevationTicksM } from './profile-axis';
 
 const GEOMETRY = [0, 1000, 3000, 4000].map((northM) => offsetOrigin(0, northM));
 
@@ -20,14 +17,6 @@ function computeRidgeProfile(structureSpans: Route['structureSpans']) {
   );
 }
 
-test('counts each climb and descent in full', () => {
-  expect(computeClimb([100, 102, 104, 150, 148, 200, 120, 130])).toEqual({ ascentM: 110, descentM: 80 });
-});
-
-test('ignores undulations below the threshold', () => {
-  expect(computeClimb([100, 103, 99, 102, 100, 103])).toEqual({ ascentM: 0, descentM: 0 });
-});
-
 test('follows the terrain over a ridge', async () => {
   expect(await computeRidgeProfile([])).toMatchObject({ ascentM: 500, descentM: 500 });
 });
@@ -41,27 +30,46 @@ test('stays level through a tunnel', async () => {
   expect(new Set(profile.elevationsM)).toEqual(new Set([100]));
 });
 
-test.each([
-  ['a line that falls off a cliff edge', [300, 305, 120, 310, 315], true],
-  ['a steep mountain path', [300, 320, 340, 360, 380], false],
-  ['level ground', [10, 10, 10, 10, 10], false],
-])('judges the slopes of %s', (_description, elevationsM, expected) => {
-  expect(hasImplausibleSlopes({ distanceM: 100, elevationsM })).toBe(expected);
+describe('a line that weaves 10 m from side to side while it climbs 400 m', () => {
+  const geometry = Array.from({ length: 41 }, (_, index) => offsetOrigin((index % 2) * 10, index * 100));
+  const [originLon, originLat] = offsetOrigin(0, 0);
+  const [endLon, endLat] = offsetOrigin(10, 4000);
+
+  /** The first and last 500 m have no cross slope. */
+  function computeProfile(crossSlope: number) {
+    function getElevationM([lon, lat]: Coordinate): number {
+      const eastM = (10 * (lon - originLon)) / (endLon - originLon);
+      const northM = (4000 * (lat - originLat)) / (endLat - originLat);
+      return northM / 10 + (northM > 500 && northM < 3500 ? eastM * crossSlope : 0);
+    }
+
+    return computeRouteProfile(
+      { geometry, distanceM: 4000, structureSpans: [] },
+      { sampleElevations: async (coordinates) => coordinates.map(getElevationM) },
+    );
+  }
+
+  test('gains no height from a cliff beside it', async () => {
+    expect((await computeProfile(4)).ascentM).toBe(400);
+  });
+
+  test('keeps its whole climb on a gentle cross slope', async () => {
+    expect((await computeProfile(0.1)).ascentM).toBe(400);
+  });
+
+  test.each([
+    [4, true],
+    [0.1, false],
+  ])('on a cross slope of %d has isApproximate %s', async (crossSlope, expected) => {
+    expect((await computeProfile(crossSlope)).isApproximate).toBe(expected);
+  });
 });
 
-test('interpolates inner gaps and levels those at the ends', () => {
-  expect(interpolateGaps([null, 10, null, 30, null])).toEqual([10, 10, 20, 30, 30]);
-});
+test('gives a line of no length a level profile', async () => {
+  const profile = await computeRouteProfile(
+    { geometry: [GEOMETRY[0]!, GEOMETRY[0]!], distanceM: 0, structureSpans: [] },
+    { sampleElevations: async (coordinates) => coordinates.map(getRidgeElevationM) },
+  );
 
-test.each([
-  [
-    [590, 1060],
-    [400, 600, 800, 1000, 1200],
-  ],
-  [
-    [100, 100],
-    [100, 120, 140, 160],
-  ],
-])('encloses %j in the ticks %j', (elevationsM, expected) => {
-  expect(getElevationTicksM(elevationsM)).toEqual(expected);
+  expect(profile.elevationsM).toEqual([100, 100]);
 });

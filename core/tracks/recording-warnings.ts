@@ -2,7 +2,7 @@ import type { LocationState } from '@/core/location/location-service';
 import { getNewestFixTimeMs } from './fix-journal';
 import type { Recording } from './recording';
 
-type BackgroundLimitation = 'backgroundLocation' | 'notifications' | 'backgroundTask';
+export type BackgroundLimitation = 'backgroundLocation' | 'notifications' | 'backgroundTask';
 
 const FIX_TIMEOUT_MS = 60_000;
 const BACKGROUND_START_TIMEOUT_MS = 5000;

@@ -10,7 +10,10 @@ test('a hut at the trailhead is one stop with it', () => {
   expect(stops.map(({ types }) => types)).toEqual([['trailhead', 'hut'], ['ford'], ['end']]);
 });
 
-test('unnamed fords are marked only on a trail with few waypoints', () => {
+test('unnamed fords are marked on a trail with few waypoints', () => {
   expect(selectMarkedWaypoints([HUT, FORD])).toEqual([HUT, FORD]);
+});
+
+test('unnamed fords are not marked on a trail with many waypoints', () => {
   expect(selectMarkedWaypoints([HUT, ...Array(12).fill(FORD)])).toEqual([HUT]);
 });

@@ -50,3 +50,10 @@ export interface Trail extends TrailListItem {
   /** In walking order. */
   waypoints: TrailWaypoint[];
 }
+
+const TIME_STEP_MINUTES = 5;
+
+/** Rounded up, because the estimate is not accurate to the minute. */
+export function getRoundedWalkingTimeS({ walkMinutes }: TrailListItem): number {
+  return Math.ceil(walkMinutes / TIME_STEP_MINUTES) * TIME_STEP_MINUTES * 60;
+}

@@ -1,6 +1,14 @@
+import type { Page } from '@playwright/test';
 import type { Coordinate } from '@/core/geo/lat-lon';
 import { LANDMANNALAUGAR } from '@/test/browser/support/planner-driver';
-import { launchWithFrozenClock, moveAlongLine, scrollToText, setPermissions, type Tour } from './tour';
+import {
+  launchWithFrozenClock,
+  moveAlongLine,
+  scrollToText,
+  setPermissions,
+  type Tour,
+  type TourContext,
+} from './tour';
 
 const TRACK_LINE: Coordinate[] = [
   [LANDMANNALAUGAR.lon, LANDMANNALAUGAR.lat],
@@ -10,7 +18,34 @@ const TRACK_LINE: Coordinate[] = [
   [-19.079, 63.9832],
 ];
 
-export const TRACKS_TOUR: Tour = [
+/** In the background, where the map does not redraw for each fix. */
+async function climbTrackLine({ app, page }: TourContext) {
+  await app.setPhoneState({ appState: 'background' });
+  await page.evaluate(() => {
+    const { store } = window.preview.phone;
+    store.subscribe(({ position, altitudeM }, previous) => {
+      const southwardM = (previous.position!.lat - position!.lat) * 111_000;
+      if (southwardM !== 0) store.setState({ altitudeM: altitudeM! + southwardM / 10 });
+    });
+  });
+  await moveAlongLine(page, { line: TRACK_LINE, speedMs: 8, durationS: 130 });
+  await app.setPhoneState({ appState: 'active' });
+}
+
+/** A fault is announced again on each unlock. */
+async function lockAndUnlock({ app }: TourContext) {
+  await app.setPhoneState({ appState: 'background' });
+  await app.setPhoneState({ appState: 'active' });
+}
+
+function simulateDatabaseFailure(page: Page, methodName: 'queryRows' | 'runTransaction') {
+  return page.evaluate((name) => {
+    window.preview.services.userDatabase[name] = () =>
+      Promise.reject<never>(new Error(`Simulated failure of ${name}`));
+  }, methodName);
+}
+
+const RECORDING_STATES: Tour = [
   {
     name: 'empty',
     expectedText: 'No tracks yet',
@@ -29,25 +64,73 @@ export const TRACKS_TOUR: Tour = [
       await app.pressButton('Record');
     },
   },
+  { name: 'waiting', expectedText: 'Waiting for GPS', enterState: ({ app }) => app.pressButton('Continue') },
+  {
+    name: 'empty-dialog',
+    expectedText: 'Nothing recorded yet',
+    enterState: ({ app }) => app.pressButton('Stop'),
+  },
   {
     name: 'recording',
     expectedText: /^Recording$/,
-    async enterState({ app, page }) {
-      await app.pressButton('Continue');
-      await page.getByRole('button', { name: 'Stop', exact: true }).waitFor();
-      // In the background, the map does not redraw for each fix.
-      await app.setPhoneState({ appState: 'background' });
-      await moveAlongLine(page, { line: TRACK_LINE, speedMs: 8, durationS: 130 });
-      await app.setPhoneState({ appState: 'active' });
+    async enterState(context) {
+      await context.app.pressButton('Cancel');
+      await climbTrackLine(context);
     },
+  },
+  {
+    name: 'signal-lost',
+    expectedText: 'No usable GPS signal',
+    async enterState(context) {
+      const { clockOffsetMs } = await context.app.getPhoneState();
+      await context.app.setPhoneState({ clockOffsetMs: clockOffsetMs + 3_600_000 });
+      await lockAndUnlock(context);
+    },
+    toast: { getText: ({ tracks }) => tracks.recording.faultTitles.noFix, trigger: lockAndUnlock },
+  },
+  {
+    name: 'location-denied',
+    expectedText: 'Location off',
+    enterState: ({ app }) => setPermissions(app, { foregroundLocation: 'denied' }),
   },
   {
     name: 'background-denied',
     expectedText: 'Recording only with the screen on',
     enterState: ({ app }) => setPermissions(app, { backgroundLocation: 'denied' }),
   },
+  {
+    name: 'notifications-denied',
+    expectedText: 'Open settings',
+    async enterState({ app }) {
+      await setPermissions(app, { notifications: 'denied' });
+      await app.pressButton(/^Recording only with the screen on/);
+    },
+  },
+  {
+    name: 'paused',
+    expectedText: 'Paused',
+    async enterState({ app }) {
+      await app.pressButton('Close');
+      await app.pressButton('Pause');
+    },
+  },
   { name: 'save-dialog', expectedText: 'Save track', enterState: ({ app }) => app.pressButton('Stop') },
-  { name: 'list', expectedText: 'Tracks & plans', enterState: ({ app }) => app.pressButton('Save') },
+  {
+    name: 'discard-dialog',
+    expectedText: 'Discard this track?',
+    enterState: ({ app }) => app.pressButton('Discard track'),
+  },
+];
+
+const SAVED_TRACK_STATES: Tour = [
+  {
+    name: 'list',
+    expectedText: 'Tracks & plans',
+    async enterState({ app }) {
+      await app.pressButton('Cancel');
+      await app.pressButton('Save');
+    },
+  },
   { name: 'menu', expectedText: 'Rename', enterState: ({ app }) => app.pressButton(/^More actions/) },
   {
     name: 'delete-dialog',
@@ -63,20 +146,52 @@ export const TRACKS_TOUR: Tour = [
     },
   },
   {
-    name: 'detail-figures',
+    name: 'rename-dialog',
+    expectedText: 'Rename',
+    async enterState({ app, page }) {
+      await app.pressButton('Rename');
+      await page.getByRole('textbox', { name: 'Name' }).clear();
+    },
+  },
+  {
+    name: 'share-failed',
     expectedText: 'Average speed',
-    enterState: ({ page }) => scrollToText(page, 'Details'),
+    async enterState({ app, page }) {
+      await app.pressButton('Cancel');
+      await scrollToText(page, 'Details');
+      await page.evaluate(() => {
+        window.preview.services.device.shareFile = () =>
+          Promise.reject(new Error('Simulated failure of shareFile'));
+      });
+    },
+    toast: {
+      getText: ({ tracks }) => tracks.shareFailed,
+      trigger: ({ app }, { common }) => app.pressButton(common.shareGpx),
+    },
   },
   { name: 'on-map', expectedText: 'Search Iceland', enterState: ({ app }) => app.pressButton('Show on map') },
+];
+
+const DATABASE_FAILURE_STATES: Tour = [
+  {
+    name: 'write-failed',
+    expectedText: 'The track cannot be saved',
+    async enterState({ app, page }) {
+      await app.pressButton('Record');
+      await page.getByRole('button', { name: 'Pause' }).waitFor();
+      await simulateDatabaseFailure(page, 'runTransaction');
+      await moveAlongLine(page, { line: TRACK_LINE, speedMs: 8, durationS: 2 });
+    },
+    toast: { getText: ({ tracks }) => tracks.recording.faultTitles.writeFailed, trigger: lockAndUnlock },
+  },
   {
     name: 'failed',
     expectedText: 'Retry',
     async enterState({ app, page }) {
-      await page.evaluate(() => {
-        window.preview.services.userDatabase.queryRows = () =>
-          Promise.reject(new Error('Simulated query failure'));
-      });
+      await simulateDatabaseFailure(page, 'queryRows');
       await app.openTab('Tracks');
     },
   },
 ];
+
+export const TRACKS_TOUR: Tour = [...RECORDING_STATES, ...SAVED_TRACK_STATES, ...DATABASE_FAILURE_STATES];
