@@ -1,5 +1,7 @@
 import { round } from 'es-toolkit/math';
+import { upperFirst } from 'es-toolkit/string';
 import { getDayStartMs } from '@/core/conditions/forecast-days';
+import { parseWebcamDirection } from '@/core/conditions/webcam-direction';
 import { getCompassPoint } from '@/core/geo/measure';
 import type { Strings } from '@/locales';
 import { MISSING_VALUE } from '@/locales/formatter';
@@ -24,6 +26,8 @@ interface ConditionsFormatter {
   formatDay(timeMs: number, patternName: keyof Strings['conditions']['datePatterns']): string;
   /** The time alone for today, and with its date otherwise. */
   formatRecentTime(timeMs: number, nowMs: number): string;
+  /** `Looking west`, or the provider's Icelandic description when it names no direction. */
+  formatWebcamView(description: string): string;
 }
 
 export function useConditionsFormatter(): ConditionsFormatter {
@@ -51,12 +55,16 @@ export function useConditionsFormatter(): ConditionsFormatter {
       );
       return round(rateMmPerH, 1) < MIN_RATE_MM_PER_H ? `<${rate}` : rate;
     },
-    formatDay: (timeMs, patternName) => formatDatePattern(timeMs, datePatterns[patternName]),
+    formatDay: (timeMs, patternName) => upperFirst(formatDatePattern(timeMs, datePatterns[patternName])),
     formatRecentTime(timeMs, nowMs) {
       const isToday = getDayStartMs(timeMs) === getDayStartMs(nowMs);
       return isToday
         ? formatTime(timeMs)
         : `${formatTime(timeMs)}, ${formatDatePattern(timeMs, datePatterns.day)}`;
+    },
+    formatWebcamView(description) {
+      const direction = parseWebcamDirection(description);
+      return direction ? conditions.webcams.directions[direction] : description;
     },
   };
 }

@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getSegmentLines, type RoadSegment } from '@/core/conditions/road-segments';
 import type { LatLon } from '@/core/geo/lat-lon';
 import { getViewBounds } from '@/core/map/camera';
@@ -6,8 +6,8 @@ import { useShowMap } from './use-app-navigation';
 import { useServices } from './use-services';
 
 const POINT_ZOOM = 11;
-/** The fractions of the window's height that the search bar and the sheet cover. */
-const COVERED_FRACTIONS = { top: 0.16, bottom: 0.36 };
+/** The space of the search bar, the map buttons and a typical sheet. */
+const PADDING = { top: 104, right: 72, bottom: 300, left: 40 };
 
 interface MapTarget {
   segment?: RoadSegment | null;
@@ -17,17 +17,12 @@ interface MapTarget {
 /** Returns a function that moves the map to the point, or else to the whole segment, and opens a sheet for it. */
 export function useShowConditionOnMap(): (target: MapTarget) => void {
   const { mapController } = useServices();
-  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const showMap = useShowMap();
 
   return ({ segment, point: target }) => {
     const point = target && { lat: target.lat, lon: target.lon };
-    const padding = {
-      top: height * COVERED_FRACTIONS.top,
-      right: 72,
-      bottom: height * COVERED_FRACTIONS.bottom,
-      left: 40,
-    };
+    const padding = { ...PADDING, top: insets.top + PADDING.top };
     if (point) mapController.moveCamera({ center: point, zoom: POINT_ZOOM, padding });
     else if (segment) mapController.moveCamera({ bounds: getViewBounds(getSegmentLines(segment)), padding });
 

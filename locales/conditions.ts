@@ -45,7 +45,7 @@ export const conditionsStrings = defineStrings({
     retrieved: (time) => `Sótt kl. ${time}.`,
     updated: (time) => `Uppfært kl. ${time}`,
     offline: (time) => `Ótengt — gögn frá kl. ${time}`,
-    noData: 'Engin gögn enn — tengstu netinu einu sinni til að sækja þau',
+    noData: 'Engin gögn enn — tengstu netinu til að sækja þau',
     noDataHint: 'Sótt gögn geymast í símanum og nýtast þar sem ekkert samband er.',
     skippedRows: (count) =>
       `Ekki tókst að lesa ${count} ${isIcelandicSingular(count) ? 'færslu' : 'færslur'}`,

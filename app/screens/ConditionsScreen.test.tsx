@@ -76,6 +76,14 @@ test('opens a webcam without a request', async () => {
   expect(fetch).not.toHaveBeenCalled();
 });
 
+test('a webcam’s screen explains why its refresh failed', async () => {
+  await openConditions({ tabName: 'Webcams', networkType: 'wifi' });
+  await userEvent.press(await screen.findByRole('button', { name: /Camera 10/ }));
+  await screen.findByText(/^Taken/);
+  await userEvent.press(screen.getByRole('button', { name: 'Refresh' }));
+  expect(await screen.findByText(/Try again in a minute/)).toBeOnTheScreen();
+});
+
 test('opens a station’s forecast from the list', async () => {
   await openConditions({ tabName: 'Weather' });
   await userEvent.press(await screen.findByRole('button', { name: /gusts 14/ }));

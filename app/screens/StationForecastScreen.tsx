@@ -70,7 +70,7 @@ export function StationForecastScreen({ route }: ScreenProps<'StationForecast'>)
         </>
       ) : (
         <>
-          <Notice message={strings.noForecast} />
+          {!forecast && <Notice message={strings.noForecast} />}
           <NearestForecast point={station} />
         </>
       )}

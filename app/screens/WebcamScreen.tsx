@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshButton } from '@/components/conditions/RefreshButton';
+import { RefreshMessage } from '@/components/conditions/RefreshMessage';
 import { WebcamStatus } from '@/components/conditions/webcams/WebcamStatus';
 import { WebcamViewPicker } from '@/components/conditions/webcams/WebcamViewPicker';
 import { ZoomableImage } from '@/components/conditions/ZoomableImage';
@@ -10,6 +12,7 @@ import { ThemedText } from '@/components/ui/ThemedText';
 import { SPACING } from '@/constants/theme';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
 import { useConditionsTime, useFeedRows } from '@/hooks/use-conditions';
+import { useConditionsFormatter } from '@/hooks/use-conditions-formatter';
 import { useShowConditionOnMap } from '@/hooks/use-show-condition-on-map';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/hooks/use-theme';
@@ -22,6 +25,7 @@ export function WebcamScreen({ route, navigation }: ScreenProps<'Webcam'>): Reac
   const { common, conditions } = useStrings();
   const strings = conditions.webcams;
   const { formatDateTime, formatAge } = useFormatter();
+  const { formatWebcamView } = useConditionsFormatter();
   const nowMs = useConditionsTime();
   const showOnMap = useShowConditionOnMap();
   const webcams = useFeedRows('webcams');
@@ -42,28 +46,28 @@ export function WebcamScreen({ route, navigation }: ScreenProps<'Webcam'>): Reac
     );
 
   const views = webcams.filter(({ siteId }) => siteId === webcam.siteId);
+  const viewName = formatWebcamView(webcam.description) || webcam.name;
   return (
     <Screen
       title={webcam.name}
       isScrollable={false}
       actions={
-        <IconButton
-          icon="map-marker-outline"
-          label={common.showOnMap}
-          onPress={() => showOnMap({ point: webcam })}
-        />
+        <>
+          <RefreshButton topic="webcams" label={conditions.refresh} variant="icon" />
+          <IconButton
+            icon="map-marker-outline"
+            label={common.showOnMap}
+            onPress={() => showOnMap({ point: webcam })}
+          />
+        </>
       }
     >
       <View style={[styles.image, { backgroundColor: colors.fill }]}>
-        <ZoomableImage
-          key={webcamId}
-          path={image?.imagePath ?? null}
-          label={webcam.description || webcam.name}
-        />
+        <ZoomableImage key={webcamId} path={image?.imagePath ?? null} label={viewName} />
       </View>
       <ScrollView bounces={false} style={styles.details} contentContainerStyle={styles.detailsContent}>
         <View>
-          <ThemedText variant="bodyStrong">{webcam.description}</ThemedText>
+          <ThemedText variant="bodyStrong">{viewName}</ThemedText>
           <ThemedText variant="detail" color="textMuted">
             {describeTime()}
           </ThemedText>
@@ -75,6 +79,7 @@ export function WebcamScreen({ route, navigation }: ScreenProps<'Webcam'>): Reac
             onSelect={(id) => navigation.setParams({ webcamId: id })}
           />
         )}
+        <RefreshMessage topic="webcams" />
         <WebcamStatus />
       </ScrollView>
     </Screen>

@@ -55,7 +55,11 @@ function WebcamOverlay(): null {
   const webcams = useFeedRows('webcams');
   const overlay = useMemo(
     (): HomeOverlay => ({
-      ...createWebcamOverlay(webcams, tileColors.indigo, colors.onTile),
+      ...createWebcamOverlay(webcams, {
+        marker: tileColors.indigo,
+        symbol: colors.onTile,
+        outline: colors.surface,
+      }),
       onPress: ({ properties }) => navigation.navigate('Webcam', { webcamId: String(properties?.webcamId) }),
     }),
     [webcams, colors, tileColors, navigation],

@@ -3,12 +3,11 @@ import type { NavigationState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { ThemedText } from '@/components/ui/ThemedText';
 import { SPACING } from '@/constants/theme';
 import type { Topic } from '@/core/conditions/feed';
 import type { ConditionsParamList } from '@/hooks/use-app-navigation';
-import { useRefreshState } from '@/hooks/use-refresh-state';
 import { useStrings } from '@/hooks/use-strings';
+import { RefreshMessage } from './RefreshMessage';
 
 type TabName = keyof ConditionsParamList;
 
@@ -31,7 +30,6 @@ export function getSelectedTopic(state: NavigationState): Topic {
 /** The nested navigator's bar, with the reason below it while Refresh is disabled. */
 export function ConditionsTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { common, conditions } = useStrings();
-  const { problem } = useRefreshState(getSelectedTopic(state));
   return (
     <View style={styles.bar}>
       <SegmentedControl
@@ -41,11 +39,7 @@ export function ConditionsTabBar({ state, navigation }: BottomTabBarProps): Reac
         value={getSelectedTab(state)}
         onChange={(name) => navigation.navigate(name)}
       />
-      {problem && (
-        <ThemedText aria-live="polite" variant="caption" color="textMuted">
-          {conditions.refreshMessages[problem]}
-        </ThemedText>
-      )}
+      <RefreshMessage topic={getSelectedTopic(state)} />
     </View>
   );
 }

@@ -36,7 +36,8 @@ export function FeedLabel({ name, rowTimeMs = Infinity }: FeedLabelProps): React
   const describeSkipped = name === 'webcamImages' ? strings.skippedImages : strings.skippedRows;
   const parts = [
     (isOffline ? strings.offline : strings.updated)(formatDateTime(dataTimeMs)),
-    isDataOutdated && formatAge(dataTimeMs, nowMs),
+    // No-break spaces keep the age on one line.
+    isDataOutdated && formatAge(dataTimeMs, nowMs).replaceAll(' ', '\u00A0'),
     skippedRowCount > 0 && describeSkipped(skippedRowCount),
   ];
   return (

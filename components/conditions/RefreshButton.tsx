@@ -15,7 +15,7 @@ interface RefreshButtonProps {
   variant: 'filled' | 'outlined' | 'icon';
 }
 
-/** Refreshes a tab's feeds. Before downloading the webcam images on mobile data, it asks. */
+/** Refreshes a tab's feeds. On mobile data, downloading the webcam images needs a confirmation. */
 export function RefreshButton({ topic, label, variant }: RefreshButtonProps): ReactElement {
   const { conditions } = useServices();
   const { webcams } = useStrings().conditions;
@@ -43,7 +43,7 @@ export function RefreshButton({ topic, label, variant }: RefreshButtonProps): Re
       ) : (
         <Button
           label={label}
-          icon="refresh"
+          icon={variant === 'filled' ? 'download' : 'refresh'}
           variant={variant}
           isBusy={isRefreshing}
           isDisabled={isDisabled}

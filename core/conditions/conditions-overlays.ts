@@ -93,7 +93,10 @@ export function createRoadOverlay(options: RoadOverlayOptions): MapOverlay {
 }
 
 /** One marker for each site. Its `webcamId` property is the site's first view. */
-export function createWebcamOverlay(webcams: Webcam[], markerColor: string, symbolColor: string): MapOverlay {
+export function createWebcamOverlay(
+  webcams: Webcam[],
+  colors: Record<'marker' | 'symbol' | 'outline', string>,
+): MapOverlay {
   const features = uniqBy(webcams, ({ siteId }) => siteId).map((webcam) =>
     createPointFeature(toCoordinate(webcam), { webcamId: webcam.id }),
   );
@@ -107,8 +110,8 @@ export function createWebcamOverlay(webcams: Webcam[], markerColor: string, symb
         type: 'circle',
         paint: {
           'circle-radius': ['step', ['zoom'], 3, 6, 11],
-          'circle-color': markerColor,
-          'circle-stroke-color': symbolColor,
+          'circle-color': colors.marker,
+          'circle-stroke-color': colors.outline,
           'circle-stroke-width': 1.2,
         },
       },
@@ -117,7 +120,7 @@ export function createWebcamOverlay(webcams: Webcam[], markerColor: string, symb
         type: 'symbol',
         minzoom: 6,
         layout: { 'icon-image': OVERLAY_SPRITES.webcam, 'icon-size': 0.6, 'icon-padding': 0 },
-        paint: { 'icon-color': symbolColor },
+        paint: { 'icon-color': colors.symbol },
       },
     ],
   };

@@ -3,7 +3,7 @@ import {
   FIXTURE_TIME_MS,
   getFixtureTimeMs,
 } from '@/test/fakes/fake-conditions-client';
-import { findForecastStep, listForecastSteps } from './forecast';
+import { findForecastStep, listForecastSteps, SKY_TYPES } from './forecast';
 import { summarizeForecastDays } from './forecast-days';
 import { createMeteogram } from './meteogram';
 import { findNearestForecast } from './station-weather';
@@ -33,6 +33,18 @@ test('a day has its extremes, its total and the sky that lasts longest', () => {
   expect(summarizeForecastDays(listForecastSteps(createStationForecast(), FIXTURE_TIME_MS))).toMatchObject([
     { minTempC: -1, maxTempC: 4, precipMm: 6.5, sky: 'snow', windiestStep: { windMs: 20 } },
   ]);
+});
+
+test.each([
+  [0.5, 'clear'],
+  [2, 'rain'],
+])('a clear day with %f mm in one hour has the sky %s', (amountMm, expected) => {
+  const forecast = createStationForecast({
+    stepHours: [1, 7],
+    precipMm: [amountMm, 0],
+    skyIndex: [SKY_TYPES.indexOf('rain'), SKY_TYPES.indexOf('clear')],
+  });
+  expect(summarizeForecastDays(listForecastSteps(forecast, FIXTURE_TIME_MS))[0].sky).toBe(expected);
 });
 
 test('rain in the hours before midnight counts towards the day that ends', () => {

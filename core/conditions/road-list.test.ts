@@ -77,6 +77,11 @@ test.each(['throskuldar', 'ÞRÖSK', 'closed', 'lokað'])('finds a road by the w
   expect(findRoadNames(query)).toEqual(['Þröskuldar']);
 });
 
+test('finds a notice by its text', () => {
+  const noticeItems = createRoadListItems([], [createRoadNotice()], segments);
+  expect(filterRoadListItems(noticeItems, { query: 'one lane', isFRoadsOnly: false })).toHaveLength(1);
+});
+
 test('the F-road filter includes highland roads without an F', () => {
   expect(findRoadNames('', true)).toEqual(['Kjalvegur', 'Fjallabaksleið nyrðri']);
 });

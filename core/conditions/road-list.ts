@@ -35,8 +35,9 @@ const searchTexts = new WeakMap<RoadListItem, string>();
 
 function getSearchText(item: RoadListItem): string {
   if (!searchTexts.has(item)) {
-    const { is, en } = item.type === 'report' ? item.report.note : item.notice.title;
-    searchTexts.set(item, foldName(`${item.roadName} ${item.segment?.name ?? ''} ${is} ${en}`));
+    const texts = item.type === 'report' ? [item.report.note] : [item.notice.title, item.notice.text];
+    const description = texts.flatMap(({ is, en }) => [is, en]).join(' ');
+    searchTexts.set(item, foldName(`${item.roadName} ${item.segment?.name ?? ''} ${description}`));
   }
   return searchTexts.get(item)!;
 }
@@ -46,8 +47,8 @@ function getDigits(roadNumber: string): string {
 }
 
 /**
- * Joins the feeds to the map's segments, in order of road number. A closure notice replaces a report that
- * contradicts it, such as one of a clear surface.
+ * Joins the feeds to the map's segments, in order of road number. A closure notice replaces its segment's
+ * report, which can still describe the surface as clear.
  */
 export function createRoadListItems(
   reports: RoadReport[],
@@ -73,7 +74,7 @@ export function createRoadListItems(
     ...describeRoad(notice.segmentId),
   }));
   const reportItems = reports
-    .filter(({ segmentId, status }) => status === 'closed' || !closedSegmentIds.has(segmentId))
+    .filter(({ segmentId }) => !closedSegmentIds.has(segmentId))
     .map((report): RoadListItem => ({
       type: 'report',
       report,

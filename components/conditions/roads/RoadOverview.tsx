@@ -12,6 +12,7 @@ import { ROAD_STATUS_ORDER } from '@/core/conditions/road-records';
 import { ICELAND_BOUNDS } from '@/core/geo/lat-lon';
 import { useShowMap } from '@/hooks/use-app-navigation';
 import { useConditionsColors } from '@/hooks/use-conditions';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { usePackageQuery } from '@/hooks/use-package-query';
 import { useServices } from '@/hooks/use-services';
 import { useStrings } from '@/hooks/use-strings';
@@ -25,6 +26,7 @@ export function RoadOverview({ isOutdated }: { isOutdated: boolean }): ReactElem
   const { conditions, mapData, mapController } = useServices();
   const strings = useStrings();
   const colors = useConditionsColors().roadStatus;
+  const isLargeText = useIsLargeText();
   const showMap = useShowMap();
   const updateSettings = useUpdateSettings();
   const statuses = useStore(conditions.roadStatuses);
@@ -73,7 +75,7 @@ export function RoadOverview({ isOutdated }: { isOutdated: boolean }): ReactElem
             />
           ))}
         </Svg>
-        <View style={styles.action}>
+        <View style={[styles.action, !isLargeText && styles.cornerAction]}>
           <ThemedText variant="captionStrong" color="tint">
             {strings.common.showOnMap}
           </ThemedText>
@@ -85,12 +87,7 @@ export function RoadOverview({ isOutdated }: { isOutdated: boolean }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.sm },
-  action: {
-    position: 'absolute',
-    right: SPACING.sm,
-    bottom: SPACING.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-  },
+  card: { padding: SPACING.sm, gap: 0 },
+  action: { alignSelf: 'flex-end', flexDirection: 'row', alignItems: 'center' },
+  cornerAction: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm },
 });

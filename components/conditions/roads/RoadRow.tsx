@@ -7,6 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
 import type { RoadListItem } from '@/core/conditions/road-list';
 import { getNoticePosition } from '@/core/conditions/road-records';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useLanguage } from '@/hooks/use-settings';
 import { useShowConditionOnMap } from '@/hooks/use-show-condition-on-map';
 import { useStrings } from '@/hooks/use-strings';
@@ -20,6 +21,7 @@ interface RoadRowProps {
 export const RoadRow = memo(function RoadRow({ item, isOutdated }: RoadRowProps): ReactElement {
   const { common, conditions } = useStrings();
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
   const showOnMap = useShowConditionOnMap();
   const isNotice = item.type === 'notice';
   const { tile, textColor } = isNotice
@@ -31,21 +33,27 @@ export const RoadRow = memo(function RoadRow({ item, isOutdated }: RoadRowProps)
 
   const content = (
     <>
-      <IconTile {...tile} />
-      <View style={styles.text}>
-        <ThemedText color={isOutdated ? 'textMuted' : 'text'}>
-          {item.roadName || conditions.roads.unnamed}
-        </ThemedText>
-        <ThemedText variant="detailStrong" color={textColor}>
-          {summary || conditions.roads.groups[item.group]}
-        </ThemedText>
+      <View style={styles.tile}>
+        <IconTile {...tile} />
+      </View>
+      <View style={styles.body}>
+        <View style={isLargeText ? styles.stackedHeader : styles.header}>
+          <View style={styles.title}>
+            <ThemedText color={isOutdated ? 'textMuted' : 'text'}>
+              {item.roadName || conditions.roads.unnamed}
+            </ThemedText>
+            <ThemedText variant="detailStrong" color={textColor}>
+              {summary || conditions.roads.groups[item.group]}
+            </ThemedText>
+          </View>
+          {roadNumber !== undefined && <RoadShield roadNumber={roadNumber} />}
+        </View>
         {details !== '' && (
           <ThemedText variant="detail" color="textMuted">
             {details}
           </ThemedText>
         )}
       </View>
-      {roadNumber !== undefined && <RoadShield roadNumber={roadNumber} />}
     </>
   );
 
@@ -71,10 +79,13 @@ export const RoadRow = memo(function RoadRow({ item, isOutdated }: RoadRowProps)
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  text: { flex: 1 },
+  tile: { paddingTop: 6 },
+  body: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.md },
+  stackedHeader: { alignItems: 'flex-start', gap: SPACING.xs },
+  title: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -51,7 +51,6 @@ export function RoadsTab(): ReactElement {
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      automaticallyAdjustKeyboardInsets
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.header}>

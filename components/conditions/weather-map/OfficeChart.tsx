@@ -1,14 +1,15 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ZoomableImage } from '@/components/conditions/ZoomableImage';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
-import { sleep } from '@/core/async/scheduling';
+import { sleep } from '@/core/async/abort';
 import type { WeatherVariable } from '@/core/conditions/weather-records';
 import { useConditionsFormatter } from '@/hooks/use-conditions-formatter';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useNetworkType } from '@/hooks/use-network-type';
 import { useServices } from '@/hooks/use-services';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
@@ -30,6 +31,7 @@ export function OfficeChart({
   const { weatherMap, retrieved } = useStrings().conditions;
   const { formatDateTime } = useFormatter();
   const { formatDay } = useConditionsFormatter();
+  const switchClearance = useIsShortWindow() ? styles.besideSwitch : styles.aboveSwitch;
   const {
     data: chart,
     isPending,
@@ -46,15 +48,23 @@ export function OfficeChart({
   function renderContent(): ReactElement {
     if (!chart && (isPending || isPlaceholderData)) return <LoadingState />;
     if (!chart)
-      return <Notice title={weatherMap.noChart} message={weatherMap.noChartHint} style={styles.inset} />;
-    const title = `${weatherMap.variables[chart.variable]}, ${formatDay(chart.validTimeMs, 'dayTime')}`;
+      return (
+        <ScrollView nestedScrollEnabled contentContainerStyle={styles.message}>
+          <Notice title={weatherMap.noChart} message={weatherMap.noChartHint} style={styles.inset} />
+        </ScrollView>
+      );
+    const title = `${weatherMap.variables[chart.variable]} · ${formatDay(chart.validTimeMs, 'dayTime')}`;
     return (
       <View style={[styles.chart, isPlaceholderData && styles.superseded]}>
         <View style={styles.inset}>
-          <ThemedText variant="captionStrong" color={chart.validTimeMs === timeMs ? 'text' : 'warning'}>
+          <ThemedText
+            variant="captionStrong"
+            maxFontSizeMultiplier={1.3}
+            color={chart.validTimeMs === timeMs ? 'text' : 'warning'}
+          >
             {title}
           </ThemedText>
-          <ThemedText variant="caption" color="textMuted">
+          <ThemedText variant="caption" maxFontSizeMultiplier={1.3} color="textMuted">
             {retrieved(formatDateTime(chart.fetchedAtMs))}
           </ThemedText>
         </View>
@@ -64,14 +74,19 @@ export function OfficeChart({
   }
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.cover, { backgroundColor: colors.background }]}>
+    <View
+      style={[StyleSheet.absoluteFill, styles.cover, switchClearance, { backgroundColor: colors.background }]}
+    >
       {renderContent()}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  cover: { justifyContent: 'center', paddingBottom: MIN_TARGET_SIZE + SPACING.xs },
+  cover: { justifyContent: 'center' },
+  aboveSwitch: { paddingBottom: MIN_TARGET_SIZE + SPACING.xs },
+  besideSwitch: { paddingRight: MIN_TARGET_SIZE + SPACING.xs },
+  message: { flexGrow: 1, justifyContent: 'center' },
   chart: { flex: 1 },
   superseded: { opacity: 0.4 },
   inset: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },

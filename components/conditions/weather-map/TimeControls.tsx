@@ -45,7 +45,7 @@ export function TimeControls({ timesMs, selectedIndex, onSelect }: TimeSliderPro
           label={isPlaying ? strings.pause : strings.play}
           onPress={togglePlayback}
         />
-        <ThemedText variant="bodyStrong" style={styles.time}>
+        <ThemedText variant="bodyStrong" maxFontSizeMultiplier={1.2} style={styles.time}>
           {formatDay(timesMs[selectedIndex]!, 'dayTime')}
         </ThemedText>
         <IconButton
@@ -67,7 +67,7 @@ export function TimeControls({ timesMs, selectedIndex, onSelect }: TimeSliderPro
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: SPACING.xs },
+  controls: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
   buttons: { flexDirection: 'row', alignItems: 'center' },
   time: { flex: 1 },
 });

@@ -12,7 +12,9 @@ import { useTheme } from '@/hooks/use-theme';
 const THUMB_SIZE = 22;
 const TRACK_HEIGHT = 6;
 const TRACK_TOP = 12;
-const MIN_LABEL_WIDTHS = { weekday: 29, weekdayInitial: 13 };
+/** A drag that starts at the edge of the screen is Android's back gesture. */
+const EDGE_MARGIN = 16;
+const MIN_LABEL_WIDTHS = { weekday: 29, weekdayInitial: 12 };
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export interface TimeSliderProps {
@@ -94,11 +96,17 @@ export function TimeSlider({ timesMs, selectedIndex, onSelect }: TimeSliderProps
 }
 
 const styles = StyleSheet.create({
-  slider: { height: MIN_TARGET_SIZE, paddingHorizontal: THUMB_SIZE / 2, paddingTop: TRACK_TOP, gap: 8 },
+  slider: {
+    marginHorizontal: EDGE_MARGIN,
+    height: MIN_TARGET_SIZE,
+    paddingHorizontal: THUMB_SIZE / 2,
+    paddingTop: TRACK_TOP,
+    gap: 8,
+  },
   track: { height: TRACK_HEIGHT, borderRadius: RADIUS.pill },
   elapsed: { height: TRACK_HEIGHT, borderRadius: RADIUS.pill },
   days: { height: 17 },
-  day: { position: 'absolute', top: 0, bottom: 0, borderLeftWidth: 1, paddingLeft: 2 },
+  day: { position: 'absolute', top: 0, bottom: 0, borderLeftWidth: 1, paddingLeft: 1.5 },
   thumb: {
     ...FLOATING_SHADOW,
     position: 'absolute',

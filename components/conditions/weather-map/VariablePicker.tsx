@@ -37,7 +37,7 @@ export function VariablePicker({ value, onChange }: VariablePickerProps): ReactE
             style={[styles.option, { borderColor: isSelected ? colors.tint : colors.background }]}
           >
             <Icon name={ICONS[variable]} size={22} color={color} />
-            <ThemedText variant="captionStrong" color={color}>
+            <ThemedText variant="captionStrong" color={color} maxFontSizeMultiplier={1.4}>
               {strings.variables[variable]}
             </ThemedText>
           </Touchable>
@@ -51,7 +51,8 @@ const styles = StyleSheet.create({
   picker: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: SPACING.lg },
   option: {
     flexGrow: 1,
-    minWidth: '24%',
+    minWidth: '20%',
+    paddingHorizontal: SPACING.xs,
     minHeight: MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

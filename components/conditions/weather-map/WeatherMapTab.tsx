@@ -5,11 +5,13 @@ import { SourceLine } from '@/components/conditions/SourceLine';
 import { Chip } from '@/components/ui/Chip';
 import { Divider } from '@/components/ui/Divider';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { MapButton } from '@/components/ui/MapButton';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { SPACING } from '@/constants/theme';
 import { listFrameTimes } from '@/core/conditions/weather-map/weather-frame';
 import type { WeatherVariable } from '@/core/conditions/weather-records';
 import { useConditionsTime, useForecastStations } from '@/hooks/use-conditions';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/hooks/use-theme';
 import { OfficeChart } from './OfficeChart';
@@ -19,11 +21,12 @@ import { WeatherLegend } from './WeatherLegend';
 import { WeatherMapView } from './WeatherMapView';
 
 /** On a small phone or with large text, the tab scrolls instead of shrinking the map further. */
-const MIN_MAP_HEIGHT = 240;
+const MIN_MAP_HEIGHT = 216;
 
 export function WeatherMapTab(): ReactElement {
   const { colors } = useTheme();
   const { weather, weatherMap } = useStrings().conditions;
+  const isShortWindow = useIsShortWindow();
   const stations = useForecastStations();
   const nowMs = useConditionsTime();
   const [variable, setVariable] = useState<WeatherVariable>('precip');
@@ -36,6 +39,11 @@ export function WeatherMapTab(): ReactElement {
   );
   // The slider updates immediately. The map renders at a lower priority, and can skip frames.
   const frameTimeMs = useDeferredValue(timesMs[selectedIndex] ?? nowMs);
+  const chartSwitch = {
+    label: weatherMap.officeChart,
+    icon: isChartShown ? 'close' : 'image-outline',
+    onPress: () => setIsChartShown(!isChartShown),
+  } as const;
 
   if (stations.length === 0) return <NoDataState name="forecasts" />;
   if (timesMs.length === 0)
@@ -58,31 +66,29 @@ export function WeatherMapTab(): ReactElement {
         </View>
         {isChartShown && <OfficeChart variable={variable} timeMs={frameTimeMs} />}
         <View style={styles.chartSwitch}>
-          <Chip
-            label={weatherMap.officeChart}
-            icon={isChartShown ? 'close' : 'image-outline'}
-            isSelected={isChartShown}
-            onPress={() => setIsChartShown(!isChartShown)}
-          />
+          {isShortWindow ? (
+            <MapButton {...chartSwitch} isActive={isChartShown} />
+          ) : (
+            <Chip {...chartSwitch} isSelected={isChartShown} />
+          )}
         </View>
       </View>
       <Divider />
       <View style={{ backgroundColor: colors.surface }}>
-        {!isChartShown && (
-          <View style={styles.legend}>
-            <WeatherLegend variable={variable} />
-          </View>
-        )}
         <TimeControls
           timesMs={timesMs}
           selectedIndex={selectedIndex}
           onSelect={(index) => setRequestedTimeMs(timesMs[index]!)}
         />
+        <Divider />
         <View style={styles.source}>
           {!isChartShown && (
-            <ThemedText variant="caption" color="textMuted">
-              {weatherMap.interpolated}
-            </ThemedText>
+            <View style={styles.legend}>
+              <WeatherLegend variable={variable} />
+              <ThemedText variant="caption" color="textMuted">
+                {weatherMap.interpolated}
+              </ThemedText>
+            </View>
           )}
           <SourceLine provider="weather" name="forecasts" />
         </View>
@@ -95,6 +101,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   map: { flexGrow: 1, minHeight: MIN_MAP_HEIGHT, overflow: 'hidden' },
   chartSwitch: { position: 'absolute', bottom: SPACING.xs, right: SPACING.md },
-  legend: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
-  source: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm, gap: 2 },
+  legend: { paddingTop: SPACING.xs, gap: SPACING.xs },
+  source: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm, gap: 2 },
 });

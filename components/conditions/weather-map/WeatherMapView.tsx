@@ -21,7 +21,7 @@ import { useMapStyle } from '@/hooks/use-map-style';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/hooks/use-theme';
 
-const COUNTRY_VIEW = { bounds: ICELAND_BOUNDS, padding: { top: 8, right: 12, bottom: 36, left: 12 } };
+const COUNTRY_VIEW = { bounds: ICELAND_BOUNDS, padding: { top: 8, right: 12, bottom: 16, left: 12 } };
 const PRESSABLE_LAYER_IDS = [STATION_LAYER_ID];
 
 interface WeatherMapViewProps {

@@ -8,6 +8,7 @@ import { getDayStartMs, type ForecastDay } from '@/core/conditions/forecast-days
 import type { LatLon } from '@/core/geo/lat-lon';
 import { useConditionsColors } from '@/hooks/use-conditions';
 import { useConditionsFormatter, type Wind } from '@/hooks/use-conditions-formatter';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/hooks/use-theme';
 import { Temperature, WindReading } from './Readings';
@@ -25,12 +26,13 @@ interface ForecastCellsProps {
 
 function ForecastCells({ time, symbol, temperature, precipitation, wind }: ForecastCellsProps): ReactElement {
   const { cold } = useConditionsColors().weather;
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.cells}>
-      <View style={styles.time}>{time}</View>
+      <View style={isLargeText ? styles.wideTime : styles.time}>{time}</View>
       {symbol}
       <View style={styles.temperature}>{temperature}</View>
-      <View style={styles.wind}>
+      <View style={isLargeText ? styles.windRow : styles.wind}>
         <WindReading wind={wind} />
         {precipitation !== '' && (
           <ThemedText variant="caption" style={{ color: cold }}>
@@ -116,6 +118,14 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
   },
   time: { minWidth: '20%' },
-  temperature: { flexGrow: 1, paddingLeft: '4%' },
+  wideTime: { minWidth: '40%' },
+  temperature: { flexGrow: 1, flexBasis: 56, paddingLeft: '3%' },
   wind: { alignItems: 'flex-end', marginLeft: 'auto' },
+  windRow: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
 });

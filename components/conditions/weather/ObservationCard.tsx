@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { SPACING } from '@/constants/theme';
-import type { Observation } from '@/core/conditions/weather-records';
+import { isStrongWind, type Observation } from '@/core/conditions/weather-records';
 import { useConditionsFormatter } from '@/hooks/use-conditions-formatter';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
 import { Temperature, WindArrow } from './Readings';
@@ -27,32 +27,37 @@ export function ObservationCard({ observation, elevationM, nowMs }: ObservationC
 
   return (
     <Card accessible style={styles.card}>
-      <View style={styles.temperature}>
+      <View style={styles.readings}>
         <Temperature tempC={tempC} variant="display" />
-        <ThemedText variant="caption" color="textMuted">
-          {details.filter(Boolean).join(' · ')}
-        </ThemedText>
+        <View style={styles.wind}>
+          <WindArrow wind={observation} size={30} />
+          <View>
+            <ThemedText variant="subtitle" color={isStrongWind(observation.windMs) ? 'warning' : 'text'}>
+              {formatWind(observation)}
+            </ThemedText>
+            {gustMs !== null && (
+              <ThemedText variant="detail" color="textMuted">
+                {strings.gusts(formatQuantity(gustMs, 'm/s'))}
+              </ThemedText>
+            )}
+          </View>
+        </View>
       </View>
-      <WindArrow wind={observation} size={30} />
-      <View>
-        <ThemedText variant="subtitle">{formatWind(observation)}</ThemedText>
-        {gustMs !== null && (
-          <ThemedText variant="detail" color="textMuted">
-            {strings.gusts(formatQuantity(gustMs, 'm/s'))}
-          </ThemedText>
-        )}
-      </View>
+      <ThemedText variant="caption" color="textMuted">
+        {details.filter(Boolean).join(' · ')}
+      </ThemedText>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
+  card: { gap: SPACING.xs, paddingVertical: SPACING.md },
+  readings: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
-    paddingVertical: SPACING.md,
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
   },
-  temperature: { flexGrow: 1, flexBasis: 96 },
+  wind: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

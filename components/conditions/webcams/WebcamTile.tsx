@@ -11,6 +11,7 @@ import { useFormatter, useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/hooks/use-theme';
 
 export const TILE_MARGIN = 6;
+const MAX_FONT_SCALE = 1.4;
 
 interface WebcamTileProps {
   webcam: Webcam;
@@ -28,7 +29,7 @@ export const WebcamTile = memo(function WebcamTile({
   const { colors } = useTheme();
   const strings = useStrings().conditions.webcams;
   const { formatDistance } = useFormatter();
-  const { formatRecentTime } = useConditionsFormatter();
+  const { formatRecentTime, formatWebcamView } = useConditionsFormatter();
   const navigation = useAppNavigation();
 
   function describeTime(): string {
@@ -38,18 +39,17 @@ export const WebcamTile = memo(function WebcamTile({
   }
 
   return (
-    <Touchable
-      accessibilityHint={webcam.description}
-      onPress={() => navigation.navigate('Webcam', { webcamId: webcam.id })}
-      style={styles.tile}
-    >
+    <Touchable onPress={() => navigation.navigate('Webcam', { webcamId: webcam.id })} style={styles.tile}>
       <View style={[styles.image, { backgroundColor: colors.fill }]}>
         <StoredImage path={image?.imagePath ?? null} resizeMode="cover" />
       </View>
-      <ThemedText variant="detailStrong" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+      <ThemedText variant="detailStrong" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {webcam.name}
       </ThemedText>
-      <ThemedText variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
+      <ThemedText variant="caption" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {formatWebcamView(webcam.description)}
+      </ThemedText>
+      <ThemedText variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {describeTime()} · {formatDistance(distanceM)}
       </ThemedText>
     </Touchable>

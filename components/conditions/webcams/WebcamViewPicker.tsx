@@ -4,6 +4,7 @@ import { StoredImage } from '@/components/conditions/StoredImage';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
 import type { Webcam } from '@/core/conditions/road-records';
+import { useConditionsFormatter } from '@/hooks/use-conditions-formatter';
 import { useTheme } from '@/hooks/use-theme';
 import { useWebcamImages } from '@/hooks/use-webcam-images';
 
@@ -16,6 +17,7 @@ interface WebcamViewPickerProps {
 /** Thumbnails of one site's views. */
 export function WebcamViewPicker({ views, selectedId, onSelect }: WebcamViewPickerProps): ReactElement {
   const { colors } = useTheme();
+  const { formatWebcamView } = useConditionsFormatter();
   const images = useWebcamImages();
   return (
     <ScrollView
@@ -28,7 +30,7 @@ export function WebcamViewPicker({ views, selectedId, onSelect }: WebcamViewPick
         <Touchable
           key={id}
           role="radio"
-          aria-label={description || name}
+          aria-label={formatWebcamView(description) || name}
           aria-checked={id === selectedId}
           onPress={() => onSelect(id)}
           style={[

@@ -12,8 +12,8 @@ async function pressFirstButton(page: Page, name: RegExp) {
   await page.getByRole('button', { name }).first().click();
 }
 
-async function toggleChip(page: Page, name: string | RegExp) {
-  await page.getByRole('checkbox', { name }).click();
+async function selectWeatherLayer(page: Page, name: string) {
+  await page.getByRole('radio', { name }).click();
 }
 
 /** The screens read the clock again when the app returns to the foreground. */
@@ -62,7 +62,7 @@ export const ROADS_TOUR: Tour = [
   {
     name: 'notices',
     expectedText: /^Notices · \d+$/,
-    enterState: ({ page }) => toggleChip(page, /^Notices/),
+    enterState: ({ page }) => page.getByRole('checkbox', { name: /^Notices/ }).click(),
   },
   {
     name: 'no-match',
@@ -79,7 +79,7 @@ export const ROADS_TOUR: Tour = [
   },
   {
     name: 'webcam-no-image',
-    expectedText: /^Reykjavík séð/,
+    expectedText: /^No image yet$/,
     enterState: ({ page }) => pressFirstButton(page, /^Reykjavík/),
   },
   {
@@ -98,10 +98,18 @@ export const ROADS_TOUR: Tour = [
       await refreshTopic(page, 'webcams');
     },
   },
-  { name: 'webcams', expectedText: /^\d\d:\d\d · /, enterState: ({ app }) => app.pressButton('Back') },
+  {
+    name: 'webcams',
+    expectedText: /^\d\d:\d\d · /,
+    async enterState({ app, page }) {
+      await app.pressButton('Back');
+      await scrollToText(page, /^Updated/);
+    },
+  },
   {
     name: 'webcams-downloading',
     expectedText: 'Downloading images: 100 of',
+    isLoading: true,
     enterState: ({ page }) => startStalledWebcamDownload(page),
   },
   {
@@ -129,6 +137,7 @@ export const ROADS_TOUR: Tour = [
       await app.openTab('Conditions');
       await page.getByRole('textbox').fill('F2');
       await advanceClockOffline(app, 30 * millisecondsInHour);
+      await scrollToText(page, 'Offline — data from');
     },
   },
   {
@@ -163,7 +172,7 @@ export const WEATHER_TOUR: Tour = [
   {
     name: 'station-forecast',
     expectedText: 'Coming days',
-    enterState: ({ page }) => scrollToText(page, 'Hour by hour'),
+    enterState: ({ page }) => scrollToText(page, 'Coming hours'),
   },
   {
     name: 'station-days',
@@ -175,28 +184,34 @@ export const WEATHER_TOUR: Tour = [
   },
   {
     name: 'map-precipitation',
-    expectedText: 'Met Office chart',
+    expectedText: /^mm\/h$/,
     async enterState({ app }) {
       await app.pressButton('Back');
       await app.openTab('Weather map');
     },
   },
   {
+    name: 'map-temperature',
+    expectedText: '°C',
+    enterState: ({ page }) => selectWeatherLayer(page, 'Temperature'),
+  },
+  { name: 'map-cloud', expectedText: '%', enterState: ({ page }) => selectWeatherLayer(page, 'Cloud') },
+  {
     name: 'map',
     expectedText: /^m\/s$/,
-    enterState: ({ page }) => page.getByRole('radio', { name: 'Wind' }).click(),
+    enterState: ({ page }) => selectWeatherLayer(page, 'Wind'),
   },
   {
     name: 'office-chart',
-    expectedText: /^Wind, /,
-    enterState: ({ page }) => toggleChip(page, 'Met Office chart'),
+    expectedText: /^Wind · /,
+    enterState: ({ page }) => page.getByLabel('Met Office chart', { exact: true }).click(),
   },
   {
     name: 'office-chart-missing',
     expectedText: 'No chart for this hour',
     async enterState({ page, providerServer }) {
       providerServer.configure({ failure: 'empty' });
-      await page.getByRole('radio', { name: 'Cloud' }).click();
+      await selectWeatherLayer(page, 'Cloud');
     },
   },
   {
