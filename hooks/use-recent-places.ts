@@ -11,6 +11,7 @@ const QUERY_KEY = ['recentPlaces'];
 interface RecentPlaces {
   /** Newest first. Their ids can belong to an earlier version of the map. */
   places: Place[];
+  isPending: boolean;
   addPlace(place: Place): void;
   clearPlaces(): void;
   /** Converts one of `places` to its counterpart in the installed map. */
@@ -23,7 +24,8 @@ export function useRecentPlaces(): RecentPlaces {
   const showToast = useToast();
   const queryClient = useQueryClient();
   const storage = createRecentPlacesStorage(keyValueStore);
-  const places = useQuery({ queryKey: QUERY_KEY, queryFn: storage.read }).data ?? [];
+  const { data, isPending } = useQuery({ queryKey: QUERY_KEY, queryFn: storage.read });
+  const places = data ?? [];
 
   function savePlaces(updatedPlaces: Place[]): void {
     queryClient.setQueryData(QUERY_KEY, updatedPlaces);
@@ -41,6 +43,7 @@ export function useRecentPlaces(): RecentPlaces {
 
   return {
     places,
+    isPending,
     addPlace: (place) => savePlaces(addRecentPlace(places, place)),
     clearPlaces: () => savePlaces([]),
     resolvePlace,

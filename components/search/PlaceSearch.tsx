@@ -57,7 +57,7 @@ export function PlaceSearch({ label, shortcuts, onSelect }: PlaceSearchProps): R
     return (
       <View style={styles.suggestions}>
         {shortcuts}
-        <CategoryChips onSearch={setQuery} />
+        <CategoryChips isSingleRow={recent.places.length > 0} onSearch={setQuery} />
         {recent.places.length === 0 ? (
           <EmptyState icon="map-search-outline" title={search.introTitle} hint={search.introHint} />
         ) : (
@@ -89,7 +89,7 @@ export function PlaceSearch({ label, shortcuts, onSelect }: PlaceSearchProps): R
         />
       );
     }
-    if (results === undefined) return <LoadingState />;
+    if (results === undefined || recent.isPending) return <LoadingState />;
     if (results === null) return <MissingMapState />;
     if (results.query === '') return renderSuggestions();
     if (parseCoordinates(results.query))

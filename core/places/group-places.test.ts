@@ -24,3 +24,8 @@ test('the leading run of the ranking is shown whole', () => {
   const [huts] = groupPlaces([...createPlaces('hut', 12), ...createPlaces('place')]);
   expect(huts?.previewCount).toBe(12);
 });
+
+test('mountains and peaks are one group', () => {
+  const mountains = createPlaces('place').map((place): Place => ({ ...place, category: 'mountain' }));
+  expect(groupPlaces([...createPlaces('peak'), ...mountains])).toHaveLength(1);
+});
