@@ -67,6 +67,7 @@ export function LayersSheet(): ReactElement {
           <ListRow
             title={layers.getDetailedMap}
             titleColor="tint"
+            leading={<IconTile icon="download" color="teal" />}
             onPress={() => navigation.navigate('MapStorage')}
           />
         )}

@@ -58,6 +58,7 @@ test.each([
   ['roads-trunk-fill', 'slot-road-status'],
   ['slot-track', 'contour-labels'],
   ['place-farms', 'street-names'],
+  ['place-major-areas', 'fords'],
   ['place-huts', 'slot-marker'],
 ])('%s lies below %s', (lowerId, upperId) => {
   expect(listLayerIds().filter((id) => id === lowerId || id === upperId)).toEqual([lowerId, upperId]);
@@ -100,9 +101,11 @@ test('a hidden POI type is not drawn', () => {
   expect(findLabelLayers(HUT, 8, { hiddenPoiTypes: ['hut'] })).toEqual([]);
 });
 
-test.each(['town', 'farm', 'land', 'water', 'sea', 'ice', 'peak'])(
-  'exactly one layer draws a %s label',
-  (labelClass) => {
-    expect(findLabelLayers({ class: labelClass, type: 'place', minZoom: 3 }, 10)).toHaveLength(1);
-  },
-);
+describe.each([0, 1, 2, 3])('at rank %d', (rank) => {
+  test.each(['town', 'farm', 'land', 'water', 'sea', 'ice', 'peak'])(
+    'exactly one layer draws a %s label',
+    (labelClass) => {
+      expect(findLabelLayers({ class: labelClass, type: 'place', minZoom: 3, rank }, 10)).toHaveLength(1);
+    },
+  );
+});

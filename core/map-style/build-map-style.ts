@@ -10,7 +10,7 @@ import { createBuiltLayers } from './layers/built-layers';
 import { createCliffLayer, createContourLabelLayer, createContourLayers } from './layers/contour-layers';
 import { createGroundLayers } from './layers/ground-layers';
 import { createLineLabelLayers, createStreetNameLayer } from './layers/line-label-layers';
-import { createPlaceLayers, MAJOR_PLACE_LAYER_IDS, MINOR_PLACE_LAYER_IDS } from './layers/place-layers';
+import { createPlaceLayers } from './layers/place-layers';
 import { createProtectedAreaBandLayer, createProtectedAreaBorderLayer } from './layers/protected-area-layers';
 import { createRoadLayers } from './layers/road-layers';
 import { createFordLayer, createShieldLayer } from './layers/road-marker-layers';
@@ -35,12 +35,27 @@ function createSlotLayers(...slots: OverlaySlot[]): LayerSpecification[] {
   return slots.map((id) => ({ id, type: 'background', layout: { visibility: 'none' } }));
 }
 
-function createLayers({
-  theme,
-  detailed,
-  showContours,
-  hiddenPoiTypes,
-}: MapStyleOptions): LayerSpecification[] {
+/** From the lowest priority to the highest, because MapLibre places the labels of upper layers first. */
+function createLabelLayers({ theme, showContours, hiddenPoiTypes }: MapStyleOptions): LayerSpecification[] {
+  const placeLayers = createPlaceLayers(theme, hiddenPoiTypes);
+  return [
+    ...(showContours ? [createContourLabelLayer(theme)] : []),
+    ...createLineLabelLayers(theme),
+    placeLayers['place-minor-areas'],
+    placeLayers['place-farms'],
+    createStreetNameLayer(theme),
+    createShieldLayer(theme),
+    placeLayers['place-major-areas'],
+    createFordLayer(theme),
+    placeLayers['place-peaks'],
+    placeLayers['place-pois'],
+    placeLayers['place-towns'],
+    placeLayers['place-huts'],
+  ];
+}
+
+function createLayers(options: MapStyleOptions): LayerSpecification[] {
+  const { theme, detailed, showContours } = options;
   return [
     ...createGroundLayers(theme, detailed !== null),
     ...(showContours ? createContourLayers(theme) : []),
@@ -52,13 +67,7 @@ function createLayers({
     ...createSlotLayers('slot-surface'),
     ...createRoadLayers(theme),
     ...createSlotLayers('slot-road-status', 'slot-route', 'slot-track'),
-    ...(showContours ? [createContourLabelLayer(theme)] : []),
-    ...createLineLabelLayers(theme),
-    ...createPlaceLayers(MINOR_PLACE_LAYER_IDS, theme, hiddenPoiTypes),
-    createStreetNameLayer(theme),
-    createShieldLayer(theme),
-    createFordLayer(theme),
-    ...createPlaceLayers(MAJOR_PLACE_LAYER_IDS, theme, hiddenPoiTypes),
+    ...createLabelLayers(options),
     ...createSlotLayers('slot-marker', 'slot-position'),
   ];
 }

@@ -15,9 +15,9 @@ export interface LabelTypography {
 export const LABEL_MAX_WIDTH_EM = 8;
 export const LABEL_LINE_HEIGHT_EM = 1.05;
 
-const WATER_TYPOGRAPHY: LabelTypography = {
-  textSizesPt: { 4: [11, 10], 10: [18, 15, 13, 11.5], 15: [20, 17, 15, 13] },
-  letterSpacingsEm: [0.12, 0.08, 0.05, 0.02],
+const AREA_TYPOGRAPHY: LabelTypography = {
+  textSizesPt: { 4: [11, 10], 10: [17, 13.5, 12, 11], 15: [19, 16.5, 14.5, 12.5] },
+  letterSpacingsEm: [0.14, 0.11, 0.06, 0.02],
   iconSizePt: 0,
   offsetEm: 1,
 };
@@ -27,7 +27,7 @@ export const LABEL_TYPOGRAPHY: Record<LabelClass, LabelTypography> = {
     textSizesPt: { 4: [13, 10.5, 10], 8: [17, 14.5, 13, 11.5], 13: [22, 19, 17, 14] },
     letterSpacingsEm: [0],
     iconSizePt: 8,
-    offsetEm: 0.6,
+    offsetEm: 0.7,
   },
   farm: { textSizesPt: { 9: [10.5], 15: [12.5] }, letterSpacingsEm: [0], iconSizePt: 6, offsetEm: 0.45 },
   peak: {
@@ -37,13 +37,8 @@ export const LABEL_TYPOGRAPHY: Record<LabelClass, LabelTypography> = {
     offsetEm: 0.55,
   },
   poi: { textSizesPt: { 7: [11], 13: [13] }, letterSpacingsEm: [0], iconSizePt: 20, offsetEm: 1 },
-  land: {
-    textSizesPt: { 6: [10.5], 11: [15, 13.5, 12, 11], 15: [18, 16, 14.5, 12.5] },
-    letterSpacingsEm: [0.16, 0.13, 0.07, 0.02],
-    iconSizePt: 0,
-    offsetEm: 1,
-  },
-  water: WATER_TYPOGRAPHY,
-  sea: WATER_TYPOGRAPHY,
-  ice: WATER_TYPOGRAPHY,
+  land: AREA_TYPOGRAPHY,
+  water: AREA_TYPOGRAPHY,
+  sea: AREA_TYPOGRAPHY,
+  ice: AREA_TYPOGRAPHY,
 };

@@ -14,6 +14,12 @@ test('the night map has no bright area', () => {
   expect(fills.filter((color) => computeLuminance(color) > 0.07)).toEqual([]);
 });
 
+test.each(['day', 'night'] as const)('the %s gravel dots are visible on every numbered road', (theme) => {
+  const { trunk, primary, secondary, local, unpaved } = MAP_PALETTES[theme].road;
+  const contrasts = [trunk, primary, secondary, local].map(({ fill }) => computeContrast([unpaved, fill]));
+  expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(3);
+});
+
 test.each(['day', 'night'] as const)('%s labels meet WCAG AA on their background', (theme) => {
   const { label, poi, heightTints, water, ice, shield } = MAP_PALETTES[theme];
   const landTextColors = [

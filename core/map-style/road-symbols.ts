@@ -71,6 +71,6 @@ export function createRoadSymbols({ road, water }: MapPalette): Record<RoadSymbo
       casing: { color: road.trunk.casing, widths: { 4: 1.3, 6: 2.4, 8: 3.6, 10: 4.6, 13: 7.2, 18: 40 } },
       fill: { color: road.trunk.fill, widths: { 4: 0.3, 6: 1.2, 8: 2.3, 10: 3.2, 13: 5.5, 18: 37 } },
     },
-    unpaved: { fill: { color: road.track, widths: { 9: 0.6, 13: 1.2, 18: 3 }, dashes: [1, 3] } },
+    unpaved: { fill: { color: road.unpaved, widths: { 9: 0.7, 13: 1.6, 18: 3.5 }, dashes: [1, 2.5] } },
   };
 }

@@ -8,6 +8,7 @@ const TOWN = { type: 'town', category: 'town', theme: 'settlement', prominence: 
 const HUT = { type: 'hut', category: 'hut', prominence: 44 } as const;
 
 const WATERFALL = { type: 'waterfall', category: 'waterfall', theme: 'water' } as const;
+const CAMPSITE = { type: 'campsite', category: 'campsite', prominence: 40 } as const;
 const HOTEL = { category: 'lodging', theme: 'business', prominence: 22 } as const;
 
 function createRecord(name: string, point: string, fields: Partial<LabelRecord> = {}): LabelRecord {
@@ -105,6 +106,19 @@ test('a hut appears before a more prominent sight beside it', () => {
     createRecord('Foss', '100,0', { ...WATERFALL, prominence: 70 }),
   );
   expect(Skáli.minZoom).toBeLessThan(Foss.minZoom);
+});
+
+test("a hut's name avoids the side of its campsite", () => {
+  const { Skáli } = createLabels(createRecord('Skáli', '0,0', HUT), createRecord('Tjald', '100,0', CAMPSITE));
+  expect(Skáli.side).toBe('west');
+});
+
+test("an area's name on the same point does not hide a campsite at hiking zoom", () => {
+  const { Tjald } = createLabels(
+    createRecord('Mörk', '0,0', { prominence: 70 }),
+    createRecord('Tjald', '0,0', CAMPSITE),
+  );
+  expect(Tjald.minZoom).toBe(11);
 });
 
 test('a name that repeats its neighbour appears later than a different name', () => {

@@ -1,27 +1,19 @@
-import { projectToPlane } from '@/core/geo/plane';
-import { createPointIndex } from '@/map-builder/geometry/point-index';
 import type { LabelRecord } from '@/map-builder/places/label-record';
 import type { TileFeature } from '@/map-builder/tiles/encode-vector-tiles';
 import { assignMinZooms } from './assign-min-zooms';
+import { createContextFinder } from './label-context';
 import { createPlaceLabel, hasIcon, PLACE_RULES } from './label-rules';
 
-/** A place is urban when it has this many businesses around it. */
-const URBAN_AREA = { radiusM: 1000, minBusinessCount: 15 };
-
 export function createLabelFeatures(records: LabelRecord[]): Extract<TileFeature, { layer: 'labels' }>[] {
-  const findBusinesses = createPointIndex(
-    records.filter(({ theme }) => theme === 'business'),
-    projectToPlane,
-  );
-
-  function isUrban(record: LabelRecord): boolean {
-    return findBusinesses(projectToPlane(record), URBAN_AREA.radiusM).length >= URBAN_AREA.minBusinessCount;
-  }
-
+  const findContext = createContextFinder(records);
   const labels = records
-    .map((record) => createPlaceLabel(record, { isUrban: isUrban(record) }))
+    .map((record) => createPlaceLabel(record, findContext(record)))
     .sort((first, second) => second.priority - first.priority);
-  return assignMinZooms(labels, PLACE_RULES).map(({ candidate: label, minZoom, side }, sortKey) => ({
+  // With `sortKey` in the order of placement, the renderer resolves a collision as this stage did.
+  const placements = assignMinZooms(labels, PLACE_RULES).sort(
+    (first, second) => first.minZoom - second.minZoom,
+  );
+  return placements.map(({ candidate: label, minZoom, side }, sortKey) => ({
     layer: 'labels',
     properties: {
       placeId: label.placeId,

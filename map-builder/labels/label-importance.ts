@@ -1,3 +1,4 @@
+import { BADGE_POI_TYPES } from '@/core/map-style/artwork';
 import type { LabelClass } from '@/core/map-style/tile-schema';
 import { POI_TYPES, type PlaceCategory, type PlaceType } from '@/core/places/place';
 import type { LabelRecord } from '@/map-builder/places/label-record';
@@ -38,6 +39,10 @@ const MAX_HILL_IMPORTANCE = 60;
 const MAX_COVE_IMPORTANCE = 45;
 /** Fuel is scarce outside the towns, and a driver looks for it at regional zoom. */
 const FUEL_IMPORTANCE = 38;
+
+export function isServiceType(type: PlaceType): boolean {
+  return (BADGE_POI_TYPES as PlaceType[]).includes(type);
+}
 
 export function classifyLabel({ type, category, theme, elevationM }: LabelRecord): LabelClass {
   if ((POI_TYPES as readonly PlaceType[]).includes(type)) return 'poi';

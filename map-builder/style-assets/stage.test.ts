@@ -18,13 +18,24 @@ async function buildArchive() {
   return readFileSync(join(outputDirectory, BASE_FILES.styleAssets));
 }
 
-/** Every string that a constant, or nested `match` and `step` expressions, can evaluate to. */
+/** Every string that a constant, a stack of one font or a nested expression can evaluate to. */
 function listOutputs(value: string | unknown[]): string[] {
   if (typeof value === 'string') return [value];
-  const [operator, , ...operands] = value;
-  if (operator === 'step') return operands.filter((_, index) => index % 2 === 0).flatMap(listOutputs);
-  if (operator !== 'match') throw new Error(`Cannot list the outputs of the operator ${operator}`);
-  return [...operands.filter((_, index) => index % 2 === 1), operands.at(-1)].flatMap(listOutputs);
+  if (value.length === 1) return value;
+  const [operator, ...operands] = value;
+  const oddOperands = operands.filter((_, index) => index % 2 === 1);
+  switch (operator) {
+    case 'literal':
+      return operands.flatMap(listOutputs);
+    case 'step':
+      return oddOperands.flatMap(listOutputs);
+    case 'case':
+      return [...oddOperands, operands.at(-1)].flatMap(listOutputs);
+    case 'match':
+      return listOutputs(['case', ...operands.slice(1)]);
+    default:
+      throw new Error(`Cannot list the outputs of the operator ${operator}`);
+  }
 }
 
 beforeAll(async () => {
@@ -33,8 +44,13 @@ beforeAll(async () => {
 });
 
 test('the style names only the shipped fonts', () => {
-  const matches = JSON.stringify(LAYERS).matchAll(/"text-font":(?:\["literal",)?\["(.+?)"\]/g);
-  expect(new Set([...matches].map(([, font]) => font))).toEqual(new Set(Object.values(MAP_FONTS)));
+  const fontValues = [];
+  // The replacer visits every nested property, including the fonts inside `format` expressions.
+  JSON.stringify(LAYERS, (key, value) => {
+    if (key === 'text-font') fontValues.push(value);
+    return value;
+  });
+  expect(new Set(fontValues.flatMap(listOutputs))).toEqual(new Set(Object.values(MAP_FONTS)));
 });
 
 test.each(Object.values(MAP_FONTS))('%s has all 256 glyph ranges', (font) => {

@@ -17,16 +17,21 @@ import {
 import { MAP_PALETTES } from '@/core/map-style/palettes';
 import { selectTileLayer } from '@/core/map-style/sources';
 import { getSpriteId, MAP_FONTS } from '@/core/map-style/style-assets';
-import { ALWAYS_LABELLED_TYPES, type LabelClass } from '@/core/map-style/tile-schema';
+import { ALWAYS_LABELLED_TYPES, MAX_MAJOR_RANK, type LabelClass } from '@/core/map-style/tile-schema';
 import type { MapTheme } from '@/core/map/map-view';
 import { POI_TYPES, type PoiType } from '@/core/places/place';
 import { createTextPaint } from './text-paint';
 
-/** From the highest priority to the lowest, both for presses and for label collisions. */
-export const MAJOR_PLACE_LAYER_IDS = ['place-huts', 'place-towns', 'place-pois', 'place-peaks'] as const;
-/** Fords and road shields take priority over these. */
-export const MINOR_PLACE_LAYER_IDS = ['place-farms', 'place-waters', 'place-landforms'] as const;
-export const PLACE_LAYER_IDS = [...MAJOR_PLACE_LAYER_IDS, ...MINOR_PLACE_LAYER_IDS];
+/** In order of priority for presses. */
+export const PLACE_LAYER_IDS = [
+  'place-huts',
+  'place-towns',
+  'place-pois',
+  'place-peaks',
+  'place-farms',
+  'place-major-areas',
+  'place-minor-areas',
+] as const;
 
 type PlaceLayerId = (typeof PLACE_LAYER_IDS)[number];
 type PlaceStyle = Pick<SymbolLayerSpecification, 'layout' | 'paint'> & {
@@ -43,9 +48,9 @@ const TEXT_BESIDE_ICON: SymbolLayerSpecification['layout'] = {
   'icon-padding': 0,
 };
 
-/** The name of an area moves aside when it collides with a symbol. */
+/** The name of an area moves one line up or down on a collision. Moved sideways, it would leave the area. */
 const MOVABLE_TEXT: SymbolLayerSpecification['layout'] = {
-  'text-variable-anchor': ['center', 'bottom', 'top', 'right', 'left'],
+  'text-variable-anchor': ['center', 'bottom', 'top'],
 };
 
 function selectByRank(outputs: number[]): number | ExpressionSpecification {
@@ -96,6 +101,27 @@ function createPoiStyle(theme: MapTheme, visibleTypes: PoiType[], isAlwaysLabell
   };
 }
 
+/** Landforms, waters and glaciers share their layers, so that `sortKey` decides between them. */
+function createAreaStyle(theme: MapTheme, isMajor: boolean): PlaceStyle {
+  const { label } = MAP_PALETTES[theme];
+  const isLand = hasValue('class', 'land');
+  return {
+    filter: [
+      'all',
+      hasAnyValue('class', ['land', 'water', 'sea', 'ice']),
+      [isMajor ? '<=' : '>', ['get', 'rank'], MAX_MAJOR_RANK],
+    ],
+    layout: {
+      ...createTextLayout('land'),
+      'text-font': ['case', isLand, ['literal', [MAP_FONTS.regular]], ['literal', [MAP_FONTS.italic]]],
+    },
+    paint: createTextPaint(
+      ['case', isLand, label.land, label.water],
+      ['case', isLand, label.halo, label.waterHalo],
+    ),
+  };
+}
+
 function createPlaceStyles(theme: MapTheme, visibleTypes: PoiType[]): Record<PlaceLayerId, PlaceStyle> {
   const { label } = MAP_PALETTES[theme];
   return {
@@ -114,11 +140,6 @@ function createPlaceStyles(theme: MapTheme, visibleTypes: PoiType[]): Record<Pla
         'icon-opacity': ['step', ['zoom'], 1, TOWN_DOT_MAX_ZOOM, 0],
       },
     },
-    'place-waters': {
-      filter: hasAnyValue('class', ['water', 'sea', 'ice']),
-      layout: { ...createTextLayout('water'), 'text-font': [MAP_FONTS.italic] },
-      paint: createTextPaint(label.water, label.waterHalo),
-    },
     'place-peaks': {
       filter: hasValue('class', 'peak'),
       layout: {
@@ -136,11 +157,8 @@ function createPlaceStyles(theme: MapTheme, visibleTypes: PoiType[]): Record<Pla
       },
       paint: createTextPaint(label.land, label.halo),
     },
-    'place-landforms': {
-      filter: hasValue('class', 'land'),
-      layout: { ...createTextLayout('land'), 'text-font': [MAP_FONTS.regular] },
-      paint: createTextPaint(label.land, label.halo),
-    },
+    'place-major-areas': createAreaStyle(theme, true),
+    'place-minor-areas': createAreaStyle(theme, false),
     'place-farms': {
       filter: hasValue('class', 'farm'),
       layout: {
@@ -153,19 +171,16 @@ function createPlaceStyles(theme: MapTheme, visibleTypes: PoiType[]): Record<Pla
   };
 }
 
-/** MapLibre places the labels of upper layers first, so the result has `layerIds` in reverse order. */
 export function createPlaceLayers(
-  layerIds: readonly PlaceLayerId[],
   theme: MapTheme,
   hiddenPoiTypes: PoiType[],
-): SymbolLayerSpecification[] {
+): Record<PlaceLayerId, SymbolLayerSpecification> {
   const visibleTypes = POI_TYPES.filter((type) => !hiddenPoiTypes.includes(type));
-  const styles = createPlaceStyles(theme, visibleTypes);
-  return [...layerIds].reverse().map((id) => ({
+  return mapValues(createPlaceStyles(theme, visibleTypes), (style, id): SymbolLayerSpecification => ({
     id,
     type: 'symbol',
     ...selectTileLayer('labels'),
-    ...styles[id],
-    filter: ['all', HAS_REACHED_MIN_ZOOM, styles[id].filter],
+    ...style,
+    filter: ['all', HAS_REACHED_MIN_ZOOM, style.filter],
   }));
 }

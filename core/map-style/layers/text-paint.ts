@@ -2,7 +2,7 @@ import type { ExpressionSpecification, SymbolLayerSpecification } from '@maplibr
 
 export function createTextPaint(
   color: string | ExpressionSpecification,
-  haloColor: string,
+  haloColor: string | ExpressionSpecification,
 ): SymbolLayerSpecification['paint'] {
   return { 'text-color': color, 'text-halo-color': haloColor, 'text-halo-width': 1.6, 'text-halo-blur': 0.3 };
 }
