@@ -21,6 +21,7 @@ export const packagesStrings = defineStrings({
     freeSpace: (size: string) => `${size} free`,
     progress: (done: string, total: string) => `${done} of ${total}`,
     speed: (bytesPerSecond: string, timeLeft: string) => `${bytesPerSecond}/s · ${timeLeft} left`,
+    keepOpen: 'Keep the app open until the download has finished.',
     actions: {
       download: 'Download',
       update: 'Update',
@@ -125,6 +126,7 @@ export const packagesStrings = defineStrings({
     freeSpace: (size) => `Laust: ${size}`,
     progress: (done, total) => `${done} af ${total}`,
     speed: (bytesPerSecond, timeLeft) => `${bytesPerSecond}/s · ${timeLeft} eftir`,
+    keepOpen: 'Hafðu appið opið þar til niðurhalinu lýkur.',
     actions: {
       download: 'Sækja',
       update: 'Uppfæra',

@@ -35,6 +35,11 @@ export function DownloadProgress({ mapPackage }: { mapPackage: MapPackage }): Re
           </ThemedText>
         )}
       </SplitRow>
+      {state === 'downloading' && (
+        <ThemedText variant="caption" color="textMuted">
+          {packages.keepOpen}
+        </ThemedText>
+      )}
     </View>
   );
 }

@@ -2,21 +2,16 @@ import { Mutex } from 'async-mutex';
 import { throwIfAborted } from '@/core/async/abort';
 import { settleAll } from '@/core/async/settle-all';
 import { copyVerifiedChunk } from './chunk-files';
-import { createChunkPrefetcher } from './chunk-prefetcher';
 import { listChunks, listFiles, type StoredChunk } from './manifest';
 import type { DownloadContext } from './package-context';
+import { getChunkDirectory } from './package-paths';
 import { createMismatchError, requestChunk, retryWithBackoff } from './request-chunk';
-import { commitChunk, getTemporaryChunk } from './temporary-chunks';
 import { createTransferMeter } from './transfer-meter';
 
-/**
- * Writes each chunk into its file and records it as verified. No write is pending when this settles.
- * Prefetched chunks are also written in order, so disk use exceeds the download's size by only a few chunks.
- */
+/** Writes each chunk into its file and records it as verified. No write is pending when this settles. */
 export async function downloadChunks(context: DownloadContext, chunks: StoredChunk[]): Promise<void> {
-  const { store, appState, clock, policy, signal } = context;
+  const { packageId, store, fileSystem, clock, policy, signal } = context;
   const meter = createTransferMeter(clock, (transfer) => store.dispatch({ type: 'progressed', transfer }));
-  const prefetcher = createChunkPrefetcher(context, meter);
   const installedChunks = listFiles(store.getState().installed).flatMap(listChunks);
   const installedChunksByHash = new Map(installedChunks.map((chunk) => [chunk.sha256, chunk]));
   const copyMutex = new Mutex();
@@ -27,10 +22,9 @@ export async function downloadChunks(context: DownloadContext, chunks: StoredChu
     return copyMutex.runExclusive(() => copyVerifiedChunk(context, source, destination));
   }
 
-  async function fetchChunk(chunk: StoredChunk): Promise<void> {
-    const temporaryChunk = getTemporaryChunk(context, chunk);
+  async function fetchChunk(temporaryChunk: StoredChunk, chunk: StoredChunk): Promise<void> {
     try {
-      await requestChunk(context, temporaryChunk, meter);
+      await requestChunk(context, temporaryChunk, (bytes) => meter.recordProgress(chunk.id, bytes));
       if (!(await copyChunk(temporaryChunk, chunk))) throw await createMismatchError(context, temporaryChunk);
     } catch (error) {
       meter.removeChunk(chunk.id);
@@ -38,20 +32,24 @@ export async function downloadChunks(context: DownloadContext, chunks: StoredChu
     }
   }
 
-  /** The bytes can be in a temporary file, after a prefetch or a kill, or in the installed version. */
-  async function reuseLocalChunk(chunk: StoredChunk): Promise<boolean> {
-    for (const source of [getTemporaryChunk(context, chunk), installedChunksByHash.get(chunk.sha256)]) {
+  /** A killed process can leave a complete temporary chunk, and the installed version can hold the same bytes. */
+  async function reuseLocalChunk(temporaryChunk: StoredChunk, chunk: StoredChunk): Promise<boolean> {
+    for (const source of [temporaryChunk, installedChunksByHash.get(chunk.sha256)]) {
       if (source && (await copyChunk(source, chunk))) return true;
     }
     return false;
   }
 
   async function installChunk(chunk: StoredChunk): Promise<void> {
-    await prefetcher.waitForChunk(chunk);
     throwIfAborted(signal);
-    if (!(await reuseLocalChunk(chunk))) await retryWithBackoff(context, () => fetchChunk(chunk));
+    const temporaryChunk = { ...chunk, path: `${getChunkDirectory(packageId)}/${chunk.id}`, offset: 0 };
+    if (!(await reuseLocalChunk(temporaryChunk, chunk)))
+      await retryWithBackoff(context, () => fetchChunk(temporaryChunk, chunk));
+    store.dispatch({ type: 'chunkVerified', chunk });
     meter.removeChunk(chunk.id);
-    await commitChunk(context, chunk);
+    // The temporary chunk outlives this write, so a kill at any point loses no verified bytes.
+    await store.saveState();
+    await fileSystem.deletePath(temporaryChunk.path);
   }
 
   async function drainQueue(): Promise<void> {
@@ -63,15 +61,5 @@ export async function downloadChunks(context: DownloadContext, chunks: StoredChu
     }
   }
 
-  const unsubscribe = appState.subscribe((state) => {
-    if (state !== 'background') return;
-    const remoteChunks = queue.filter(({ sha256 }) => !installedChunksByHash.has(sha256));
-    prefetcher.prefetchChunks(remoteChunks.slice(0, policy.prefetchChunkCount));
-  });
-  try {
-    await settleAll(Array.from({ length: policy.concurrentChunkCount }, drainQueue));
-  } finally {
-    unsubscribe();
-    await prefetcher.close();
-  }
+  await settleAll(Array.from({ length: policy.concurrentChunkCount }, drainQueue));
 }

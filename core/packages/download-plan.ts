@@ -1,14 +1,7 @@
 import { sum } from 'es-toolkit/math';
 import { z } from 'zod';
 import { serializeChunkList, sumSizes, type CatalogEntry, type CatalogFile } from './catalog';
-import {
-  listChunks,
-  listFiles,
-  manifestSchema,
-  type Manifest,
-  type StoredChunk,
-  type StoredFile,
-} from './manifest';
+import { listChunks, listFiles, manifestSchema, type Manifest, type StoredFile } from './manifest';
 import { createFilePath } from './package-paths';
 
 export const downloadPlanSchema = manifestSchema.extend({
@@ -47,12 +40,6 @@ export function listNewFiles(plan: DownloadPlan): StoredFile[] {
   return listFiles(plan).filter(({ name }) => plan.newFileNames.includes(name));
 }
 
-export function listUnverifiedChunks(plan: DownloadPlan): StoredChunk[] {
-  return listNewFiles(plan)
-    .flatMap(listChunks)
-    .filter(({ id }) => !plan.verifiedChunks[id]);
-}
-
 /** Plans the installation of `entry`, keeping intact installed files and the progress of an earlier download. */
 export function planDownload(
   localFiles: LocalFiles,
@@ -79,10 +66,6 @@ export function getPlannedBytes(plan: DownloadPlan): number {
 
 export function getVerifiedBytes(plan: DownloadPlan): number {
   return sum(Object.values(plan.verifiedChunks));
-}
-
-export function hasEveryChunk(plan: DownloadPlan): boolean {
-  return getVerifiedBytes(plan) === getPlannedBytes(plan);
 }
 
 /** The bytes still to be written, plus 10 %. */

@@ -3,10 +3,8 @@ import { BASE_FILES, DETAILED_FILES, type PackageId } from './package-files';
 export interface DownloadPolicy {
   /** The map cannot be drawn without these, so a package that lacks one is refused. */
   requiredFileNames: Partial<Record<PackageId, string[]>>;
-  /** Kept low, because a pause discards the chunks in transfer. */
+  /** iOS continues only the transfers that were queued before the app was suspended. */
   concurrentChunkCount: number;
-  /** Requested when the app enters the background: once it is suspended, iOS continues only queued transfers. */
-  prefetchChunkCount: number;
   catalogTimeoutMs: number;
   /** A chunk request that receives no bytes for this long is aborted and retried. */
   stallTimeoutMs: number;
@@ -27,9 +25,8 @@ export const DEFAULT_DOWNLOAD_POLICY: DownloadPolicy = {
     ],
     detailed: [DETAILED_FILES.terrainTiles, DETAILED_FILES.cliffTiles],
   },
+  // Within both platforms' connection limit per host, so no request reaches its stall timeout in a queue.
   concurrentChunkCount: 4,
-  // The rest of a 560 MB Base map, and no more: a suspended app cannot stop transfers when Wi-Fi is lost.
-  prefetchChunkCount: 75,
   catalogTimeoutMs: 15_000,
   stallTimeoutMs: 30_000,
   retryDelaysMs: [1000, 2000, 4000, 8000, 16_000],

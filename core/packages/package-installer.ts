@@ -1,11 +1,10 @@
 import { Mutex } from 'async-mutex';
 import { sleep, throwIfAborted } from '@/core/async/abort';
 import type { CatalogEntry } from './catalog';
-import { hasEveryChunk, planDownload } from './download-plan';
-import { canResumeAutomatically, getNetworkPauseReason, isWaitingForNetwork } from './network-rules';
+import { planDownload } from './download-plan';
+import { canResumeAutomatically, getNetworkPauseReason } from './network-rules';
 import type { PackageContext } from './package-context';
 import { isRunning, type PauseReason } from './package-state';
-import { writeReceivedChunks } from './temporary-chunks';
 import { deleteUnreferencedFiles, getFailureReason, writePackageFiles } from './write-package-files';
 
 /** Runs the side effects of one package's state machine. */
@@ -56,20 +55,10 @@ export function createPackageInstaller(context: PackageContext): PackageInstalle
     await run?.completion;
   }
 
-  /** Chunks that arrived while the app was suspended need no network, and can complete the download. */
-  async function pauseForNetwork(reason: PauseReason): Promise<void> {
-    await pauseDownload(reason);
-    // A storage failure recurs when the download resumes, and is reported then.
-    await directoryMutex.runExclusive(() => writeReceivedChunks(context)).catch(() => undefined);
-    const { download } = store.getState();
-    if (download && isWaitingForNetwork(download.status) && hasEveryChunk(download))
-      await startDownload(download.entry, false);
-  }
-
   function pauseIfNetworkUnusable(): void {
     const { download } = store.getState();
     const reason = getNetworkPauseReason(networkType.getState(), download);
-    if (reason && isRunning(download?.status)) void pauseForNetwork(reason);
+    if (reason && isRunning(download?.status)) void pauseDownload(reason);
   }
 
   function startDownload(entry: CatalogEntry, allowMobileData: boolean): Promise<void> {

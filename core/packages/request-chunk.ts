@@ -4,7 +4,6 @@ import { getChunkPath } from './catalog';
 import type { StoredChunk } from './manifest';
 import type { DownloadContext } from './package-context';
 import { isHtml, PackageError } from './package-error';
-import type { TransferMeter } from './transfer-meter';
 
 const HTML_PROBE_BYTES = 512;
 
@@ -12,32 +11,25 @@ const HTML_PROBE_BYTES = 512;
 export async function requestChunk(
   { http, fileSystem, appState, mapHostUrl, policy, signal }: DownloadContext,
   chunk: StoredChunk,
-  meter: TransferMeter,
+  onProgress: (receivedBytes: number) => void,
 ): Promise<void> {
   throwIfAborted(signal);
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
   let stallTimer: ReturnType<typeof setTimeout> | undefined;
-  let receivedBytes = 0;
+  let isOversized = false;
 
   // A suspended app receives no progress events although iOS continues the transfer.
   function restartStallTimer(): void {
     clearTimeout(stallTimer);
-    if (appState.getState() === 'active') stallTimer = setTimeout(handleStall, policy.stallTimeoutMs);
+    if (appState.getState() === 'active') stallTimer = setTimeout(abortRequest, policy.stallTimeoutMs);
   }
 
-  // Both platforms limit the connections to one host, and queue further requests.
-  function handleStall(): void {
-    const isQueued = receivedBytes === 0 && meter.getIdleDurationMs() < policy.stallTimeoutMs;
-    if (isQueued) restartStallTimer();
-    else abortRequest();
-  }
-
-  function handleProgress(bytesWritten: number): void {
-    receivedBytes = bytesWritten;
-    if (receivedBytes > chunk.sizeBytes) return abortRequest();
+  function handleProgress(receivedBytes: number): void {
+    isOversized = receivedBytes > chunk.sizeBytes;
+    if (isOversized) return abortRequest();
     restartStallTimer();
-    meter.recordProgress(chunk.id, receivedBytes);
+    onProgress(receivedBytes);
   }
 
   signal.addEventListener('abort', abortRequest);
@@ -51,8 +43,8 @@ export async function requestChunk(
       onProgress: handleProgress,
     });
   } catch (error) {
-    // An oversized response is not a network failure, and verification will identify its content.
-    if (receivedBytes > chunk.sizeBytes) return;
+    // The connection is sound, and verification will identify the wrong content.
+    if (isOversized) return;
     const reason = (await fileSystem.getFreeBytes()) < chunk.sizeBytes ? 'insufficientSpace' : 'network';
     throw new PackageError(reason, `Chunk ${chunk.id}: ${String(error)}`);
   } finally {

@@ -6,13 +6,11 @@ const REPORT_INTERVAL_MS = 250;
 const MIN_WINDOW_MS = 1000;
 const MAX_WINDOW_MS = 10_000;
 
-export interface TransferMeter {
+interface TransferMeter {
   /** `receivedBytes` is the chunk's total so far; it falls when the chunk restarts. */
   recordProgress(chunkId: string, receivedBytes: number): void;
   /** Stops counting a chunk that has been verified or discarded. */
   removeChunk(chunkId: string): void;
-  /** The time since any chunk last received bytes; Infinity before the first. */
-  getIdleDurationMs(): number;
 }
 
 /** Sums concurrent chunk transfers, and measures their speed over a sliding window. */
@@ -23,7 +21,6 @@ export function createTransferMeter(
   const receivedBytesByChunk = new Map<string, number>();
   let samples = [{ timeMs: clock.getTimeMs(), totalBytes: 0 }];
   let totalBytes = 0;
-  let lastProgressTimeMs = -Infinity;
 
   function reportProgress(): void {
     const timeMs = clock.getTimeMs();
@@ -43,13 +40,11 @@ export function createTransferMeter(
     recordProgress(chunkId, receivedBytes) {
       totalBytes += Math.max(0, receivedBytes - (receivedBytesByChunk.get(chunkId) ?? 0));
       receivedBytesByChunk.set(chunkId, receivedBytes);
-      lastProgressTimeMs = clock.getTimeMs();
-      if (lastProgressTimeMs - samples.at(-1)!.timeMs >= REPORT_INTERVAL_MS) reportProgress();
+      if (clock.getTimeMs() - samples.at(-1)!.timeMs >= REPORT_INTERVAL_MS) reportProgress();
     },
     removeChunk(chunkId) {
       receivedBytesByChunk.delete(chunkId);
       reportProgress();
     },
-    getIdleDurationMs: () => clock.getTimeMs() - lastProgressTimeMs,
   };
 }

@@ -4,12 +4,11 @@ import { extractArchive } from './archive';
 import { MAX_CHUNK_BYTES, sumSizes } from './catalog';
 import { readVerifiedChunk } from './chunk-files';
 import { downloadChunks } from './download-chunks';
-import { getRequiredFreeBytes, listNewFiles, listUnverifiedChunks, type DownloadPlan } from './download-plan';
+import { getRequiredFreeBytes, listNewFiles, type DownloadPlan } from './download-plan';
 import { listChunks, listFiles, type StoredChunk } from './manifest';
 import type { DownloadContext, PackageContext } from './package-context';
 import { PackageError, type FailureReason } from './package-error';
 import { getChunkDirectory, getContentPath, getPackageDirectory, isArchive } from './package-paths';
-import { listReceivedChunks } from './temporary-chunks';
 
 /** Deletes whatever belongs to neither the installed version nor the current download. */
 export async function deleteUnreferencedFiles({
@@ -29,11 +28,9 @@ export async function deleteUnreferencedFiles({
   }
 }
 
-async function assertFreeSpace(context: PackageContext, chunks: StoredChunk[]): Promise<void> {
-  // A received chunk already occupies its space.
-  const receivedBytes = sumSizes(await listReceivedChunks(context, chunks));
-  const requiredBytes = getRequiredFreeBytes(sumSizes(chunks)) - receivedBytes;
-  const freeBytes = await context.fileSystem.getFreeBytes();
+async function assertFreeSpace({ fileSystem }: PackageContext, chunks: StoredChunk[]): Promise<void> {
+  const requiredBytes = getRequiredFreeBytes(sumSizes(chunks));
+  const freeBytes = await fileSystem.getFreeBytes();
   if (freeBytes < requiredBytes)
     throw new PackageError('insufficientSpace', `Expected ${requiredBytes} free bytes, got ${freeBytes}`);
 }
@@ -57,11 +54,12 @@ async function findInvalidChunks(context: DownloadContext, chunks: StoredChunk[]
 /** Downloads, verifies and extracts the plan's new files. The installed version is never modified. */
 export async function writePackageFiles(context: DownloadContext, plan: DownloadPlan): Promise<void> {
   const files = listNewFiles(plan);
-  const unverifiedChunks = listUnverifiedChunks(plan);
-  await assertFreeSpace(context, unverifiedChunks);
-  await downloadChunks(context, unverifiedChunks);
+  const chunks = files.flatMap(listChunks);
+  const missingChunks = chunks.filter(({ id }) => !plan.verifiedChunks[id]);
+  await assertFreeSpace(context, missingChunks);
+  await downloadChunks(context, missingChunks);
 
-  const invalidChunks = await findInvalidChunks(context, files.flatMap(listChunks));
+  const invalidChunks = await findInvalidChunks(context, chunks);
   await downloadChunks(context, invalidChunks);
   const [unwritableChunk] = await findInvalidChunks(context, invalidChunks);
   if (unwritableChunk)

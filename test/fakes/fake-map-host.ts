@@ -1,5 +1,4 @@
 import { hash } from 'node:crypto';
-import { Semaphore } from 'async-mutex';
 import type { FileSystem, HttpClient } from '@/core/adapters';
 import {
   FORMAT_VERSION,
@@ -15,8 +14,6 @@ export const CHUNK_BYTES = 1000;
 /** A chunk arrives in two slices, each after this delay. */
 export const SLICE_DELAY_MS = 500;
 const SLOW_SLICE_DELAY_MS = 20_000;
-/** Android's limit for one host. Further requests wait in a queue. */
-const MAX_CONNECTION_COUNT = 5;
 const LOGIN_PAGE = '<!doctype html><title>Sign in</title>';
 
 export type PackageFiles = Record<string, Uint8Array>;
@@ -67,7 +64,6 @@ export class FakeMapHost {
   }
 
   createHttpClient(fileSystem: FileSystem, sliceDelayMs = SLICE_DELAY_MS): HttpClient {
-    const connections = new Semaphore(MAX_CONNECTION_COUNT);
     return {
       fetch: async (_url, { signal }) => {
         this.catalogRequestCount += 1;
@@ -81,15 +77,13 @@ export class FakeMapHost {
         const fault = this.selectFault(sha256);
         if (fault === 'serverError') throw new Error(`Request to ${url} failed with status 500`);
         const body = this.createBody(sha256, fault);
-        await connections.runExclusive(async () => {
-          for (const length of [Math.floor(body.length / 2), body.length]) {
-            await waitForSlice(fault === 'slow' ? SLOW_SLICE_DELAY_MS : sliceDelayMs, signal);
-            await fileSystem.writeFile(destinationPath, body.subarray(0, length));
-            onProgress(length);
-            if (fault === 'cutConnection') throw new Error(`Connection to ${url} was reset`);
-            if (fault === 'stall') await waitForSlice(null, signal);
-          }
-        });
+        for (const length of [Math.floor(body.length / 2), body.length]) {
+          await waitForSlice(fault === 'slow' ? SLOW_SLICE_DELAY_MS : sliceDelayMs, signal);
+          await fileSystem.writeFile(destinationPath, body.subarray(0, length));
+          onProgress(length);
+          if (fault === 'cutConnection') throw new Error(`Connection to ${url} was reset`);
+          if (fault === 'stall') await waitForSlice(null, signal);
+        }
       },
     };
   }

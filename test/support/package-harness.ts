@@ -1,5 +1,4 @@
 import { createHash, hash, randomUUID } from 'node:crypto';
-import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import type { AppState, NetworkType } from '@/core/adapters';
 import { DEFAULT_DOWNLOAD_POLICY } from '@/core/packages/download-policy';
@@ -44,10 +43,6 @@ function interceptCalls<Target extends object>(target: Target, intercept: () => 
   });
 }
 
-function createProcess() {
-  return { isKilled: false, suspensionLock: new Mutex() };
-}
-
 /** The real package manager on in-memory storage that outlives a simulated kill of the process. */
 export class PackageHarness {
   readonly policy = { ...DEFAULT_DOWNLOAD_POLICY, requiredFileNames: {} };
@@ -60,7 +55,7 @@ export class PackageHarness {
   readonly computedDigests: string[] = [];
   /** Called before and after each storage operation of the live process. */
   onStorageAccess = () => {};
-  process = createProcess();
+  process = { isKilled: false };
   packages = this.createManager();
 
   /** No storage operation of the current process starts or returns after this. */
@@ -68,18 +63,9 @@ export class PackageHarness {
     this.process.isKilled = true;
   }
 
-  /** As on iOS, transfers continue but the app's own storage operations wait for `resumeProcess`. */
-  async suspendProcess() {
-    await this.process.suspensionLock.acquire();
-  }
-
-  resumeProcess() {
-    this.process.suspensionLock.release();
-  }
-
   restartProcess() {
     this.killProcess();
-    this.process = createProcess();
+    this.process = { isKilled: false };
     this.packages = this.createManager();
     return this.packages.restoreState();
   }
@@ -118,7 +104,7 @@ export class PackageHarness {
     const fileSystem = interceptCalls(this.fileSystem, hangIfKilled);
     const adapters: PackageAdapters = {
       mapHostUrl: 'memory:',
-      fileSystem: interceptCalls(fileSystem, () => process.suspensionLock.waitForUnlock()),
+      fileSystem,
       http: this.host.createHttpClient(fileSystem),
       keyValueStore: interceptCalls(
         {
