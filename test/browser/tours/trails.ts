@@ -38,7 +38,7 @@ export const TRAILS_TOUR: Tour = [
   { name: 'sort-dialog', expectedText: 'Longest first', enterState: ({ app }) => app.pressButton(/By name/) },
   {
     name: 'nearest',
-    expectedText: /km away/,
+    expectedText: /km\saway/,
     enterState: ({ page }) => page.getByRole('radio', { name: 'Nearest first' }).click(),
   },
   {
