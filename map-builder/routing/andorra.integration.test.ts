@@ -11,7 +11,7 @@ import {
   type OsmTags,
   type OsmWay,
 } from '@/map-builder/sources/osm';
-import { requireRoute } from '@/test/support/route-requests';
+import { DEFAULT_CONTEXT, requireRoute } from '@/test/support/route-requests';
 import { buildGraph } from './build-graph';
 import { buildRoadNetwork } from './road-network';
 
@@ -80,7 +80,13 @@ function isPassable(passage: LatLon[], options: Partial<RouteRequest> = ALL_WAYS
   const lengthM = passage
     .slice(1)
     .reduce((totalM, point, index) => totalM + getDistanceM(passage[index]!, point), 0);
-  const route = requireRoute(router, [passage[0]!, passage.at(-1)!], options);
+  const result = router.findRoute({
+    ...DEFAULT_CONTEXT,
+    ...options,
+    waypoints: [passage[0]!, passage.at(-1)!],
+  });
+  if (result.status === 'notFound') return false;
+  const { route } = result;
   const startGapM = getDistanceM(toLatLon(route.geometry[0]!), passage[0]!);
   return (
     Math.max(startGapM, route.distanceToDestinationM, Math.abs(route.distanceM - lengthM)) <
