@@ -78,8 +78,6 @@ export type ManeuverType =
 
 export interface Maneuver {
   type: ManeuverType;
-  /** An index into `Route.geometry`. */
-  pointIndex: number;
   distanceFromStartM: number;
   /** The road after the maneuver. */
   roadName: string | null;

@@ -30,7 +30,6 @@ export function createManeuver(
   return {
     type,
     distanceFromStartM,
-    pointIndex: 0,
     roadName: null,
     roadNumber: null,
     exitNumber: null,

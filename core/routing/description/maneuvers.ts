@@ -29,7 +29,6 @@ function createManeuver(graph: Graph, leg: LegTrace, edgeIndex: number, type: Ma
   const { name, roadNumber } = getRoadLabel(graph, graph.edgeRoadIndexes[edge]!);
   return {
     type,
-    pointIndex: leg.pointIndexes[edgeIndex]!,
     distanceFromStartM: leg.distancesFromStartM[edgeIndex]!,
     roadName: name,
     roadNumber,
