@@ -1,10 +1,11 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { savePlan } from '@/core/plans/plan-repository';
 import { USER_DATABASE_FILE_NAME } from '@/core/user-database/user-database';
 import { DEFAULT_PHONE_INPUTS, GRANTED_PERMISSIONS } from '@/dev/fakes/fake-phone';
 import { STRINGS } from '@/locales';
+import { openTab } from '@/test/support/open-tab';
 import { createEnvironmentWithMap } from '@/test/support/placeholder-map';
 import { PLAN_DRAFT } from '@/test/support/plan-fixture';
 import { pressButton } from '@/test/support/press-button';
@@ -28,8 +29,8 @@ async function renderPlanDetail() {
     environment: await createEnvironmentWithMap({ permissions: GRANTED_PERMISSIONS }),
     prepareServices: async (services) => void (await savePlan(services, { ...PLAN_DRAFT, profile })),
   });
-  await userEvent.press(await screen.findByLabelText('Tracks'));
-  await userEvent.press(await screen.findByText(PLAN_DRAFT.name));
+  await openTab('Tracks');
+  fireEvent.press(await screen.findByText(PLAN_DRAFT.name));
   return app;
 }
 
@@ -137,7 +138,7 @@ test('says that an unreadable database has been kept', async () => {
   writeFileSync(join(environment.rootDirectory, USER_DATABASE_FILE_NAME), 'not a database '.repeat(500));
   await renderApp({ environment });
 
-  await userEvent.press(await screen.findByLabelText('Tracks'));
+  await openTab('Tracks');
 
   expect(await screen.findByText(/Nothing has been deleted/)).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { BASE_FILES } from '@/core/packages/package-files';
 import { STRINGS } from '@/locales';
 import { FakeMapHost } from '@/test/fakes/fake-map-host';
+import { openTab } from '@/test/support/open-tab';
 import { completeBaseFiles } from '@/test/support/placeholder-map';
 import { renderApp } from '@/test/support/render-app';
 import { createTestAdapters } from '@/test/support/test-adapters';
@@ -32,7 +33,7 @@ async function renderTrailsTab(guideBytes?: Uint8Array) {
     settings: { disclaimerAccepted: true, hasInstalledMap: true },
     prepareServices: ({ packages }) => guideBytes && packages.startDownload('base'),
   });
-  await userEvent.press(await screen.findByLabelText('Trails'));
+  await openTab('Trails');
 }
 
 async function openHighlands() {
