@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
+import { delay } from 'es-toolkit';
 import { REFRESH_LOCK_MS } from '@/core/conditions/feed';
 import type { NetworkType } from '@/core/adapters';
 import {
@@ -19,6 +20,14 @@ interface OpenOptions {
   clientFields?: Partial<FakeConditionsClient>;
 }
 
+/** The tab navigator updates its state from a timer shortly after a press. */
+const TAB_TRANSITION_MS = 100;
+
+async function pressTab(tab: ReturnType<typeof screen.getByRole>) {
+  await userEvent.press(tab);
+  await act(() => delay(TAB_TRANSITION_MS));
+}
+
 /** Opens Conditions over a cache that the fake client filled. The app's own requests all fail. */
 async function openConditions({ tabName, cacheAgeMs = 0, networkType = 'none', clientFields }: OpenOptions) {
   const environment = await createConditionsEnvironment();
@@ -31,8 +40,8 @@ async function openConditions({ tabName, cacheAgeMs = 0, networkType = 'none', c
   const fetch = jest.spyOn(environment.adapters.http, 'fetch');
 
   await renderApp({ environment, settings: { hasInstalledMap: true } });
-  await userEvent.press(await screen.findByLabelText('Conditions'));
-  if (tabName) await userEvent.press(await screen.findByRole('tab', { name: tabName }));
+  await pressTab(await screen.findByLabelText('Conditions'));
+  if (tabName) await pressTab(await screen.findByRole('tab', { name: tabName }));
   fetch.mockClear();
   return { ...environment, fetch };
 }
