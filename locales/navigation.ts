@@ -44,8 +44,12 @@ export const navigationStrings = defineStrings({
     },
     hazardAhead: { ford: 'Ford ahead', closed: 'Road closed ahead', impassable: 'Impassable ahead' },
     hazardHere: { ford: 'Ford here', closed: 'This road is closed', impassable: 'This road is impassable' },
-    hazardAdvice: { ford: 'Stop and check it', closed: 'Turn back', impassable: 'Turn back' },
-    snowAdvice: 'Ride on only if the snow is safe',
+    advice: {
+      checkFord: 'Stop and check it',
+      checkSnow: 'Ride on only if the snow is safe',
+      turnBack: 'Turn back',
+      leaveClosure: 'Head for an open road',
+    },
     signal: {
       waiting: { title: 'Waiting for GPS', text: 'Guidance starts with the first precise position.' },
       lost: { title: 'GPS lost', text: 'Guidance resumes when the signal is back.' },
@@ -55,7 +59,7 @@ export const navigationStrings = defineStrings({
     rerouted: {
       offRoute: 'New route from here.',
       skippedStop: 'New route without that stop.',
-      roadStatus: 'Road conditions ahead have changed, so the route was worked out again.',
+      roadStatus: 'Road conditions ahead have changed. The route was updated.',
     },
     rerouteFailed: 'No new route was found from here. The old one is still on the map.',
     screenLock: {
@@ -118,12 +122,12 @@ export const navigationStrings = defineStrings({
     },
     hazardAhead: { ford: 'Vað fram undan', closed: 'Lokað fram undan', impassable: 'Ófært fram undan' },
     hazardHere: { ford: 'Vað hér', closed: 'Vegurinn er lokaður', impassable: 'Vegurinn er ófær' },
-    hazardAdvice: {
-      ford: 'Kannaðu vaðið',
-      closed: 'Snúðu við',
-      impassable: 'Snúðu við',
+    advice: {
+      checkFord: 'Kannaðu vaðið',
+      checkSnow: 'Haltu aðeins áfram á traustum snjó',
+      turnBack: 'Snúðu við',
+      leaveClosure: 'Komdu þér á opinn veg',
     },
-    snowAdvice: 'Haltu aðeins áfram á traustum snjó',
     signal: {
       waiting: { title: 'Beðið eftir GPS', text: 'Leiðsögn hefst þegar nákvæm staðsetning fæst.' },
       lost: { title: 'Ekkert GPS-merki', text: 'Leiðsögn heldur áfram þegar merkið næst aftur.' },
@@ -133,7 +137,7 @@ export const navigationStrings = defineStrings({
     rerouted: {
       offRoute: 'Ný leið héðan.',
       skippedStop: 'Ný leið án viðkomustaðarins.',
-      roadStatus: 'Færð fram undan hefur breyst, svo leiðin var reiknuð upp á nýtt.',
+      roadStatus: 'Færð hefur breyst. Leiðin var uppfærð.',
     },
     rerouteFailed: 'Engin ný leið fannst héðan. Sú fyrri er enn á kortinu.',
     screenLock: {

@@ -21,8 +21,12 @@ export function ArrivalCard({ trip: { route, stops } }: { trip: Trip }): ReactEl
       <View accessible role="alert" style={styles.header}>
         <IconTile icon="flag-checkered" color={gap ? 'orange' : 'green'} size={48} />
         <View style={styles.titles}>
-          <ThemedText variant="figure">{gap ? strings.routeEnded : strings.arrived}</ThemedText>
-          <ThemedText color="textMuted">{stops.at(-1)!.label}</ThemedText>
+          <ThemedText variant="figure" maxFontSizeMultiplier={1.2}>
+            {gap ? strings.routeEnded : strings.arrived}
+          </ThemedText>
+          <ThemedText color="textMuted" maxFontSizeMultiplier={1.4}>
+            {stops.at(-1)!.label}
+          </ThemedText>
         </View>
       </View>
       {gap && <Notice tone="warning" message={strings.remainingGap(formatDistance(gap.distanceM))} />}

@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { getWarnedHazards } from '@/core/navigation/guidance';
 import { isClosureFor } from '@/core/routing/restrictions';
-import type { Hazard } from '@/core/routing/route';
+import type { Hazard, Vehicle } from '@/core/routing/route';
 import { useGuidance, useSignalStatus } from '@/hooks/use-navigator';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/hooks/use-theme';
@@ -29,13 +29,20 @@ function HazardBanner({ isFord }: { isFord: boolean }): ReactElement | null {
     return hasSignal ? strings.hazardAtDistance[type](formatDistance(distanceM)) : strings.hazardAhead[type];
   }
 
+  function getAdvice(type: Hazard['type'], distanceM: number, vehicle: Vehicle): string {
+    if (type === 'ford') return strings.advice.checkFord;
+    if (!isClosureFor(type, vehicle)) return strings.advice.checkSnow;
+    // A driver inside a closure can already be on the way out of it.
+    return distanceM < IMMEDIATE_DISTANCE_M ? strings.advice.leaveClosure : strings.advice.turnBack;
+  }
+
   const warning = useGuidance((state) => {
     const hazard = getWarnedHazards(state).find(({ type }) => (type === 'ford') === isFord);
     if (!hazard) return null;
     const { type, name } = hazard;
-    const title = formatTitle(type, hazard.distanceFromStartM - state.progressM);
-    const isSnowCovered = type === 'impassable' && !isClosureFor(type, state.trip.options.vehicle);
-    return { type, name, title, advice: isSnowCovered ? strings.snowAdvice : strings.hazardAdvice[type] };
+    const distanceM = hazard.distanceFromStartM - state.progressM;
+    const advice = getAdvice(type, distanceM, state.trip.options.vehicle);
+    return { type, name, title: formatTitle(type, distanceM), advice };
   });
   if (!warning) return null;
 
@@ -48,7 +55,7 @@ function HazardBanner({ isFord }: { isFord: boolean }): ReactElement | null {
     >
       <Icon name={HAZARD_ICONS[warning.type]} size={34} color={color} />
       <View style={styles.text}>
-        <ThemedText variant="figure" color={color} maxFontSizeMultiplier={1.3}>
+        <ThemedText variant="figure" color={color} maxFontSizeMultiplier={1.15}>
           {warning.title}
         </ThemedText>
         <ThemedText variant="detailStrong" color={color} maxFontSizeMultiplier={1.3}>

@@ -18,6 +18,7 @@ export function NavigationNotices(): ReactElement | null {
       ? lastReroute
       : null,
   );
+  const isOffRoute = useGuidance(({ offRoute }) => offRoute !== null);
 
   if (signalStatus === 'locationOff')
     return (
@@ -26,6 +27,8 @@ export function NavigationNotices(): ReactElement | null {
   if (!reroute || signalStatus !== 'available') return null;
   if (!reroute.isFound)
     return <Notice tone="warning" message={strings.rerouteFailed} style={FLOATING_SHADOW} />;
+  // Far from every way, the new route does not start at the position.
+  if (reroute.reason === 'offRoute' && isOffRoute) return null;
   return (
     <Notice
       tone={reroute.reason === 'roadStatus' ? 'warning' : 'info'}

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { useNavigatorState } from '@/hooks/use-navigator';
 import { useIsPlannerOpen } from '@/hooks/use-planner';
@@ -25,10 +24,18 @@ export function ResumeNavigationCard(): ReactElement | null {
   return (
     <Card isFloating>
       <View>
-        <ThemedText variant="subtitle">{strings.resume.title}</ThemedText>
-        <ThemedText color="textMuted">{strings.resume.destination(destination.label)}</ThemedText>
+        <ThemedText variant="subtitle" maxFontSizeMultiplier={1.2}>
+          {strings.resume.title}
+        </ThemedText>
+        <ThemedText color="textMuted" maxFontSizeMultiplier={1.3}>
+          {strings.resume.destination(destination.label)}
+        </ThemedText>
       </View>
-      {isError && <Notice tone="warning" message={strings.resume.failed} />}
+      {isError && (
+        <ThemedText role="alert" variant="detailStrong" color="warning" maxFontSizeMultiplier={1.3}>
+          {strings.resume.failed}
+        </ThemedText>
+      )}
       <ButtonRow>
         <Button label={strings.resume.action} isBusy={isPending} onPress={mutate} />
         <Button label={strings.end} variant="outlined" onPress={endNavigation} />

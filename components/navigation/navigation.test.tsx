@@ -17,6 +17,16 @@ test('the turn banner gives the roundabout exit and the road', async () => {
   expect(screen.getByRole('banner')).toHaveTextContent(/400 m.*Roundabout, exit 3.*249.*Þórsmerkurvegur/);
 });
 
+test.each([
+  { distanceM: 500, expected: /Road closed in 500 m.*Turn back/ },
+  { distanceM: 0, expected: /This road is closed.*Head for an open road/ },
+])('a closure $distanceM m ahead reads $expected', async ({ distanceM, expected }) => {
+  const { phone } = await renderPlanner(() => ({ hazards: [createHazard('closed', distanceM)] }));
+  await pressButton('Navigate');
+  await act(() => phone.emitFix(START));
+  expect(screen.getByRole('alert')).toHaveTextContent(expected);
+});
+
 test('a ford warning has no distance without a signal', async () => {
   await renderPlanner(() => ({ hazards: [createHazard('ford', 500)] }));
   await pressButton('Navigate');
@@ -59,11 +69,9 @@ test('the screen-lock notice leads to the permissions that keep guidance going',
 });
 
 test('the progress bar keeps its value after a re-route', async () => {
-  const { phone, services } = await renderPlanner();
-  await act(async () => {
-    services.planner.editWaypoints({ type: 'addVia', waypoint: createWaypoint('Stóra-Mörk', 6000) });
-    await services.planner.recomputeRoute();
-  });
+  const { phone, services, editPlan } = await renderPlanner();
+  const waypoint = createWaypoint('Stóra-Mörk', 6000);
+  await editPlan(() => void act(() => services.planner.editWaypoints({ type: 'addVia', waypoint })));
   await pressButton('Navigate');
   await act(() => phone.emitFix(createWaypoint('Halfway', 4500)));
   await pressButton('Skip');

@@ -25,6 +25,7 @@ export function RouteStats({ plannedRoute }: { plannedRoute: PlannedRoute }): Re
       const markers = route.hazards.map(({ distanceFromStartM }) => ({
         distanceFromStartM,
         color: colors.danger,
+        radius: 4.5,
       }));
       return <ProfileChart profile={profile} markers={markers} />;
     }

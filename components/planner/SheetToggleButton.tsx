@@ -1,5 +1,6 @@
 import { useBottomSheet } from '@gorhom/bottom-sheet';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Button } from '@/components/ui/Button';
@@ -26,12 +27,18 @@ export function SheetToggleButton(): ReactElement {
   // A label would take a second row from the collapsed sheet.
   if (isLargeText)
     return (
-      <IconButton
-        icon={isExpanded ? 'chevron-down' : 'chevron-up'}
-        label={label}
-        color="tint"
-        onPress={toggleSheet}
-      />
+      <View style={styles.centred}>
+        <IconButton
+          icon={isExpanded ? 'chevron-down' : 'chevron-up'}
+          label={label}
+          color="tint"
+          onPress={toggleSheet}
+        />
+      </View>
     );
   return <Button label={label} variant="outlined" onPress={toggleSheet} />;
 }
+
+const styles = StyleSheet.create({
+  centred: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+});

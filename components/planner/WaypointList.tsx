@@ -22,7 +22,7 @@ function LegConnector({ leg }: { leg: RouteLeg | undefined }): ReactElement {
   return (
     <View style={[styles.leg, { borderColor: colors.border }]}>
       {leg && (
-        <ThemedText variant="caption" color="textMuted">
+        <ThemedText variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
           {`${formatDistance(leg.distanceM)} · ${formatDuration(leg.durationS)}`}
         </ThemedText>
       )}

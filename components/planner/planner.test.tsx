@@ -5,31 +5,31 @@ import { createHazard } from '@/test/support/synthetic-route';
 
 test('a route that stops short offers the options that would reach the destination', async () => {
   const requiredOptions = { vehicle: '4x4', allowFRoads: true } as const;
-  await renderPlanner(({ allowFRoads }) =>
+  const { editPlan } = await renderPlanner(({ allowFRoads }) =>
     allowFRoads
       ? { hazards: [createHazard('ford', 500, { name: 'Krossá' })] }
       : { warnings: [{ type: 'waypointNotReached', waypointIndex: 1, distanceM: 21_000, requiredOptions }] },
   );
   expect(await screen.findByText('The route stops 21.0 km short of Básar')).toBeOnTheScreen();
-  await pressButton('Switch to 4x4 · Allow F-roads');
+  await editPlan(() => pressButton('Switch to 4x4 · Allow F-roads'));
   expect(await screen.findByText('Ford: Krossá')).toBeOnTheScreen();
 });
 
 test('a trip without a route offers the options that would give one', async () => {
-  const { router, services } = await renderPlanner();
+  const { router, services, editPlan } = await renderPlanner();
   router.createResult = (route, { vehicle }) =>
     vehicle === 'foot'
       ? { status: 'found', route }
       : { status: 'notFound', reason: 'unreachable', waypointIndex: 1, requiredOptions: { vehicle: 'foot' } };
   await act(services.planner.recomputeRoute);
-  await pressButton('Go on foot');
+  await editPlan(() => pressButton('Go on foot'));
   expect(await screen.findByRole('button', { name: 'Navigate' })).toBeOnTheScreen();
 });
 
 test('a long-pressed point can be added as a via point', async () => {
-  const { map } = await renderPlanner();
+  const { map, editPlan } = await renderPlanner();
   act(() => map.getProps().onLongPress!({ lat: 64, lon: -19 }));
-  await pressButton('Go via here');
+  await editPlan(() => pressButton('Go via here'));
   expect(await screen.findByRole('button', { name: /^Via point: / })).toBeOnTheScreen();
 });
 

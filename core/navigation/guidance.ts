@@ -2,6 +2,7 @@ import { sumBy } from 'es-toolkit/math';
 import type { Waypoint } from '@/core/planner/waypoints';
 import type { Hazard, Maneuver, ManeuverType, Route } from '@/core/routing/route';
 import { GPS_TIMEOUT_MS } from './fix-filter';
+import { OFF_ROUTE_DISTANCE_M } from './match-progress';
 import type { GuidingState } from './navigation-state';
 import { getSpanBearingDeg } from './route-bearings';
 import { getRemainingStops } from './trip';
@@ -96,11 +97,14 @@ export function getRemainingDurationS({ trip, progressM }: GuidingState): number
   });
 }
 
-/** Zooms out with speed, and in for a maneuver. */
+/** Zooms out with speed, and in for a maneuver. Off the route, it zooms out to keep the route in view. */
 export function getFollowZoom(state: GuidingState): number {
   const { minZoom, maxZoom, step, speedPerLevelMs, maneuverDistanceM } = FOLLOW_ZOOM;
-  if (getUpcomingManeuver(state).distanceM <= maneuverDistanceM) return maxZoom;
-  const zoom = Math.max(minZoom, maxZoom - (state.fix?.speedMs ?? 0) / speedPerLevelMs);
+  const { offRoute, fix } = state;
+  if (!offRoute && getUpcomingManeuver(state).distanceM <= maneuverDistanceM) return maxZoom;
+  const speedLevels = (fix?.speedMs ?? 0) / speedPerLevelMs;
+  const offsetLevels = offRoute ? Math.log2(offRoute.distanceM / OFF_ROUTE_DISTANCE_M) : 0;
+  const zoom = Math.max(minZoom, maxZoom - Math.max(speedLevels, offsetLevels));
   return Math.round(zoom / step) * step;
 }
 

@@ -10,7 +10,13 @@ import {
   createTestTrip,
   type Offset,
 } from '@/test/support/synthetic-route';
-import { getRemainingDurationS, getSignalStatus, getUpcomingManeuver, getWarnedHazards } from './guidance';
+import {
+  getFollowZoom,
+  getRemainingDurationS,
+  getSignalStatus,
+  getUpcomingManeuver,
+  getWarnedHazards,
+} from './guidance';
 import { reduceNavigation } from './navigation-reducer';
 import type { GuidingState, NavigationState } from './navigation-state';
 import { getRerouteStops } from './reroute-rules';
@@ -218,6 +224,16 @@ describe('guidance', () => {
       createFixAt(0, { eastM }),
     ]);
     expect(getUpcomingManeuver(state).maneuver.type).toBe(expected);
+  });
+
+  test.each([
+    { northM: 0, expected: 15.5 },
+    { northM: 100, expected: 14.5 },
+    { northM: 5000, expected: 13.5 },
+  ])('at a standstill $northM m from the route, the zoom is $expected', ({ northM, expected }) => {
+    expect(getFollowZoom(replayGuidance(STRAIGHT_TRIP, [createFixAt(0, { northM, speedMs: 0 })]))).toBe(
+      expected,
+    );
   });
 
   test('the remaining time counts each section at its own speed', () => {

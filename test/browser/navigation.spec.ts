@@ -37,9 +37,10 @@ test('a drive gets a re-route, a ford warning and an arrival', async ({ app, pag
   await driveLine(app, plannedTrip.route.geometry, 150);
   const [exitPoint] = getRemainingGeometry(plannedTrip, 3000);
   await driveLine(app, [exitPoint!, new CheapRuler(HELLA.lat, 'meters').offset(exitPoint!, 200, 250)], 16);
+  const { trip } = await getGuidingState(app);
+  await driveLine(app, trip.route.geometry, 3);
   await expect(page.getByText('New route from here.')).toBeVisible();
 
-  const { trip } = await getGuidingState(app);
   const approachM = trip.route.hazards[0]!.distanceFromStartM - 700;
   await driveLine(app, getRemainingGeometry(trip, approachM - 1000), 10);
   await expect(page.getByRole('alert')).toHaveCount(0);

@@ -1,5 +1,5 @@
 import { expect, jest } from '@jest/globals';
-import { waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import type { Route, RouteRequest } from '@/core/routing/route';
 import { GRANTED_PERMISSIONS, type PhoneInputs } from '@/dev/fakes/fake-phone';
 import { FakeMapHost } from '@/test/fakes/fake-map-host';
@@ -29,14 +29,22 @@ export async function renderPlanner(
 
   const app = await renderApp({
     environment,
-    async prepareServices({ packages, mapData, planner }) {
+    async prepareServices({ packages, mapData }) {
       await packages.startDownload('base');
       jest.spyOn(mapData.router, 'load').mockResolvedValue(router);
-      planner.routeFrom(START);
-      planner.routeTo(DESTINATION);
-      await planner.recomputeRoute();
     },
   });
-  await waitFor(() => expect(app.map.cameraMoves.at(-1)).toHaveProperty('bounds'));
-  return { ...app, router };
+
+  /** Waits for the camera fit that follows the edit, whose timer would otherwise fire outside `act`. */
+  async function editPlan(applyEdit: () => Promise<void> | void) {
+    const moveCount = app.map.cameraMoves.length;
+    await applyEdit();
+    await waitFor(() => expect(app.map.cameraMoves.slice(moveCount).at(-1)).toHaveProperty('bounds'));
+  }
+
+  await editPlan(() => {
+    act(() => app.services.planner.routeFrom(START));
+    act(() => app.services.planner.routeTo(DESTINATION));
+  });
+  return { ...app, router, editPlan };
 }

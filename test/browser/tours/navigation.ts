@@ -88,7 +88,15 @@ export const NAVIGATION_TOUR: Tour = [
     },
   },
   { name: 'off-route', expectedText: 'Off route', enterState: ({ app }) => driveSouth(app, 9) },
-  { name: 'rerouted', expectedText: 'New route from here.', enterState: ({ app }) => driveSouth(app, 9) },
+  {
+    name: 'rerouted',
+    expectedText: 'New route from here.',
+    async enterState({ app, page }) {
+      await driveSouth(app, 9);
+      const line = (await getGuidingState(app)).trip.route.geometry;
+      await moveAlongLine(page, { line, speedMs: SPEED_MS, durationS: 3 });
+    },
+  },
   {
     name: 'overview',
     expectedText: 'Via point',
@@ -102,10 +110,10 @@ export const NAVIGATION_TOUR: Tour = [
     expectedText: /^Ford in/,
     async enterState({ app, page }) {
       await app.pressButton('Re-centre');
-      await driveTo(app, (route) => findFordM(route) - 1200);
+      await driveTo(app, (route) => findFordM(route) - 800);
       await app.pressButton('Record');
       await page.getByRole('button', { name: 'Stop' }).waitFor();
-      await driveTo(app, (route) => findFordM(route) - 800);
+      await driveTo(app, (route) => findFordM(route) - 400);
     },
   },
   { name: 'low-power', expectedText: 'Show map', enterState: ({ app }) => app.pressButton('Low-power view') },
@@ -134,7 +142,7 @@ export const NAVIGATION_TOUR: Tour = [
     name: 'closed-road',
     expectedText: 'This road is closed',
     async enterState({ app, page, providerServer }) {
-      await driveTo(app, (route) => findFordM(route) - 400);
+      await driveTo(app, (route) => findFordM(route) - 150);
       const { segmentSpans } = (await getGuidingState(app)).trip.route;
       providerServer.configure({ closedSegmentIds: segmentSpans.map(({ segmentId }) => segmentId) });
       await page.evaluate(() => window.preview.services.conditions.refresh('roads'));

@@ -1,6 +1,5 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import type { RouteWarning } from '@/core/routing/route';
-import type { AppDriver } from '@/test/browser/support/app-driver';
 import {
   AKUREYRI,
   getPlannedRoute,
@@ -8,7 +7,14 @@ import {
   LANDMANNALAUGAR,
   openPlannedRoute,
 } from '@/test/browser/support/planner-driver';
-import { launchWithFrozenClock, scrollToText, setPermissions, simulateReadFailure, type Tour } from './tour';
+import {
+  expandSheet,
+  launchWithFrozenClock,
+  scrollToText,
+  setPermissions,
+  simulateReadFailure,
+  type Tour,
+} from './tour';
 
 const KOLBEINSEY = { label: 'Kolbeinsey', lat: 67.149, lon: -18.684 };
 const KIRKJUBAEJARKLAUSTUR = { label: 'Kirkjubæjarklaustur', lat: 63.789, lon: -18.054 };
@@ -25,13 +31,6 @@ const RARE_WARNINGS: RouteWarning[] = [
   { type: 'unreadableRestriction', roadNumber: null, name: null },
   { type: 'waypointNotReached', waypointIndex: 0, distanceM: 400, requiredOptions: { vehicle: 'foot' } },
 ];
-
-async function expandSheet(app: AppDriver) {
-  // A click on a sheet that is still opening would scroll the page.
-  await expect(app.page.getByRole('button', { name: 'Details' })).toBeInViewport({ ratio: 1 });
-  await app.pressButton('Details');
-  await app.page.getByRole('button', { name: 'Map', exact: true }).waitFor();
-}
 
 /** Replaces the warnings of the planner's route, until it is computed again. */
 async function injectWarnings(page: Page, routeWarnings: RouteWarning[]) {
@@ -73,8 +72,8 @@ export const PLANNER_TOUR: Tour = [
   {
     name: 'options',
     expectedText: 'Allow F-roads',
-    async enterState({ app, page }) {
-      await expandSheet(app);
+    async enterState({ page }) {
+      await expandSheet(page);
       await scrollToText(page, /^Hella$/);
     },
   },
@@ -124,7 +123,7 @@ export const PLANNER_TOUR: Tour = [
       const { segmentId } = segmentSpans.find(({ roadNumber }) => roadNumber === 'F26')!;
       providerServer.configure({ closedSegmentIds: [segmentId] });
       await page.evaluate(() => window.preview.services.conditions.refresh('roads'));
-      await expandSheet(app);
+      await expandSheet(page);
     },
   },
   {
@@ -135,7 +134,7 @@ export const PLANNER_TOUR: Tour = [
         allowTracks: true,
         avoidFords: true,
       });
-      await expandSheet(app);
+      await expandSheet(page);
       await scrollToText(page, /^Hella$/);
     },
   },
@@ -151,8 +150,8 @@ export const PLANNER_TOUR: Tour = [
   {
     name: 'major-warnings',
     expectedText: 'crosses a glacier',
-    async enterState({ app, page }) {
-      await expandSheet(app);
+    async enterState({ page }) {
+      await expandSheet(page);
       await scrollToText(page, 'crosses a glacier');
     },
   },
@@ -162,7 +161,7 @@ export const PLANNER_TOUR: Tour = [
     async enterState({ app, page }) {
       await page.evaluate(() => window.preview.services.packages.deletePackage('detailed'));
       await openPlannedRoute(app, [HELLA, LANDMANNALAUGAR], { allowTracks: false, avoidFords: false });
-      await expandSheet(app);
+      await expandSheet(page);
       await scrollToText(page, /^Ascent$/);
     },
   },
@@ -175,7 +174,11 @@ export const PLANNER_TOUR: Tour = [
       await page.evaluate(() => window.preview.services.conditions.refresh('roads'));
     },
   },
-  { name: 'closed-road-details', expectedText: 'Road conditions', enterState: ({ app }) => expandSheet(app) },
+  {
+    name: 'closed-road-details',
+    expectedText: 'Road conditions',
+    enterState: ({ page }) => expandSheet(page),
+  },
   {
     name: 'stops-short',
     expectedText: 'A car may not use F-roads',
