@@ -101,11 +101,11 @@ test('a hidden POI type is not drawn', () => {
   expect(findLabelLayers(HUT, 8, { hiddenPoiTypes: ['hut'] })).toEqual([]);
 });
 
-describe.each([0, 1, 2, 3])('at rank %d', (rank) => {
+describe.each([3, 6, 7, 10])('with minZoom %d', (minZoom) => {
   test.each(['town', 'farm', 'land', 'water', 'sea', 'ice', 'peak'])(
     'exactly one layer draws a %s label',
     (labelClass) => {
-      expect(findLabelLayers({ class: labelClass, type: 'place', minZoom: 3, rank }, 10)).toHaveLength(1);
+      expect(findLabelLayers({ class: labelClass, type: 'place', minZoom }, 10)).toHaveLength(1);
     },
   );
 });

@@ -53,9 +53,6 @@ export const ROUTE_NAME_CLASSES: RoadClass[] = ['fRoad', 'track', 'path'];
 /** Selects the typography of a point label. `poi` and `peak` labels have an icon. */
 export type LabelClass = 'town' | 'farm' | 'land' | 'water' | 'sea' | 'ice' | 'peak' | 'poi';
 
-/** Labels up to this rank are those of major places. */
-export const MAX_MAJOR_RANK = 1;
-
 /** The position of a label's text relative to its point. */
 export type LabelSide = 'center' | 'north' | 'south' | 'east' | 'west';
 

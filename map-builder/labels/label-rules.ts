@@ -1,11 +1,6 @@
 import { ICELAND_CENTER, toCoordinate, type LatLon } from '@/core/geo/lat-lon';
 import { LABEL_TYPOGRAPHY } from '@/core/map-style/label-typography';
-import {
-  ALWAYS_LABELLED_TYPES,
-  MAX_MAJOR_RANK,
-  type LabelClass,
-  type LabelSide,
-} from '@/core/map-style/tile-schema';
+import { ALWAYS_LABELLED_TYPES, type LabelClass, type LabelSide } from '@/core/map-style/tile-schema';
 import type { PlaceType } from '@/core/places/place';
 import type { LabelRecord } from '@/map-builder/places/label-record';
 import type { LabelCandidate, PlacementRules } from './assign-min-zooms';
@@ -37,6 +32,7 @@ const PRIORITY_BONUSES = { town: 100, iceCap: 60, hut: 50, service: 25, glacier:
 
 /** The minimum importance of ranks 0, 1 and 2. */
 const RANK_THRESHOLDS = { town: [95, 78, 62], default: [75, 50, 25] };
+const MAX_MAJOR_RANK = 1;
 
 /** Huts compete with other names from their earliest zoom, and collide only with other huts from `guaranteed`. */
 export const HUT_ZOOMS = { hut: 7, shelter: 8, guaranteed: 9 };

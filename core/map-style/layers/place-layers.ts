@@ -17,7 +17,7 @@ import {
 import { MAP_PALETTES } from '@/core/map-style/palettes';
 import { selectTileLayer } from '@/core/map-style/sources';
 import { getSpriteId, MAP_FONTS } from '@/core/map-style/style-assets';
-import { ALWAYS_LABELLED_TYPES, MAX_MAJOR_RANK, type LabelClass } from '@/core/map-style/tile-schema';
+import { ALWAYS_LABELLED_TYPES, type LabelClass } from '@/core/map-style/tile-schema';
 import type { MapTheme } from '@/core/map/map-view';
 import { POI_TYPES, type PoiType } from '@/core/places/place';
 import { createTextPaint } from './text-paint';
@@ -40,6 +40,8 @@ type PlaceStyle = Pick<SymbolLayerSpecification, 'layout' | 'paint'> & {
 
 /** From this zoom the streets show where a town lies, so its dot is hidden. */
 const TOWN_DOT_MAX_ZOOM = 10;
+/** The areas that are named by this zoom take priority over road shields. */
+const MAJOR_AREA_ZOOM = 6;
 
 /** The map builder has chosen the side on which the text collides with no other place label. */
 const TEXT_BESIDE_ICON: SymbolLayerSpecification['layout'] = {
@@ -109,7 +111,7 @@ function createAreaStyle(theme: MapTheme, isMajor: boolean): PlaceStyle {
     filter: [
       'all',
       hasAnyValue('class', ['land', 'water', 'sea', 'ice']),
-      [isMajor ? '<=' : '>', ['get', 'rank'], MAX_MAJOR_RANK],
+      [isMajor ? '<=' : '>', ['get', 'minZoom'], MAJOR_AREA_ZOOM],
     ],
     layout: {
       ...createTextLayout('land'),
