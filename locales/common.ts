@@ -20,7 +20,7 @@ export const commonStrings = defineStrings({
     actionFailed: 'That did not work. Try again.',
     saveFailed: 'Could not save. Free some space on the phone and try again.',
     locationOff: 'Location off — enable in settings',
-    locationPrivacy: 'Your position is used only on this phone and never leaves it.',
+    locationPrivacy: 'Your location is used only on this phone and never leaves it.',
     openSettings: 'Open settings',
     sampleMap: 'Sample map, not for navigation',
     distance: 'Distance',

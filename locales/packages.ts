@@ -33,7 +33,7 @@ export const packagesStrings = defineStrings({
     },
     mobileDataWarning: (size: string) => `This will use up to ${size} of your data plan. Wi-Fi is advised.`,
     mobileDataQuestion: 'Continue on mobile data?',
-    mobileDataPause: (size: string) => `${size} is left. If you wait, the download continues on Wi-Fi.`,
+    mobileDataPause: (size: string) => `${size} left to download. If you wait, it continues on Wi-Fi.`,
     offlinePause: 'The download continues automatically when you are back online.',
     offlineCatalog: 'Connect to the internet to download or update maps.',
     updateOffer: (size: string) => `The update is ${size}. Your map keeps working while it downloads.`,
@@ -144,7 +144,7 @@ export const packagesStrings = defineStrings({
     offlinePause: 'Niðurhalið heldur sjálfkrafa áfram þegar samband kemst á.',
     offlineCatalog: 'Tengstu netinu til að sækja eða uppfæra kort.',
     updateOffer: (size) => `Uppfærslan er ${size}. Kortið virkar áfram á meðan hún er sótt.`,
-    damage: (size) => `Sumar skrár kortsins eru skemmdar. Viðgerðin sækir í mesta lagi ${size}.`,
+    damage: (size) => `Sumar skrár kortsins eru skemmdar. Sækja þarf allt að ${size} til viðgerðar.`,
     needsBase: 'Settu grunnkortið upp fyrst.',
     spaceNeeded: (required, free) => `Kortið þarf ${required} en laust pláss í símanum er ${free}.`,
     failures: {
@@ -181,7 +181,7 @@ export const packagesStrings = defineStrings({
       title: 'Hætta við niðurhalið?',
       message: 'Því sem þegar hefur verið sótt verður eytt. Uppsett kort helst óbreytt.',
       confirm: 'Eyða niðurhali',
-      dismiss: 'Halda því',
+      dismiss: 'Ekki eyða',
     },
     deleteDialog: {
       titles: { base: 'Eyða grunnkortinu?', detailed: 'Eyða nákvæma kortinu?' },
@@ -189,7 +189,7 @@ export const packagesStrings = defineStrings({
         base: 'Kortið, leitin og leiðarvalið virka ekki fyrr en þú sækir það aftur.',
         detailed: 'Þrívídd, klettar og hæðarsnið leiða hverfa með því. Grunnkortið virkar áfram.',
       },
-      includesDetailed: 'Nákvæma kortið byggir á grunnkortinu og því verður líka eytt.',
+      includesDetailed: 'Nákvæma kortinu verður líka eytt því að það þarf grunnkortið.',
       keepsTracks: 'Ferlarnir þínir og vistaðar leiðir haldast.',
     },
     storage: {

@@ -52,7 +52,7 @@ export const settingsStrings = defineStrings({
         },
         emergency: {
           title: 'Tell someone your plan',
-          text: 'Leave it at safetravel.is, and carry a paper map and a compass. Calling 112 needs a signal, and Varða sends your position to no one.',
+          text: 'Leave a travel plan at safetravel.is, and carry a paper map and a compass. Calling 112 needs a signal, and Varða sends your position to no one.',
         },
       },
     },
@@ -124,7 +124,7 @@ export const settingsStrings = defineStrings({
         },
         emergency: {
           title: 'Láttu vita af ferðum þínum',
-          text: 'Skildu eftir ferðaáætlun á safetravel.is og hafðu prentað kort og áttavita meðferðis. Símtal í 112 þarf samband og Varða sendir engum staðsetningu þína.',
+          text: 'Skildu eftir ferðaáætlun á safetravel.is og hafðu prentað kort og áttavita meðferðis. Samband þarf til að hringja í 112 og Varða sendir engum staðsetningu þína.',
         },
       },
     },
