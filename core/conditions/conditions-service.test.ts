@@ -1,4 +1,4 @@
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import {
   createRoadNotice,
   createRoadReport,
@@ -255,5 +255,58 @@ describe('automatic refresh', () => {
     stopAutoRefresh();
 
     await expect(statusesChanged).resolves.toHaveProperty('size', 2);
+  });
+});
+
+describe('a one-hour driving ban while offline', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  async function startOfflineWithBan(segmentId = '100') {
+    const environment = await createConditionsEnvironment();
+    const { service, client, phone } = environment;
+    const validToMs = FIXTURE_TIME_MS + millisecondsInHour;
+    client.roadNotices = [createRoadNotice({ segmentId, isClosure: true, validToMs })];
+    await service.refresh('roads');
+    phone.store.setState({ networkType: 'none' });
+    service.startAutoRefresh();
+    return {
+      ...environment,
+      getStatus: () => service.roadStatuses.getState()?.get(segmentId)?.status,
+      advanceTimeAndTimers(durationMs: number) {
+        environment.advanceTime(durationMs);
+        jest.advanceTimersByTime(durationMs);
+      },
+    };
+  }
+
+  test.each([
+    [59, 'closed'],
+    [60, 'open'],
+  ])('after %i min its segment is %s', async (elapsedMinutes, expected) => {
+    const { getStatus, advanceTimeAndTimers } = await startOfflineWithBan();
+    advanceTimeAndTimers(elapsedMinutes * millisecondsInMinute);
+    expect(getStatus()).toBe(expected);
+  });
+
+  test('ends on return to the foreground when it expired in the background', async () => {
+    const { getStatus, advanceTime, phone } = await startOfflineWithBan();
+    phone.store.setState({ appState: 'background' });
+    advanceTime(millisecondsInHour);
+    phone.store.setState({ appState: 'active' });
+    expect(getStatus()).toBe('open');
+  });
+
+  test('does not open a segment that is reported as closed when it expires', async () => {
+    const { getStatus, advanceTimeAndTimers } = await startOfflineWithBan('200');
+    advanceTimeAndTimers(millisecondsInHour);
+    expect(getStatus()).toBe('closed');
+  });
+
+  test('keeps the status map until it expires', async () => {
+    const { service, advanceTimeAndTimers } = await startOfflineWithBan();
+    const statuses = service.roadStatuses.getState();
+    advanceTimeAndTimers(59 * millisecondsInMinute);
+    expect(service.roadStatuses.getState()).toBe(statuses);
   });
 });

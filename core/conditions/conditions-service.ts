@@ -37,7 +37,10 @@ export interface ConditionsService {
   refresh(topic: Topic): Promise<void>;
   /** Does nothing in the background or before the disclaimer is accepted. */
   refreshStaleFeeds(): Promise<void>;
-  /** Calls `refreshStaleFeeds` now, once a minute, and on each change of the app state or network type. */
+  /**
+   * Removes expired closures from `roadStatuses`, even offline, and calls `refreshStaleFeeds`: now, once a minute,
+   * and on each change of the app state or network type.
+   */
   startAutoRefresh(): Unsubscribe;
 }
 
@@ -64,6 +67,7 @@ export function createConditionsService(
     observations: () => client.fetchObservations(),
     forecasts: fetchForecasts,
   });
+  const roadStatuses = createRoadStatusStore(cache.store, clock);
 
   /** After a partial failure, the stations that are missing from the result keep their previous forecasts. */
   async function fetchForecasts(): Promise<FeedResult<StationForecast>> {
@@ -94,9 +98,14 @@ export function createConditionsService(
     await Promise.all(dueNames.map(cache.refreshFeed));
   }
 
+  function updateConditions(): void {
+    roadStatuses.updateStatuses();
+    void refreshStaleFeeds();
+  }
+
   return {
     store: cache.store,
-    roadStatuses: createRoadStatusStore(cache.store, clock),
+    roadStatuses: roadStatuses.store,
     charts,
     async restoreState() {
       await Promise.all(TOPIC_FEEDS.roads.map(cache.loadFeed));
@@ -105,9 +114,9 @@ export function createConditionsService(
     refresh,
     refreshStaleFeeds,
     startAutoRefresh() {
-      const timer = setInterval(refreshStaleFeeds, STALENESS_CHECK_INTERVAL_MS);
-      const subscriptions = [appState.subscribe(refreshStaleFeeds), networkType.subscribe(refreshStaleFeeds)];
-      void refreshStaleFeeds();
+      const timer = setInterval(updateConditions, STALENESS_CHECK_INTERVAL_MS);
+      const subscriptions = [appState.subscribe(updateConditions), networkType.subscribe(updateConditions)];
+      updateConditions();
       return () => {
         clearInterval(timer);
         subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -122,6 +122,18 @@ describe('road notices', () => {
     expect((await parseNotice(fields)).isClosure).toBe(expected);
   });
 
+  test.each([
+    ['2026-07-02T06:00:00Z', true],
+    ['2026-07-09T06:00:00Z', false],
+  ])('a closure tonight whose notice expires at %s applies in advance: %s', async (expiry, expected) => {
+    const notice = await parseNotice({
+      AthsEn: 'The road will be closed tonight.',
+      DagsKeyrtUt: '2026-07-01T12:00:00Z',
+      GildirTil: expiry,
+    });
+    expect(notice.isClosure).toBe(expected);
+  });
+
   test('keeps one point’s row for each segment', async () => {
     const { rows } = await parseRoadNotices(formatRows(NOTICE_ROW, {}, { IdButur: 678900037 }));
     expect(rows.map(({ segmentId }) => segmentId)).toEqual(['12345', '67890']);

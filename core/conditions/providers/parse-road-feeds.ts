@@ -9,14 +9,9 @@ import {
   type Webcam,
 } from '@/core/conditions/road-records';
 import { toBaseSegmentId } from '@/core/conditions/road-status';
+import { isClosureNotice } from './closure-notice';
 import { FIELDS, findLatestTime, parseJsonRows } from './parse-rows';
-import {
-  DRIVING_BAN_CODE,
-  isClosureNotice,
-  MOUNTAIN_VEHICLES_CODE,
-  parseRoadStatus,
-  UNPLOUGHED_CODE,
-} from './road-codes';
+import { DRIVING_BAN_CODE, MOUNTAIN_VEHICLES_CODE, parseRoadStatus, UNPLOUGHED_CODE } from './road-codes';
 
 const { optionalNumber, optionalText, optionalTime } = FIELDS;
 const segmentIdSchema = z.number().min(10_000).transform(toBaseSegmentId);
@@ -105,7 +100,12 @@ export async function parseRoadNotices(text: string): Promise<FeedResult<RoadNot
     segmentId: row.IdButur,
     lat: row.Breidd,
     lon: row.Lengd,
-    isClosure: isClosureNotice(row.Astand, [row.Aths, row.AthsEn]),
+    isClosure: isClosureNotice({
+      code: row.Astand,
+      texts: [row.Aths, row.AthsEn],
+      remainingValidityMs:
+        row.GildirTil === null || row.DagsKeyrtUt === null ? null : row.GildirTil - row.DagsKeyrtUt,
+    }),
     title: createLocalizedText(row.Lysing, row.LysingEn),
     text: createLocalizedText(row.Aths, row.AthsEn),
     validToMs: row.GildirTil,

@@ -1,5 +1,6 @@
 import type { RoadStatusCode } from '@/core/conditions/road-status';
 
+export const CLOSED_CODE = 'LOKAD';
 export const DRIVING_BAN_CODE = 'ALLUR_AKSTUR_BANN';
 export const MOUNTAIN_VEHICLES_CODE = 'FAERT_FJALLABILUM';
 export const UNPLOUGHED_CODE = 'EKKI_MOKAD';
@@ -17,7 +18,7 @@ const SURFACE_STATUSES = new Map<string, RoadStatusCode>([
   [MOUNTAIN_VEHICLES_CODE, 'difficult'],
   ['OFAERT_VEDUR', 'impassable'],
   ['OFAERT_ANNAD', 'impassable'],
-  ['LOKAD', 'closed'],
+  [CLOSED_CODE, 'closed'],
 ]);
 
 /** The status of a clear surface, by `AstandVidbotaruppl`. */
@@ -42,17 +43,4 @@ export function parseRoadStatus(surfaceCode: string, additionalCode: string): Ro
   if (additionalCode === DRIVING_BAN_CODE) return 'closed';
   const status = SURFACE_STATUSES.get(surfaceCode);
   return (status === 'open' ? CLEAR_SURFACE_STATUSES.get(additionalCode) : status) ?? 'unknown';
-}
-
-/** A sentence that closes the road without restricting the closure to a vehicle class. */
-const CLOSURE_SENTENCE_PATTERNS = [
-  /^(the )?road (is )?closed($| due to | because )/i,
-  /^vegur(inn)? (er )?lokaður($| vegna )/i,
-];
-
-/** Some closures have the code of their cause, such as water damage, and are stated only in the text. */
-export function isClosureNotice(code: string, texts: string[]): boolean {
-  if (code === DRIVING_BAN_CODE || SURFACE_STATUSES.get(code) === 'closed') return true;
-  const sentences = texts.flatMap((text) => text.split(/[.!\n]/)).map((sentence) => sentence.trim());
-  return sentences.some((sentence) => CLOSURE_SENTENCE_PATTERNS.some((pattern) => pattern.test(sentence)));
 }
