@@ -34,6 +34,7 @@ export const weatherStrings = defineStrings({
       elevation: (height: string) => `${height} above sea level`,
       noObservation: 'Forecast only',
       noForecast: 'There is no current forecast for this station.',
+      stationRemoved: 'This station is no longer listed',
       forecastEnded: 'The saved forecast has ended',
       forecastEndedHint: 'Connect to fetch a new one.',
       skies: {
@@ -98,6 +99,7 @@ export const weatherStrings = defineStrings({
       elevation: (height) => `${height} yfir sjávarmáli`,
       noObservation: 'Aðeins spá',
       noForecast: 'Engin gild spá er til fyrir þessa stöð.',
+      stationRemoved: 'Þessi veðurstöð er ekki lengur á skrá',
       forecastEnded: 'Vistaða spáin er útrunnin',
       forecastEndedHint: 'Tengstu netinu til að sækja nýja.',
       skies: {
