@@ -80,7 +80,7 @@ export const layersStrings = defineStrings({
       primary: 'Aðalvegur',
       secondary: 'Tengivegur',
       tertiary: 'Héraðsvegur eða gata',
-      unpaved: 'Malarvegur (ef skráð)',
+      unpaved: 'Skráður malarvegur',
       fRoad: 'F-vegur eða hálendisvegur',
       track: 'Slóði',
       hikingRoute: 'Gönguleið',

@@ -58,7 +58,7 @@ export const navigationStrings = defineStrings({
     offRouteHint: (distance: string) => `The route is ${distance} away.`,
     rerouted: {
       offRoute: 'New route from here.',
-      skippedStop: 'New route without that stop.',
+      skippedStop: 'New route without that via point.',
       roadStatus: 'Road conditions ahead have changed. The route was updated.',
     },
     rerouteFailed: 'No new route was found from here. The old one is still on the map.',
@@ -124,9 +124,9 @@ export const navigationStrings = defineStrings({
     hazardHere: { ford: 'Vað hér', closed: 'Vegurinn er lokaður', impassable: 'Vegurinn er ófær' },
     advice: {
       checkFord: 'Kannaðu vaðið',
-      checkSnow: 'Haltu aðeins áfram á traustum snjó',
+      checkSnow: 'Aktu eingöngu á traustum snjó',
       turnBack: 'Snúðu við',
-      leaveClosure: 'Komdu þér á opinn veg',
+      leaveClosure: 'Farðu á opinn veg',
     },
     signal: {
       waiting: { title: 'Beðið eftir GPS', text: 'Leiðsögn hefst þegar nákvæm staðsetning fæst.' },

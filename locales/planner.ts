@@ -78,7 +78,7 @@ export const plannerStrings = defineStrings({
     warnings: {
       unnamedRoad: 'A road on the route',
       carExcludesFRoads: {
-        title: 'A car may not use F-roads',
+        title: 'F-roads are not for cars',
         message: 'They need a 4x4, so this route stays off them.',
       },
       closedSection: {
@@ -198,7 +198,7 @@ export const plannerStrings = defineStrings({
       mountainVehiclesOnly: 'Fært fjallabílum',
       difficult: 'Varasamt',
       seasonal: 'Gæti verið lokað',
-      noRoadData: 'Færð ekki sótt',
+      noRoadData: 'Engin gögn um færð',
       unknown: 'Færð óþekkt',
       outdatedRoadData: 'Gömul gögn um færð',
     },
@@ -220,7 +220,7 @@ export const plannerStrings = defineStrings({
     warnings: {
       unnamedRoad: 'Vegur á leiðinni',
       carExcludesFRoads: {
-        title: 'Fólksbílar mega ekki aka F-vegi',
+        title: 'F-vegir eru ekki fyrir fólksbíla',
         message: 'Þeir eru aðeins færir jeppum, svo leiðin sneiðir hjá þeim.',
       },
       closedSection: {
@@ -239,12 +239,12 @@ export const plannerStrings = defineStrings({
       snowCoveredSection: {
         title: 'Leiðin liggur um vegi sem eru skráðir ófærir',
         message:
-          'Þeir eru rauðir á kortinu. Ástæðan getur verið snjór, en líka óveður, leysingar eða flóð. Aktu þar aðeins á frosinni og snævi þakinni jörð.',
+          'Þeir eru rauðir á kortinu. Ástæðan getur verið snjór, en líka óveður, leysingar eða flóð. Aktu þar eingöngu á frosinni og snævi þakinni jörð.',
       },
       glacier: {
         title: 'Leiðin liggur yfir jökul',
         message:
-          'Sprungur geta leynst undir snjó og kortið sýnir þær ekki. Farðu aðeins með leiðsögumanni og hafðu jöklabúnað meðferðis.',
+          'Sprungur geta leynst undir snjó og kortið sýnir þær ekki. Farðu eingöngu með leiðsögumanni og hafðu jöklabúnað meðferðis.',
       },
       shorterWalkTitle: (distance) => `Mun styttri leið: ${distance}`,
       shorterWalk: 'Hún liggur um slóða eða F-veg sem stillingarnar þínar útiloka.',

@@ -113,7 +113,7 @@ export const tracksStrings = defineStrings({
     averageSpeed: 'Meðalhraði',
     speedUnit: 'km/klst.',
     pointCount: 'Ferilpunktar',
-    waypoints: 'Viðkomustaðir',
+    waypoints: 'Leiðarpunktar',
     openInPlanner: 'Opna í leiðarvali',
     planSnapshot:
       'Vöð og lokanir eru eins og þegar leiðin var vistuð. Opnaðu hana í leiðarvali til að bera hana saman við nýjustu færð.',
@@ -133,7 +133,7 @@ export const tracksStrings = defineStrings({
       problems: {
         writeFailed: 'Losaðu pláss í símanum og hafðu Vörðu í gangi: ekkert hefur enn glatast.',
         locationOff: 'Ekkert er tekið upp fyrr en Varða fær aðgang að staðsetningunni.',
-        noFix: 'Upptakan heldur áfram þegar það næst aftur.',
+        noFix: 'Upptakan heldur áfram þegar merkið næst.',
         backgroundLocation: 'Til að taka upp með slökkt á skjánum þarf staðsetning alltaf að vera leyfð.',
         notifications: 'Varða tekur ekki upp í bakgrunni nema tilkynning sýni það. Leyfðu tilkynningar.',
         backgroundTask: 'Síminn leyfði Vörðu ekki að keyra í bakgrunni.',
@@ -167,7 +167,7 @@ export const tracksStrings = defineStrings({
       title: 'Hæðarsnið',
       range: (lowest, highest) => `${lowest} – ${highest}`,
       position: (elevation, distance) => `${elevation} hæð eftir ${distance}`,
-      approximate: 'Hæðargögnin eru of gróf fyrir hamrana hér og því skeikar sums staðar miklu.',
+      approximate: 'Hæðargögnin eru of gróf fyrir klettana hér og því skeikar sums staðar miklu.',
       map: (name) => `Kort: ${name}`,
     },
   },

@@ -72,8 +72,7 @@ export const trailsStrings = defineStrings({
     },
     trailCount: (count) => `${count} ${isIcelandicSingular(count) ? 'leið' : 'leiðir'}`,
     hutCount: (count) => `${count} ${isIcelandicSingular(count) ? 'skáli' : 'skálar'}`,
-    sourceNote:
-      'Þetta eru nafngreindu gönguleiðirnar á kortinu þínu. Á því eru margir fleiri stígar án nafns.',
+    sourceNote: 'Þetta eru nafngreindu gönguleiðirnar á kortinu þínu. Þar er einnig fjöldi nafnlausra stíga.',
     emptyTitle: 'Engar nafngreindar gönguleiðir eru á þessu korti',
     emptyHint: 'Þær gætu verið á nýrra korti.',
     errorTitle: 'Ekki er hægt að opna gönguleiðirnar',
@@ -102,7 +101,7 @@ export const trailsStrings = defineStrings({
     },
     sortOrigins: { position: 'Frá staðsetningu þinni', mapCenter: 'Frá miðju kortsins' },
     distanceAway: (distance) => `Í ${distance} fjarlægð`,
-    oneWay: 'Aðra leið',
+    oneWay: 'Aðra leiðina',
     section: 'Hluti leiðar',
     length: 'Lengd',
     notFoundTitle: 'Þessi gönguleið er ekki á uppsetta kortinu',
@@ -112,7 +111,7 @@ export const trailsStrings = defineStrings({
     trailheadLabel: (name) => `Upphafsstaður: ${name}`,
     alongTheWay: 'Á leiðinni',
     trailhead: 'Upphafsstaður',
-    end: 'Leiðarlok',
+    end: 'Leiðarendi',
     offTrail: (distance) => `${distance} frá leiðinni`,
     estimateNote:
       'Tíminn er áætlaður miðað við góðar aðstæður, án hléa (DIN 33466). Kannaðu veður og lokanir áður en þú leggur af stað.',

@@ -75,7 +75,7 @@ test('the progress bar keeps its value after a re-route', async () => {
   await pressButton('Navigate');
   await act(() => phone.emitFix(createWaypoint('Halfway', 4500)));
   await pressButton('Skip');
-  await screen.findByText('New route without that stop.');
+  await screen.findByText('New route without that via point.');
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 50 });
 });
 

@@ -40,7 +40,7 @@ test('acceptance 4: a car uses no F-road with the toggle on, and is told so', as
 
   await page.getByRole('switch', { name: 'Allow F-roads' }).click();
 
-  await expect(page.getByText('A car may not use F-roads')).toBeVisible();
+  await expect(page.getByText('F-roads are not for cars')).toBeVisible();
   await expect(page.getByText(/^Road \d/)).toBeVisible();
   await expect(page.getByText(F_ROAD_DISTANCE)).toHaveCount(0);
 });

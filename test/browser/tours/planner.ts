@@ -181,7 +181,7 @@ export const PLANNER_TOUR: Tour = [
   },
   {
     name: 'stops-short',
-    expectedText: 'A car may not use F-roads',
+    expectedText: 'F-roads are not for cars',
     enterState: ({ page }) =>
       page.evaluate(() => window.preview.services.planner.updateOptions({ vehicle: 'car' })),
   },
