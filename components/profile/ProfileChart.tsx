@@ -10,6 +10,8 @@ import { PLOT_HEIGHT, PLOT_MARGIN, ProfilePlot, type ProfileMarker } from './Pro
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const ACCESSIBILITY_STEP = 0.05;
+/** A readout that wraps would move the plot during a drag. */
+const MAX_READOUT_FONT_SCALE = 1.6;
 
 interface ProfileChartProps {
   profile: ElevationProfile;
@@ -74,7 +76,11 @@ export function ProfileChart({ profile, markers, onScrub }: ProfileChartProps): 
     >
       <View style={styles.header}>
         <ThemedText variant="detailStrong">{strings.title}</ThemedText>
-        <ThemedText variant="detail" color={cursorDistanceM === null ? 'textMuted' : 'text'}>
+        <ThemedText
+          variant="detail"
+          color={cursorDistanceM === null ? 'textMuted' : 'text'}
+          maxFontSizeMultiplier={MAX_READOUT_FONT_SCALE}
+        >
           {readout}
         </ThemedText>
       </View>
