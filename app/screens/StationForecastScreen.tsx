@@ -6,6 +6,7 @@ import { ForecastChart } from '@/components/conditions/weather/ForecastChart';
 import { ForecastDayRow } from '@/components/conditions/weather/ForecastDayRow';
 import { ObservationCard } from '@/components/conditions/weather/ObservationCard';
 import { WarningCard } from '@/components/conditions/weather/WarningCard';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListSection } from '@/components/ui/ListSection';
 import { Notice } from '@/components/ui/Notice';
@@ -19,7 +20,7 @@ import { useConditionsTime, useCurrentWarnings, useFeedRows } from '@/hooks/use-
 import { useShowConditionOnMap } from '@/hooks/use-show-condition-on-map';
 import { useStrings } from '@/hooks/use-strings';
 
-export function StationForecastScreen({ route }: ScreenProps<'StationForecast'>): ReactElement {
+export function StationForecastScreen({ route, navigation }: ScreenProps<'StationForecast'>): ReactElement {
   const { stationId } = route.params;
   const { common, conditions } = useStrings();
   const strings = conditions.weather;
@@ -34,7 +35,11 @@ export function StationForecastScreen({ route }: ScreenProps<'StationForecast'>)
   if (!station)
     return (
       <Screen title={strings.station}>
-        <Notice message={strings.noForecast} />
+        <EmptyState
+          icon="map-marker-off-outline"
+          title={strings.stationRemoved}
+          action={{ label: common.back, onPress: navigation.goBack }}
+        />
       </Screen>
     );
 

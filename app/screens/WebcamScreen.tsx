@@ -41,7 +41,11 @@ export function WebcamScreen({ route, navigation }: ScreenProps<'Webcam'>): Reac
   if (!webcam)
     return (
       <Screen title={strings.title}>
-        <EmptyState icon="camera-off-outline" title={strings.removed} />
+        <EmptyState
+          icon="camera-off-outline"
+          title={strings.removed}
+          action={{ label: common.back, onPress: navigation.goBack }}
+        />
       </Screen>
     );
 

@@ -9,8 +9,14 @@ export function RefreshMessage({ topic }: { topic: Topic }): ReactElement | null
   const { refreshMessages } = useStrings().conditions;
   const { problem } = useRefreshState(topic);
   if (!problem) return null;
+  // No other label shows that the data will be missing after a restart.
+  const isUnsaved = problem === 'storage';
   return (
-    <ThemedText aria-live="polite" variant="caption" color="textMuted">
+    <ThemedText
+      aria-live="polite"
+      variant={isUnsaved ? 'captionStrong' : 'caption'}
+      color={isUnsaved ? 'warning' : 'textMuted'}
+    >
       {refreshMessages[problem]}
     </ThemedText>
   );

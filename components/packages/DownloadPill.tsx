@@ -40,7 +40,9 @@ function PackagePill({ packageId }: { packageId: PackageId }): ReactElement | nu
             </ThemedText>
           )}
         </SplitRow>
-        {downloadStatus && <ProgressBar label={name} fraction={getProgressFraction(mapPackage)} />}
+        {downloadStatus && downloadStatus.type !== 'failed' && (
+          <ProgressBar label={name} fraction={getProgressFraction(mapPackage)} />
+        )}
         {getPauseReason(mapPackage) === 'mobileData' && (
           <ThemedText variant="captionStrong" color="tint">
             {packages.mobileDataQuestion}

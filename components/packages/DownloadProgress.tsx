@@ -24,7 +24,10 @@ export function DownloadProgress({ mapPackage }: { mapPackage: MapPackage }): Re
         </ThemedText>
         <ThemedText variant="detailStrong">{formatPercent(mapPackage)}</ThemedText>
       </SplitRow>
-      <ProgressBar label={packages.names[id]} fraction={getProgressFraction(mapPackage)} />
+      {/* After a failed verification the bar would be full and green. */}
+      {state !== 'failed' && (
+        <ProgressBar label={packages.names[id]} fraction={getProgressFraction(mapPackage)} />
+      )}
       <SplitRow>
         <ThemedText variant="caption" color="textMuted">
           {packages.progress(formatBytes(bytesReceived), formatBytes(downloadBytes))}

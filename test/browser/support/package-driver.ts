@@ -2,8 +2,10 @@ import { hash } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
+import type { StoreApi } from 'zustand';
 import { CATALOG_PATH, catalogSchema, serializeChunkList } from '@/core/packages/catalog';
 import { BASE_FILES } from '@/core/packages/package-files';
+import type { CatalogStatus } from '@/core/packages/package-manager';
 import type { PackageEvent } from '@/core/packages/package-state';
 import type { PackageStore } from '@/core/packages/package-store';
 import type { MapServer } from '@/dev/servers/map-server';
@@ -19,6 +21,14 @@ export async function dispatchBaseEvents(page: Page, events: PackageEvent[]) {
     const store = window.preview.services.packages.getPackageStore('base') as PackageStore;
     for (const event of packageEvents) store.dispatch(event);
   }, events);
+}
+
+/** Sends no request, so the status lasts until the next refresh of the catalog. */
+export async function simulateCatalogLoading(page: Page) {
+  await page.evaluate(() => {
+    const catalogStatus = window.preview.services.packages.catalogStatus as StoreApi<CatalogStatus>;
+    catalogStatus.setState({ type: 'loading' });
+  });
 }
 
 /** Serves a catalog in which the Base map's vector tiles have changed. The new chunk itself is not served. */

@@ -1,11 +1,33 @@
 import type { Page } from '@playwright/test';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import type { Topic } from '@/core/conditions/feed';
+import type { StoreApi } from 'zustand';
+import type { FeedName, FeedState, FeedStates, Topic } from '@/core/conditions/feed';
 import type { AppDriver } from '@/test/browser/support/app-driver';
 import { launchWithFrozenClock, scrollToText, showOpenSea, updateSettings, type Tour } from './tour';
 
 async function refreshTopic(page: Page, topic: Topic) {
   await page.evaluate((name) => window.preview.services.conditions.refresh(name), topic);
+}
+
+/** Sends no request, so no timeout ends the state. An automatic refresh would overwrite it. */
+async function updateFeedState(page: Page, feedName: FeedName, feedChanges: Partial<FeedState>) {
+  await page.evaluate(
+    ({ name, changes }) => {
+      const store = window.preview.services.conditions.store as StoreApi<FeedStates>;
+      store.setState((states) => ({ [name]: { ...states[name], ...changes } }));
+    },
+    { name: feedName, changes: feedChanges },
+  );
+}
+
+async function refreshRoadsWithFullStorage(page: Page) {
+  await page.evaluate(async () => {
+    const { conditions, keyValueStore } = window.preview.services;
+    const { setItem } = keyValueStore;
+    keyValueStore.setItem = () => Promise.reject(new Error('Simulated full storage'));
+    await conditions.refresh('roads');
+    keyValueStore.setItem = setItem;
+  });
 }
 
 async function pressFirstButton(page: Page, name: RegExp) {
@@ -35,15 +57,25 @@ async function startStalledWebcamDownload(page: Page) {
 
 export const ROADS_TOUR: Tour = [
   {
-    name: 'no-data',
-    expectedText: 'No data yet',
-    async enterState({ app }) {
+    name: 'loading',
+    expectedText: 'Webcams',
+    isLoading: true,
+    async enterState({ app, page }) {
       // Nothing is fetched until the disclaimer has been accepted.
       await launchWithFrozenClock(app, { settings: { disclaimerAccepted: false } });
-      await app.setPhoneState({ networkType: 'none' });
-      await updateSettings(app.page, { disclaimerAccepted: true });
       await showOpenSea(app);
       await app.openTab('Conditions');
+      await updateFeedState(page, 'roadReports', { isRefreshing: true });
+      await page.getByRole('progressbar', { name: 'Loading' }).last().waitFor();
+    },
+  },
+  {
+    name: 'no-data',
+    expectedText: 'No data yet',
+    async enterState({ app, page }) {
+      await updateFeedState(page, 'roadReports', { isRefreshing: false });
+      await app.setPhoneState({ networkType: 'none' });
+      await updateSettings(page, { disclaimerAccepted: true });
     },
   },
   {
@@ -70,12 +102,18 @@ export const ROADS_TOUR: Tour = [
     enterState: ({ page }) => page.getByRole('textbox').fill('xqz'),
   },
   {
+    name: 'storage-full',
+    expectedText: 'Could not save for offline use',
+    async enterState({ app, page }) {
+      await app.pressButton('Show all roads');
+      await refreshRoadsWithFullStorage(page);
+      await scrollToText(page, /^Updated/);
+    },
+  },
+  {
     name: 'webcams-empty',
     expectedText: 'Download images',
-    async enterState({ app }) {
-      await app.pressButton('Show all roads');
-      await app.openTab('Webcams');
-    },
+    enterState: ({ app }) => app.openTab('Webcams'),
   },
   {
     name: 'webcam-no-image',
@@ -145,6 +183,16 @@ export const ROADS_TOUR: Tour = [
     expectedText: 'No winter service',
     enterState: ({ page }) => pressFirstButton(page, /F2\d+$/),
   },
+  {
+    name: 'webcam-removed',
+    expectedText: 'This webcam is no longer listed',
+    async enterState({ app, page }) {
+      await app.openTab('Conditions');
+      await app.openTab('Webcams');
+      await pressFirstButton(page, /^Reykjavík/);
+      await updateFeedState(page, 'webcams', { snapshot: null });
+    },
+  },
 ];
 
 export const WEATHER_TOUR: Tour = [
@@ -160,9 +208,24 @@ export const WEATHER_TOUR: Tour = [
     },
   },
   {
+    name: 'forecast-loading',
+    expectedText: 'Nearest forecast',
+    isLoading: true,
+    async enterState({ page }) {
+      // Suspends the automatic refresh.
+      await updateSettings(page, { disclaimerAccepted: false });
+      await updateFeedState(page, 'forecasts', { snapshot: null, isRefreshing: true });
+      await scrollToText(page, 'Nearest forecast');
+    },
+  },
+  {
     name: 'stations',
     expectedText: 'Show more stations',
-    enterState: ({ page }) => scrollToText(page, 'Nearest forecast'),
+    async enterState({ page }) {
+      await updateSettings(page, { disclaimerAccepted: true });
+      await refreshTopic(page, 'weather');
+      await scrollToText(page, 'Nearest forecast');
+    },
   },
   {
     name: 'station',
@@ -239,6 +302,15 @@ export const WEATHER_TOUR: Tour = [
     async enterState({ app }) {
       await app.pressButton('Back');
       await app.openTab('Weather map');
+    },
+  },
+  {
+    name: 'station-removed',
+    expectedText: 'This station is no longer listed',
+    async enterState({ app, page }) {
+      await app.openTab('Weather');
+      await pressFirstButton(page, /gusts/);
+      await updateFeedState(page, 'stations', { snapshot: null });
     },
   },
 ];

@@ -1,10 +1,28 @@
-import type { StoreApi } from 'zustand';
-import { getPlannedBytes, listUnverifiedChunks } from '@/core/packages/download-plan';
-import type { CatalogStatus } from '@/core/packages/package-manager';
+import { kebabCase } from 'es-toolkit/string';
+import { getPlannedBytes, listNewFiles } from '@/core/packages/download-plan';
+import { listChunks } from '@/core/packages/manifest';
+import type { FailureReason } from '@/core/packages/package-error';
 import { GRANTED_PERMISSIONS } from '@/dev/fakes/fake-phone';
-import { dispatchBaseEvents, getBaseDownload } from '@/test/browser/support/package-driver';
+import { STRINGS } from '@/locales';
+import {
+  dispatchBaseEvents,
+  getBaseDownload,
+  simulateCatalogLoading,
+} from '@/test/browser/support/package-driver';
 import { LANDMANNALAUGAR } from '@/test/browser/support/planner-driver';
-import { setPermissions, type Tour } from './tour';
+import { setPermissions, type ScreenState, type Tour } from './tour';
+
+function createFailureState(reason: FailureReason): ScreenState {
+  return {
+    name: `failed-${kebabCase(reason)}`,
+    expectedText: STRINGS.en.packages.failures[reason].title,
+    async enterState({ app, page }) {
+      await dispatchBaseEvents(page, [{ type: 'failed', reason }]);
+      await app.setPhoneState({ networkType: 'wifi' });
+      await page.getByRole('button', { name: 'Retry' }).scrollIntoViewIfNeeded();
+    },
+  };
+}
 
 export const FIRST_LAUNCH_TOUR: Tour = [
   {
@@ -50,11 +68,7 @@ export const FIRST_LAUNCH_TOUR: Tour = [
     name: 'catalog-loading',
     expectedText: 'Loading',
     isLoading: true,
-    enterState: ({ page }) =>
-      page.evaluate(() => {
-        const catalogStatus = window.preview.services.packages.catalogStatus as StoreApi<CatalogStatus>;
-        catalogStatus.setState({ type: 'loading' });
-      }),
+    enterState: ({ page }) => simulateCatalogLoading(page),
   },
   {
     name: 'welcome',
@@ -129,9 +143,15 @@ export const FIRST_LAUNCH_TOUR: Tour = [
       const plan = await getBaseDownload(page);
       await dispatchBaseEvents(page, [
         { type: 'started', plan, isMobileDataAllowed: true },
-        ...listUnverifiedChunks(plan).map((chunk) => ({ type: 'chunkVerified' as const, chunk })),
+        ...listNewFiles(plan)
+          .flatMap(listChunks)
+          .map((chunk) => ({ type: 'chunkVerified' as const, chunk })),
         { type: 'verificationStarted' },
       ]);
     },
   },
+  createFailureState('checksumMismatch'),
+  createFailureState('storage'),
+  createFailureState('invalidPackage'),
+  createFailureState('newerFormat'),
 ];

@@ -20,6 +20,16 @@ function openPlaceSheet(page: Page, placeId: string): Promise<void> {
   );
 }
 
+function stallPlaceIndex(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    window.preview.services.mapData.placeIndex.load = () => new Promise(() => {});
+  });
+}
+
+function waitForSpinner(page: Page): Promise<void> {
+  return page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+}
+
 export const SEARCH_TOUR: Tour = [
   {
     name: 'empty',
@@ -96,12 +106,43 @@ export const SEARCH_TOUR: Tour = [
     },
   },
   {
-    name: 'failed',
-    expectedText: 'The search did not work',
+    name: 'place-loading',
+    expectedText: /^Place$/,
+    isLoading: true,
+    async enterState({ app, page }) {
+      await stallPlaceIndex(page);
+      await app.pressButton('Retry');
+      await waitForSpinner(page);
+    },
+  },
+  {
+    name: 'loading',
+    // The screen has no text, so the spinner proves the state.
+    expectedText: '',
+    isLoading: true,
     async enterState({ app, page }) {
       await app.pressButton('Close');
       await app.pressButton('Search Iceland');
+      await enterQuery(page, 'ask');
+      await waitForSpinner(page);
+    },
+  },
+  {
+    name: 'failed',
+    expectedText: 'The search did not work',
+    async enterState({ page }) {
+      await simulateReadFailure(page, 'placeIndex');
       await enterQuery(page, 'askja');
+    },
+  },
+  {
+    name: 'no-map',
+    expectedText: 'No map on this phone',
+    async enterState({ app, page }) {
+      await page.evaluate(() => {
+        window.preview.services.mapData.placeIndex.load = () => Promise.resolve(null);
+      });
+      await app.pressButton('Retry');
     },
   },
 ];

@@ -1,5 +1,9 @@
 import type { Page } from '@playwright/test';
-import { damageBaseMap, offerBaseUpdate } from '@/test/browser/support/package-driver';
+import {
+  damageBaseMap,
+  offerBaseUpdate,
+  simulateCatalogLoading,
+} from '@/test/browser/support/package-driver';
 import { launchWithFrozenClock, scrollToText, showOpenSea, type Tour } from './tour';
 
 /** Makes the Tracks tab throw while it renders. React logs a caught error, so that one is filtered out. */
@@ -51,9 +55,15 @@ export const SETTINGS_TOUR: Tour = [
     },
   },
   {
+    name: 'storage-checking',
+    expectedText: 'Checking for updates',
+    enterState: ({ page }) => simulateCatalogLoading(page),
+  },
+  {
     name: 'storage-failed',
     expectedText: 'This network wants you to sign in',
     async enterState({ app, page, mapServer }) {
+      await page.evaluate(() => window.preview.services.packages.refreshCatalog());
       mapServer.setFault('captivePortal');
       await app.pressButton('Download');
       await scrollToText(page, 'Download failed');
@@ -124,9 +134,28 @@ export const SETTINGS_TOUR: Tour = [
     },
   },
   {
+    name: 'about-no-catalog',
+    expectedText: 'once it is downloaded',
+    async enterState({ app, page }) {
+      await app.restart();
+      await app.openTab('Settings');
+      await app.pressButton('About Varða');
+      await scrollToText(page, 'Map data');
+    },
+  },
+  {
+    name: 'storage-no-catalog',
+    expectedText: 'Connect to the internet',
+    async enterState({ app }) {
+      await app.pressButton('Back');
+      await app.pressButton(/Map storage/);
+    },
+  },
+  {
     name: 'recovery',
     expectedText: 'Something went wrong',
     async enterState({ app, page }) {
+      await app.pressButton('Back');
       await simulateRenderError(page);
       await app.openTab('Tracks');
     },

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Coordinate } from '@/core/geo/lat-lon';
-import { LANDMANNALAUGAR } from '@/test/browser/support/planner-driver';
+import type { Strings } from '@/locales';
+import { HELLA, LANDMANNALAUGAR, openPlannedRoute } from '@/test/browser/support/planner-driver';
 import {
   launchWithFrozenClock,
   moveAlongLine,
@@ -38,6 +39,14 @@ async function lockAndUnlock({ app }: TourContext) {
   await app.setPhoneState({ appState: 'active' });
 }
 
+async function recordAndSaveTrack({ app, page }: TourContext, { common, tracks }: Strings) {
+  await app.pressButton(tracks.recording.record);
+  await page.getByRole('button', { name: tracks.recording.pause }).waitFor();
+  await moveAlongLine(page, { line: TRACK_LINE, speedMs: 2, durationS: 5 });
+  await app.pressButton(tracks.recording.stop);
+  await app.pressButton(common.save);
+}
+
 function simulateDatabaseFailure(page: Page, methodName: 'queryRows' | 'runTransaction') {
   return page.evaluate((name) => {
     window.preview.services.userDatabase[name] = () =>
@@ -65,6 +74,15 @@ const RECORDING_STATES: Tour = [
     },
   },
   { name: 'waiting', expectedText: 'Waiting for GPS', enterState: ({ app }) => app.pressButton('Continue') },
+  {
+    name: 'waiting-toast',
+    expectedText: 'Waiting for GPS',
+    enterState: () => Promise.resolve(),
+    toast: {
+      getText: ({ tracks }) => tracks.recording.statuses.waiting,
+      trigger: ({ app }, { tracks }) => app.pressButton(tracks.recording.showTrack),
+    },
+  },
   {
     name: 'empty-dialog',
     expectedText: 'Nothing recorded yet',
@@ -170,6 +188,28 @@ const SAVED_TRACK_STATES: Tour = [
     },
   },
   { name: 'on-map', expectedText: 'Search Iceland', enterState: ({ app }) => app.pressButton('Show on map') },
+  {
+    name: 'deleted',
+    expectedText: 'It has been deleted',
+    async enterState({ app, page }) {
+      await app.openTab('Tracks');
+      await page.getByRole('button', { name: /^More actions/ }).waitFor();
+      await page.evaluate(() => window.preview.services.userDatabase.runStatement('DELETE FROM tracks'));
+      await app.pressButton(/^Landmannalaug/);
+    },
+  },
+  {
+    name: 'saved-while-navigating',
+    expectedText: /\d\skm/,
+    async enterState({ app }) {
+      await app.pressButton('Back');
+      await app.openTab('Map');
+      await openPlannedRoute(app, [LANDMANNALAUGAR, HELLA], { vehicle: '4x4', allowFRoads: true });
+      await moveAlongLine(app.page, { line: TRACK_LINE, speedMs: 2, durationS: 5 });
+      await app.pressButton('Navigate');
+    },
+    toast: { getText: ({ tracks }) => tracks.recording.savedToast, trigger: recordAndSaveTrack },
+  },
 ];
 
 const DATABASE_FAILURE_STATES: Tour = [
@@ -177,6 +217,7 @@ const DATABASE_FAILURE_STATES: Tour = [
     name: 'write-failed',
     expectedText: 'The track cannot be saved',
     async enterState({ app, page }) {
+      await page.evaluate(() => window.preview.services.navigator.endNavigation());
       await app.pressButton('Record');
       await page.getByRole('button', { name: 'Pause' }).waitFor();
       await simulateDatabaseFailure(page, 'runTransaction');
@@ -190,6 +231,17 @@ const DATABASE_FAILURE_STATES: Tour = [
     async enterState({ app, page }) {
       await simulateDatabaseFailure(page, 'queryRows');
       await app.openTab('Tracks');
+    },
+  },
+  {
+    name: 'database-dialog',
+    expectedText: 'saved by a newer version',
+    async enterState({ app, page }) {
+      await page.evaluate(() =>
+        window.preview.services.userDatabase.runStatement('PRAGMA user_version = 999'),
+      );
+      await app.restart();
+      await app.pressButton('Record');
     },
   },
 ];

@@ -102,4 +102,15 @@ export const TRAILS_TOUR: Tour = [
       await app.pressButton(/^Þverfellshorn/);
     },
   },
+  {
+    name: 'empty-guide',
+    expectedText: 'This map has no named trails',
+    async enterState({ app, page }) {
+      await app.restart();
+      await page.evaluate(async () => {
+        (await window.preview.services.mapData.trailGuide.load())!.trails = [];
+      });
+      await app.openTab('Trails');
+    },
+  },
 ];
