@@ -1,7 +1,7 @@
 import type { LabelClass } from './tile-schema';
 
 /** The style draws point labels with these values, and the map builder estimates their boxes from them. */
-export interface LabelTypography {
+interface LabelTypography {
   /** By zoom, then by rank. Sizes are interpolated between zooms, and the last size serves the higher ranks. */
   textSizesPt: Record<number, number[]>;
   /** By rank. */

@@ -14,7 +14,7 @@ export const DEVICES: Device[] = [
   { name: '320', viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
 ];
 
-export interface Variant {
+interface Variant {
   themeName: Theme['name'];
   language: Language;
 }
