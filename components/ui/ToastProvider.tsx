@@ -2,6 +2,7 @@ import { useCallback, useEffect, useState, type PropsWithChildren, type ReactEle
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_SHADOW, MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
+import { useIsNavigating } from '@/hooks/use-navigator';
 import { useTheme } from '@/hooks/use-theme';
 import { ToastContext } from '@/hooks/use-toast';
 import { ThemedText } from './ThemedText';
@@ -11,11 +12,10 @@ const TOAST_DURATION_MS = 4000;
 function Toast({ message }: { message: string }): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // The turn and hazard banners must stay visible.
+  const top = useIsNavigating() ? '50%' : insets.top + SPACING.md;
   return (
-    <View
-      testID="toast"
-      style={[styles.toast, { top: insets.top + SPACING.md, backgroundColor: colors.toast }]}
-    >
+    <View testID="toast" style={[styles.toast, { top, backgroundColor: colors.toast }]}>
       <ThemedText variant="bodyStrong" color="onTint" maxFontSizeMultiplier={1.5} style={styles.message}>
         {message}
       </ThemedText>
