@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { use, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/constants/theme';
@@ -22,6 +22,8 @@ interface ScreenProps extends PropsWithChildren {
 export function Screen({ title, actions, footer, isScrollable = true, children }: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const { isScrolled, onScroll } = useIsScrolled();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
   const insets = useSafeAreaInsets();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isTab ? 0 : insets.bottom;
@@ -48,6 +50,8 @@ export function Screen({ title, actions, footer, isScrollable = true, children }
           <ScrollView
             contentContainerStyle={[styles.content, { paddingBottom: SPACING.xl + contentInset }]}
             onScroll={onScroll}
+            onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
             scrollEventThrottle={16}
             keyboardShouldPersistTaps="handled"
           >
@@ -56,7 +60,12 @@ export function Screen({ title, actions, footer, isScrollable = true, children }
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <>
+            <Divider isVisible={contentHeight > viewportHeight + SPACING.xl} />
+            <View style={styles.footer}>{footer}</View>
+          </>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );

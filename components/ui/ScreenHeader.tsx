@@ -32,7 +32,7 @@ export function ScreenHeader({ title, actions, hasBackButton }: ScreenHeaderProp
   return (
     <>
       {hasBackButton && (
-        <View style={styles.toolbar}>
+        <View style={[styles.toolbar, !isTitleInToolbar && styles.tallToolbar]}>
           <IconButton icon="arrow-left" label={strings.common.back} onPress={navigation.goBack} />
           {isTitleInToolbar ? heading : <View style={styles.fill} />}
           {actions}
@@ -51,6 +51,7 @@ export function ScreenHeader({ title, actions, hasBackButton }: ScreenHeaderProp
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   toolbar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
+  tallToolbar: { paddingVertical: SPACING.xs },
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -16,7 +16,7 @@ function Toast({ message }: { message: string }): ReactElement {
   const top = useIsNavigating() ? '50%' : insets.top + SPACING.md;
   return (
     <View testID="toast" style={[styles.toast, { top, backgroundColor: colors.toast }]}>
-      <ThemedText variant="bodyStrong" color="onTint" maxFontSizeMultiplier={1.5} style={styles.message}>
+      <ThemedText variant="detailStrong" color="onTint" maxFontSizeMultiplier={1.5} style={styles.message}>
         {message}
       </ThemedText>
     </View>
