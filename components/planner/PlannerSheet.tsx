@@ -29,7 +29,8 @@ import { WaypointList } from './WaypointList';
 const FIXED_HEIGHT = 33;
 /** Estimates for the first frame, before the layout is measured. */
 const INITIAL_HEIGHTS = { header: 56, summary: 164 };
-const MAX_COLLAPSED_WINDOW_FRACTION = 0.56;
+/** Fits Navigate below a two-line title and three rows of badges, at the largest text size. */
+const MAX_COLLAPSED_WINDOW_FRACTION = 0.64;
 
 export function PlannerSheet(): ReactElement {
   const { planner } = useServices();

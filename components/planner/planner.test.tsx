@@ -1,3 +1,4 @@
+import BottomSheet from '@gorhom/bottom-sheet';
 import { act, screen } from '@testing-library/react-native';
 import { pressButton } from '@/test/support/press-button';
 import { renderPlanner } from '@/test/support/render-planner';
@@ -39,4 +40,11 @@ test('Share GPX opens the share sheet with the plan', async () => {
   await pressButton('Share GPX');
   await screen.findByRole('button', { name: 'Share GPX', busy: false });
   expect(phone.store.getState().sharedFile?.path).toMatch(/\.gpx$/);
+});
+
+test('the planner stays open when its sheet reports a close that the user did not ask for', async () => {
+  const { services } = await renderPlanner();
+  await screen.findByRole('button', { name: 'Share GPX', disabled: false });
+  act(() => screen.UNSAFE_getByType(BottomSheet).props.onClose());
+  expect(services.planner.store.getState().isOpen).toBe(true);
 });

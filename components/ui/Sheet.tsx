@@ -1,5 +1,13 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
-import { useMemo, useRef, type PropsWithChildren, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '@/constants/theme';
@@ -51,8 +59,16 @@ export function Sheet({
     [collapsedHeight],
   );
   const { isScrolled, onScroll } = useIsScrolled();
+  const sheetRef = useRef<BottomSheet>(null);
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  useImperativeHandle(ref, () => sheetRef.current!);
   useBackButton(onClose);
+
+  /** The library also reports a close when `collapsedHeight` changes just as the sheet starts to collapse. */
+  function handleSheetClose(): void {
+    if (isDragToCloseEnabled) onClose();
+    else sheetRef.current?.collapse();
+  }
 
   /** A collapsed sheet cannot scroll, so it must show the top of its content. */
   function resetScrollIfCollapsed(snapIndex: number): void {
@@ -61,7 +77,7 @@ export function Sheet({
 
   return (
     <BottomSheet
-      ref={ref}
+      ref={sheetRef}
       // An accessible container would hide its children from VoiceOver.
       accessible={false}
       accessibilityRole="none"
@@ -71,7 +87,7 @@ export function Sheet({
       enablePanDownToClose={isDragToCloseEnabled}
       topInset={insets.top + TOP_GAP}
       onChange={resetScrollIfCollapsed}
-      onClose={onClose}
+      onClose={handleSheetClose}
       handleComponent={snapPoints ? ResizeHandle : SheetHandle}
       backgroundComponent={null}
       style={[styles.sheet, { backgroundColor: colors.background }]}
