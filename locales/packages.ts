@@ -21,7 +21,7 @@ export const packagesStrings = defineStrings({
     freeSpace: (size: string) => `${size} free`,
     progress: (done: string, total: string) => `${done} of ${total}`,
     speed: (bytesPerSecond: string, timeLeft: string) => `${bytesPerSecond}/s · ${timeLeft} left`,
-    keepOpen: 'Keep the app open until the download has finished.',
+    keepOpen: 'Keep the app open while it downloads.',
     actions: {
       download: 'Download',
       update: 'Update',

@@ -16,22 +16,34 @@ export function DownloadProgress({ mapPackage }: { mapPackage: MapPackage }): Re
     return rate < 1e6 ? formatQuantity(rate / 1000, 'kB') : formatBytes(rate);
   }
 
+  const stateText = (
+    <ThemedText variant="detailStrong" aria-live="polite">
+      {packages.states[state]}
+    </ThemedText>
+  );
+  const sizeText = (
+    <ThemedText variant="caption" color="textMuted">
+      {packages.progress(formatBytes(bytesReceived), formatBytes(downloadBytes))}
+    </ThemedText>
+  );
+  // After a failed verification, the bar would be full and green.
+  if (state === 'failed')
+    return (
+      <SplitRow>
+        {stateText}
+        {sizeText}
+      </SplitRow>
+    );
+
   return (
     <View style={styles.container}>
       <SplitRow>
-        <ThemedText variant="detailStrong" aria-live="polite">
-          {packages.states[state]}
-        </ThemedText>
+        {stateText}
         <ThemedText variant="detailStrong">{formatPercent(mapPackage)}</ThemedText>
       </SplitRow>
-      {/* After a failed verification the bar would be full and green. */}
-      {state !== 'failed' && (
-        <ProgressBar label={packages.names[id]} fraction={getProgressFraction(mapPackage)} />
-      )}
+      <ProgressBar label={packages.names[id]} fraction={getProgressFraction(mapPackage)} />
       <SplitRow>
-        <ThemedText variant="caption" color="textMuted">
-          {packages.progress(formatBytes(bytesReceived), formatBytes(downloadBytes))}
-        </ThemedText>
+        {sizeText}
         {bytesPerSecond !== null && remainingS !== null && (
           <ThemedText variant="caption" color="textMuted">
             {packages.speed(formatRate(bytesPerSecond), formatDuration(remainingS))}
