@@ -27,8 +27,10 @@ function RouteFigures({ route, variant }: { route: Route; variant: TextVariant }
   const { formatDistance, formatDuration } = useFormatter();
   return (
     <View style={styles.figures}>
-      <ThemedText variant={variant}>{formatDuration(route.durationS)}</ThemedText>
-      <ThemedText variant="bodyStrong" color="textMuted">
+      <ThemedText variant={variant} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        {formatDuration(route.durationS)}
+      </ThemedText>
+      <ThemedText variant="bodyStrong" color="textMuted" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {formatDistance(route.distanceM)}
       </ThemedText>
     </View>

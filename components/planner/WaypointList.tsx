@@ -41,7 +41,6 @@ export function WaypointList(): ReactElement {
   const legs = usePlannerState((state) =>
     state.isComputing ? undefined : selectPlannedRoute(state)?.route.legs,
   );
-  const canAddVia = canAddViaPoint(waypoints);
 
   return (
     <Card style={styles.card}>
@@ -55,16 +54,24 @@ export function WaypointList(): ReactElement {
       </View>
       <Divider />
       <View style={styles.actions}>
-        <Button
-          label={canAddVia ? strings.addVia : strings.limit(MAX_VIA_POINT_COUNT)}
-          icon="plus"
-          variant="text"
-          isDisabled={!canAddVia}
-          onPress={() =>
-            navigation.navigate('WaypointSearch', { waypointIndex: waypoints.length - 1, isInsertion: true })
-          }
-          style={styles.addButton}
-        />
+        {canAddViaPoint(waypoints) ? (
+          <Button
+            label={strings.addVia}
+            icon="plus"
+            variant="text"
+            onPress={() =>
+              navigation.navigate('WaypointSearch', {
+                waypointIndex: waypoints.length - 1,
+                isInsertion: true,
+              })
+            }
+            style={styles.addButton}
+          />
+        ) : (
+          <ThemedText variant="detail" color="textMuted" style={styles.limit}>
+            {strings.limit(MAX_VIA_POINT_COUNT)}
+          </ThemedText>
+        )}
         <View style={styles.listActions}>
           <IconButton
             icon="swap-vertical"
@@ -101,5 +108,6 @@ const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   listActions: { flexDirection: 'row', marginLeft: 'auto' },
   addButton: { gap: 14, paddingRight: 0, maxWidth: '100%' },
+  limit: { paddingLeft: SPACING.lg, paddingVertical: SPACING.sm },
   flexible: { flex: 1 },
 });

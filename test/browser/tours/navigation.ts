@@ -1,9 +1,17 @@
+import { expect } from '@playwright/test';
 import { getRemainingGeometry } from '@/core/navigation/trip';
-import type { Maneuver, Route } from '@/core/routing/route';
+import type { Hazard, Maneuver, Route } from '@/core/routing/route';
 import type { AppDriver } from '@/test/browser/support/app-driver';
 import { getGuidingState } from '@/test/browser/support/locked-drive';
 import { HELLA, LANDMANNALAUGAR, openPlannedRoute } from '@/test/browser/support/planner-driver';
-import { launchWithFrozenClock, moveAlongLine, setPermissions, simulateReadFailure, type Tour } from './tour';
+import {
+  launchWithFrozenClock,
+  moveAlongLine,
+  setPermissions,
+  simulateReadFailure,
+  type Tour,
+  type TourContext,
+} from './tour';
 
 const SPEED_MS = 20;
 const APPROACH_DISTANCE_M = 400;
@@ -34,8 +42,14 @@ function findFirstTurn({ maneuvers }: Route) {
   return maneuvers.find(({ distanceFromStartM }) => distanceFromStartM > 1000)!;
 }
 
-function findFordM({ hazards }: Route) {
-  return hazards.find(({ type }) => type === 'ford')!.distanceFromStartM;
+function findHazardM({ hazards }: Route, hazardType: Hazard['type']) {
+  return hazards.find(({ type }) => type === hazardType)!.distanceFromStartM;
+}
+
+/** Reopens every other segment. */
+async function closeSegments({ page, providerServer }: TourContext, spans: Route['segmentSpans']) {
+  providerServer.configure({ closedSegmentIds: spans.map(({ segmentId }) => segmentId) });
+  await page.evaluate(() => window.preview.services.conditions.refresh('roads'));
 }
 
 export const NAVIGATION_TOUR: Tour = [
@@ -110,10 +124,10 @@ export const NAVIGATION_TOUR: Tour = [
     expectedText: /^Ford in/,
     async enterState({ app, page }) {
       await app.pressButton('Re-centre');
-      await driveTo(app, (route) => findFordM(route) - 800);
+      await driveTo(app, (route) => findHazardM(route, 'ford') - 800);
       await app.pressButton('Record');
       await page.getByRole('button', { name: 'Stop' }).waitFor();
-      await driveTo(app, (route) => findFordM(route) - 400);
+      await driveTo(app, (route) => findHazardM(route, 'ford') - 400);
     },
   },
   { name: 'low-power', expectedText: 'Show map', enterState: ({ app }) => app.pressButton('Low-power view') },
@@ -141,11 +155,9 @@ export const NAVIGATION_TOUR: Tour = [
   {
     name: 'closed-road',
     expectedText: 'This road is closed',
-    async enterState({ app, page, providerServer }) {
-      await driveTo(app, (route) => findFordM(route) - 150);
-      const { segmentSpans } = (await getGuidingState(app)).trip.route;
-      providerServer.configure({ closedSegmentIds: segmentSpans.map(({ segmentId }) => segmentId) });
-      await page.evaluate(() => window.preview.services.conditions.refresh('roads'));
+    async enterState(context) {
+      await driveTo(context.app, (route) => findHazardM(route, 'ford') - 150);
+      await closeSegments(context, (await getGuidingState(context.app)).trip.route.segmentSpans);
     },
   },
   {
@@ -163,15 +175,29 @@ export const NAVIGATION_TOUR: Tour = [
     },
   },
   {
-    name: 'interrupted',
-    expectedText: 'Continue navigating?',
-    async enterState({ app }) {
+    name: 'closure-ahead',
+    expectedText: /^Road closed in/,
+    async enterState(context) {
+      const { app, page } = context;
       await app.pressButton('Done');
-      await openPlannedRoute(app, [LANDMANNALAUGAR, HELLA], HIGHLAND_OPTIONS);
+      await closeSegments(context, []);
+      const { segmentSpans } = await openPlannedRoute(app, [LANDMANNALAUGAR, LEIRUBAKKI], HIGHLAND_OPTIONS);
       await app.pressButton('Navigate');
-      await app.restart();
+      // The destination is on the last segment, so the closure has no detour.
+      await closeSegments(context, segmentSpans.slice(-1));
+      await expect(page.getByText('1 closure')).toBeVisible();
+      await driveTo(app, (route) => findHazardM(route, 'closed') - 800);
     },
   },
+  {
+    name: 'reroute-failed',
+    expectedText: 'No new route was found',
+    async enterState({ app, page }) {
+      await simulateReadFailure(page, 'router');
+      await driveSouth(app, 20);
+    },
+  },
+  { name: 'interrupted', expectedText: 'Continue navigating?', enterState: ({ app }) => app.restart() },
   {
     name: 'resume-failed',
     expectedText: 'No route was found from here',

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { RouteWarning } from '@/core/routing/route';
+import { MAX_VIA_POINT_COUNT, type RouteWarning } from '@/core/routing/route';
 import {
   AKUREYRI,
   getPlannedRoute,
@@ -153,6 +153,21 @@ export const PLANNER_TOUR: Tour = [
     async enterState({ page }) {
       await expandSheet(page);
       await scrollToText(page, 'crosses a glacier');
+    },
+  },
+  {
+    name: 'via-point-limit',
+    expectedText: `At most ${MAX_VIA_POINT_COUNT} via points`,
+    async enterState({ app, page }) {
+      const viaPoints = Array.from({ length: MAX_VIA_POINT_COUNT - 1 }, (_, index) =>
+        index % 2 === 0 ? FROSTASTADAVATN : HELLA,
+      );
+      await page.evaluate((waypoints) => {
+        for (const waypoint of waypoints)
+          window.preview.services.planner.editWaypoints({ type: 'insert', index: 1, waypoint });
+      }, viaPoints);
+      await getPlannedRoute(app);
+      await scrollToText(page, /^Landmannalaugar$/);
     },
   },
   {
