@@ -1,5 +1,5 @@
 import type { MeasuredLine } from '@/core/geo/measured-line';
-import { getUpcomingManeuver } from '@/core/navigation/guidance';
+import { getUpcomingManeuver, isOvershootingUTurn } from '@/core/navigation/guidance';
 import { getManeuverStop } from '@/core/navigation/trip';
 import type { Maneuver } from '@/core/routing/route';
 import { useGuidance, useSignalStatus } from './use-navigator';
@@ -36,7 +36,7 @@ export function useInstruction(): Instruction | null {
     if (signalStatus === 'locationOff')
       return { type: signalStatus, title: strings.paused, text: common.locationOff };
     if (signalStatus !== 'available') return { type: signalStatus, ...strings.signal[signalStatus] };
-    if (state.offRoute)
+    if (state.offRoute && !isOvershootingUTurn(state))
       return {
         type: 'offRoute',
         title: strings.offRoute,

@@ -27,6 +27,20 @@ test.each([
   expect(screen.getByRole('alert')).toHaveTextContent(expected);
 });
 
+test.each([
+  { direction: 'away from', courseDeg: 270, expected: /Turn around/ },
+  { direction: 'back to', courseDeg: 90, expected: /Off route/ },
+])('driving $direction a missed U-turn reads $expected', async ({ courseDeg, expected }) => {
+  const maneuvers = [createManeuver('uTurn', 0), createManeuver('arrive', 9000)];
+  const { phone, services } = await renderPlanner(() => ({ maneuvers }));
+  await pressButton('Navigate');
+  const timeMs = services.clock.getTimeMs();
+  await act(() => phone.emitFix({ ...START, timeMs }));
+  const position = createWaypoint('Past the U-turn', -100);
+  await act(() => phone.emitFix({ ...position, speedMs: 20, courseDeg, timeMs: timeMs + 5000 }));
+  expect(screen.getByRole('banner')).toHaveTextContent(expected);
+});
+
 test('a ford warning has no distance without a signal', async () => {
   await renderPlanner(() => ({ hazards: [createHazard('ford', 500)] }));
   await pressButton('Navigate');

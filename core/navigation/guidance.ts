@@ -1,4 +1,6 @@
 import { sumBy } from 'es-toolkit/math';
+import { getBearingDeg, getBearingDeltaDeg } from '@/core/geo/measure';
+import { getReliableCourseDeg } from '@/core/location/fix';
 import type { Waypoint } from '@/core/planner/waypoints';
 import type { Hazard, Maneuver, ManeuverType, Route } from '@/core/routing/route';
 import { GPS_TIMEOUT_MS } from './fix-filter';
@@ -56,6 +58,15 @@ export function getUpcomingManeuver({ trip: { route }, progressM }: GuidingState
     distanceM: Math.max(0, maneuver.distanceFromStartM - progressM),
     followingManeuver: isClose ? following : null,
   };
+}
+
+/** True while the user keeps moving away from a U-turn that is due, such as to find a place to turn. */
+export function isOvershootingUTurn(state: GuidingState): boolean {
+  const { fix, anchor } = state;
+  const { maneuver, distanceM } = getUpcomingManeuver(state);
+  if (!fix || !anchor || maneuver.type !== 'uTurn' || distanceM > OFF_ROUTE_DISTANCE_M) return false;
+  const courseDeg = getReliableCourseDeg(fix);
+  return courseDeg !== null && Math.abs(getBearingDeltaDeg(courseDeg, getBearingDeg(anchor, fix))) < 90;
 }
 
 export function getAnnouncementDistanceM(speedMs: number | null): number {
