@@ -51,6 +51,6 @@ test('Route to trailhead plans a route from the position', async ({ app, page })
 
   await app.pressButton('Route to trailhead');
 
-  await expect(page.getByText('Trailhead: Fimmvörðuháls').first()).toBeVisible();
+  await expect(page.getByText('Fimmvörðuháls (trailhead)').first()).toBeVisible();
   await expect(page.getByRole('button', { name: 'Navigate' })).toBeEnabled();
 });
