@@ -11,9 +11,9 @@ export const conditionsStrings = defineStrings({
     tabs: { Roads: 'Roads', Webcams: 'Webcams', Weather: 'Weather', WeatherMap: 'Weather map' },
     credits: {
       roads:
-        'Based on information provided by the Icelandic Road and Coastal Administration (IRCA). Road conditions and webcams from Vegagerðin.\nCC BY 4.0',
+        'Based on information provided by the Icelandic Road and Coastal Administration (IRCA). Road conditions and webcams from Vegagerðin, CC\u00A0BY\u00A04.0.',
       weather:
-        'Observations, forecasts and warnings from Veðurstofa Íslands (Icelandic Met Office).\nCC BY 4.0',
+        'Observations, forecasts and warnings from Veðurstofa Íslands (Icelandic Met Office), CC\u00A0BY\u00A04.0.',
     },
     shortCredits: SHORT_CREDITS,
     retrieved: (time: string) => `Retrieved ${time}.`,
@@ -38,8 +38,8 @@ export const conditionsStrings = defineStrings({
     ...weatherStrings.is,
     tabs: { Roads: 'Færð', Webcams: 'Myndavélar', Weather: 'Veður', WeatherMap: 'Veðurkort' },
     credits: {
-      roads: 'Byggt á gögnum frá Vegagerðinni. Færð og vefmyndavélar.\nCC BY 4.0',
-      weather: 'Athuganir, spár og viðvaranir: Veðurstofa Íslands.\nCC BY 4.0',
+      roads: 'Byggt á gögnum frá Vegagerðinni. Færð og vefmyndavélar, CC\u00A0BY\u00A04.0.',
+      weather: 'Athuganir, spár og viðvaranir: Veðurstofa Íslands, CC\u00A0BY\u00A04.0.',
     },
     shortCredits: SHORT_CREDITS,
     retrieved: (time) => `Sótt kl. ${time}.`,
