@@ -1,10 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
-import { ListRow } from '@/components/ui/ListRow';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { ALWAYS_LABELLED_TYPES } from '@/core/map-style/tile-schema';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { usePackageQuery } from '@/hooks/use-package-query';
 import { useCollapsedSheetHeight, useSelectionMarker } from '@/hooks/use-selection-marker';
 import { useServices } from '@/hooks/use-services';
@@ -12,10 +10,10 @@ import { useFormatter, useStrings } from '@/hooks/use-strings';
 import { describePlace, getPlaceTitle } from './place-text';
 import { PlaceIcon } from './PlaceIcon';
 import { PointDetails } from './PointDetails';
+import { TrailPointDetails } from './TrailPointDetails';
 
 function SelectedPlaceSheet({ placeId }: { placeId: string }): ReactElement {
   const { mapController, mapData, packages } = useServices();
-  const navigation = useAppNavigation();
   const strings = useStrings();
   const { common, search } = strings;
   const formatter = useFormatter();
@@ -30,6 +28,7 @@ function SelectedPlaceSheet({ placeId }: { placeId: string }): ReactElement {
     readData: (placeIndex) => placeIndex.getPlace(placeId),
   });
   const title = place ? getPlaceTitle(place, strings) : search.categories.place;
+  const point = place && { lat: place.lat, lon: place.lon };
   const trailId = place?.trailId;
   // The pin hides the place's map label and shows the name itself, except where the map never hides a label.
   const markerLabel = place && !ALWAYS_LABELLED_TYPES.includes(place.type) ? place.name : '';
@@ -62,17 +61,12 @@ function SelectedPlaceSheet({ placeId }: { placeId: string }): ReactElement {
         />
       )}
       {place === null && <Notice message={search.missingPlace} />}
-      {place && (
-        <PointDetails point={{ lat: place.lat, lon: place.lon }} label={title}>
-          {trailId ? (
-            <ListRow
-              title={search.trailDetails}
-              subtitle={search.trailDetailsHint}
-              onPress={() => navigation.navigate('TrailDetail', { trailId })}
-            />
-          ) : null}
-        </PointDetails>
-      )}
+      {point &&
+        (trailId ? (
+          <TrailPointDetails trailId={trailId} point={point} label={title} />
+        ) : (
+          <PointDetails point={point} label={title} />
+        ))}
     </Sheet>
   );
 }

@@ -15,17 +15,24 @@ import { useStrings } from '@/hooks/use-strings';
 
 interface PointDetailsProps extends PropsWithChildren {
   point: LatLon;
+  /** The waypoint's position in a route, when it is not `point`. */
+  routePoint?: LatLon;
   /** The waypoint's label in a route. */
   label: string;
 }
 
 /** What the place and point sheets share. `children` are further list rows. */
-export function PointDetails({ point, label, children }: PointDetailsProps): ReactElement {
+export function PointDetails({
+  point,
+  routePoint = point,
+  label,
+  children,
+}: PointDetailsProps): ReactElement {
   const { search } = useStrings();
   const copyText = useCopyText();
   return (
     <>
-      <RouteActions point={point} label={label} />
+      <RouteActions point={routePoint} label={label} />
       <ListSection>
         <ListRow
           title={formatDecimalDegrees(point)}

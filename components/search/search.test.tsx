@@ -7,6 +7,7 @@ import { completeBaseFiles } from '@/test/support/placeholder-map';
 import { pressButton } from '@/test/support/press-button';
 import { renderApp } from '@/test/support/render-app';
 import { createTestAdapters } from '@/test/support/test-adapters';
+import { createTrail, writeFixtureGuide } from '@/test/support/trail-fixtures';
 
 const HUT: PlaceFixture = {
   name: 'Hvanngil',
@@ -16,6 +17,14 @@ const HUT: PlaceFixture = {
   lon: -19.2,
 };
 const PEAK: PlaceFixture = { name: 'Hekla', category: 'peak', prominence: 60, lat: 63.99, lon: -19.67 };
+const TRAIL = createTrail('Laugavegur');
+const TRAIL_MIDPOINT: PlaceFixture = {
+  name: TRAIL.name,
+  category: 'trail',
+  trailId: TRAIL.id,
+  lat: 64.018,
+  lon: -19,
+};
 
 async function renderMap() {
   const host = new FakeMapHost();
@@ -25,11 +34,14 @@ async function renderMap() {
   function publishPlaces(fixtures: PlaceFixture[]): void {
     host.publishPackage(
       'base',
-      completeBaseFiles({ [BASE_FILES.placeIndex]: readFileSync(writeFixtureIndex(fixtures)) }),
+      completeBaseFiles({
+        [BASE_FILES.placeIndex]: readFileSync(writeFixtureIndex(fixtures)),
+        [BASE_FILES.trails]: readFileSync(writeFixtureGuide([TRAIL])),
+      }),
     );
   }
 
-  publishPlaces([HUT, PEAK]);
+  publishPlaces([HUT, PEAK, TRAIL_MIDPOINT]);
   const app = await renderApp({
     environment,
     settings: { disclaimerAccepted: true },
@@ -68,6 +80,18 @@ test.each([
   expect(map.getProps().overlays.find(({ id }) => id === 'selection')).toMatchObject({
     data: { features: [{ properties: { label } }] },
   });
+});
+
+test("a trail's sheet puts its trailhead in the plan", async () => {
+  const { services } = await renderMap();
+  const routeTo = jest.spyOn(services.planner, 'routeTo').mockReturnValue();
+  await pressButton('Search Iceland');
+  await enterQuery('Laugavegur');
+  await pressButton(/Laugavegur/);
+
+  await pressButton('Route here');
+
+  expect(routeTo).toHaveBeenCalledWith({ ...TRAIL.trailhead, label: 'Laugavegur (trailhead)' });
 });
 
 test('a slow answer to an earlier query does not replace the newer results', async () => {
