@@ -1,5 +1,5 @@
 import { createWaypoint } from '@/test/support/synthetic-route';
-import { reduceWaypoints } from './waypoints';
+import { getDefaultPlanName, reduceWaypoints } from './waypoints';
 
 const start = createWaypoint('Start', 0);
 const via = createWaypoint('Via', 5000);
@@ -44,4 +44,12 @@ test('reverses the waypoints', () => {
     via,
     'position',
   ]);
+});
+
+test('names a plan by its start and destination', () => {
+  expect(getDefaultPlanName([start, via, destination])).toBe('Start → Destination');
+});
+
+test('names a round trip by its furthest point too', () => {
+  expect(getDefaultPlanName([start, via, destination, start])).toBe('Start → Destination → Start');
 });

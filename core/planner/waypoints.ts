@@ -1,3 +1,4 @@
+import { maxBy } from 'es-toolkit/array';
 import type { LatLon } from '@/core/geo/lat-lon';
 import { getDistanceM } from '@/core/geo/measure';
 import type { PlanWaypoint } from '@/core/plans/route-plan';
@@ -75,7 +76,12 @@ export function getWaypointRole(index: number, waypointCount: number): 'start' |
   return index === waypointCount - 1 ? 'destination' : 'via';
 }
 
-/** Joins the names with an arrow, which needs no Icelandic case ending. */
+/** Joins the names with arrows, which need no Icelandic case ending. A round trip names its furthest point. */
 export function getDefaultPlanName(waypoints: Waypoint[]): string {
-  return `${waypoints[0]!.label} → ${waypoints.at(-1)!.label}`;
+  const start = waypoints[0]!;
+  const destination = waypoints.at(-1)!;
+  const furthestViaPoint = maxBy(waypoints.slice(1, -1), (waypoint) => getDistanceM(start, waypoint));
+  return furthestViaPoint && start.label === destination.label
+    ? `${start.label} → ${furthestViaPoint.label} → ${destination.label}`
+    : `${start.label} → ${destination.label}`;
 }
