@@ -12,10 +12,12 @@ const TOAST_DURATION_MS = 4000;
 function Toast({ message }: { message: string }): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  // The turn and hazard banners must stay visible.
-  const top = useIsNavigating() ? '50%' : insets.top + SPACING.md;
+  // In navigation the turn and hazard banners must stay visible.
+  const position = useIsNavigating()
+    ? { bottom: insets.bottom + SPACING.xs }
+    : { top: insets.top + SPACING.md };
   return (
-    <View testID="toast" style={[styles.toast, { top, backgroundColor: colors.toast }]}>
+    <View testID="toast" style={[styles.toast, position, { backgroundColor: colors.toast }]}>
       <ThemedText variant="detailStrong" color="onTint" maxFontSizeMultiplier={1.5} style={styles.message}>
         {message}
       </ThemedText>

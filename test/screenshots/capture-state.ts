@@ -35,6 +35,7 @@ export async function captureState(
     await switchLanguage(page, variant.language);
     await waitUntilRendered(page, state);
     await showToast(state, context, variant.language);
+    if (state.toast) await waitUntilRendered(page, state);
     await page.screenshot({ path: getScreenshotPath(stateDirectory, device, variant) });
   }
   await expect(getToast(page)).toBeHidden();

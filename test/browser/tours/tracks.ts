@@ -45,6 +45,7 @@ async function recordAndSaveTrack({ app, page }: TourContext, { common, tracks }
   await moveAlongLine(page, { line: TRACK_LINE, speedMs: 2, durationS: 5 });
   await app.pressButton(tracks.recording.stop);
   await app.pressButton(common.save);
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
 }
 
 function simulateDatabaseFailure(page: Page, methodName: 'queryRows' | 'runTransaction') {
