@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Coordinate } from '@/core/geo/lat-lon';
 import { findVertexIndex, getCoordinateAt, measureLine, type MeasuredLine } from '@/core/geo/measured-line';
-import type { Waypoint } from '@/core/planner/waypoints';
+import { pointSchema, waypointSchema, type Waypoint } from '@/core/planner/waypoints';
 import { VEHICLES, type Maneuver, type Route, type RouteOptions } from '@/core/routing/route';
 import { OFF_ROUTE_DISTANCE_M } from './match-progress';
 
@@ -16,11 +16,9 @@ export interface Trip {
   stops: Waypoint[];
 }
 
-const pointSchema = z.object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) });
-
 export const remainingTripSchema = z.object({
   origin: pointSchema,
-  stops: z.array(pointSchema.extend({ label: z.string() })).min(1),
+  stops: z.array(waypointSchema).min(1),
   options: z.object({
     vehicle: z.enum(VEHICLES),
     allowFRoads: z.boolean(),

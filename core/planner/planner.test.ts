@@ -51,6 +51,13 @@ test('prepares the metrics of both alternatives before a destination is chosen',
   expect(router.preparedContexts).toMatchObject([{ allowFRoads: false }, { allowFRoads: true }]);
 });
 
+test('restores the waypoints of an unsaved plan after a restart', async () => {
+  const { dependencies } = await planTestRoute();
+  const restarted = createPlanner(dependencies);
+  await restarted.restoreState();
+  expect(restarted.store.getState().waypoints).toEqual([start, destination]);
+});
+
 test('remembers the vehicle, but not the toggles, after a restart', async () => {
   const { planner, dependencies } = await createTestPlanner();
   planner.updateOptions({ vehicle: 'atv', allowFRoads: true });

@@ -16,13 +16,19 @@ import {
 } from './planner-state';
 import { createPositionWaypoint, getFreshFix } from './position-waypoint';
 import type { SavedPlan } from './saved-plan';
-import { reduceWaypoints, resolveWaypoints, type Waypoint, type WaypointAction } from './waypoints';
+import {
+  reduceWaypoints,
+  resolveWaypoints,
+  waypointInputsSchema,
+  type Waypoint,
+  type WaypointAction,
+} from './waypoints';
 
 /** While it is open, any change of its inputs, the road statuses or the map recomputes the route. */
 export interface Planner {
   store: ReadonlyStore<PlannerState>;
   restoreState(): Promise<void>;
-  /** Shows the waypoints that the planner had when it was closed. */
+  /** Shows the waypoints that the planner had when it was closed, also before a restart. */
   openPlanner(): void;
   closePlanner(): void;
   openPlan(savedPlan: SavedPlan): void;
@@ -50,6 +56,7 @@ export function createPlanner(dependencies: Dependencies): Planner {
   const { clock, conditions, keyValueStore, location, mapController, mapData, packages } = dependencies;
   // The toggles are not stored: F-roads and tracks need an opt-in after each launch.
   const storedVehicle = createStoredValue(keyValueStore, 'planner.vehicle', z.enum(VEHICLES));
+  const storedWaypoints = createStoredValue(keyValueStore, 'planner.waypoints', waypointInputsSchema);
   const store = createStore<PlannerState>(() => INITIAL_PLANNER_STATE);
   let latestRequestId = 0;
   let position: Waypoint | null = null;
@@ -111,6 +118,8 @@ export function createPlanner(dependencies: Dependencies): Planner {
       savedPlan: null,
       ...changes,
     });
+    // A failed write only means that the next launch starts with earlier waypoints.
+    if (changes.waypoints) storedWaypoints.write(changes.waypoints).catch(() => undefined);
     void recomputeRoute();
     const isGranted = location.store.getState().permissions.foregroundLocation === 'granted';
     if (isPositionRequired(store.getState()) && !isGranted)
@@ -152,6 +161,8 @@ export function createPlanner(dependencies: Dependencies): Planner {
     async restoreState() {
       const vehicle = await storedVehicle.read();
       if (vehicle) store.setState(({ options }) => ({ options: { ...options, vehicle } }));
+      const waypoints = await storedWaypoints.read();
+      if (waypoints) store.setState({ waypoints });
     },
     openPlanner: () => applyEdit({}),
     closePlanner() {

@@ -1,4 +1,5 @@
 import { maxBy } from 'es-toolkit/array';
+import { z } from 'zod';
 import type { LatLon } from '@/core/geo/lat-lon';
 import { getDistanceM } from '@/core/geo/measure';
 import type { PlanWaypoint } from '@/core/plans/route-plan';
@@ -15,6 +16,10 @@ export type WaypointAction =
   | { type: 'remove'; index: number }
   | { type: 'move'; fromIndex: number; toIndex: number }
   | { type: 'reverse' | 'clear' };
+
+export const pointSchema = z.object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) });
+export const waypointSchema = pointSchema.extend({ label: z.string() });
+export const waypointInputsSchema = z.array(waypointSchema.or(z.literal('position')).nullable()).min(2);
 
 export const INITIAL_WAYPOINTS: WaypointInput[] = ['position', null];
 
