@@ -4,6 +4,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import type { LatLon } from '@/core/geo/lat-lon';
 import { getDistanceM } from '@/core/geo/measure';
 import type { Place } from '@/core/places/place';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
 import { describePlace, getPlaceTitle } from './place-text';
 import { PlaceIcon } from './PlaceIcon';
@@ -20,13 +21,14 @@ interface PlaceRowProps {
 export function PlaceRow({ place, origin, onSelect }: PlaceRowProps): ReactElement {
   const strings = useStrings();
   const formatter = useFormatter();
+  const isLargeText = useIsLargeText();
   const { width, fontScale } = useWindowDimensions();
   const hasDistanceColumn = width / fontScale >= MIN_DISTANCE_COLUMN_WIDTH;
   const description = describePlace(place, strings, formatter);
   const distance = formatter.formatDistance(getDistanceM(origin, place));
   return (
     <ListRow
-      leading={<PlaceIcon category={place.category} />}
+      leading={!isLargeText && <PlaceIcon category={place.category} />}
       title={getPlaceTitle(place, strings)}
       subtitle={hasDistanceColumn ? description : `${description} · ${distance}`}
       value={hasDistanceColumn ? distance : null}

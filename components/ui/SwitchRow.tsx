@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, Switch } from 'react-native';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useTheme } from '@/hooks/use-theme';
 import { ListRow, type ListRowProps } from './ListRow';
 
@@ -10,8 +11,15 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'lead
 }
 
 /** The whole row toggles the switch. Screen readers see only the switch, which carries the title. */
-export function SwitchRow({ isOn, onChange, isDisabled = false, ...rowProps }: SwitchRowProps): ReactElement {
+export function SwitchRow({
+  isOn,
+  onChange,
+  isDisabled = false,
+  leading,
+  ...rowProps
+}: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const control = (
     <Switch
       // Unlike View, Switch does not translate aria-label for the native view.
@@ -26,7 +34,7 @@ export function SwitchRow({ isOn, onChange, isDisabled = false, ...rowProps }: S
   );
   return (
     <Pressable accessible={false} tabIndex={-1} disabled={isDisabled} onPress={() => onChange(!isOn)}>
-      <ListRow {...rowProps} trailing={control} />
+      <ListRow {...rowProps} leading={!isLargeText && leading} trailing={control} />
     </Pressable>
   );
 }

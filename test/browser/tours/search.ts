@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { launchWithFrozenClock, showOpenSea, simulateReadFailure, type Tour } from './tour';
+import { expandSheet, launchWithFrozenClock, showOpenSea, simulateReadFailure, type Tour } from './tour';
 
 function enterQuery(page: Page, query: string): Promise<void> {
   return page.getByRole('textbox').fill(query);
@@ -111,6 +111,7 @@ export const SEARCH_TOUR: Tour = [
     isLoading: true,
     async enterState({ app, page }) {
       await stallPlaceIndex(page);
+      await expandSheet(page);
       await app.pressButton('Retry');
       await waitForSpinner(page);
     },
