@@ -45,6 +45,8 @@ function getActiveText(page: Page, text: string | RegExp) {
 export async function reachState({ enterState, expectedText }: ScreenState, context: TourContext) {
   await enterState(context);
   await expect(getActiveText(context.page, expectedText)).toBeVisible();
+  // react-native-web gives a modal its role one render after it has mounted.
+  await expect(context.page.locator('[aria-modal]:not([role])')).toHaveCount(0);
   // A sheet mounts below the viewport, and moves up once it has been measured.
   for (const closeButton of await context.page.getByRole('button', { name: 'Close', exact: true }).all())
     await expect(closeButton).toBeInViewport();
