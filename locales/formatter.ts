@@ -13,6 +13,10 @@ const CONVENTIONS = {
   is: { decimal: ',', group: '.', hours: 'klst.', minutes: 'mín.', date: 'd. MMM yyyy', locale: is },
 };
 
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', NO_BREAK_SPACE);
+}
+
 /** Numbers, units and times in one language. Times are Iceland's, which is UTC all year. */
 export interface Formatter {
   formatNumber(value: number, fractionDigits?: number): string;

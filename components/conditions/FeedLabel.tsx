@@ -6,6 +6,7 @@ import { hasProviderFailure, isOutdated, type FeedName } from '@/core/conditions
 import { useConditionsTime, useFeedSnapshot, useFeedState } from '@/hooks/use-conditions';
 import { useNetworkType } from '@/hooks/use-network-type';
 import { useFormatter, useStrings } from '@/hooks/use-strings';
+import { preventLineBreaks } from '@/locales/formatter';
 
 export interface FeedLabelProps {
   name: FeedName;
@@ -36,8 +37,7 @@ export function FeedLabel({ name, rowTimeMs = Infinity }: FeedLabelProps): React
   const describeSkipped = name === 'webcamImages' ? strings.skippedImages : strings.skippedRows;
   const parts = [
     (isOffline ? strings.offline : strings.updated)(formatDateTime(dataTimeMs)),
-    // No-break spaces keep the age on one line.
-    isDataOutdated && formatAge(dataTimeMs, nowMs).replaceAll(' ', '\u00A0'),
+    isDataOutdated && preventLineBreaks(formatAge(dataTimeMs, nowMs)),
     skippedRowCount > 0 && describeSkipped(skippedRowCount),
   ];
   return (

@@ -1,10 +1,10 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Notice } from '@/components/ui/Notice';
 import { SPACING } from '@/constants/theme';
+import { useIsTabScreen } from '@/hooks/use-is-tab-screen';
 import { useFix } from '@/hooks/use-location';
 import { useServices } from '@/hooks/use-services';
 import { useStrings } from '@/hooks/use-strings';
@@ -17,7 +17,7 @@ function RecoveryView({ resetErrorBoundary }: FallbackProps): ReactElement {
   const { common, emergency } = useStrings();
   const { location } = useServices();
   const fix = useFix();
-  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const isTab = useIsTabScreen();
   // The outermost boundary has no navigator, so this cannot depend on screen focus.
   useEffect(() => location.subscribe({}), [location]);
 

@@ -1,5 +1,6 @@
 import type { TrailListItem } from '@/core/trails/trail';
 import type { Strings } from '@/locales';
+import { preventLineBreaks } from '@/locales/formatter';
 
 export function listCourseLabels({ isLoop, isPartial }: TrailListItem, { trails }: Strings): string[] {
   const shapeLabel = isLoop ? trails.features.loop : trails.oneWay;
@@ -13,5 +14,5 @@ export function describeLocation({ startName, endName, region }: TrailListItem, 
 
 /** A line can break between two labels, but not inside one. */
 export function joinLabels(labels: string[]): string {
-  return labels.map((label) => label.replaceAll(' ', '\u00A0')).join('\u00A0· ');
+  return labels.map(preventLineBreaks).join('\u00A0· ');
 }

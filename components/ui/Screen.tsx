@@ -1,9 +1,9 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/constants/theme';
 import { useIsScrolled } from '@/hooks/use-is-scrolled';
+import { useIsTabScreen } from '@/hooks/use-is-tab-screen';
 import { useTheme } from '@/hooks/use-theme';
 import { Divider } from './Divider';
 import { ScreenHeader } from './ScreenHeader';
@@ -25,7 +25,7 @@ export function Screen({ title, actions, footer, isScrollable = true, children }
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const insets = useSafeAreaInsets();
-  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const isTab = useIsTabScreen();
   const bottomInset = isTab ? 0 : insets.bottom;
   // Content without a footer scrolls under the home indicator, and ends clear of it.
   const contentInset = isScrollable && !footer ? bottomInset : 0;
