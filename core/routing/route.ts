@@ -146,6 +146,6 @@ export interface Router {
   /** Customizes the hierarchy for `context` ahead of need. `findRoute` does so itself when necessary. */
   prepareMetric(context: RoutingContext): void;
   findRoute(request: RouteRequest): RouteResult;
-  /** Lets input and rendering run during the search. It uses timers, so the background task must not call it. */
+  /** Lets input and rendering run during the search. */
   findRouteInSlices(request: RouteRequest): Promise<RouteResult>;
 }
