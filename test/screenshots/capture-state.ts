@@ -13,7 +13,7 @@ import { getScreenshotPath, listVariants, type Device } from './variants';
 const BUSY_SELECTOR = `:is([aria-busy="true"], [role="progressbar"]:not([aria-valuenow]))${ACTIVE_SELECTOR}`;
 const BUSY_MAP_SELECTOR = `.maplibregl-map[aria-busy="true"]${ACTIVE_SELECTOR}`;
 
-export async function waitUntilRendered(page: Page, { isLoading }: ScreenState) {
+async function waitUntilRendered(page: Page, { isLoading }: ScreenState) {
   await page.evaluate(
     () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
   );

@@ -1,5 +1,13 @@
 import type { Page } from '@playwright/test';
-import { expandSheet, launchWithFrozenClock, showOpenSea, simulateReadFailure, type Tour } from './tour';
+import {
+  expandSheet,
+  launchWithFrozenClock,
+  showOpenSea,
+  simulateReadFailure,
+  stallResource,
+  waitForSpinner,
+  type Tour,
+} from './tour';
 
 function enterQuery(page: Page, query: string): Promise<void> {
   return page.getByRole('textbox').fill(query);
@@ -18,16 +26,6 @@ function openPlaceSheet(page: Page, placeId: string): Promise<void> {
     (id) => window.preview.services.mapController.openSheet({ type: 'place', placeId: id }),
     placeId,
   );
-}
-
-function stallPlaceIndex(page: Page): Promise<void> {
-  return page.evaluate(() => {
-    window.preview.services.mapData.placeIndex.load = () => new Promise(() => {});
-  });
-}
-
-function waitForSpinner(page: Page): Promise<void> {
-  return page.getByRole('progressbar', { name: 'Loading' }).waitFor();
 }
 
 export const SEARCH_TOUR: Tour = [
@@ -110,7 +108,7 @@ export const SEARCH_TOUR: Tour = [
     expectedText: /^Place$/,
     isLoading: true,
     async enterState({ app, page }) {
-      await stallPlaceIndex(page);
+      await stallResource(page, 'placeIndex');
       await expandSheet(page);
       await app.pressButton('Retry');
       await waitForSpinner(page);

@@ -111,6 +111,10 @@ export async function setPermissions(app: AppDriver, permissions: Partial<PhoneI
   await app.setPhoneState({ appState: 'active' });
 }
 
+export async function waitForSpinner(page: Page) {
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+}
+
 export async function expandSheet(page: Page) {
   const handle = page.getByRole('button', { name: 'Expand or collapse' });
   await handle.click();
@@ -127,7 +131,15 @@ export async function scrollToText(page: Page, text: string | RegExp) {
   });
 }
 
-export async function simulateReadFailure(page: Page, resourceName: 'placeIndex' | 'router' | 'trailGuide') {
+type ResourceName = 'placeIndex' | 'router' | 'trailGuide';
+
+export async function stallResource(page: Page, resourceName: ResourceName) {
+  await page.evaluate((name) => {
+    window.preview.services.mapData[name].load = () => new Promise<never>(() => {});
+  }, resourceName);
+}
+
+export async function simulateReadFailure(page: Page, resourceName: ResourceName) {
   await page.evaluate((name) => {
     window.preview.services.mapData[name].load = () =>
       Promise.reject<never>(new Error(`Simulated failure of ${name}`));

@@ -7,6 +7,7 @@ import {
   moveAlongLine,
   scrollToText,
   setPermissions,
+  waitForSpinner,
   type Tour,
   type TourContext,
 } from './tour';
@@ -243,6 +244,19 @@ const DATABASE_FAILURE_STATES: Tour = [
       );
       await app.restart();
       await app.pressButton('Record');
+    },
+  },
+  {
+    name: 'loading',
+    expectedText: 'Tracks & plans',
+    isLoading: true,
+    async enterState({ app, page }) {
+      await app.restart();
+      await page.evaluate(() => {
+        window.preview.services.userDatabase.queryRows = () => new Promise<never>(() => {});
+      });
+      await app.openTab('Tracks');
+      await waitForSpinner(page);
     },
   },
 ];

@@ -1,5 +1,13 @@
 import type { Page } from '@playwright/test';
-import { launchWithFrozenClock, scrollToText, showOpenSea, simulateReadFailure, type Tour } from './tour';
+import {
+  launchWithFrozenClock,
+  scrollToText,
+  showOpenSea,
+  simulateReadFailure,
+  stallResource,
+  waitForSpinner,
+  type Tour,
+} from './tour';
 
 /** The sample has no partial trail, and no cliffs. */
 function markTrailsAsPartialAndApproximate(page: Page) {
@@ -111,6 +119,17 @@ export const TRAILS_TOUR: Tour = [
         (await window.preview.services.mapData.trailGuide.load())!.trails = [];
       });
       await app.openTab('Trails');
+    },
+  },
+  {
+    name: 'loading',
+    expectedText: 'Trails',
+    isLoading: true,
+    async enterState({ app, page }) {
+      await app.restart();
+      await stallResource(page, 'trailGuide');
+      await app.openTab('Trails');
+      await waitForSpinner(page);
     },
   },
 ];
